@@ -8,6 +8,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 // A British phone, whatever the machine's own language.
 jest.mock('react-native-localize', () => ({
@@ -19,4 +23,7 @@ jest.mock('react-native-localize', () => ({
   getCurrencies: jest.fn(() => ['GBP']),
   getTimeZone: jest.fn(() => 'Europe/London'),
   uses24HourClock: jest.fn(() => true),
+  usesMetricSystem: jest.fn(() => true),
 }));
+
+require('../src/i18n');

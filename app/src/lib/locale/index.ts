@@ -3,6 +3,7 @@ import {
   getLocales,
   getTimeZone,
   uses24HourClock,
+  usesMetricSystem,
 } from 'react-native-localize';
 
 // Read on every call: a traveller's zone changes while the app is open.
@@ -25,4 +26,8 @@ export function deviceCurrency(): string {
 /** Phones let their owner choose this apart from the language. */
 export function deviceUses24HourClock(): boolean {
   return uses24HourClock();
+}
+
+export function deviceUsesMetricSystem(): boolean {
+  return usesMetricSystem();
 }

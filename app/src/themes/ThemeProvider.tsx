@@ -1,0 +1,35 @@
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
+import type {Accent, Scheme} from './colors';
+import {paperTheme} from './paperTheme';
+import {ThemeContext, createTheme} from './theme';
+import {ThemeScope} from './ThemeScope';
+
+export type ThemeMode = Scheme | 'system';
+
+interface Props {
+  accent?: Accent;
+  mode?: ThemeMode;
+  children: ReactNode;
+}
+
+export function ThemeProvider({
+  accent = 'blue',
+  mode = 'system',
+  children,
+}: Props): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = mode === 'system' ? systemScheme : mode;
+  const theme = useMemo(() => createTheme(accent, scheme), [accent, scheme]);
+  const paper = useMemo(() => paperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      {/* The gradient starts light in the dark themes too. */}
+      <StatusBar barStyle="dark-content" />
+      <ThemeScope>
+        <PaperProvider theme={paper}>{children}</PaperProvider>
+      </ThemeScope>
+    </ThemeContext>
+  );
+}

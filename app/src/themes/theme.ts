@@ -1,0 +1,28 @@
+import {createContext, useContext} from 'react';
+import {colorsFor, type Accent, type Colors, type Scheme} from './colors';
+import {gradients, type Gradient} from './gradients';
+
+export interface Theme {
+  scheme: Scheme;
+  colors: Colors;
+  gradient: Gradient;
+}
+
+export function createTheme(accent: Accent, scheme: Scheme): Theme {
+  return {
+    scheme,
+    colors: colorsFor(accent, scheme),
+    gradient: gradients[accent][scheme],
+  };
+}
+
+export const ThemeContext = createContext(createTheme('blue', 'light'));
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** For props that take a colour rather than a class. */
+export function useColors(): Colors {
+  return useTheme().colors;
+}
