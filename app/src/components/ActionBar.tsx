@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button, type ButtonProps} from './Button';
+import {Text} from './Text';
+
+interface Props {
+  /** What the action applies to. Without it the button fills the bar. */
+  title?: string;
+  detail?: string;
+  action: ButtonProps;
+}
+
+/** The screen's main action, for Page's `footer`. */
+export function ActionBar({title, detail, action}: Props): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-neutral-soft bg-card p-1.5">
+      {title !== undefined && (
+        <View aria-live="polite" className="min-w-32 flex-[100] pl-3.5">
+          <Text variant="strong">{title}</Text>
+          {detail !== undefined && <Text variant="caption">{detail}</Text>}
+        </View>
+      )}
+      <Button className="grow" {...action} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import '@/i18n';
+import type {ComponentProps, ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ThemeProvider} from '@/themes';
+import {KeyboardProvider} from './keyboard';
+import {ConfirmProvider} from './overlays/confirm';
+import {Toaster} from './overlays/toast';
+
+/** Everything that the kit's components need above them. */
+export function KitProvider({
+  children,
+  ...theme
+}: ComponentProps<typeof ThemeProvider>): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider {...theme}>
+            <ConfirmProvider>{children}</ConfirmProvider>
+            <Toaster />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

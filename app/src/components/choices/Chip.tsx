@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {classes} from '../classes';
+import {Icon, type Glyph} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import type {ChoiceProps} from './option';
+
+interface Props extends ChoiceProps {
+  /** A `button` chip opens something, and `selected` only highlights it. */
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: Glyph;
+}
+
+export function Chip({
+  label,
+  selected = false,
+  role = 'button',
+  icon,
+  className,
+  ...rest
+}: Props): ReactElement {
+  const color = selected ? 'accentText' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      className={classes(
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-2 px-3 py-1',
+        selected ? 'border-accent bg-tint' : 'border-transparent bg-well',
+        className,
+      )}
+      {...rest}>
+      {icon && <Icon icon={icon} color={color} size={16} />}
+      <Text
+        variant="detail"
+        color={color}
+        weight={selected ? 'medium' : 'regular'}
+        className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,87 @@
+import {createContext, useContext, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Calendar, type DateData} from 'react-native-calendars';
+import {formatMonth, formatWeekday} from '@/i18n/format';
+import {Text} from '../Text';
+import {DayButton, type DayChoice} from './DayButton';
+import {WEEKDAYS, monthStart} from './days';
+import {Pager} from './Pager';
+
+const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 2};
+const FLUSH = {paddingLeft: 0, paddingRight: 0};
+
+// The library memoises its cells, so the choice reaches them through a context.
+const ChoiceContext = createContext<DayChoice | null>(null);
+
+function Cell({date}: {date?: DateData}): ReactElement | null {
+  const choice = useContext(ChoiceContext);
+  return choice && date ? (
+    <DayButton day={date.dateString} {...choice} />
+  ) : null;
+}
+
+function WeekdayNames(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row pb-1">
+      {WEEKDAYS.map(weekday => (
+        <Text
+          key={weekday}
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 text-center">
+          {formatWeekday(weekday, 'short')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface Props extends DayChoice {
+  /** Any day of the month to show. */
+  month: string;
+  /** Gets the first day of the month that an arrow turned to. */
+  onMonthChange: (month: string) => void;
+}
+
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  ...choice
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {min, max} = choice;
+  const first = monthStart(month);
+  const next = monthStart(month, 1);
+  return (
+    <View className="gap-2">
+      <Pager
+        title={formatMonth(first)}
+        previous={{
+          label: t('days.previousMonth'),
+          disabled: min !== undefined && min >= first,
+          onPress: () => onMonthChange(monthStart(month, -1)),
+        }}
+        next={{
+          label: t('days.nextMonth'),
+          disabled: max !== undefined && max < next,
+          onPress: () => onMonthChange(next),
+        }}
+      />
+      <View role="radiogroup" aria-label={t('days.group')} className="-mx-2">
+        <ChoiceContext value={choice}>
+          <Calendar
+            hideExtraDays
+            initialDate={first}
+            firstDay={WEEKDAYS[0]}
+            customHeader={WeekdayNames}
+            dayComponent={Cell}
+            theme={THEME}
+            style={FLUSH}
+          />
+        </ChoiceContext>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Field, type FieldProps} from './Field';
+import {Slider} from './Slider';
+
+export interface SliderFieldProps extends FieldProps {
+  value: number;
+  onChange: (value: number) => void;
+  min?: number;
+  max?: number;
+  step?: number;
+  /** Words for a value; "6 of 10" unless given. */
+  describe?: (value: number) => string;
+}
+
+export function SliderField({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = 10,
+  step = 1,
+  describe,
+  ...field
+}: SliderFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const valueText = describe?.(value) ?? t('field.outOf', {value, max});
+  return (
+    <Field label={t('field.withValue', {label, value: valueText})} {...field}>
+      <Slider {...{label, value, valueText, onChange, min, max, step}} />
+    </Field>
+  );
+}

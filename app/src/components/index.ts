@@ -1,0 +1,49 @@
+export {ActionBar} from './ActionBar';
+export {Avatar} from './Avatar';
+export {Badge} from './Badge';
+export {Banner} from './Banner';
+export {Button, type ButtonProps} from './Button';
+export {Card} from './Card';
+export {Chip} from './choices/Chip';
+export {ChipGroup, MultiChipGroup} from './choices/ChipGroup';
+export {ChoiceRow} from './choices/ChoiceRow';
+export {ChoiceTile} from './choices/ChoiceTile';
+export type {Option} from './choices/option';
+export {Segmented} from './choices/Segmented';
+export {classes} from './classes';
+export {
+  WEEKDAYS,
+  addDays,
+  clampDay,
+  dayOf,
+  monthStart,
+  weekOf,
+  weekStart,
+} from './days/days';
+export {DayStrip} from './days/DayStrip';
+export {MonthCalendar} from './days/MonthCalendar';
+export {Divider} from './Divider';
+export {DateField} from './fields/DateField';
+export {Field} from './fields/Field';
+export * from './fields/form';
+export {SelectField} from './fields/SelectField';
+export {SliderField} from './fields/SliderField';
+export {TextField} from './fields/TextField';
+export {TimeField} from './fields/TimeField';
+export {Icon, type Glyph} from './Icon';
+export {IconButton} from './IconButton';
+export {KitProvider} from './KitProvider';
+export {ListRow} from './ListRow';
+export {useConfirm} from './overlays/confirm';
+export {Sheet} from './overlays/Sheet';
+export {showToast} from './overlays/toast';
+export {Backdrop} from './page/Backdrop';
+export {usePageInset} from './page/insets';
+export {Page} from './page/Page';
+export {PageList} from './page/PageList';
+export {TabBar} from './page/TabBar';
+export {Rating} from './Rating';
+export {EmptyState, ErrorState, LoadingState} from './states';
+export {SwitchRow} from './SwitchRow';
+export {Text, type TextColor} from './Text';
+export {Touchable} from './Touchable';

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {Modal} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {ThemeScope} from '@/themes';
+import type {LayerProps} from './types';
+
+/** A modal dialog over the whole window. Its children keep the screen's contexts. */
+export function Layer({label, onDismiss, children}: LayerProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}>
+      <GestureHandlerRootView>
+        <ThemeScope>{children}</ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

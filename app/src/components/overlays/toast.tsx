@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import type {Tone} from '@/themes';
+import {Banner} from '../Banner';
+
+function renderNews({
+  isVisible,
+  text1 = '',
+  props,
+}: ToastConfigParams<{tone: Tone}>): ReactElement | null {
+  // The library only moves a finished toast off screen, where it would still be read.
+  if (!isVisible) return null;
+  return (
+    <View pointerEvents="none" className="w-full px-3">
+      <View className="rounded-[17px] border border-line">
+        <Banner tone={props.tone} message={text1} />
+      </View>
+    </View>
+  );
+}
+
+const config: ToastConfig = {news: renderNews};
+
+export function Toaster(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={config} topOffset={insets.top + 12} />;
+}
+
+export function showToast(message: string, tone: Tone = 'success'): void {
+  Toast.show({type: 'news', text1: message, props: {tone}});
+  AccessibilityInfo.announceForAccessibility(message);
+}

@@ -1,0 +1,99 @@
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Animated, {useSharedValue, withSpring} from 'react-native-reanimated';
+import {useColors} from '@/themes';
+import {useKeyboardVisible} from '../keyboard';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {FLOAT_MARGIN, TAB_BAR_HEIGHT, useFloatOffset} from './insets';
+
+const SPRING = {damping: 14, stiffness: 320, mass: 0.6};
+
+interface TabProps {
+  label: string;
+  icon: BottomTabNavigationOptions['tabBarIcon'];
+  focused: boolean;
+  onPress: () => void;
+}
+
+function Tab({label, icon, focused, onPress}: TabProps): ReactElement {
+  const colors = useColors();
+  const scale = useSharedValue(1);
+  const color = focused ? 'accentText' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={focused}
+      aria-label={label}
+      className="flex-1 justify-center rounded-full"
+      onPress={onPress}
+      onPressIn={() => scale.set(withSpring(0.88, SPRING))}
+      onPressOut={() => scale.set(withSpring(1, SPRING))}>
+      <Animated.View
+        style={{alignItems: 'center', gap: 2, transform: [{scale}]}}>
+        <View aria-hidden>
+          {icon?.({focused, color: colors[color], size: 22})}
+        </View>
+        <Text
+          variant="tiny"
+          color={color}
+          weight={focused ? 'medium' : 'regular'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Animated.View>
+    </Touchable>
+  );
+}
+
+/** Reads each tab's `title` and `tabBarIcon` options. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+}: BottomTabBarProps): ReactElement | null {
+  const bottom = useFloatOffset();
+  const keyboardVisible = useKeyboardVisible();
+  const stackDepth = state.routes[state.index]?.state?.routes.length ?? 1;
+  if (keyboardVisible || stackDepth > 1) return null;
+
+  return (
+    <View
+      role="tablist"
+      className="absolute flex-row rounded-full border border-neutral-soft bg-card px-2"
+      style={{
+        bottom,
+        left: FLOAT_MARGIN,
+        right: FLOAT_MARGIN,
+        height: TAB_BAR_HEIGHT,
+      }}>
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options;
+        const focused = index === state.index;
+        function open(): void {
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!focused && !event.defaultPrevented)
+            navigation.navigate(route.name, route.params);
+        }
+        return (
+          <Tab
+            key={route.key}
+            label={options?.title ?? route.name}
+            icon={options?.tabBarIcon}
+            focused={focused}
+            onPress={open}
+          />
+        );
+      })}
+    </View>
+  );
+}
