@@ -1,0 +1,31 @@
+import {fileURLToPath} from 'node:url';
+import tailwind from 'tailwindcss';
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+function here(path: string): string {
+  return fileURLToPath(new URL(path, import.meta.url));
+}
+
+export default defineConfig({
+  root: here('web'),
+  base: '/app/',
+  plugins: [rnw({jsxImportSource: 'nativewind'})],
+  resolve: {alias: {'@': here('src')}},
+  css: {postcss: {plugins: [tailwind(here('tailwind.config.ts'))]}},
+  build: {
+    outDir: here('../dist/app'),
+    emptyOutDir: true,
+    // One bundle, as on the phones, so that every screen opens offline.
+    chunkSizeWarningLimit: 4000,
+  },
+  server: {
+    proxy: {
+      // The API and its socket own every path outside /app.
+      '^/(?!app(/|\\?|$))': {
+        target: process.env.API_URL ?? 'http://127.0.0.1:3000',
+        ws: true,
+      },
+    },
+  },
+});
