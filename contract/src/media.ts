@@ -1,0 +1,26 @@
+import {z} from 'zod';
+import {APP_ROLES, ROLES, type Endpoint} from './endpoint';
+import {byId, clientId, idOut} from './fields';
+
+export const media = z.object({id: idOut, url: z.string()});
+export type Media = z.output<typeof media>;
+
+export const mediaEndpoints = {
+  uploadMedia: {
+    method: 'POST',
+    path: '/media',
+    summary:
+      'Upload a JPEG, PNG or WebP image as the multipart field `file`. It is stored as a JPEG with no metadata.',
+    access: APP_ROLES,
+    query: z.object({clientId: clientId.optional()}),
+    reply: media,
+    status: 201,
+  },
+  downloadMedia: {
+    method: 'GET',
+    path: '/media/:id',
+    summary: 'A file that the caller owns, or that was shared with the caller',
+    access: ROLES,
+    params: byId,
+  },
+} as const satisfies Record<string, Endpoint>;

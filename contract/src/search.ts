@@ -1,0 +1,86 @@
+import {z} from 'zod';
+import {APP_ROLES, type Endpoint} from './endpoint';
+import {
+  commaList,
+  currency,
+  instantOut,
+  latitude,
+  line,
+  longitude,
+  pageOf,
+  pageQuery,
+  queryNumber,
+  timeZone,
+  weekday,
+  wholeNumber,
+} from './fields';
+import {limits} from './limits';
+import {mode, priceMinor, service} from './services';
+import {specialistCard, specialty} from './specialists';
+import {dayPart} from './suitableTimes';
+
+export const SEARCH_SORTS = ['soonest', 'rating', 'distance', 'price'] as const;
+export type SearchSort = (typeof SEARCH_SORTS)[number];
+
+export const searchQuery = pageQuery
+  .extend({
+    limit: queryNumber(wholeNumber(1, 100)).optional(),
+    specialty: specialty.optional(),
+    mode: mode.optional(),
+    city: line(limits.nameChars).optional(),
+    lat: queryNumber(latitude).optional(),
+    lng: queryNumber(longitude).optional(),
+    radiusKm: queryNumber(z.number().positive().max(20_000)).optional(),
+    maxPriceMinor: queryNumber(priceMinor).optional(),
+    currency: currency.optional(),
+    minRating: queryNumber(z.number().min(0).max(5)).optional(),
+    /** With `dayParts`: keeps only those with such a time free. */
+    weekdays: commaList(queryNumber(weekday)).optional(),
+    dayParts: commaList(dayPart).optional(),
+    /** The zone in which `weekdays` and `dayParts` are meant. */
+    timeZone: timeZone.optional(),
+    /** `rating` unless given. */
+    sort: z.enum(SEARCH_SORTS).optional(),
+  })
+  .superRefine((query, context) => {
+    const require = (field: keyof typeof query, reason: string): void => {
+      if (query[field] === undefined) {
+        const message = `Give ${field} to ${reason}`;
+        context.addIssue({code: 'custom', path: [field], message});
+      }
+    };
+    const place = query.lat ?? query.lng ?? query.radiusKm;
+    if (place !== undefined || query.sort === 'distance') {
+      require('lat', 'measure distance');
+      require('lng', 'measure distance');
+    }
+    if (query.maxPriceMinor !== undefined || query.sort === 'price') {
+      require('currency', 'compare prices');
+    }
+    if (query.weekdays?.length || query.dayParts?.length) {
+      require('timeZone', 'match days and times');
+    }
+  });
+export type SearchQuery = z.output<typeof searchQuery>;
+
+export const searchResult = specialistCard.extend({
+  distanceKm: z.number().nullable(),
+  /** The lowest price among the services that match the filters. */
+  fromPrice: service.pick({priceMinor: true, currency: true}).nullable(),
+  /** The first start that matches the filters and that the caller can take. */
+  earliestSlot: instantOut.nullable(),
+  /** The service of `earliestSlot`; the cheapest, if several start then. */
+  earliestService: service.nullable(),
+});
+export type SearchResult = z.output<typeof searchResult>;
+
+export const searchEndpoints = {
+  searchSpecialists: {
+    method: 'GET',
+    path: '/specialists',
+    summary: 'Find verified, subscribed specialists',
+    access: APP_ROLES,
+    query: searchQuery,
+    reply: pageOf(searchResult),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,185 @@
+import {z} from 'zod';
+import {diaryEdit, editOutcome} from './diary';
+import {APP_ROLES, type Endpoint} from './endpoint';
+import {
+  byId,
+  clearable,
+  clientId,
+  idOut,
+  latitude,
+  line,
+  longitude,
+  text,
+  timeZone,
+  wholeNumber,
+} from './fields';
+import {limits} from './limits';
+import {mode, service} from './services';
+
+export const SPECIALTIES = [
+  'physiotherapist',
+  'pediatric_physiotherapist',
+  'massage_therapist',
+  'osteopath',
+  'orthopedist',
+  'rheumatologist',
+  'sports_doctor',
+  'rehabilitation_doctor',
+] as const;
+export type Specialty = (typeof SPECIALTIES)[number];
+export const specialty = z.enum(SPECIALTIES, 'Choose a specialty');
+
+export const profileStatus = z.enum(['pending', 'verified', 'rejected']);
+export type ProfileStatus = z.output<typeof profileStatus>;
+
+export const subscriptionState = z.enum(['none', 'active', 'past_due']);
+export type SubscriptionState = z.output<typeof subscriptionState>;
+
+/** An NPI ends in a Luhn check digit, taken over the card prefix 80840 too. */
+function hasNpiCheckDigit(npi: string): boolean {
+  const sum = [...`80840${npi}`].reverse().reduce((total, digit, place) => {
+    const value = Number(digit) * (place % 2 === 1 ? 2 : 1);
+    return total + (value > 9 ? value - 9 : value);
+  }, 0);
+  return sum % 10 === 0;
+}
+
+const npi = z
+  .string()
+  .overwrite(value => value.replace(/[\s-]/g, ''))
+  .regex(/^(\d{10})?$/, {error: 'An NPI has 10 digits', abort: true})
+  .refine(
+    value => value === '' || hasNpiCheckDigit(value),
+    'This is not a valid NPI. Check it for a mistyped digit',
+  );
+
+export const profileInput = diaryEdit
+  .extend({
+    specialty,
+    bio: text(limits.bioChars),
+    modes: z.array(mode).min(1, 'Choose how you see patients').max(2),
+    timeZone,
+    city: clearable(line(limits.nameChars)),
+    address: clearable(line(limits.addressChars)),
+    lat: latitude.nullish(),
+    lng: longitude.nullish(),
+    npi: clearable(npi),
+    bufferMin: wholeNumber(0, limits.maxBufferMin).optional(),
+  })
+  .superRefine((input, context) => {
+    const require = (field: keyof typeof input, message: string): void => {
+      if (input[field] == null) {
+        context.addIssue({code: 'custom', path: [field], message});
+      }
+    };
+    if (input.modes.includes('in_person')) {
+      require('address', 'Visits in person need an address');
+      require('city', 'Visits in person need a city');
+    }
+    if (input.lat != null) require('lng', 'Give the longitude too');
+    if (input.lng != null) require('lat', 'Give the latitude too');
+  });
+export type ProfileInput = z.output<typeof profileInput>;
+
+/** What any signed-in user may see of a specialist. `id` is the user's id. */
+export const specialistCard = z.object({
+  id: idOut,
+  displayName: z.string(),
+  specialty,
+  modes: z.array(mode),
+  city: z.string().nullable(),
+  timeZone: z.string(),
+  photoUrl: z.string().nullable(),
+  /** 0 while `reviewCount` is 0. */
+  ratingAvg: z.number(),
+  reviewCount: z.number(),
+});
+export type SpecialistCard = z.output<typeof specialistCard>;
+
+const publicProfile = specialistCard.extend({
+  bio: z.string(),
+  address: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+
+export const specialistDetail = publicProfile.extend({
+  bookable: z.boolean(),
+  /** Those on offer, cheapest first. */
+  services: z.array(service),
+});
+export type SpecialistDetail = z.output<typeof specialistDetail>;
+
+export const specialistProfile = publicProfile.extend({
+  userId: idOut,
+  npi: z.string().nullable(),
+  bufferMin: z.number(),
+  status: profileStatus,
+  subscription: subscriptionState,
+});
+export type SpecialistProfile = z.output<typeof specialistProfile>;
+
+export const specialistEndpoints = {
+  getMyProfile: {
+    method: 'GET',
+    path: '/me/specialist-profile',
+    summary: "The specialist's own profile",
+    access: ['specialist'],
+    reply: specialistProfile,
+  },
+  putMyProfile: {
+    method: 'PUT',
+    path: '/me/specialist-profile',
+    summary:
+      'Save the profile. Optional fields that are left out stay as they are. A new profile, specialty or NPI waits for verification.',
+    access: ['specialist'],
+    body: profileInput,
+    reply: specialistProfile.extend(editOutcome),
+  },
+  setBuffer: {
+    method: 'PUT',
+    path: '/me/buffer',
+    summary: 'Set the minutes kept free around every visit',
+    access: ['specialist'],
+    body: z.object({
+      clientId: clientId.optional(),
+      bufferMin: wholeNumber(0, limits.maxBufferMin),
+    }),
+    reply: specialistProfile,
+  },
+  subscribe: {
+    method: 'POST',
+    path: '/me/subscription',
+    summary: 'Start the subscription from a receipt',
+    access: ['specialist'],
+    body: z.object({receipt: z.string().max(10_000)}),
+    reply: z.object({subscription: subscriptionState}),
+  },
+  getSpecialist: {
+    method: 'GET',
+    path: '/specialists/:id',
+    summary:
+      'A bookable specialist, or one with whom the caller has an appointment',
+    access: APP_ROLES,
+    params: byId,
+    reply: specialistDetail,
+  },
+  judgeSpecialist: {
+    method: 'PATCH',
+    path: '/admin/specialists/:id',
+    summary:
+      'Verify or reject a profile, or set its subscription. Rejection cancels and refunds future visits.',
+    access: ['admin'],
+    params: byId,
+    body: z
+      .object({
+        status: profileStatus.optional(),
+        subscription: subscriptionState.optional(),
+      })
+      .refine(change => change.status ?? change.subscription, {
+        path: ['status'],
+        error: 'Give a status or a subscription',
+      }),
+    reply: specialistProfile,
+  },
+} as const satisfies Record<string, Endpoint>;
