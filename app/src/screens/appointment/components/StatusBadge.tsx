@@ -1,0 +1,27 @@
+import type {Appointment, AppRole} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '@/components';
+import {standingOf, toneOf} from '../standing';
+
+interface Props {
+  appointment: Appointment;
+  viewer: AppRole;
+  className?: string;
+}
+
+export function StatusBadge({
+  appointment,
+  viewer,
+  className,
+}: Props): ReactElement {
+  const {t} = useTranslation('appointment');
+  const standing = standingOf(appointment, viewer);
+  return (
+    <Badge
+      label={t(`standing.${standing}`)}
+      tone={toneOf(standing)}
+      className={className}
+    />
+  );
+}
