@@ -1,3 +1,6 @@
+// Date must agree with the zone that jest/setup.js gives the phone.
+process.env.TZ = 'Europe/London';
+
 // Packages that ship ES modules or JSX only.
 const untranspiled = [
   '@react-native',
