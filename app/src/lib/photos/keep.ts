@@ -1,0 +1,28 @@
+import BlobUtil from 'react-native-blob-util';
+import {Images, type Image} from 'react-native-nitro-image';
+import {newPhotoPath} from './folder';
+import {JPEG_QUALITY, uploadSize} from './size';
+import type {PhotoUri} from './types';
+
+export async function keepImage(image: Image): Promise<PhotoUri> {
+  const {width, height} = uploadSize(image);
+  const path = await newPhotoPath();
+  const shrunk = await image.resizeAsync(width, height);
+  await shrunk.saveToFileAsync(path, 'jpg', JPEG_QUALITY * 100);
+  return `file://${path}`;
+}
+
+/** Takes over the copy that the gallery's picker has made and shrunk. */
+export async function keepPickedFile(
+  uri: string,
+  mimeType = '',
+): Promise<PhotoUri> {
+  const source = decodeURI(uri.replace('file://', ''));
+  // Decoding a JPEG again would lose its rotation tag on Android.
+  if (/^image\/jpe?g$/.test(mimeType)) {
+    const path = await newPhotoPath();
+    await BlobUtil.fs.mv(source, path);
+    return `file://${path}`;
+  }
+  return keepImage(await Images.loadFromFileAsync(source));
+}

@@ -1,0 +1,44 @@
+import {limits} from '@physio/contract';
+import {useState} from 'react';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {useCameraDevice, useCameraPermission} from 'react-native-vision-camera';
+import {keepPickedFile} from './keep';
+import {JPEG_QUALITY} from './size';
+import type {Camera, Gallery, PhotoSources, PhotoUri} from './types';
+import {Viewfinder} from './Viewfinder';
+
+function useCamera(): Camera | null {
+  const device = useCameraDevice('back');
+  const {hasPermission, canRequestPermission, requestPermission} =
+    useCameraPermission();
+  if (!device || !(hasPermission || canRequestPermission)) return null;
+  return {
+    requestAccess: async () => hasPermission || requestPermission(),
+    Viewfinder,
+  };
+}
+
+/** The system's picker asks for no permission, so a refusal shows only in its answer. */
+function useGallery(): Gallery | null {
+  const [denied, setDenied] = useState(false);
+
+  async function pick(): Promise<PhotoUri | null> {
+    const {assets, errorCode, errorMessage} = await launchImageLibrary({
+      mediaType: 'photo',
+      maxWidth: limits.imageEdgePx,
+      maxHeight: limits.imageEdgePx,
+      quality: JPEG_QUALITY,
+      assetRepresentationMode: 'compatible',
+    });
+    if (errorCode === 'permission') setDenied(true);
+    else if (errorCode) throw new Error(errorMessage ?? errorCode);
+    const asset = assets?.[0];
+    return asset?.uri ? keepPickedFile(asset.uri, asset.type) : null;
+  }
+
+  return denied ? null : {pick};
+}
+
+export function usePhotoSources(): PhotoSources {
+  return {camera: useCamera(), gallery: useGallery()};
+}
