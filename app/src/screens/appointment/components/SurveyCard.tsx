@@ -1,0 +1,49 @@
+import {painScore, type AppRole, type Survey} from '@physio/contract';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, Field, Text} from '@/components';
+import {formatDateWithYear} from '@/i18n/format';
+import {Section} from './Section';
+
+interface Props {
+  survey: Survey;
+  viewer: AppRole;
+  /** The photos. */
+  children: ReactNode;
+}
+
+export function SurveyCard({survey, viewer, children}: Props): ReactElement {
+  const {t} = useTranslation(['appointment', 'common']);
+  const answers = {
+    bodyArea: t(`common:bodyArea.${survey.bodyArea}`),
+    pain: t('common:field.outOf', {
+      value: survey.pain,
+      max: painScore.maxValue,
+    }),
+    onset: formatDateWithYear(survey.onsetDate),
+  };
+  return (
+    <Section title={t(`survey.${viewer}`)}>
+      <View className="flex-row flex-wrap gap-2">
+        {(['bodyArea', 'pain', 'onset'] as const).map(question => (
+          <Card
+            key={question}
+            accessible
+            surface="well"
+            padding="none"
+            className="grow px-3 py-2">
+            <Text variant="label">{t(`survey.${question}`)}</Text>
+            <Text variant="strong">{answers[question]}</Text>
+          </Card>
+        ))}
+      </View>
+      {survey.description !== '' && (
+        <Field label={t('survey.description')}>
+          <Text selectable>{survey.description}</Text>
+        </Field>
+      )}
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import type {Appointment, AppRole} from '@physio/contract';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Video from 'lucide-react-native/icons/video';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, Divider, ListRow, Text} from '@/components';
+import {formatDuration, formatPrice} from '@/i18n/format';
+import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
+import {formatSpan} from '../formatSpan';
+import {otherPartyName, paymentStandingOf} from '../standing';
+import {StatusBadge} from './StatusBadge';
+
+interface Props {
+  appointment: Appointment;
+  viewer: AppRole;
+  /** Buttons under the facts. */
+  children?: ReactNode;
+}
+
+function PaymentRow({appointment, viewer}: Props): ReactElement {
+  const {t} = useTranslation('appointment');
+  const {priceMinor, currency, refundOnCancel, freeCancelUntil, actions} =
+    appointment;
+  const standing = paymentStandingOf(appointment);
+  const state = t(`payment.${standing}`);
+  const price = formatPrice(priceMinor, currency);
+  const refundable =
+    viewer === 'patient' && refundOnCancel && actions.includes('cancel');
+  return (
+    <ListRow
+      icon={CreditCard}
+      label={standing === 'free' ? state : t('payment.line', {state, price})}
+      detail={
+        refundable
+          ? t('payment.freeUntil', {when: formatStart(freeCancelUntil)})
+          : undefined
+      }
+    />
+  );
+}
+
+/** When, with whom, where and for how much. */
+export function VisitCard({
+  appointment,
+  viewer,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {start, end, mode, address, serviceName, durationMin} = appointment;
+  const practiceNote = practiceTimeNote(start, appointment.practiceOffsetMin);
+  const inPerson = mode === 'in_person';
+  return (
+    <Card className="gap-2">
+      <View className="items-start gap-1.5 pb-1">
+        <StatusBadge appointment={appointment} viewer={viewer} />
+        <View>
+          <Text variant="heading">{formatSpan(start, end)}</Text>
+          {practiceNote !== undefined && (
+            <Text variant="detail">{practiceNote}</Text>
+          )}
+        </View>
+      </View>
+      <Divider />
+      <View>
+        <ListRow
+          icon={UserRound}
+          label={otherPartyName(appointment, viewer)}
+          detail={`${serviceName} • ${formatDuration(durationMin)}`}
+        />
+        <ListRow
+          icon={inPerson ? MapPin : Video}
+          label={t(`mode.${mode}`)}
+          detail={inPerson && address ? address : undefined}
+        />
+        <PaymentRow appointment={appointment} viewer={viewer} />
+      </View>
+      {children}
+    </Card>
+  );
+}
