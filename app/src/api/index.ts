@@ -1,0 +1,39 @@
+export {useGetFeaturesQuery, useGetMyProfileQuery} from './account/queries';
+export {
+  useGetHistoryQuery,
+  useGetRebookingQuery,
+  useListAppointmentsQuery,
+} from './appointments/queries';
+export {call} from './call';
+export {
+  useGetAvailabilityQuery,
+  useGetBookabilityQuery,
+  useGetDiaryQuery,
+  useListExtraHoursQuery,
+  useListTimeOffQuery,
+} from './diary/queries';
+export {serverNow} from './http/serverClock';
+export type {Failure, Reply, Result} from './http/types';
+export {mediaIdOf} from './media/queries';
+export type {
+  ItemName,
+  ItemOf,
+  OutboxItem,
+  Outcome,
+  PhotoItem,
+  PhotoTarget,
+  WriteItem,
+  WriteName,
+  WriteNote,
+  WriteRequest,
+} from './outbox/types';
+export {
+  useSearchSpecialistsInfiniteQuery,
+  type SearchFilter,
+} from './search/queries';
+export {useListMyServicesQuery} from './services/queries';
+export {
+  useGetSlotsQuery,
+  useGetSpecialistQuery,
+  useListReviewsInfiniteQuery,
+} from './specialists/queries';

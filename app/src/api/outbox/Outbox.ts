@@ -1,0 +1,221 @@
+import {i18n} from '@/i18n';
+import {hasNetwork} from '@/lib/network';
+import type {Result} from '../http/types';
+import {Observable} from '../observable';
+import {followsBooking, freshProgress, withFields} from './items';
+import {Lane, type Step} from './Lane';
+import {keepOnly, removeItem, saveItem} from './storage';
+import type {OutboxItem, Outcome} from './types';
+import {afterAttempt} from './verdict';
+
+interface Ports {
+  deliver: (item: OutboxItem) => Promise<Result<unknown>>;
+  /** The server did or refused the item. `late`: its screen no longer waits. */
+  onSettled: (item: OutboxItem, late: boolean) => void;
+}
+
+interface Caller {
+  resolve: (outcome: Outcome<unknown>) => void;
+  /** Whether the caller will show a refusal. If not, the item stays to show it. */
+  showsRefusal: () => boolean;
+}
+
+type Kind = 'write' | 'photo';
+
+const kindOf = (item: OutboxItem): Kind =>
+  item.name === 'photo' ? 'photo' : 'write';
+// The item lives on in memory, and repeating a stored one later changes nothing.
+const ignoreStorageFault = (): undefined => undefined;
+
+/** One user's writes: stored first, then sent in order until the server answers. */
+export class Outbox {
+  /** Oldest first. */
+  readonly items = new Observable<readonly OutboxItem[]>([]);
+  /** The clientIds whose outcome a screen is waiting for. */
+  readonly awaited = new Observable<readonly string[]>([]);
+  private readonly callers = new Map<string, Caller>();
+  // Photos have their own lane, so that a slow upload never delays a booking.
+  private readonly lanes = {
+    write: new Lane(() => this.sendNext('write')),
+    photo: new Lane(() => this.sendNext('photo')),
+  };
+  private owner: {userId: string} | null = null;
+
+  constructor(private readonly ports: Ports) {}
+
+  /** Takes up this user's stored items, and erases those of anyone else. */
+  async open(userId: string): Promise<void> {
+    this.close();
+    const owner = (this.owner = {userId});
+    const stored = await keepOnly(userId).catch(() => []);
+    if (this.owner !== owner) return;
+    this.items.set(stored);
+    this.flush();
+  }
+
+  /** Stops, and leaves the items stored for their user's return. */
+  close(): void {
+    this.owner = null;
+    this.release(this.items.get());
+    this.items.set([]);
+    Object.values(this.lanes).forEach(lane => lane.rest());
+  }
+
+  async wipe(): Promise<void> {
+    this.close();
+    await keepOnly(null).catch(ignoreStorageFault);
+  }
+
+  flush(): void {
+    Object.values(this.lanes).forEach(lane => lane.wake());
+  }
+
+  /** Resolves with the server's answer, or as queued once the queue stalls. */
+  async send(
+    item: OutboxItem,
+    showsRefusal: () => boolean,
+  ): Promise<Outcome<unknown>> {
+    const {clientId} = item;
+    const outcome = new Promise<Outcome<unknown>>(resolve =>
+      this.callers.set(clientId, {resolve, showsRefusal}),
+    );
+    this.awaited.set([...this.callers.keys()]);
+    if (!(await this.add(item))) {
+      const message = i18n.t('sync:notStored');
+      const error = {code: 'internal_error', message} as const;
+      this.answer({clientId, status: 'refused', error});
+    }
+    return outcome;
+  }
+
+  /** Queues an item that nobody waits for. False if it could not be stored. */
+  async add(item: OutboxItem): Promise<boolean> {
+    const {owner} = this;
+    if (!owner) return false;
+    const queued = {...item, ...freshProgress(this.items.get())};
+    try {
+      await saveItem(owner.userId, queued);
+    } catch {
+      return false;
+    }
+    if (this.owner !== owner) return false;
+    this.show(queued);
+    this.lanes[kindOf(item)].wake();
+    return true;
+  }
+
+  /** Sends a refused item again, with some of its fields changed if need be. */
+  async retry(clientId: string, fields = {}): Promise<Outcome<unknown>> {
+    const item = this.find(clientId);
+    if (item?.status !== 'refused') {
+      this.flush();
+      return {clientId, status: 'queued'};
+    }
+    const changed = item.name === 'photo' ? item : withFields(item, fields);
+    return this.send(changed, () => false);
+  }
+
+  /** Withdraws or dismisses an item. A booking that was not made takes its photos. */
+  async remove(clientId: string): Promise<void> {
+    const gone = this.items
+      .get()
+      .filter(
+        item =>
+          item.clientId === clientId ||
+          (followsBooking(item, clientId) && !item.appointmentId),
+      );
+    this.items.set(this.items.get().filter(item => !gone.includes(item)));
+    this.release(gone);
+    this.flush();
+    const userId = this.owner?.userId ?? '';
+    await Promise.allSettled(gone.map(item => removeItem(userId, item)));
+  }
+
+  private async sendNext(kind: Kind): Promise<Step> {
+    const {owner} = this;
+    if (kind === 'photo') await this.linkPhotos();
+    const [item] = this.waiting(kind);
+    if (!item) return 'empty';
+    const hadNetwork = hasNetwork();
+    // Stored before the attempt, because the app may be killed during it.
+    if (hadNetwork && !item.mayHaveArrived)
+      await this.update({...item, mayHaveArrived: true});
+    if (this.owner !== owner || !this.find(item.clientId)) return 'advanced';
+    const result = await this.ports.deliver(item);
+    if (this.owner !== owner) return 'advanced';
+    const after = afterAttempt(item, result, hadNetwork);
+    if (after.status !== 'waiting') {
+      await this.settle(after);
+      return 'advanced';
+    }
+    await this.update(after);
+    this.release(this.waiting(kind));
+    return 'stalled';
+  }
+
+  private async settle(item: OutboxItem): Promise<void> {
+    const {clientId, reply, error} = item;
+    const caller = this.callers.get(clientId);
+    this.ports.onSettled(item, !caller);
+    // Withdrawn in mid-flight and too late: the user must learn that it was done.
+    if (!error && !this.find(clientId)) this.show(item);
+    await this.update(item);
+    await this.linkPhotos();
+    this.lanes.photo.wake();
+    const seen = error
+      ? caller?.showsRefusal()
+      : caller !== undefined || item.name === 'photo';
+    this.callers.delete(clientId);
+    if (seen) await this.remove(clientId);
+    caller?.resolve(
+      error
+        ? {clientId, status: 'refused', error}
+        : {clientId, status: 'done', reply},
+    );
+    this.awaited.set([...this.callers.keys()]);
+  }
+
+  /** Points photos at the visit that their booking became. */
+  private async linkPhotos(): Promise<void> {
+    for (const photo of this.items.get()) {
+      if (photo.name !== 'photo' || photo.appointmentId) continue;
+      const booking = this.find(photo.bookingClientId ?? '');
+      if (booking?.name === 'book' && booking.reply)
+        await this.update({...photo, appointmentId: booking.reply.id});
+    }
+  }
+
+  private waiting(kind: Kind): OutboxItem[] {
+    return this.items
+      .get()
+      .filter(item => item.status === 'waiting' && kindOf(item) === kind)
+      .filter(item => item.name !== 'photo' || item.appointmentId);
+  }
+
+  private find(clientId: string): OutboxItem | undefined {
+    return this.items.get().find(item => item.clientId === clientId);
+  }
+
+  private show(item: OutboxItem): void {
+    const rest = this.items.get().filter(it => it.clientId !== item.clientId);
+    this.items.set([...rest, item].sort((a, b) => a.position - b.position));
+  }
+
+  private async update(item: OutboxItem): Promise<void> {
+    if (!this.owner || !this.find(item.clientId)) return;
+    this.show(item);
+    await saveItem(this.owner.userId, item).catch(ignoreStorageFault);
+  }
+
+  private release(items: readonly OutboxItem[]): void {
+    items.forEach(({clientId}) => this.answer({clientId, status: 'queued'}));
+  }
+
+  private answer(outcome: Outcome<unknown>): void {
+    const caller = this.callers.get(outcome.clientId);
+    if (!caller) return;
+    this.callers.delete(outcome.clientId);
+    this.awaited.set([...this.callers.keys()]);
+    caller.resolve(outcome);
+  }
+}

@@ -1,0 +1,36 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {discardFile} from '@/lib/upload';
+import type {OutboxItem} from './types';
+
+// One row an item, so that two browser tabs never overwrite each other's writes.
+const rows = createAsyncStorage('outbox');
+
+function keyOf(userId: string, item: OutboxItem): string {
+  return `${userId}/${item.clientId}`;
+}
+
+async function removeRow(key: string, item: OutboxItem): Promise<void> {
+  await rows.removeItem(key);
+  if (item.name === 'photo') await discardFile(item.file);
+}
+
+export function saveItem(userId: string, item: OutboxItem): Promise<void> {
+  return rows.setItem(keyOf(userId, item), JSON.stringify(item));
+}
+
+export function removeItem(userId: string, item: OutboxItem): Promise<void> {
+  return removeRow(keyOf(userId, item), item);
+}
+
+/** Returns one user's items in order, and erases everyone else's. */
+export async function keepOnly(userId: string | null): Promise<OutboxItem[]> {
+  const kept: OutboxItem[] = [];
+  const stored = await rows.getMany(await rows.getAllKeys());
+  for (const [key, text] of Object.entries(stored)) {
+    if (text === null) continue;
+    const item = JSON.parse(text) as OutboxItem;
+    if (userId !== null && key === keyOf(userId, item)) kept.push(item);
+    else await removeRow(key, item);
+  }
+  return kept.sort((a, b) => a.position - b.position);
+}

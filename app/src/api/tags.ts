@@ -1,0 +1,26 @@
+import type {Tag} from './baseApi';
+
+/** What goes stale when a visit changes. With no id, any visit may have. */
+export function appointmentTags(id?: string): Tag[] {
+  return [
+    id ? {type: 'Appointment', id} : 'Appointment',
+    'AppointmentList',
+    'Diary',
+    'Rebooking',
+    'Search',
+    'Slots',
+  ];
+}
+
+/** What goes stale when a specialist's hours, visits or services change. */
+export function diaryTags(id?: string): Tag[] {
+  const own: Tag[] = id
+    ? [
+        {type: 'Slots', id},
+        {type: 'Specialist', id},
+      ]
+    : ['Slots', 'Specialist'];
+  return [...own, 'Diary', 'Rebooking', 'Search', 'Services'];
+}
+
+export const ACCOUNT_TAGS: Tag[] = ['Account', 'Slots', 'Specialist'];

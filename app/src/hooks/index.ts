@@ -1,0 +1,20 @@
+export type {QueryResult} from './queryResult';
+export {useAppointment} from './useAppointment';
+export {useDiaryWatch} from './useDiaryWatch';
+export {useImage} from './useImage';
+export {useConfirmDiscard, useLeaveGuard} from './useLeaveGuard';
+export {useMe} from './useMe';
+export {useOffline} from './useOffline';
+export {useOutbox, type OutboxFilter} from './useOutbox';
+export {useRefetchAtChange} from './useRefetchAtChange';
+export {useRefusal} from './useRefusal';
+export {useServerNow} from './useServerNow';
+export {useWithdraw} from './useWithdraw';
+export {useWrite, type Write} from './useWrite';
+export {
+  dismissWrite,
+  payForAppointment,
+  queuedPhotoUri,
+  queuePhoto,
+  retryWrite,
+} from './writeActions';

@@ -1,0 +1,22 @@
+import type {Appointment} from '@physio/contract';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useSelector} from 'react-redux';
+import {newestCopy} from '@/api/appointments/cached';
+import {appointmentsApi} from '@/api/appointments/queries';
+import type {RootState} from '@/store/store';
+import {isGone, type QueryResult} from './queryResult';
+import {useRefetchAtChange} from './useRefetchAtChange';
+
+/** One visit, kept current. A visit seen in any list opens at once, offline too. */
+export function useAppointment(
+  id: string | undefined,
+): QueryResult<Appointment> & {data?: Appointment} {
+  const {error, isFetching, refetch} = appointmentsApi.useGetAppointmentQuery(
+    id ?? skipToken,
+  );
+  const data = useSelector((state: RootState) =>
+    id && !isGone(error) ? newestCopy(state.api.queries, id) : undefined,
+  );
+  useRefetchAtChange([data]);
+  return {data, currentData: data, error, isFetching, refetch};
+}

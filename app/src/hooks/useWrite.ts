@@ -1,0 +1,32 @@
+import {useCallback, useEffect, useRef} from 'react';
+import type {Outcome, Reply, WriteName, WriteNote, WriteRequest} from '@/api';
+import {writeItem} from '@/api/outbox/items';
+import {outbox} from '@/store/sync';
+
+export type Write = <Name extends WriteName>(
+  name: Name,
+  request: WriteRequest<Name>,
+  note: WriteNote,
+) => Promise<Outcome<Reply<Name>>>;
+
+/**
+ * Sends a write through the outbox. The caller shows a refusal; if it has left
+ * the screen by then, the refusal stays in the outbox to be seen.
+ */
+export function useWrite(): Write {
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+  return useCallback<Write>(
+    (name, request, note) =>
+      outbox.send(
+        writeItem(name, request, note),
+        () => mounted.current,
+      ) as Promise<Outcome<Reply<typeof name>>>,
+    [],
+  );
+}

@@ -1,0 +1,48 @@
+import {
+  UPLOAD_FIELD,
+  UPLOAD_NAME,
+  UPLOAD_TIMEOUT_MS,
+  type Upload,
+  type UploadReply,
+} from './types';
+
+// In a browser a file is a data: URL, so it is kept wherever its reference is.
+
+export async function keepFile(uri: string): Promise<string> {
+  return uri;
+}
+
+export function keptFileUri(file: string): string {
+  return file;
+}
+
+export async function hasFile(file: string): Promise<boolean> {
+  return file.startsWith('data:');
+}
+
+export function discardFile(): Promise<void> {
+  return Promise.resolve();
+}
+
+// Decoded by hand, as the page's content policy forbids fetching a data: URL.
+function blobOf(dataUrl: string): Blob {
+  const [head = '', base64 = ''] = dataUrl.split(',');
+  const bytes = Uint8Array.from(atob(base64), char => char.charCodeAt(0));
+  return new Blob([bytes], {type: head.slice('data:'.length).split(';')[0]});
+}
+
+export async function uploadFile({
+  url,
+  headers,
+  file,
+}: Upload): Promise<UploadReply> {
+  const body = new FormData();
+  body.append(UPLOAD_FIELD, blobOf(file), UPLOAD_NAME);
+  const reply = await fetch(url, {
+    method: 'POST',
+    headers,
+    body,
+    signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
+  });
+  return {status: reply.status, text: await reply.text()};
+}

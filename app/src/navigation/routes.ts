@@ -1,0 +1,67 @@
+import {
+  StackActions,
+  useNavigation,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+/** The first screen of each tab's stack. */
+type TabRoutes = {
+  Home: undefined;
+  Search: undefined;
+  Calendar:
+    {date?: string; view?: 'day' | 'month' | 'hours' | 'timeOff'} | undefined;
+  Services: undefined;
+};
+
+export type Routes = TabRoutes & {
+  Settings: undefined;
+  EditProfile: undefined;
+  Specialist: {specialistId: string; serviceId?: string; againFromId?: string};
+  Reschedule: {appointmentId: string};
+  SlotPreview: {serviceId?: string} | undefined;
+  Booking: {
+    specialistId: string;
+    serviceId: string;
+    start?: string;
+    /** Prefills from that visit. With no start, offers its rebooking suggestions. */
+    againFromId?: string;
+  };
+  Payment: {appointmentId: string};
+  Confirmation: {appointmentId: string};
+  Appointment: {appointmentId: string};
+  ServiceForm: {serviceId?: string} | undefined;
+};
+
+export type TabName = keyof TabRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export function tabRouteName(tab: TabName): string {
+  return `${tab}Tab`;
+}
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}
+
+/** Closes the screens pushed on this tab, and shows the first screen of a tab. */
+export function useOpenTab(): <Tab extends TabName>(
+  tab: Tab,
+  params?: Routes[Tab],
+) => void {
+  const navigation = useAppNavigation();
+  return (tab, params) => {
+    const tabs = navigation.getParent<NavigationProp<ParamListBase>>();
+    if (navigation.getState().index > 0)
+      navigation.dispatch(StackActions.popToTop());
+    tabs.navigate(tabRouteName(tab), {screen: tab, params, pop: true});
+  };
+}

@@ -1,0 +1,26 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {OutboxItem} from '@/api';
+import {useOutbox, type OutboxFilter} from '@/hooks';
+import {WriteCard} from './WriteCard';
+
+interface Props extends OutboxFilter {
+  /** More buttons for an item, such as a way out of its refusal. */
+  actions?: (item: OutboxItem) => ReactNode;
+}
+
+/** A card for each write that waits, was refused later, or was delivered later. */
+export function WaitingWrites({actions, ...filter}: Props): ReactElement {
+  const items = useOutbox(filter).filter(
+    // Until its booking is made, a photo is counted on the booking's card.
+    item => item.name !== 'photo' || item.appointmentId,
+  );
+  return (
+    <>
+      {items.map(item => (
+        <WriteCard key={item.clientId} item={item}>
+          {actions?.(item)}
+        </WriteCard>
+      ))}
+    </>
+  );
+}

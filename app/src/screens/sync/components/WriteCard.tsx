@@ -1,0 +1,99 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {OutboxItem} from '@/api';
+import {Badge, Button, Card, Text, type ButtonProps} from '@/components';
+import {dismissWrite, retryWrite, useOutbox, useWithdraw} from '@/hooks';
+import {formatDateTime} from '@/i18n/format';
+import {typedText} from '../typedText';
+
+const tones = {
+  waiting: 'warning',
+  refused: 'danger',
+  failed: 'danger',
+  done: 'success',
+} as const;
+
+interface Props {
+  item: OutboxItem;
+  children?: ReactNode;
+}
+
+export function WriteCard({item, children}: Props): ReactElement {
+  const {t} = useTranslation(['sync', 'common']);
+  const withdraw = useWithdraw();
+  const photos = useOutbox({names: ['photo']}).filter(
+    photo => photo.bookingClientId === item.clientId && !photo.appointmentId,
+  );
+  const {status, summary, mayHaveArrived} = item;
+  // The server kept failing, so nobody knows whether it did the write.
+  const state = status === 'refused' && mayHaveArrived ? 'failed' : status;
+  const typed = status === 'refused' ? typedText(item) : undefined;
+  const canRetry =
+    state === 'failed' || (item.name === 'photo' && status !== 'done');
+
+  function button(label: string, act: () => unknown): ButtonProps {
+    const name = t('about', {action: label, summary});
+    return {label, 'aria-label': name, onPress: () => void act()};
+  }
+
+  return (
+    <Card role="group" aria-label={summary} className="gap-2">
+      <Badge
+        className="self-start"
+        tone={tones[state]}
+        label={t(`status.${state}`)}
+      />
+      <View className="gap-0.5">
+        <Text variant="strong">{summary}</Text>
+        {item.name === 'book' && (
+          <Text>{formatDateTime(item.request.body.start)}</Text>
+        )}
+        {photos.length > 0 && (
+          <Text variant="detail">{t('photos', {count: photos.length})}</Text>
+        )}
+        {status === 'waiting' && (
+          <Text variant="detail">
+            {mayHaveArrived
+              ? t('waitingUnsure')
+              : t(item.name === 'book' ? 'waitingBooking' : 'waiting')}
+          </Text>
+        )}
+        {item.error && (
+          <Text variant="detail" color="danger">
+            {Object.values(item.error.fields ?? {})[0] ?? item.error.message}
+          </Text>
+        )}
+      </View>
+      {typed ? (
+        <Card surface="well">
+          <Text selectable variant="detail">
+            {typed}
+          </Text>
+        </Card>
+      ) : null}
+      <View className="flex-row flex-wrap gap-2">
+        {children}
+        {canRetry && (
+          <Button
+            variant="tinted"
+            icon={RotateCw}
+            {...button(t('common:retry'), () => retryWrite(item))}
+          />
+        )}
+        {status === 'waiting' ? (
+          <Button
+            variant="tinted"
+            {...button(t('withdraw.action'), () => withdraw(item))}
+          />
+        ) : (
+          <Button
+            variant="tinted"
+            {...button(t('common:dismiss'), () => dismissWrite(item))}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

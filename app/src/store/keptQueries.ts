@@ -1,0 +1,65 @@
+import {DAY_MS} from '@physio/contract';
+import {QueryStatus} from '@reduxjs/toolkit/query';
+import type {baseApi} from '@/api/baseApi';
+
+export type Queries = ReturnType<typeof baseApi.reducer>['queries'];
+
+/**
+ * How many results of each read stay for use offline, in order of importance.
+ * Free times are absent: an old list would offer times that are gone.
+ */
+const KEPT_RESULTS: Record<string, number> = {
+  getMe: 1,
+  getMyProfile: 1,
+  getFeatures: 1,
+  listMyServices: 1,
+  getAvailability: 1,
+  listTimeOff: 1,
+  listExtraHours: 1,
+  getBookability: 3,
+  listAppointments: 24,
+  getAppointment: 40,
+  getDiary: 24,
+  searchSpecialists: 5,
+  getSpecialist: 20,
+  getHistory: 20,
+  listReviews: 5,
+};
+const KEPT_MS = 60 * DAY_MS;
+// Android reads at most 2 MB from one storage row.
+export const KEPT_CHARS = 1_000_000;
+
+const sizes = new WeakMap<object, number>();
+
+function sizeOf(data: object): number {
+  const size = sizes.get(data) ?? JSON.stringify(data).length;
+  sizes.set(data, size);
+  return size;
+}
+
+/** The newest results that fit, each as if its last fetch had succeeded. */
+export function keptQueries(queries: Queries): Queries {
+  const oldest = Date.now() - KEPT_MS;
+  const newestFirst = Object.entries(queries)
+    .flatMap(([key, entry]) =>
+      entry?.data ? [{key, entry, at: entry.fulfilledTimeStamp ?? 0}] : [],
+    )
+    .filter(({at}) => at > oldest)
+    .sort((a, b) => b.at - a.at);
+  const kept: Queries = {};
+  let room = KEPT_CHARS;
+  for (const [name, count] of Object.entries(KEPT_RESULTS)) {
+    const results = newestFirst.filter(it => it.entry.endpointName === name);
+    for (const {key, entry} of results.slice(0, count)) {
+      const size = sizeOf(entry.data as object);
+      if (size > room) continue;
+      room -= size;
+      kept[key] = {
+        ...entry,
+        status: QueryStatus.fulfilled,
+        error: undefined,
+      } as Queries[string];
+    }
+  }
+  return kept;
+}

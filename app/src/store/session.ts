@@ -1,0 +1,65 @@
+import type {Credentials, Registration, Session} from '@physio/contract';
+import {call} from '@/api/call';
+import type {Failure, Result} from '@/api/http/types';
+import {Observable} from '@/api/observable';
+import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
+import {i18n} from '@/i18n';
+import {onTokensErasedElsewhere} from '@/lib/tokens';
+import {cacheUser, giveCacheTo} from './cache';
+import {cacheRestored} from './store';
+import {lateOutcome, outbox, startSync} from './sync';
+
+/** Who the screens are for. It names a user only once the cache is theirs. */
+export const viewer = new Observable<Identity>({status: 'unknown'});
+
+let stopSync: (() => void) | undefined;
+
+async function follow(identity: Identity): Promise<void> {
+  stopSync?.();
+  stopSync = undefined;
+  // Unsent writes outlive an expired session, in case the same user returns.
+  outbox.close();
+  lateOutcome.set(null);
+  if (identity.status !== 'signedIn') {
+    viewer.set(identity);
+    return giveCacheTo(null);
+  }
+  await giveCacheTo(identity.userId);
+  await outbox.open(identity.userId);
+  if (tokenKeeper.identity.get() !== identity) return;
+  stopSync = startSync();
+  viewer.set(identity);
+}
+
+/** Call it once, when the app starts. It needs no connection. */
+export async function restoreSession(): Promise<void> {
+  await cacheRestored;
+  tokenKeeper.identity.subscribe(identity => void follow(identity));
+  onTokensErasedElsewhere(() => tokenKeeper.forget({expired: false}));
+  await tokenKeeper.restore();
+}
+
+async function enter({data, error}: Result<Session>): Promise<Failure | null> {
+  if (error) return error;
+  if (data.user.role === 'admin') {
+    void call('logout', {body: {refreshToken: data.refreshToken}});
+    return {code: 'forbidden', message: i18n.t('account:welcome.admin')};
+  }
+  await giveCacheTo(data.user.id);
+  cacheUser(data.user);
+  await tokenKeeper.begin(data);
+  return null;
+}
+
+export async function signIn(body: Credentials): Promise<Failure | null> {
+  return enter(await call('login', {body}));
+}
+
+export async function signUp(body: Registration): Promise<Failure | null> {
+  return enter(await call('register', {body}));
+}
+
+export async function signOut(): Promise<void> {
+  await outbox.wipe();
+  await tokenKeeper.end();
+}

@@ -1,0 +1,74 @@
+import {AppState} from 'react-native';
+import {TAG_TYPES} from '@/api/baseApi';
+import {call} from '@/api/call';
+import {serverReachable} from '@/api/http/replies';
+import {LiveLink} from '@/api/live/LiveLink';
+import {Observable} from '@/api/observable';
+import {deliver} from '@/api/outbox/deliver';
+import {Outbox} from '@/api/outbox/Outbox';
+import type {OutboxItem} from '@/api/outbox/types';
+import {onNetworkChange} from '@/lib/network';
+import {cacheOutcome, refetch} from './cache';
+
+const PROBE_MS = 5000;
+
+/** The latest write that the server answered after its screen had moved on. */
+export const lateOutcome = new Observable<OutboxItem | null>(null);
+
+export const outbox = new Outbox({
+  deliver,
+  onSettled(item, late) {
+    cacheOutcome(item);
+    if (late) lateOutcome.set(item);
+  },
+});
+
+export const liveLink = new LiveLink({onStale: refetch, onConnect: catchUp});
+
+function catchUp(): void {
+  outbox.flush();
+  refetch(TAG_TYPES);
+}
+
+export function reconnect(): void {
+  liveLink.hurry();
+  catchUp();
+}
+
+/** While the server is out of reach, asks now and then whether it is back. */
+function probeWhileUnreachable(): () => void {
+  let missed = !serverReachable.get();
+  const unsubscribe = serverReachable.subscribe(reachable => {
+    missed ||= !reachable;
+  });
+  const timer = setInterval(() => {
+    if (!missed) return;
+    void call('health', {}).then(({error}) => {
+      if (error || !missed) return;
+      missed = false;
+      reconnect();
+    });
+  }, PROBE_MS);
+  return () => {
+    unsubscribe();
+    clearInterval(timer);
+  };
+}
+
+/** Keeps the cache and the outbox in step with the server, until told to stop. */
+export function startSync(): () => void {
+  liveLink.open();
+  const stopProbing = probeWhileUnreachable();
+  const stopNetwork = onNetworkChange(connected =>
+    connected ? reconnect() : serverReachable.set(false),
+  );
+  const foreground = AppState.addEventListener('change', state => {
+    if (state === 'active') reconnect();
+  });
+  return () => {
+    liveLink.close();
+    stopProbing();
+    stopNetwork();
+    foreground.remove();
+  };
+}
