@@ -1,0 +1,46 @@
+import {limits, type Obstacle} from '@physio/contract';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Card, Icon, Text} from '@/components';
+import {useAppNavigation, useOpenTab} from '@/navigation/routes';
+
+interface Props {
+  obstacle: Obstacle;
+  serviceId: string | undefined;
+}
+
+/** Why patients see no times, and the way to put it right. */
+export function ObstacleCard({obstacle, serviceId}: Props): ReactElement {
+  const {t} = useTranslation('search');
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const fixes: Record<Obstacle, () => void> = {
+    not_verified: () => navigation.navigate('EditProfile'),
+    no_subscription: () => navigation.navigate('Settings'),
+    no_services: () => navigation.navigate('ServiceForm'),
+    no_hours: () => openTab('Calendar', {view: 'hours'}),
+    service_too_long: () => navigation.navigate('ServiceForm', {serviceId}),
+    no_free_time: () => openTab('Calendar', {view: 'timeOff'}),
+  };
+  return (
+    <Card className="flex-row gap-2.5">
+      <Icon icon={TriangleAlert} color="warning" />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="strong">{t(`preview.obstacle.${obstacle}.title`)}</Text>
+        <Text variant="detail">
+          {t(`preview.obstacle.${obstacle}.message`, {
+            days: limits.bookingHorizonDays,
+          })}
+        </Text>
+        <Button
+          variant="tinted"
+          className="mt-2"
+          label={t(`preview.obstacle.${obstacle}.fix`)}
+          onPress={fixes[obstacle]}
+        />
+      </View>
+    </Card>
+  );
+}

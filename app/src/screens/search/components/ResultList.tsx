@@ -1,0 +1,96 @@
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  dayPartOf,
+  limits,
+  suits,
+  type SearchResult,
+  type SuitableTimes,
+} from '@physio/contract';
+import {useCallback, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, LoadingState, PageList, dayOf} from '@/components';
+import {useServerNow} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
+import {QueryState} from '../../sync/components/QueryState';
+import type {SearchResults} from '../useSearchResults';
+import {ResultCard} from './ResultCard';
+
+interface Props {
+  search: SearchResults;
+  times: SuitableTimes;
+  header: ReactElement;
+  noMatches: ReactElement;
+}
+
+export function ResultList({
+  search,
+  times,
+  header,
+  noMatches,
+}: Props): ReactElement {
+  const {t} = useTranslation(['search', 'common']);
+  const {results, query, isLoadingMore, loadMore} = search;
+  const navigation = useAppNavigation();
+  const now = useServerNow(MINUTE_MS);
+
+  const open = useCallback(
+    ({id, earliestService}: SearchResult) =>
+      navigation.navigate('Specialist', {
+        specialistId: id,
+        serviceId: earliestService?.id,
+      }),
+    [navigation],
+  );
+  const book = useCallback(
+    (specialistId: string, serviceId: string, start: string) =>
+      navigation.navigate('Booking', {specialistId, serviceId, start}),
+    [navigation],
+  );
+
+  function timeHolds({earliestSlot}: SearchResult): boolean {
+    const start = new Date(earliestSlot ?? 0);
+    return (
+      start.getTime() >= now + limits.minNoticeHours * HOUR_MS &&
+      suits(times, start.getDay(), dayPartOf(start.getHours()))
+    );
+  }
+
+  const hasFailed =
+    query.error && query.error.code !== 'unreachable' && results.length > 0;
+  return (
+    <PageList
+      data={results}
+      keyExtractor={result => result.id}
+      renderItem={({item}) => (
+        <ResultCard
+          result={item}
+          today={dayOf(now)}
+          timeHolds={timeHolds(item)}
+          onOpen={open}
+          onBook={book}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={query}>{() => noMatches}</QueryState>
+      }
+      ListFooterComponent={
+        isLoadingMore ? (
+          <LoadingState />
+        ) : hasFailed ? (
+          <Banner
+            tone="warning"
+            message={t('results.failed')}
+            action={{
+              label: t('common:retry'),
+              onPress: () => void query.refetch(),
+            }}
+          />
+        ) : null
+      }
+      onEndReached={loadMore}
+      onRefresh={query.refetch}
+    />
+  );
+}

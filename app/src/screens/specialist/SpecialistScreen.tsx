@@ -1,0 +1,112 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetSpecialistQuery} from '@/api';
+import {Card, EmptyState, Page} from '@/components';
+import {useDiaryWatch} from '@/hooks';
+import {isGone} from '@/hooks/queryResult';
+import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import {SlotPicker} from '../picker/components/SlotPicker';
+import {useChosenTime} from '../picker/useChosenTime';
+import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {QueryState} from '../sync/components/QueryState';
+import {AboutCard} from './components/AboutCard';
+import {ContinueBar} from './components/ContinueBar';
+import {Reviews} from './components/Reviews';
+import {ServiceChoice} from './components/ServiceChoice';
+import {SpecialistSummary} from './components/SpecialistSummary';
+
+export function SpecialistScreen({
+  navigation,
+  route,
+}: ScreenProps<'Specialist'>): ReactElement {
+  const {t} = useTranslation('search');
+  const {specialistId, serviceId, againFromId} = route.params;
+  const openTab = useOpenTab();
+  const query = useGetSpecialistQuery(specialistId);
+  const chosen = useChosenTime();
+  useDiaryWatch(specialistId);
+
+  const isWithdrawn = isGone(query.error);
+  const services =
+    query.currentData?.bookable && !isWithdrawn
+      ? query.currentData.services
+      : [];
+  const service = services.find(each => each.id === serviceId) ?? services[0];
+
+  const notBookable = (
+    <EmptyState
+      icon={CalendarOff}
+      title={t('specialist.notBookableTitle')}
+      message={t('specialist.notBookable')}
+      action={{
+        label: t('specialist.findAnother'),
+        onPress: () => openTab('Search'),
+      }}
+    />
+  );
+
+  return (
+    <Page
+      title={t('specialist.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner message={t('picker.offline')} />}
+      footer={
+        service && (
+          <ContinueBar
+            chosen={chosen}
+            service={service}
+            onContinue={start =>
+              navigation.navigate('Booking', {
+                specialistId,
+                serviceId: service.id,
+                start,
+                againFromId,
+              })
+            }
+          />
+        )
+      }>
+      {isWithdrawn ? (
+        notBookable
+      ) : (
+        <QueryState query={query}>
+          {specialist => (
+            <>
+              <Card>
+                <SpecialistSummary
+                  specialist={specialist}
+                  nameVariant="heading"
+                />
+              </Card>
+              {service ? (
+                <>
+                  <ServiceChoice
+                    services={services}
+                    value={service}
+                    onChange={({id}) => {
+                      if (id !== service.id) chosen.choose(null);
+                      navigation.setParams({serviceId: id});
+                    }}
+                  />
+                  <SlotPicker
+                    key={service.id}
+                    specialistId={specialistId}
+                    serviceId={service.id}
+                    value={chosen.start}
+                    onChange={chosen.choose}
+                    onVanish={chosen.lose}
+                  />
+                </>
+              ) : (
+                notBookable
+              )}
+              <AboutCard specialist={specialist} />
+              <Reviews specialistId={specialistId} />
+            </>
+          )}
+        </QueryState>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,30 @@
+import type {SpecialistDetail} from '@physio/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow, Text} from '@/components';
+import {Section} from '../../appointment/components/Section';
+
+interface Props {
+  specialist: SpecialistDetail;
+}
+
+export function AboutCard({specialist}: Props): ReactElement | null {
+  const {t} = useTranslation('search');
+  const {bio, city, modes} = specialist;
+  // Someone who only works online may have left a home address behind.
+  const address = modes.includes('in_person') ? specialist.address : null;
+  if (!bio && !address) return null;
+  return (
+    <Section title={t('specialist.about')}>
+      {bio ? <Text>{bio}</Text> : null}
+      {address ? (
+        <ListRow
+          icon={MapPin}
+          label={address}
+          detail={city && !address.includes(city) ? city : undefined}
+        />
+      ) : null}
+    </Section>
+  );
+}
