@@ -1,10 +1,18 @@
 import type {ReactElement} from 'react';
-import {Backdrop, KitProvider} from '@/components';
+import {Provider} from 'react-redux';
+import {KitProvider} from '@/components';
+import {Root} from '@/navigation/Root';
+import {restoreSession} from '@/store/session';
+import {store} from '@/store/store';
+
+void restoreSession();
 
 export function App(): ReactElement {
   return (
-    <KitProvider>
-      <Backdrop />
-    </KitProvider>
+    <Provider store={store}>
+      <KitProvider>
+        <Root />
+      </KitProvider>
+    </Provider>
   );
 }

@@ -1,5 +1,6 @@
 export type {QueryResult} from './queryResult';
 export {useAppointment} from './useAppointment';
+export {useAppSelector} from './useAppSelector';
 export {useDiaryWatch} from './useDiaryWatch';
 export {useImage} from './useImage';
 export {useConfirmDiscard, useLeaveGuard} from './useLeaveGuard';

@@ -1,10 +1,9 @@
 import type {Appointment} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useSelector} from 'react-redux';
 import {newestCopy} from '@/api/appointments/cached';
 import {appointmentsApi} from '@/api/appointments/queries';
-import type {RootState} from '@/store/store';
 import {isGone, type QueryResult} from './queryResult';
+import {useAppSelector} from './useAppSelector';
 import {useRefetchAtChange} from './useRefetchAtChange';
 
 /** One visit, kept current. A visit seen in any list opens at once, offline too. */
@@ -14,7 +13,7 @@ export function useAppointment(
   const {error, isFetching, refetch} = appointmentsApi.useGetAppointmentQuery(
     id ?? skipToken,
   );
-  const data = useSelector((state: RootState) =>
+  const data = useAppSelector(state =>
     id && !isGone(error) ? newestCopy(state.api.queries, id) : undefined,
   );
   useRefetchAtChange([data]);

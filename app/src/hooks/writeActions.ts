@@ -11,20 +11,17 @@ import {
 import {photoItem} from '@/api/outbox/items';
 import {tokenKeeper} from '@/api/session/TokenKeeper';
 import {appointmentTags} from '@/api/tags';
-import {keptFileUri} from '@/lib/upload';
+import {locatePhoto} from '@/lib/photos/store';
 import {cacheAppointment, refetch} from '@/store/cache';
 import {outbox} from '@/store/sync';
 
 /** Stores a photo for upload in the background. False if it could not be stored. */
-export async function queuePhoto(
-  uri: string,
-  target: PhotoTarget,
-): Promise<boolean> {
-  return outbox.add(await photoItem(uri, target));
+export function queuePhoto(uri: string, target: PhotoTarget): Promise<boolean> {
+  return outbox.add(photoItem(uri, target));
 }
 
 export function queuedPhotoUri(photo: PhotoItem): string {
-  return keptFileUri(photo.file);
+  return locatePhoto(photo.file);
 }
 
 /** Sends an item again. `fields` change a refused write's body, or a DELETE's query. */

@@ -21,6 +21,7 @@ type TabRoutes = {
 export type Routes = TabRoutes & {
   Settings: undefined;
   EditProfile: undefined;
+  EditPractice: undefined;
   Specialist: {specialistId: string; serviceId?: string; againFromId?: string};
   Reschedule: {appointmentId: string};
   SlotPreview: {serviceId?: string} | undefined;

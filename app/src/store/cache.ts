@@ -14,8 +14,9 @@ export function refetch(tags: readonly Tag[]): void {
 /** Empties the cache, on disk too, unless it is already this user's. */
 export async function giveCacheTo(userId: string | null): Promise<void> {
   if (userId !== null && store.getState().cacheOwner === userId) return;
-  store.dispatch(baseApi.util.resetApiState());
   store.dispatch(cacheOwnerChanged(userId));
+  // This also abandons the reads that are still under way.
+  store.dispatch(baseApi.util.resetApiState());
   await persistor.flush();
 }
 

@@ -4,6 +4,7 @@ import type {Failure, Result} from '@/api/http/types';
 import {Observable} from '@/api/observable';
 import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
 import {i18n} from '@/i18n';
+import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
 import {cacheUser, giveCacheTo} from './cache';
 import {cacheRestored} from './store';
@@ -62,4 +63,5 @@ export async function signUp(body: Registration): Promise<Failure | null> {
 export async function signOut(): Promise<void> {
   await outbox.wipe();
   await tokenKeeper.end();
+  await discardAllPhotos().catch(() => undefined);
 }

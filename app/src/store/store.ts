@@ -1,10 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {
   combineReducers,
   configureStore,
   createAction,
   createReducer,
   type Middleware,
+  type Reducer,
 } from '@reduxjs/toolkit';
 import {createTransform, persistReducer, persistStore} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
@@ -16,7 +17,7 @@ const CACHE_VERSION = 1;
 
 export const cacheOwnerChanged = createAction<string | null>('cacheOwner/set');
 
-const reducer = combineReducers({
+const slices = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   // Stored in one row with the cache, so the two can never disagree.
   cacheOwner: createReducer<string | null>(null, builder =>
@@ -24,7 +25,11 @@ const reducer = combineReducers({
   ),
 });
 
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = ReturnType<typeof slices>;
+
+/** Every slice, a future one too, starts afresh for a new owner. */
+const reducer: Reducer<RootState> = (state, action) =>
+  slices(cacheOwnerChanged.match(action) ? undefined : state, action);
 
 const storeKeptQueries = createTransform(
   ({queries}: {queries: Queries}) => ({queries: keptQueries(queries)}),
@@ -50,7 +55,7 @@ export const store = configureStore({
     {
       key: 'cache',
       version: CACHE_VERSION,
-      storage: AsyncStorage,
+      storage: createAsyncStorage('cache'),
       timeout: 0,
       transforms: [storeKeptQueries],
       stateReconciler: autoMergeLevel2,

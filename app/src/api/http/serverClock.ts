@@ -7,6 +7,6 @@ export function serverNow(): number {
 
 export function noteServerTime(header: unknown): void {
   if (typeof header !== 'string') return;
-  const time = Number(header) || Date.parse(header);
+  const time = Date.parse(header);
   if (Number.isFinite(time)) aheadMs = time - Date.now();
 }

@@ -1,3 +1,4 @@
+import {locatePhoto} from '@/lib/photos/store';
 import {call} from '../call';
 import type {Result} from '../http/types';
 import {uploadPhoto} from '../media/uploadPhoto';
@@ -12,7 +13,7 @@ export async function deliver(item: OutboxItem): Promise<Result<unknown>> {
     return call(name, request);
   }
   const sender = tokenKeeper.identity.get();
-  const upload = await uploadPhoto(item.file, item.clientId);
+  const upload = await uploadPhoto(locatePhoto(item.file), item.clientId);
   if (upload.error || tokenKeeper.identity.get() !== sender) return upload;
   return call('attachPhoto', {
     params: {id: item.appointmentId ?? ''},

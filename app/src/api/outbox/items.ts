@@ -1,7 +1,6 @@
 import {endpoints} from '@physio/contract';
 import {v4 as uuid} from 'uuid';
 import {i18n} from '@/i18n';
-import {keepFile} from '@/lib/upload';
 import type {RequestParts} from '../http/types';
 import type {
   OutboxItem,
@@ -43,20 +42,15 @@ export function writeItem<Name extends WriteName>(
   return {...item, name, request} as unknown as WriteItem;
 }
 
-export async function photoItem(
-  uri: string,
-  target: PhotoTarget,
-): Promise<PhotoItem> {
-  const clientId = uuid();
+export function photoItem(file: string, target: PhotoTarget): PhotoItem {
   return {
     ...UNSENT,
     ...target,
     name: 'photo',
     summary: i18n.t('sync:photo'),
-    clientId,
+    clientId: uuid(),
     attachClientId: uuid(),
-    // A file that cannot be kept becomes a refused item, so it is not lost unseen.
-    file: await keepFile(uri, clientId).catch(() => clientId),
+    file,
   };
 }
 

@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {discardFile} from '@/lib/upload';
+import {discardPhoto} from '@/lib/photos/store';
 import type {OutboxItem} from './types';
 
 // One row an item, so that two browser tabs never overwrite each other's writes.
@@ -11,7 +11,8 @@ function keyOf(userId: string, item: OutboxItem): string {
 
 async function removeRow(key: string, item: OutboxItem): Promise<void> {
   await rows.removeItem(key);
-  if (item.name === 'photo') await discardFile(item.file);
+  if (item.name === 'photo')
+    await discardPhoto(item.file).catch(() => undefined);
 }
 
 export function saveItem(userId: string, item: OutboxItem): Promise<void> {

@@ -7,28 +7,12 @@ import {
   type UploadReply,
 } from './types';
 
-// Only the name is stored, because iOS moves the app's folder on an update.
-function pathOf(file: string): string {
-  return `${BlobUtil.fs.dirs.DocumentDir}/${file}`;
+function pathOf(uri: string): string {
+  return uri.replace(/^file:\/\//, '');
 }
 
-/** Copies a photo out of the temporary folder, which the system may empty. */
-export async function keepFile(uri: string, id: string): Promise<string> {
-  const file = `upload-${id}.jpg`;
-  await BlobUtil.fs.cp(decodeURI(uri.replace(/^file:\/\//, '')), pathOf(file));
-  return file;
-}
-
-export function keptFileUri(file: string): string {
-  return `file://${pathOf(file)}`;
-}
-
-export function hasFile(file: string): Promise<boolean> {
-  return BlobUtil.fs.exists(pathOf(file));
-}
-
-export async function discardFile(file: string): Promise<void> {
-  if (await hasFile(file)) await BlobUtil.fs.unlink(pathOf(file));
+export function hasFile(uri: string): Promise<boolean> {
+  return BlobUtil.fs.exists(pathOf(uri));
 }
 
 /** Rejects only when no reply came. */

@@ -6,22 +6,8 @@ import {
   type UploadReply,
 } from './types';
 
-// In a browser a file is a data: URL, so it is kept wherever its reference is.
-
-export async function keepFile(uri: string): Promise<string> {
-  return uri;
-}
-
-export function keptFileUri(file: string): string {
-  return file;
-}
-
-export async function hasFile(file: string): Promise<boolean> {
-  return file.startsWith('data:');
-}
-
-export function discardFile(): Promise<void> {
-  return Promise.resolve();
+export async function hasFile(uri: string): Promise<boolean> {
+  return uri.startsWith('data:');
 }
 
 // Decoded by hand, as the page's content policy forbids fetching a data: URL.

@@ -1,7 +1,7 @@
 export interface Upload {
   url: string;
   headers: Record<string, string>;
-  /** What `keepFile` returned. */
+  /** A file:// address on phones, and a data: URL in a browser. */
   file: string;
 }
 

@@ -1,0 +1,77 @@
+import type {AppRole} from '@physio/contract';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TabBar} from '@/components';
+import {useTheme} from '@/themes';
+import {linking} from './linking';
+import {tabRouteName, type Routes} from './routes';
+import {SCREENS, SHELLS, TAB_ICONS} from './shells';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+const NO_HEADER = {headerShown: false};
+
+function TabStack({names}: {names: (keyof Routes)[]}): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      {names.map(name => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name] as ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+interface Props {
+  role: AppRole;
+  /** The user has just finished onboarding. */
+  isNew: boolean;
+}
+
+/** One role's tabs, each with its own stack. */
+export function Shell({role, isNew}: Props): ReactElement {
+  const {t} = useTranslation('home');
+  const {scheme, colors} = useTheme();
+  const {tabs, opensOn, afterOnboarding, pushed} = SHELLS[role];
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {...DefaultTheme.colors, background: colors.well},
+  };
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{enabled: false}}>
+      <Tabs.Navigator
+        initialRouteName={tabRouteName(isNew ? afterOnboarding : opensOn)}
+        backBehavior="initialRoute"
+        screenOptions={NO_HEADER}
+        tabBar={props => <TabBar {...props} />}>
+        {tabs.map(tab => {
+          const TabIcon = TAB_ICONS[tab];
+          return (
+            <Tabs.Screen
+              key={tab}
+              name={tabRouteName(tab)}
+              options={{
+                title: t(`tabs.${tab}`),
+                tabBarIcon: ({color, size}) => (
+                  <TabIcon color={color} size={size} />
+                ),
+              }}>
+              {() => <TabStack names={[tab, ...pushed]} />}
+            </Tabs.Screen>
+          );
+        })}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

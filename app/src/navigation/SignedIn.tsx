@@ -1,0 +1,27 @@
+import type {AppRole} from '@physio/contract';
+import {useState, type ReactElement} from 'react';
+import {useGetMeQuery} from '@/api/account/queries';
+import {MeContext} from '@/hooks/useMe';
+import {AccountLoadingScreen} from '@/screens/account/AccountLoadingScreen';
+import {OnboardingScreen} from '@/screens/account/OnboardingScreen';
+import {useLateOutcomeToasts} from '@/screens/sync/useLateOutcomeToasts';
+import {Shell} from './Shell';
+
+export function SignedIn({role}: {role: AppRole}): ReactElement {
+  const query = useGetMeQuery();
+  const me = query.currentData;
+  const [isNew, setIsNew] = useState(false);
+  if (me?.onboarded === false && !isNew) setIsNew(true);
+  useLateOutcomeToasts();
+
+  if (!me) return <AccountLoadingScreen query={query} />;
+  return (
+    <MeContext value={me}>
+      {me.onboarded ? (
+        <Shell role={role} isNew={isNew} />
+      ) : (
+        <OnboardingScreen role={role} />
+      )}
+    </MeContext>
+  );
+}

@@ -1,0 +1,71 @@
+import type {ProfileInput} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetMyProfileQuery} from '@/api';
+import {Page, useConfirm} from '@/components';
+import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {QueryState} from '../sync/components/QueryState';
+import {PracticeFields} from './components/PracticeFields';
+import {SaveBar} from './components/SaveBar';
+import {reportSave} from './reportSave';
+import {usePracticeForm} from './usePracticeForm';
+
+export function EditPracticeScreen({
+  navigation,
+}: ScreenProps<'EditPractice'>): ReactElement {
+  const {t} = useTranslation(['account', 'common']);
+  const confirm = useConfirm();
+  const write = useWrite();
+  const query = useGetMyProfileQuery();
+  const profile = query.currentData;
+  const form = usePracticeForm(profile);
+  const refusal = useRefusal(form);
+  const allowLeave = useLeaveGuard(form.formState.isDirty);
+
+  async function acceptsNewCheck(input: ProfileInput): Promise<boolean> {
+    const losesVerification =
+      profile?.status === 'verified' &&
+      (input.specialty !== profile.specialty || input.npi !== profile.npi);
+    return (
+      !losesVerification ||
+      confirm({
+        title: t('practice.reverify.title'),
+        message: t('practice.reverify.message'),
+        confirmLabel: t('practice.reverify.action'),
+      })
+    );
+  }
+
+  const save = form.handleSubmit(async input => {
+    if (!(await acceptsNewCheck(input))) return;
+    const summary = t('summary.practice');
+    const body = {...input, overVisits: 'ask'} as const;
+    const outcome = await write('putMyProfile', {body}, {summary});
+    if (!reportSave(outcome, refusal.show)) return;
+    allowLeave();
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  return (
+    <Page
+      title={t('settings.practice')}
+      onBack={() => navigation.goBack()}
+      banner={<OfflineBanner />}
+      footer={
+        profile && (
+          <SaveBar
+            control={form.control}
+            label={t('common:save')}
+            refusal={refusal.message}
+            onSave={save}
+          />
+        )
+      }>
+      <QueryState query={query}>
+        {() => <PracticeFields form={form} />}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import type {AppRole} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRefusal, useWrite} from '@/hooks';
+import {OnboardingPage} from './components/OnboardingPage';
+import {PersonFields} from './components/PersonFields';
+import {PracticeFields} from './components/PracticeFields';
+import {usePersonForm} from './usePersonForm';
+import {usePracticeForm} from './usePracticeForm';
+
+// Neither navigates: the tabs open once the server says that the user is onboarded.
+
+function PatientOnboarding(): ReactElement {
+  const {t} = useTranslation('account');
+  const write = useWrite();
+  const form = usePersonForm();
+  const refusal = useRefusal(form);
+  const save = form.handleSubmit(async body => {
+    const summary = t('summary.details');
+    const outcome = await write('updateMe', {body}, {summary});
+    if (outcome.status === 'refused') refusal.show(outcome.error);
+  });
+  return (
+    <OnboardingPage
+      role="patient"
+      control={form.control}
+      refusal={refusal.message}
+      onSave={save}>
+      <PersonFields form={form} />
+    </OnboardingPage>
+  );
+}
+
+function SpecialistOnboarding(): ReactElement {
+  const {t} = useTranslation('account');
+  const write = useWrite();
+  const form = usePracticeForm();
+  const refusal = useRefusal(form);
+  const save = form.handleSubmit(async body => {
+    const summary = t('summary.practice');
+    const outcome = await write('putMyProfile', {body}, {summary});
+    if (outcome.status === 'refused') refusal.show(outcome.error);
+  });
+  return (
+    <OnboardingPage
+      role="specialist"
+      control={form.control}
+      refusal={refusal.message}
+      onSave={save}>
+      <PracticeFields form={form} />
+    </OnboardingPage>
+  );
+}
+
+export function OnboardingScreen({role}: {role: AppRole}): ReactElement {
+  return role === 'patient' ? <PatientOnboarding /> : <SpecialistOnboarding />;
+}

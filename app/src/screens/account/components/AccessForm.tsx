@@ -1,0 +1,112 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  credentials,
+  limits,
+  registration,
+  type AppRole,
+  type Credentials,
+  type Registration,
+} from '@physio/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useEffect, type ReactElement} from 'react';
+import {Controller, useForm, type Resolver} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Banner, Button, FormTextField} from '@/components';
+import {useRefusal} from '@/hooks';
+import {signIn, signUp} from '@/store/session';
+import {RoleChoice} from './RoleChoice';
+
+export type AccessMode = 'signIn' | 'signUp';
+
+interface AccessValues extends Credentials {
+  displayName: string;
+  role: AppRole | null;
+}
+
+/** One form for both modes, so that switching keeps what was typed. */
+export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
+  const {t} = useTranslation('account');
+  const isNew = mode === 'signUp';
+  const form = useForm<AccessValues, unknown, Credentials | Registration>({
+    resolver: zodResolver(isNew ? registration : credentials) as Resolver<
+      AccessValues,
+      unknown,
+      Credentials | Registration
+    >,
+    defaultValues: {role: null, displayName: '', email: '', password: ''},
+  });
+  const {control, clearErrors, setFocus} = form;
+  const refusal = useRefusal(form);
+  useEffect(() => clearErrors(), [mode, clearErrors]);
+
+  const submit = form.handleSubmit(async body => {
+    const failure = await ('role' in body ? signUp(body) : signIn(body));
+    if (failure) refusal.show(failure);
+  });
+
+  return (
+    <>
+      {isNew && (
+        <>
+          <Controller
+            control={control}
+            name="role"
+            render={({field, fieldState}) => (
+              <RoleChoice
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+          <FormTextField
+            control={control}
+            name="displayName"
+            label={t('field.name')}
+            icon={UserRound}
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('email')}
+          />
+        </>
+      )}
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('field.email')}
+        icon={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        password
+        control={control}
+        name="password"
+        label={t('field.password')}
+        hint={
+          isNew
+            ? t('field.passwordHint', {count: limits.minPasswordChars})
+            : undefined
+        }
+        icon={KeyRound}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      {refusal.message && <Banner tone="danger" message={refusal.message} />}
+      <Button
+        className="mt-1"
+        label={t(`welcome.submit.${mode}`)}
+        busy={form.formState.isSubmitting}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, FormTextField} from '@/components';
+import {useMe} from '@/hooks';
+import type {PersonForm} from '../usePersonForm';
+
+export function PersonFields({
+  form: {control},
+}: {
+  form: PersonForm;
+}): ReactElement {
+  const {t} = useTranslation('account');
+  const {role} = useMe();
+  return (
+    <Card className="gap-3">
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('field.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      {role === 'patient' && (
+        <>
+          <FormTextField
+            control={control}
+            name="birthYear"
+            label={t('field.birthYear')}
+            hint={t('field.birthYearHint')}
+            inputMode="numeric"
+            autoComplete="birthdate-year"
+          />
+          <FormTextField
+            control={control}
+            name="city"
+            label={t('field.optionalCity')}
+            hint={t('field.cityHint')}
+            autoCapitalize="words"
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Settings from 'lucide-react-native/icons/settings';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Page,
+  Text,
+} from '@/components';
+import {useMe} from '@/hooks';
+import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import {BookingWriteActions} from '../booking/components/BookingWriteActions';
+import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {QueryState} from '../sync/components/QueryState';
+import {WaitingWrites} from '../sync/components/WaitingWrites';
+import {AttentionCard} from './components/AttentionCard';
+import {LastVisitCard} from './components/LastVisitCard';
+import {NextVisitCard} from './components/NextVisitCard';
+import {useHomeVisits} from './useHomeVisits';
+
+export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
+  const {t} = useTranslation(['home', 'common']);
+  const {displayName} = useMe();
+  const openTab = useOpenTab();
+  const {upcoming, needAction, last, refresh} = useHomeVisits();
+
+  return (
+    <Page title={t('tabs.Home')} banner={<OfflineBanner />} onRefresh={refresh}>
+      <Card
+        padding="none"
+        className="flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1.5">
+        <Avatar size="small" name={displayName} />
+        <Text variant="heading" color="accentText" className="flex-1">
+          {displayName}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon={Settings}
+          label={t('common:settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Card>
+      <WaitingWrites actions={item => <BookingWriteActions item={item} />} />
+      {needAction.map(visit => (
+        <AttentionCard key={visit.id} visit={visit} />
+      ))}
+      <QueryState query={upcoming}>
+        {([next, ...later]) =>
+          next ? (
+            <NextVisitCard visit={next} later={later} />
+          ) : (
+            <EmptyState
+              icon={CalendarPlus}
+              title={t('none.title')}
+              message={t('none.message')}
+              action={{
+                label: t('none.find'),
+                variant: needAction.length > 0 ? 'tinted' : 'filled',
+                onPress: () => openTab('Search'),
+              }}
+            />
+          )
+        }
+      </QueryState>
+      {last && <LastVisitCard visit={last} />}
+      <Card padding="rows">
+        <ListRow
+          icon={Dumbbell}
+          label={t('workouts.title')}
+          detail={t('workouts.message')}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import type {Appointment} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/components';
+import {formatPrice, formatTime} from '@/i18n/format';
+import {paymentStandingOf} from '../../appointment/standing';
+import {useAppointmentActions} from '../../appointment/useAppointmentActions';
+import {formatStart} from '../../picker/practiceClock';
+import {VisitSummary} from './VisitSummary';
+
+const NEXT_STEPS = ['pay', 'book_again'] as const;
+
+/** A hold that waits for payment, or a visit that the other side cancelled. */
+export function AttentionCard({visit}: {visit: Appointment}): ReactElement {
+  const {t} = useTranslation(['home', 'appointment']);
+  const {buttonFor} = useAppointmentActions();
+  const {holdExpiresAt, cancelReason, specialistName: name} = visit;
+  const step = NEXT_STEPS.find(action => visit.actions.includes(action));
+  const money = t('appointment:payment.line', {
+    state: t(`appointment:payment.${paymentStandingOf(visit)}`),
+    price: formatPrice(visit.priceMinor, visit.currency),
+  });
+
+  return (
+    <VisitSummary
+      visit={visit}
+      label={
+        holdExpiresAt
+          ? t('attention.hold', {time: formatTime(holdExpiresAt)})
+          : t('attention.cancelled')
+      }
+      title={formatStart(visit.start)}
+      lines={[
+        cancelReason
+          ? t(`appointment:notice.patient.${cancelReason}`, {name})
+          : t('attention.line', {name, service: visit.serviceName}),
+        visit.paymentMethod === 'online' ? money : undefined,
+      ]}
+      lead={step && <Button {...buttonFor(step, visit)} />}
+    />
+  );
+}

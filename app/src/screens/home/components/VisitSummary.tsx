@@ -1,0 +1,54 @@
+import type {Appointment} from '@physio/contract';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Card, Text} from '@/components';
+import {useAppNavigation} from '@/navigation/routes';
+
+interface Props {
+  visit: Appointment;
+  label: string;
+  title: string;
+  lines: (string | undefined)[];
+  /** Stands before the Details button. */
+  lead?: ReactNode;
+  /** Stands after it. */
+  children?: ReactNode;
+}
+
+/** The shape that all of Home's cards about a visit share. */
+export function VisitSummary({
+  visit,
+  label,
+  title,
+  lines,
+  lead,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useAppNavigation();
+  return (
+    <Card role="group" aria-label={label} className="gap-3">
+      <View className="gap-0.5">
+        <Text variant="label">{label}</Text>
+        <Text variant="heading">{title}</Text>
+        {lines.filter(Boolean).map(line => (
+          <Text key={line} variant="detail">
+            {line}
+          </Text>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {lead}
+        <Button
+          variant="tinted"
+          label={t('details')}
+          onPress={() =>
+            navigation.navigate('Appointment', {appointmentId: visit.id})
+          }
+        />
+        {children}
+      </View>
+    </Card>
+  );
+}

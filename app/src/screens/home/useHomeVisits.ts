@@ -1,0 +1,43 @@
+import type {Appointment} from '@physio/contract';
+import {useListAppointmentsQuery} from '@/api';
+import {useRefetchAtChange, useServerNow, type QueryResult} from '@/hooks';
+
+const TICK_MS = 30_000;
+// A missed or unmarked visit may hide the last one that can be booked again.
+const RECENT_VISITS = 5;
+
+interface HomeVisits {
+  /** Without unpaid holds, which are not visits yet. */
+  upcoming: QueryResult<Appointment[]>;
+  needAction: Appointment[];
+  last: Appointment | undefined;
+  refresh: () => Promise<unknown>;
+}
+
+export function useHomeVisits(): HomeVisits {
+  const now = useServerNow(TICK_MS);
+  const upcoming = useListAppointmentsQuery({view: 'upcoming'});
+  const needAction = useListAppointmentsQuery({view: 'needs_action'});
+  const past = useListAppointmentsQuery({view: 'past', first: RECENT_VISITS});
+  useRefetchAtChange(upcoming.currentData);
+
+  // A list read from the cache offline can hold what has since run out.
+  const current = ({end, holdExpiresAt}: Appointment): boolean =>
+    Date.parse(holdExpiresAt ?? end) > now;
+
+  return {
+    upcoming: {
+      ...upcoming,
+      currentData: upcoming.currentData?.filter(
+        visit =>
+          current(visit) &&
+          visit.status !== 'cancelled' &&
+          !visit.actions.includes('pay'),
+      ),
+    },
+    needAction: needAction.currentData?.filter(current) ?? [],
+    last: past.currentData?.find(visit => visit.actions.includes('book_again')),
+    refresh: () =>
+      Promise.all([upcoming, needAction, past].map(query => query.refetch())),
+  };
+}

@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '@/components';
+import {lateOutcome} from '@/store/sync';
+
+/** Tells, on whatever screen is open, how a write that had waited ended. */
+export function useLateOutcomeToasts(): void {
+  const {t} = useTranslation('sync');
+  useEffect(
+    () =>
+      lateOutcome.subscribe(item => {
+        if (!item) return;
+        const {summary, error, name} = item;
+        if (error) showToast(t('late.refused', {summary}), 'danger');
+        else if (name !== 'photo') showToast(t('late.done', {summary}), 'info');
+      }),
+    [t],
+  );
+}
