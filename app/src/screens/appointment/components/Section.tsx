@@ -11,7 +11,7 @@ interface Props {
 /** A card under a heading. */
 export function Section({title, note, children}: Props): ReactElement {
   return (
-    <Card className="gap-3">
+    <Card role="region" aria-label={title} className="gap-3">
       <View>
         <Text role="heading" aria-level={2} variant="strong">
           {title}

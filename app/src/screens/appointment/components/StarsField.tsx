@@ -8,12 +8,12 @@ import {useColors} from '@/themes';
 const STARS = [1, 2, 3, 4, 5];
 
 interface Props {
-  value: number | undefined;
+  value: number;
   error?: string;
   onChange: (stars: number) => void;
 }
 
-export function StarsField({value = 0, error, onChange}: Props): ReactElement {
+export function StarsField({value, error, onChange}: Props): ReactElement {
   const {t} = useTranslation('appointment');
   const colors = useColors();
   const label = t('review.stars');

@@ -1,0 +1,77 @@
+import type {Appointment} from '@physio/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ButtonProps} from '@/components';
+import {useAppointment} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {WriteCard} from '../sync/components/WriteCard';
+import {layOutActions, type ShownAction} from './actionLayout';
+import {ActionButtons} from './components/ActionButtons';
+import {AppointmentPage} from './components/AppointmentPage';
+import {HistoryCard} from './components/HistoryCard';
+import {NotesCard} from './components/NotesCard';
+import {ReviewSheet} from './components/ReviewSheet';
+import {StandingNotice} from './components/StandingNotice';
+import {SurveyCard} from './components/SurveyCard';
+import {SurveyPhotos} from './components/SurveyPhotos';
+import {VisitCard} from './components/VisitCard';
+import {useAppointmentActions} from './useAppointmentActions';
+import {outdatesActions, useUnsentChanges} from './useUnsentChanges';
+import {useViewer} from './useViewer';
+
+export function AppointmentScreen({
+  route,
+}: ScreenProps<'Appointment'>): ReactElement {
+  const {t} = useTranslation('appointment');
+  const {appointmentId} = route.params;
+  const query = useAppointment(appointmentId);
+  const viewer = useViewer();
+  const actions = useAppointmentActions();
+  const unsent = useUnsentChanges(appointmentId);
+  const [reviewing, setReviewing] = useState(false);
+  const visit = query.currentData;
+  const layout =
+    visit && !unsent.some(outdatesActions) ? layOutActions(visit) : undefined;
+
+  function buttonFor(
+    action: ShownAction,
+    appointment: Appointment,
+  ): ButtonProps {
+    return action === 'review'
+      ? {label: t('action.review'), onPress: () => setReviewing(true)}
+      : actions.buttonFor(action, appointment);
+  }
+
+  return (
+    <AppointmentPage
+      title={t('title')}
+      query={query}
+      action={visit && layout?.main && buttonFor(layout.main, visit)}>
+      {appointment => (
+        <>
+          {unsent.map(item => (
+            <WriteCard key={item.clientId} item={item} />
+          ))}
+          <StandingNotice appointment={appointment} viewer={viewer} />
+          <VisitCard appointment={appointment} viewer={viewer}>
+            <ActionButtons
+              actions={layout?.others ?? []}
+              buttonFor={action => buttonFor(action, appointment)}
+            />
+          </VisitCard>
+          <SurveyCard survey={appointment.survey} viewer={viewer}>
+            <SurveyPhotos editing appointment={appointment} />
+          </SurveyCard>
+          <NotesCard key={`notes-${appointmentId}`} appointment={appointment} />
+          <HistoryCard appointment={appointment} viewer={viewer} />
+          <ReviewSheet
+            key={`review-${appointmentId}`}
+            appointment={appointment}
+            open={reviewing}
+            onClose={() => setReviewing(false)}
+          />
+        </>
+      )}
+    </AppointmentPage>
+  );
+}

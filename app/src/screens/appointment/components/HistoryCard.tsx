@@ -1,0 +1,60 @@
+import type {Appointment, AppointmentEvent, AppRole} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useGetHistoryQuery} from '@/api';
+import {Text} from '@/components';
+import {formatStart} from '../../picker/practiceClock';
+import {QueryState} from '../../sync/components/QueryState';
+import {otherPartyName} from '../standing';
+import {Section} from './Section';
+
+interface Props {
+  appointment: Appointment;
+  viewer: AppRole;
+}
+
+export function HistoryCard({appointment, viewer}: Props): ReactElement {
+  const {t} = useTranslation('appointment');
+  const history = useGetHistoryQuery(appointment.id);
+
+  function who({by}: AppointmentEvent): string {
+    if (by === viewer) return t('history.you');
+    if (by === 'admin' || by === 'system') return t(`history.${by}`);
+    return otherPartyName(appointment, viewer);
+  }
+
+  function what({kind, fromStart, toStart}: AppointmentEvent): string {
+    return t(`history.${kind}`, {
+      from: fromStart && formatStart(fromStart),
+      to: toStart && formatStart(toStart),
+    });
+  }
+
+  return (
+    <Section title={t('history.title')}>
+      <QueryState query={history}>
+        {events => (
+          <View role="list" className="gap-2.5">
+            {events.map((event, index) => (
+              <View key={index} role="listitem" className="flex-row gap-3">
+                <View className="mt-1.5 h-2 w-2 rounded-full bg-accent" />
+                <View className="flex-1">
+                  <Text variant="detail" color="ink">
+                    {what(event)}
+                  </Text>
+                  <Text variant="label">
+                    {t('history.line', {
+                      who: who(event),
+                      when: formatStart(event.at),
+                    })}
+                  </Text>
+                </View>
+              </View>
+            ))}
+          </View>
+        )}
+      </QueryState>
+    </Section>
+  );
+}

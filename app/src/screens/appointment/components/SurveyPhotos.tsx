@@ -1,0 +1,55 @@
+import {limits, type Appointment} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {Banner} from '@/components';
+import {sendPhotos} from '../sendPhotos';
+import {useQueuedPhotos} from '../useQueuedPhotos';
+import {PhotoButtons} from './PhotoButtons';
+import {PhotoRow} from './PhotoRow';
+import {QueuedPhoto} from './QueuedPhoto';
+import {StoredPhoto} from './StoredPhoto';
+
+interface Props {
+  appointment: Appointment;
+  /** Offers adding and removing, as far as the server allows them. */
+  editing?: boolean;
+}
+
+/** The survey's photos, then those still on their way. */
+export function SurveyPhotos({
+  appointment,
+  editing = false,
+}: Props): ReactElement {
+  const {id: appointmentId, survey, actions} = appointment;
+  const queued = useQueuedPhotos(appointmentId);
+  const editable = editing && actions.includes('edit_photos');
+  const stored = survey.photoUrls.length;
+  const refusal = queued.find(item => item.error)?.error;
+  return (
+    <>
+      <PhotoRow>
+        {survey.photoUrls.map((url, index) => (
+          <StoredPhoto
+            key={url}
+            appointment={appointment}
+            url={url}
+            number={index + 1}
+            removable={editable}
+          />
+        ))}
+        {queued.map((item, index) => (
+          <QueuedPhoto
+            key={item.clientId}
+            item={item}
+            number={stored + index + 1}
+          />
+        ))}
+      </PhotoRow>
+      {refusal && <Banner tone="danger" message={refusal.message} />}
+      {editable && stored + queued.length < limits.surveyPhotos && (
+        <PhotoButtons
+          onPhoto={uri => void sendPhotos([uri], {appointmentId})}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import type {PhotoItem} from '@/api';
+import {useOutbox} from '@/hooks';
+
+/** A visit's photos that wait or were refused. */
+export function useQueuedPhotos(appointmentId: string): PhotoItem[] {
+  return useOutbox({names: ['photo'], appointmentId}).filter(
+    item => item.status !== 'done',
+  );
+}

@@ -1,0 +1,135 @@
+import type {Service, SpecialistDetail, Survey} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {serverNow, useGetFeaturesQuery} from '@/api';
+import {ActionBar, Banner, Button, dayOf, Page} from '@/components';
+import {formatPrice} from '@/i18n/format';
+import type {Routes} from '@/navigation/routes';
+import {Section} from '../../appointment/components/Section';
+import {AlternativesSheet} from '../../picker/components/AlternativesSheet';
+import {formatStart} from '../../picker/practiceClock';
+import {OfflineBanner} from '../../sync/components/OfflineBanner';
+import {expectedPayment} from '../terms';
+import {useBookingSubmit} from '../useBookingSubmit';
+import {useBookingTime} from '../useBookingTime';
+import {useSurveyForm} from '../useSurveyForm';
+import {DraftPhotos} from './DraftPhotos';
+import {SuggestedTimes} from './SuggestedTimes';
+import {SurveyFields} from './SurveyFields';
+import {TermsCard} from './TermsCard';
+import {VisitSummary} from './VisitSummary';
+
+interface Props {
+  params: Routes['Booking'];
+  specialist: SpecialistDetail;
+  service: Service;
+  prefill: Survey | undefined;
+  onBack: () => void;
+  onSeeAll: () => void;
+}
+
+export function BookingForm({
+  params,
+  specialist,
+  service,
+  prefill,
+  onBack,
+  onSeeAll,
+}: Props): ReactElement {
+  const {t} = useTranslation(['booking', 'common']);
+  const today = dayOf(serverNow());
+  const form = useSurveyForm({today, prefill, againFromId: params.againFromId});
+  const {start, practiceOffsetMin, rebooking, choose} = useBookingTime(params);
+  const {book, busy, lost, setLost, refusal} = useBookingSubmit(
+    form,
+    specialist,
+    service,
+  );
+  const features = useGetFeaturesQuery().currentData;
+  const payment = expectedPayment(service.priceMinor, features);
+  // The marked fields may be scrolled out of view.
+  const {root: _refusal, ...fieldErrors} = form.formState.errors;
+  const problem =
+    Object.keys(fieldErrors).length > 0 ? t('survey.incomplete') : refusal;
+
+  return (
+    <Page
+      title={t('title')}
+      onBack={onBack}
+      banner={
+        problem ? (
+          <Banner tone="danger" message={problem} />
+        ) : (
+          <OfflineBanner message={t('offline')} />
+        )
+      }
+      footer={
+        start !== undefined && (
+          <ActionBar
+            title={formatStart(start)}
+            detail={t(`book.price.${payment}`, {
+              price: formatPrice(service.priceMinor, service.currency),
+            })}
+            action={{
+              label: t(payment === 'online' ? 'book.online' : 'book.request'),
+              busy,
+              onPress: () => void book(start),
+            }}
+          />
+        )
+      }>
+      <VisitSummary
+        serviceName={service.name}
+        specialistName={specialist.displayName}
+        address={specialist.address}
+        terms={service}
+        start={rebooking ? undefined : start}
+        practiceOffsetMin={practiceOffsetMin}>
+        {!rebooking && (
+          <Button
+            variant="tinted"
+            label={t('common:change')}
+            aria-label={t('summary.changeTime')}
+            onPress={onSeeAll}
+          />
+        )}
+      </VisitSummary>
+      {rebooking && (
+        <SuggestedTimes
+          rebooking={rebooking}
+          chosen={start}
+          onChoose={choose}
+          onSeeAll={onSeeAll}
+        />
+      )}
+      <Section
+        title={t('survey.title')}
+        note={t(prefill ? 'again.prefilled' : 'survey.private')}>
+        <SurveyFields control={form.control} today={today} />
+        <DraftPhotos />
+      </Section>
+      {start !== undefined && (
+        <TermsCard
+          service={service}
+          specialistName={specialist.displayName}
+          payment={payment}
+          start={start}
+        />
+      )}
+      <AlternativesSheet
+        purpose="book"
+        lost={lost}
+        busy={busy}
+        onChoose={alternative => {
+          choose(alternative);
+          void book(alternative);
+        }}
+        onSeeAll={() => {
+          setLost(null);
+          onSeeAll();
+        }}
+        onClose={() => setLost(null)}
+      />
+    </Page>
+  );
+}

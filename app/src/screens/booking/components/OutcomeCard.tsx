@@ -1,0 +1,62 @@
+import type {Appointment} from '@physio/contract';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, classes, Icon, Text, type Glyph} from '@/components';
+import {toneSurfaces} from '@/components/tones';
+import {formatPrice} from '@/i18n/format';
+import type {Tone} from '@/themes';
+import {outcomeOf, type Outcome} from '../outcome';
+
+const LOOKS: Record<Outcome, {icon: Glyph; tone: Tone}> = {
+  paid: {icon: Check, tone: 'success'},
+  confirmed: {icon: Check, tone: 'success'},
+  requested: {icon: Hourglass, tone: 'info'},
+  unpaid: {icon: Hourglass, tone: 'warning'},
+  expired: {icon: TimerOff, tone: 'warning'},
+  lateCharge: {icon: TimerOff, tone: 'warning'},
+  cancelled: {icon: CalendarX, tone: 'neutral'},
+  over: {icon: CalendarCheck, tone: 'neutral'},
+};
+
+interface Props {
+  appointment: Appointment;
+}
+
+export function OutcomeCard({appointment}: Props): ReactElement {
+  const {t} = useTranslation('booking');
+  const outcome = outcomeOf(appointment);
+  const {icon, tone} = LOOKS[outcome];
+  return (
+    <Card
+      padding="none"
+      aria-live="polite"
+      className="items-center gap-1 px-5 py-5">
+      <View
+        className={classes(
+          'mb-1.5 h-16 w-16 items-center justify-center rounded-full',
+          toneSurfaces[tone],
+        )}>
+        <Icon icon={icon} color={tone} size={32} />
+      </View>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        className="text-center">
+        {t(`outcome.${outcome}.title`)}
+      </Text>
+      <Text variant="detail" className="text-center">
+        {t(`outcome.${outcome}.message`, {
+          name: appointment.specialistName,
+          price: formatPrice(appointment.priceMinor, appointment.currency),
+        })}
+      </Text>
+    </Card>
+  );
+}

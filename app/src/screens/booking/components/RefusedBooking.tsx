@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ItemOf} from '@/api';
+import {Button, showToast} from '@/components';
+import {dismissWrite, retryWrite, useOutbox} from '@/hooks';
+import {changeSurveyDraft} from '@/hooks/useSurveyDraft';
+import {useAppNavigation} from '@/navigation/routes';
+import {
+  AlternativesSheet,
+  lostTimeOf,
+} from '../../picker/components/AlternativesSheet';
+import {useBookingAttempt} from '../useBookingAttempt';
+import {useShowBooked} from '../useShowBooked';
+
+interface Props {
+  item: ItemOf<'book'>;
+}
+
+/** The way on from a booking that waited in the outbox and was then refused. */
+export function RefusedBooking({item}: Props): ReactElement {
+  const {t} = useTranslation('booking');
+  const navigation = useAppNavigation();
+  const showBooked = useShowBooked();
+  const {clientId, error, specialistId} = item;
+  const {start, serviceId, survey, ...offer} = item.request.body;
+  const hasPhotos = useOutbox({names: ['photo']}).some(
+    photo => photo.bookingClientId === clientId,
+  );
+  const {book, busy, lost, setLost} = useBookingAttempt({
+    seenPrice: {
+      priceMinor: offer.expectedPriceMinor ?? 0,
+      currency: offer.expectedCurrency ?? '',
+    },
+    send: fields => retryWrite(item, fields),
+    onOutcome(outcome) {
+      if (outcome.status === 'done') showBooked(outcome.reply);
+    },
+  });
+  const lostTime = error ? lostTimeOf(error, start) : null;
+
+  function openPicker(): void {
+    if (specialistId === undefined) return;
+    changeSurveyDraft({answers: survey, againFromId: undefined});
+    if (hasPhotos) showToast(t('queued.photosDropped'), 'warning');
+    void dismissWrite(item);
+    navigation.navigate('Specialist', {specialistId, serviceId});
+  }
+
+  if (error?.price)
+    return (
+      <Button
+        variant="tinted"
+        label={t('queued.seePrice')}
+        onPress={() => void book(start)}
+      />
+    );
+  return (
+    <>
+      <Button
+        variant="tinted"
+        label={t('queued.anotherTime')}
+        onPress={lostTime ? () => setLost(lostTime) : openPicker}
+      />
+      <AlternativesSheet
+        purpose="book"
+        lost={lost}
+        busy={busy}
+        onChoose={chosen => void book(chosen)}
+        onSeeAll={openPicker}
+        onClose={() => setLost(null)}
+      />
+    </>
+  );
+}

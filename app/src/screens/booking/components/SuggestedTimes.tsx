@@ -1,0 +1,58 @@
+import type {Rebooking} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, ChoiceRow, Text} from '@/components';
+import type {QueryResult} from '@/hooks';
+import {Section} from '../../appointment/components/Section';
+import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
+import {QueryState} from '../../sync/components/QueryState';
+
+interface Props {
+  rebooking: QueryResult<Rebooking>;
+  chosen: string | undefined;
+  onChoose: (start: string) => void;
+  onSeeAll: () => void;
+}
+
+export function SuggestedTimes({
+  rebooking,
+  chosen,
+  onChoose,
+  onSeeAll,
+}: Props): ReactElement {
+  const {t} = useTranslation('booking');
+  return (
+    <Section title={t('again.title')}>
+      <QueryState query={rebooking}>
+        {({suggestions}) =>
+          suggestions.length === 0 ? (
+            <Text variant="detail">{t('again.none')}</Text>
+          ) : (
+            <View
+              role="radiogroup"
+              aria-label={t('again.title')}
+              className="gap-2">
+              {suggestions.map(({start, usual, practiceOffsetMin}) => (
+                <ChoiceRow
+                  key={start}
+                  label={formatStart(start)}
+                  detail={practiceTimeNote(start, practiceOffsetMin)}
+                  aside={usual ? t('again.usual') : undefined}
+                  selected={start === chosen}
+                  onPress={() => onChoose(start)}
+                />
+              ))}
+            </View>
+          )
+        }
+      </QueryState>
+      <Button
+        variant="ghost"
+        className="-my-1.5"
+        label={t('again.seeAll')}
+        onPress={onSeeAll}
+      />
+    </Section>
+  );
+}

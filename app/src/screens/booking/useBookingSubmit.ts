@@ -1,0 +1,71 @@
+import {
+  surveyInput,
+  type Service,
+  type SpecialistDetail,
+  type SurveyInput,
+} from '@physio/contract';
+import type {UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '@/components';
+import {useRefusal, useWrite} from '@/hooks';
+import {takeSurveyDraft} from '@/hooks/useSurveyDraft';
+import {useOpenTab} from '@/navigation/routes';
+import {sendPhotos} from '../appointment/sendPhotos';
+import {useBookingAttempt, type BookingAttempt} from './useBookingAttempt';
+import {useShowBooked} from './useShowBooked';
+
+interface BookingSubmit extends BookingAttempt {
+  /** A refusal that no field could show. */
+  refusal: string | undefined;
+}
+
+/** Books with the form's answers, then hands over the photos and moves on. */
+export function useBookingSubmit(
+  form: UseFormReturn<SurveyInput>,
+  specialist: SpecialistDetail,
+  service: Service,
+): BookingSubmit {
+  const {t} = useTranslation(['booking', 'sync']);
+  const write = useWrite();
+  const openTab = useOpenTab();
+  const showBooked = useShowBooked();
+  const refusal = useRefusal(form, path => path.replace('survey.', ''));
+
+  const attempt = useBookingAttempt({
+    seenPrice: service,
+    isReady: async () => {
+      form.clearErrors('root');
+      let valid = false;
+      await form.handleSubmit(() => (valid = true))();
+      return valid;
+    },
+    send(offer) {
+      const survey = surveyInput.parse(form.getValues());
+      return write(
+        'book',
+        {body: {...offer, serviceId: service.id, survey}},
+        {
+          specialistId: specialist.id,
+          summary: t('summary.title', {
+            service: service.name,
+            name: specialist.displayName,
+          }),
+        },
+      );
+    },
+    async onOutcome(outcome) {
+      if (outcome.status === 'refused') return refusal.show(outcome.error);
+      const {photos} = takeSurveyDraft();
+      if (outcome.status === 'done') {
+        await sendPhotos(photos, {appointmentId: outcome.reply.id});
+        return showBooked(outcome.reply);
+      }
+      await sendPhotos(photos, {bookingClientId: outcome.clientId});
+      showToast(t('sync:queued'), 'warning');
+      // Home shows the waiting booking, and later its outcome.
+      openTab('Home');
+    },
+  });
+
+  return {...attempt, refusal: refusal.message};
+}

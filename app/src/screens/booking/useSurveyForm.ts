@@ -1,0 +1,50 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {surveyInput, type Survey, type SurveyInput} from '@physio/contract';
+import {useEffect} from 'react';
+import {useForm, type UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {changeSurveyDraft, useSurveyDraft} from '@/hooks/useSurveyDraft';
+
+const BLANK = {onsetDate: '', pain: 5, description: ''};
+
+interface Options {
+  today: string;
+  /** The visit that is being booked again, and its survey. */
+  againFromId?: string;
+  prefill?: Survey;
+}
+
+/** The survey. It starts from the draft or the earlier visit, and keeps the draft current. */
+export function useSurveyForm({
+  today,
+  againFromId,
+  prefill,
+}: Options): UseFormReturn<SurveyInput> {
+  const {t} = useTranslation('booking');
+  const draft = useSurveyDraft();
+  const drafted = draft.againFromId === againFromId ? draft.answers : undefined;
+  const onsetDate = z
+    .string()
+    .min(1, t('survey.onsetMissing'))
+    .pipe(surveyInput.shape.onsetDate)
+    .refine(date => date <= today, t('survey.onsetFuture'));
+  const form = useForm<SurveyInput>({
+    resolver: zodResolver(surveyInput.extend({onsetDate})),
+    defaultValues: {...BLANK, ...(drafted ?? prefill)},
+  });
+
+  const {subscribe} = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback: ({values, name}) => {
+          // Only an edit names its field. A submit must not bring back a sent draft.
+          if (name) changeSurveyDraft({answers: {...values}, againFromId});
+        },
+      }),
+    [subscribe, againFromId],
+  );
+  return form;
+}
