@@ -1,0 +1,82 @@
+import type {Appointment} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, Button, Card, Sheet, Text} from '@/components';
+import {formatDateTimeRange, formatPrice} from '@/i18n/format';
+
+export type VisitsChoice = 'keep' | 'cancel';
+
+export interface VisitsQuestion {
+  visits: Appointment[];
+  /** The list is no longer the one that was answered. */
+  changed: boolean;
+}
+
+interface Props extends VisitsQuestion {
+  open: boolean;
+  sending: VisitsChoice | undefined;
+  /** With no choice, the edit is called off. */
+  onAnswer: (choice?: VisitsChoice) => void;
+}
+
+export function VisitsAffectedSheet({
+  visits,
+  changed,
+  open,
+  sending,
+  onAnswer,
+}: Props): ReactElement {
+  const {t} = useTranslation('calendar');
+  const count = visits.length;
+  const refunds = visits.some(visit => visit.refundOnCancel);
+  return (
+    <Sheet
+      open={open}
+      title={t('affected.title', {count})}
+      message={t('affected.message', {count})}
+      onClose={() => onAnswer()}>
+      {changed && <Banner tone="warning" message={t('affected.changed')} />}
+      <View role="list" className="gap-2">
+        {visits.map(visit => (
+          <Card
+            key={visit.id}
+            role="listitem"
+            surface="well"
+            padding="none"
+            className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
+            <View className="min-w-40 flex-1">
+              <Text variant="strong">{visit.patientName}</Text>
+              <Text variant="detail">
+                {formatDateTimeRange(visit.start, visit.end)}
+              </Text>
+            </View>
+            {visit.refundOnCancel && (
+              <Text variant="detail">
+                {t('affected.paid', {
+                  price: formatPrice(visit.priceMinor, visit.currency),
+                })}
+              </Text>
+            )}
+          </Card>
+        ))}
+      </View>
+      <Button
+        variant="danger"
+        label={t(refunds ? 'affected.cancelAndRefund' : 'affected.cancel', {
+          count,
+        })}
+        busy={sending === 'cancel'}
+        disabled={sending !== undefined}
+        onPress={() => onAnswer('cancel')}
+      />
+      <Button
+        variant="neutral"
+        label={t('affected.keep', {count})}
+        busy={sending === 'keep'}
+        disabled={sending !== undefined}
+        onPress={() => onAnswer('keep')}
+      />
+    </Sheet>
+  );
+}
