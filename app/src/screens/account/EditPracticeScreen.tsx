@@ -5,11 +5,11 @@ import {useGetMyProfileQuery} from '@/api';
 import {Page, useConfirm} from '@/components';
 import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
+import {useDiaryEdit} from '../calendar/useDiaryEdit';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {PracticeFields} from './components/PracticeFields';
 import {SaveBar} from './components/SaveBar';
-import {reportSave} from './reportSave';
 import {usePracticeForm} from './usePracticeForm';
 
 export function EditPracticeScreen({
@@ -18,6 +18,7 @@ export function EditPracticeScreen({
   const {t} = useTranslation(['account', 'common']);
   const confirm = useConfirm();
   const write = useWrite();
+  const editor = useDiaryEdit();
   const query = useGetMyProfileQuery();
   const profile = query.currentData;
   const form = usePracticeForm(profile);
@@ -41,9 +42,12 @@ export function EditPracticeScreen({
   const save = form.handleSubmit(async input => {
     if (!(await acceptsNewCheck(input))) return;
     const summary = t('summary.practice');
-    const body = {...input, overVisits: 'ask'} as const;
-    const outcome = await write('putMyProfile', {body}, {summary});
-    if (!reportSave(outcome, refusal.show)) return;
+    // A new zone moves the working hours, which may leave visits outside them.
+    const accepted = await editor.save(
+      edit => write('putMyProfile', {body: {...input, ...edit}}, {summary}),
+      {done: t('saved'), onRefusal: refusal.show},
+    );
+    if (!accepted) return;
     allowLeave();
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -66,6 +70,7 @@ export function EditPracticeScreen({
       <QueryState query={query}>
         {() => <PracticeFields form={form} />}
       </QueryState>
+      {editor.sheet}
     </Page>
   );
 }

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Page} from '@/components';
 import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
+import {announce} from '../calendar/announce';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {PersonFields} from './components/PersonFields';
 import {SaveBar} from './components/SaveBar';
-import {reportSave} from './reportSave';
 import {usePersonForm} from './usePersonForm';
 
 export function EditProfileScreen({
@@ -21,7 +21,7 @@ export function EditProfileScreen({
   const save = form.handleSubmit(async body => {
     const summary = t('summary.details');
     const outcome = await write('updateMe', {body}, {summary});
-    if (!reportSave(outcome, refusal.show)) return;
+    if (!announce(outcome, {done: t('saved'), onRefusal: refusal.show})) return;
     allowLeave();
     if (navigation.isFocused()) navigation.goBack();
   });

@@ -11,8 +11,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useEffect, type ReactElement} from 'react';
-import {Controller, useForm, type Resolver} from 'react-hook-form';
+import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {Banner, Button, FormTextField} from '@/components';
 import {useRefusal} from '@/hooks';
 import {signIn, signUp} from '@/store/session';
@@ -29,12 +30,11 @@ interface AccessValues extends Credentials {
 export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
   const {t} = useTranslation('account');
   const isNew = mode === 'signUp';
-  const form = useForm<AccessValues, unknown, Credentials | Registration>({
-    resolver: zodResolver(isNew ? registration : credentials) as Resolver<
-      AccessValues,
-      unknown,
-      Credentials | Registration
-    >,
+  const schema: z.ZodType<Credentials | Registration> = isNew
+    ? registration
+    : credentials;
+  const form = useForm({
+    resolver: zodResolver(z.custom<AccessValues>().pipe(schema)),
     defaultValues: {role: null, displayName: '', email: '', password: ''},
   });
   const {control, clearErrors, setFocus} = form;

@@ -55,9 +55,13 @@ export function WriteCard({item, children}: Props): ReactElement {
         )}
         {status === 'waiting' && (
           <Text variant="detail">
-            {mayHaveArrived
-              ? t('waitingUnsure')
-              : t(item.name === 'book' ? 'waitingBooking' : 'waiting')}
+            {t(
+              item.name === 'book'
+                ? 'waitingBooking'
+                : mayHaveArrived
+                  ? 'waitingUnsure'
+                  : 'waiting',
+            )}
           </Text>
         )}
         {item.error && (

@@ -1,0 +1,54 @@
+import {DAY_MS} from '@physio/contract';
+import {KEPT_CHARS, keptQueries} from './keptQueries';
+
+const entry = (endpointName: string, ageMs = 0, data: unknown = {}) => ({
+  endpointName,
+  data,
+  status: 'fulfilled',
+  fulfilledTimeStamp: Date.now() - ageMs,
+});
+const keptKeys = (queries: object) => Object.keys(keptQueries(queries));
+
+it('keeps a result whose refetch failed, without the failure', () => {
+  const failed = {...entry('getDiary'), status: 'rejected', error: {}};
+  expect(keptQueries({a: failed}).a).toMatchObject({
+    status: 'fulfilled',
+    error: undefined,
+  });
+});
+
+it('keeps the five latest searches', () => {
+  const ages = [6, 1, 5, 2, 4, 3, 7];
+  const searches = ages.map(age => [
+    `s${age}`,
+    entry('searchSpecialists', age * 1000),
+  ]);
+  expect(keptKeys(Object.fromEntries(searches))).toEqual([
+    's1',
+    's2',
+    's3',
+    's4',
+    's5',
+  ]);
+});
+
+it('drops free times, photos and very old results', () => {
+  expect(
+    keptKeys({
+      slots: entry('getSlots'),
+      photo: entry('getImage', 0, 'data:image/jpeg'),
+      old: entry('getDiary', 61 * DAY_MS),
+      recent: entry('getDiary', 59 * DAY_MS),
+    }),
+  ).toEqual(['recent']);
+});
+
+it('gives up searches before visits when room runs out', () => {
+  const large = ['x'.repeat(KEPT_CHARS * 0.6)];
+  expect(
+    keptKeys({
+      search: entry('searchSpecialists', 0, large),
+      visits: entry('listAppointments', 1000, large),
+    }),
+  ).toEqual(['visits']);
+});
