@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FormTimeField, TimeField} from '@/components';
+import {END_OF_DAY, START_OF_DAY} from '../wallClock';
+
+const HALF_ROW = 'min-w-28 flex-1';
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  startName: FieldPath<Values>;
+  endName: FieldPath<Values>;
+}
+
+/** From and until. Clocks have no 24:00, so an end of 00:00 stands for it. */
+export function WindowFields<Values extends FieldValues, Output>({
+  control,
+  startName,
+  endName,
+}: Props<Values, Output>): ReactElement {
+  const {t} = useTranslation('calendar');
+  const {field, fieldState} = useController({control, name: endName});
+  const endsAtMidnight = field.value === END_OF_DAY;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <FormTimeField
+        control={control}
+        name={startName}
+        label={t('form.from')}
+        className={HALF_ROW}
+      />
+      <TimeField
+        label={t('form.until')}
+        className={HALF_ROW}
+        value={endsAtMidnight ? START_OF_DAY : field.value}
+        hint={endsAtMidnight ? t('form.endOfDay') : undefined}
+        error={fieldState.error?.message}
+        onChange={time =>
+          field.onChange(time === START_OF_DAY ? END_OF_DAY : time)
+        }
+      />
+    </View>
+  );
+}

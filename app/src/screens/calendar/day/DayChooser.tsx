@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  dayOf,
+  DayStrip,
+  MonthCalendar,
+  monthStart,
+  weekStart,
+} from '@/components';
+import {isCancelled, timeOffOn} from './agenda';
+import type {ShownDay} from './shownDay';
+
+interface Props extends ShownDay {
+  span: 'day' | 'month';
+}
+
+/** A week or a month of days. Those with visits have a dot; time off is grey. */
+export function DayChooser({
+  span,
+  day,
+  today,
+  month,
+  onDayChange,
+}: Props): ReactElement {
+  const {t} = useTranslation('calendar');
+  const {visits = [], timeOff = []} = month.currentData ?? {};
+  const visitDays = visits
+    .filter(visit => !isCancelled(visit))
+    .map(visit => dayOf(visit.start));
+  const visitCount = (date: string): number =>
+    visitDays.filter(each => each === date).length;
+  const isOff = (date: string): boolean => timeOffOn(date, timeOff).length > 0;
+
+  function describe(date: string): string {
+    const count = visitCount(date);
+    return [
+      count > 0 && t('day.visits', {count}),
+      isOff(date) && t('timeOff.title'),
+    ]
+      .filter(Boolean)
+      .join(', ');
+  }
+
+  const choice = {
+    today,
+    describe,
+    value: day,
+    onChange: onDayChange,
+    isMarked: (date: string) => visitCount(date) > 0,
+    isDimmed: isOff,
+  };
+  const pageOf = span === 'day' ? weekStart : monthStart;
+
+  return (
+    <Card padding="none" className="px-3.5 pb-2 pt-3">
+      {span === 'day' ? (
+        <DayStrip {...choice} />
+      ) : (
+        <MonthCalendar
+          {...choice}
+          month={day}
+          onMonthChange={first =>
+            onDayChange(first === monthStart(today) ? today : first)
+          }
+        />
+      )}
+      {pageOf(day) !== pageOf(today) && (
+        <Button
+          variant="ghost"
+          label={t('backToToday')}
+          onPress={() => onDayChange(today)}
+        />
+      )}
+    </Card>
+  );
+}

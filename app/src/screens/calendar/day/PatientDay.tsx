@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@/components';
+import {formatLongDate} from '@/i18n/format';
+import {useOpenTab} from '@/navigation/routes';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {isCancelled, startingOn} from './agenda';
+import {EmptyDay} from './EmptyDay';
+import type {ShownDay} from './shownDay';
+import {CancelledVisits, VisitList} from './VisitList';
+
+export function PatientDay({day, month, onDayChange}: ShownDay): ReactElement {
+  const {t} = useTranslation('calendar');
+  const openTab = useOpenTab();
+  return (
+    <QueryState query={month}>
+      {({visits}) => {
+        const ofDay = startingOn(day, visits);
+        const standing = ofDay.filter(visit => !isCancelled(visit));
+        return (
+          <>
+            {standing.length > 0 ? (
+              <Card
+                role="region"
+                aria-label={t('day.agenda', {date: formatLongDate(day)})}
+                className="gap-2">
+                <VisitList visits={standing} viewer="patient" />
+              </Card>
+            ) : (
+              <EmptyDay
+                {...{day, visits, onDayChange}}
+                title={t('day.noVisits')}
+                otherwise={{
+                  label: t('day.findSpecialist'),
+                  onPress: () => openTab('Search'),
+                }}
+              />
+            )}
+            <CancelledVisits key={day} visits={ofDay} viewer="patient" />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

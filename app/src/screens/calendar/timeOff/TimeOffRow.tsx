@@ -1,0 +1,46 @@
+import {DAY_MS, type TimeOff} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '@/components';
+import {useWrite} from '@/hooks';
+import {formatDateRange} from '@/i18n/format';
+import {announce} from '../announce';
+import {RemovableRow} from '../components/RemovableRow';
+
+interface Props {
+  timeOff: TimeOff;
+  /** Says "Time off", for a list that holds other things too. */
+  named?: boolean;
+}
+
+export function TimeOffRow({timeOff, named = false}: Props): ReactElement {
+  const {t} = useTranslation(['calendar', 'common']);
+  const confirm = useConfirm();
+  const write = useWrite();
+  const {id, startDate, endDate} = timeOff;
+  const dates = formatDateRange(startDate, endDate);
+  const count = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+  const summary = t('timeOff.remove', {dates});
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('timeOff.removeTitle'),
+      message: t('timeOff.removeMessage', {dates}),
+      confirmLabel: t('common:remove'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    announce(await write('removeTimeOff', {params: {id}}, {summary}), {
+      done: t('timeOff.removed'),
+    });
+  }
+
+  return (
+    <RemovableRow
+      title={named ? t('timeOff.title') : dates}
+      detail={named ? dates : t('timeOff.days', {count})}
+      removeLabel={summary}
+      onRemove={remove}
+    />
+  );
+}

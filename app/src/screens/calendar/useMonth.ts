@@ -1,0 +1,64 @@
+import type {Appointment, DiaryView} from '@physio/contract';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useGetDiaryQuery, useListAppointmentsQuery} from '@/api';
+import {addDays, dayOf, monthStart, weekStart} from '@/components';
+import {useMe, useRefetchAtChange, type QueryResult} from '@/hooks';
+import {isCancelled} from './day/agenda';
+import {instantAt} from './wallClock';
+
+export interface Month extends DiaryView {
+  visits: Appointment[];
+}
+
+const NO_DIARY: DiaryView = {free: [], blocks: [], timeOff: []};
+
+/** The day's month, widened to whole weeks so that any week strip is covered. */
+function rangeAround(day: string): {from: string; to: string} {
+  const lastDay = addDays(monthStart(day, 1), -1);
+  return {
+    from: instantAt(weekStart(monthStart(day))),
+    to: instantAt(addDays(weekStart(lastDay), 7)),
+  };
+}
+
+/** The visits around a day and, for a specialist, the rest of the diary. */
+export function useMonth(day: string): QueryResult<Month> {
+  const hasDiary = useMe().role === 'specialist';
+  const range = rangeAround(day);
+  const visits = useListAppointmentsQuery(range);
+  const diary = useGetDiaryQuery(hasDiary ? range : skipToken);
+  useRefetchAtChange(visits.currentData);
+
+  const view = hasDiary ? diary.currentData : NO_DIARY;
+  return {
+    currentData: visits.currentData &&
+      view && {...view, visits: visits.currentData},
+    error: visits.error ?? diary.error,
+    isFetching: visits.isFetching || diary.isFetching,
+    refetch: () => Promise.all([visits.refetch(), hasDiary && diary.refetch()]),
+  };
+}
+
+/** Reads every month that can hold a booking, so that each is there offline. */
+export function useMonthsAhead(today: string): void {
+  useMonth(today);
+  useMonth(monthStart(today, 1));
+  useMonth(monthStart(today, 2));
+}
+
+/** The first day after `day` with a visit, in its month or beyond. */
+export function useNextVisitDay(
+  day: string,
+  visits: readonly Appointment[],
+): string | undefined {
+  const inMonth = visits.find(
+    visit => !isCancelled(visit) && dayOf(visit.start) > day,
+  );
+  const later = useListAppointmentsQuery(
+    inMonth
+      ? skipToken
+      : {view: 'upcoming', from: rangeAround(day).to, first: 1},
+  );
+  const next = inMonth ?? later.currentData?.[0];
+  return next && dayOf(next.start);
+}

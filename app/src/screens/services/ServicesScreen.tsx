@@ -1,0 +1,80 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useListMyServicesQuery} from '@/api';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  Page,
+  type ButtonProps,
+} from '@/components';
+import type {ScreenProps} from '@/navigation/routes';
+import {describeService} from '@/screens/specialist/describeService';
+import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
+import {ArchivedServices} from './components/ArchivedServices';
+import {BookabilityCard} from './components/BookabilityCard';
+
+const SERVICE_WRITES = ['createService', 'updateService'] as const;
+
+export function ServicesScreen({
+  navigation,
+}: ScreenProps<'Services'>): ReactElement {
+  const {t} = useTranslation('services');
+  const query = useListMyServicesQuery();
+  const services = query.currentData ?? [];
+  const offered = services.filter(service => !service.archived);
+  const add: ButtonProps = {
+    variant: 'filled',
+    icon: Plus,
+    label: t('add'),
+    onPress: () => navigation.navigate('ServiceForm'),
+  };
+
+  return (
+    <Page
+      title={t('title')}
+      banner={<OfflineBanner />}
+      onRefresh={query.refetch}>
+      <WaitingWrites names={SERVICE_WRITES} />
+      <QueryState query={query}>
+        {() => (
+          <>
+            {offered.length === 0 ? (
+              <EmptyState
+                icon={Tag}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={add}
+              />
+            ) : (
+              <Card role="region" aria-label={t('offered')} padding="rows">
+                {offered.map(service => (
+                  <ListRow
+                    key={service.id}
+                    label={service.name}
+                    detail={describeService(service)}
+                    onPress={() =>
+                      navigation.navigate('ServiceForm', {
+                        serviceId: service.id,
+                      })
+                    }
+                  />
+                ))}
+                <Button {...add} className="mb-2.5 mt-2" />
+              </Card>
+            )}
+            <BookabilityCard offered={offered} />
+            <ArchivedServices
+              services={services.filter(service => service.archived)}
+            />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import {limits, type Service} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetBookabilityQuery} from '@/api';
+import {Banner, Button} from '@/components';
+import {useAppNavigation} from '@/navigation/routes';
+import {Section} from '@/screens/appointment/components/Section';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {useObstacleFixes} from '../useObstacleFixes';
+import {Step} from './Step';
+import {SubscriptionStep} from './SubscriptionStep';
+
+/** What is still needed before patients can book, each with its fix. */
+export function BookabilityCard({
+  offered,
+}: {
+  offered: readonly Service[];
+}): ReactElement {
+  const {t} = useTranslation(['services', 'search']);
+  const navigation = useAppNavigation();
+  const query = useGetBookabilityQuery({});
+  const [longest] = [...offered].sort((a, b) => b.durationMin - a.durationMin);
+  const fixes = useObstacleFixes(longest?.id);
+
+  return (
+    <QueryState query={query}>
+      {({obstacles}) => {
+        if (obstacles.length === 0) {
+          const preview = {
+            label: t('bookable.preview'),
+            onPress: () => navigation.navigate('SlotPreview'),
+          };
+          return (
+            <Banner
+              tone="success"
+              message={t('bookable.yes')}
+              action={preview}
+            />
+          );
+        }
+        // The empty list above already asks for a service.
+        const steps = obstacles.filter(obstacle => obstacle !== 'no_services');
+        return (
+          steps.length > 0 && (
+            <Section title={t('bookable.title')}>
+              {steps.map(obstacle =>
+                obstacle === 'no_subscription' ? (
+                  <SubscriptionStep key={obstacle} onActive={query.refetch} />
+                ) : (
+                  <Step
+                    key={obstacle}
+                    title={t(`search:preview.obstacle.${obstacle}.title`)}
+                    message={t(`search:preview.obstacle.${obstacle}.message`, {
+                      days: limits.bookingHorizonDays,
+                    })}>
+                    <Button
+                      variant="tinted"
+                      label={t(`search:preview.obstacle.${obstacle}.fix`)}
+                      onPress={fixes[obstacle]}
+                    />
+                  </Step>
+                ),
+              )}
+            </Section>
+          )
+        );
+      }}
+    </QueryState>
+  );
+}
