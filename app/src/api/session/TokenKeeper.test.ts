@@ -125,6 +125,22 @@ it('refreshes with the token that another tab stored', async () => {
   expect(refreshBodies()).toMatchObject([{refreshToken: 'refresh-2'}]);
 });
 
+it('sends one clientId from two tabs that keep refreshing together', async () => {
+  const first = await signedIn();
+  const second = new TokenKeeper();
+  await second.restore();
+  for (const next of [session(2), session(3)]) {
+    server.mockResolvedValue({data: next});
+    await Promise.all(
+      [first, second].map(tab => tab.authorised(acceptOnly(next))),
+    );
+  }
+
+  const [a, b, c, d] = refreshBodies();
+  expect([b, d]).toEqual([a, c]);
+  expect(c.clientId).not.toBe(a.clientId);
+});
+
 it("never repeats one user's call as the next user", async () => {
   const keeper = await signedIn();
   const attempt = jest.fn(async () => {

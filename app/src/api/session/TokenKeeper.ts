@@ -57,13 +57,12 @@ function endsSession({code}: Failure): boolean {
 export class TokenKeeper {
   readonly identity = new Observable<Identity>({status: 'unknown'});
   private tokens: Tokens | null = null;
-  /** The refresh token that this copy of the app last saw in storage. */
-  private lastStored: string | undefined;
+  /** The last write failed, so storage holds older tokens than memory. */
+  private storageIsBehind = false;
   private renewal: Promise<Result<Tokens>> | null = null;
 
   async restore(): Promise<void> {
     const stored = await loadTokens();
-    this.lastStored = stored?.refreshToken;
     if (stored) this.open(stored);
     else this.forget({expired: false});
   }
@@ -130,9 +129,9 @@ export class TokenKeeper {
       this.forget({expired: true});
       return signedOut();
     }
-    // Another tab may have spent this one's refresh token.
+    // Tabs share one session, so all must send the stored token and its clientId.
     const {refreshToken, clientId} =
-      stored && stored.refreshToken !== this.lastStored ? stored : stale;
+      stored && !this.storageIsBehind ? stored : stale;
     const reply = await transmit('refresh', {body: {refreshToken, clientId}});
     if (this.tokens !== stale) return signedOut();
     if (reply.data) {
@@ -149,12 +148,11 @@ export class TokenKeeper {
 
   private async store({accessToken, refreshToken}: Session): Promise<Tokens> {
     const tokens = {accessToken, refreshToken, clientId: uuid()};
-    try {
-      await writeTokens(JSON.stringify(tokens));
-      this.lastStored = refreshToken;
-    } catch {
-      // The session still works until the app closes.
-    }
+    // If this fails, the session still works until the app closes.
+    this.storageIsBehind = await writeTokens(JSON.stringify(tokens)).then(
+      () => false,
+      () => true,
+    );
     return tokens;
   }
 

@@ -1,6 +1,11 @@
 import type {Appointment} from '@physio/contract';
 import {useListAppointmentsQuery} from '@/api';
-import {useRefetchAtChange, useServerNow, type QueryResult} from '@/hooks';
+import {
+  useOutbox,
+  useRefetchAtChange,
+  useServerNow,
+  type QueryResult,
+} from '@/hooks';
 
 const TICK_MS = 30_000;
 // A missed or unmarked visit may hide the last one that can be booked again.
@@ -24,6 +29,9 @@ export function useHomeVisits(): HomeVisits {
   // A list read from the cache offline can hold what has since run out.
   const current = ({end, holdExpiresAt}: Appointment): boolean =>
     Date.parse(holdExpiresAt ?? end) > now;
+  const delivered = useOutbox({names: ['book'], status: 'done'});
+  const onItsOwnCard = ({id, holdExpiresAt}: Appointment): boolean =>
+    holdExpiresAt !== null && delivered.some(({reply}) => reply?.id === id);
 
   return {
     upcoming: {
@@ -35,7 +43,10 @@ export function useHomeVisits(): HomeVisits {
           !visit.actions.includes('pay'),
       ),
     },
-    needAction: needAction.currentData?.filter(current) ?? [],
+    needAction:
+      needAction.currentData?.filter(
+        visit => current(visit) && !onItsOwnCard(visit),
+      ) ?? [],
     last: past.currentData?.find(visit => visit.actions.includes('book_again')),
     refresh: () =>
       Promise.all([upcoming, needAction, past].map(query => query.refetch())),

@@ -30,11 +30,12 @@ interface AccessValues extends Credentials {
 export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
   const {t} = useTranslation('account');
   const isNew = mode === 'signUp';
-  const schema: z.ZodType<Credentials | Registration> = isNew
-    ? registration
-    : credentials;
   const form = useForm({
-    resolver: zodResolver(z.custom<AccessValues>().pipe(schema)),
+    resolver: zodResolver(
+      z
+        .transform((values: AccessValues): unknown => values)
+        .pipe(isNew ? registration : credentials),
+    ),
     defaultValues: {role: null, displayName: '', email: '', password: ''},
   });
   const {control, clearErrors, setFocus} = form;
@@ -42,7 +43,7 @@ export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
   useEffect(() => clearErrors(), [mode, clearErrors]);
 
   const submit = form.handleSubmit(async body => {
-    const failure = await ('role' in body ? signUp(body) : signIn(body));
+    const failure = await (isNew ? signUp(body as Registration) : signIn(body));
     if (failure) refusal.show(failure);
   });
 

@@ -4,8 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {OutboxItem} from '@/api';
 import {Badge, Button, Card, Text, type ButtonProps} from '@/components';
-import {dismissWrite, retryWrite, useOutbox, useWithdraw} from '@/hooks';
-import {formatDateTime} from '@/i18n/format';
+import {
+  dismissWrite,
+  retryWrite,
+  useAppointment,
+  useOutbox,
+  useWithdraw,
+} from '@/hooks';
+import {StatusBadge} from '../../appointment/components/StatusBadge';
+import {formatStart} from '../../picker/practiceClock';
 import {typedText} from '../typedText';
 
 const tones = {
@@ -26,6 +33,10 @@ export function WriteCard({item, children}: Props): ReactElement {
   const photos = useOutbox({names: ['photo']}).filter(
     photo => photo.bookingClientId === item.clientId && !photo.appointmentId,
   );
+  // A delivered booking may since have been paid, declined or released.
+  const booked = useAppointment(
+    item.name === 'book' ? item.reply?.id : undefined,
+  ).currentData;
   const {status, summary, mayHaveArrived} = item;
   // The server kept failing, so nobody knows whether it did the write.
   const state = status === 'refused' && mayHaveArrived ? 'failed' : status;
@@ -40,15 +51,14 @@ export function WriteCard({item, children}: Props): ReactElement {
 
   return (
     <Card role="group" aria-label={summary} className="gap-2">
-      <Badge
-        className="self-start"
-        tone={tones[state]}
-        label={t(`status.${state}`)}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Badge tone={tones[state]} label={t(`status.${state}`)} />
+        {booked && <StatusBadge appointment={booked} viewer="patient" />}
+      </View>
       <View className="gap-0.5">
         <Text variant="strong">{summary}</Text>
         {item.name === 'book' && (
-          <Text>{formatDateTime(item.request.body.start)}</Text>
+          <Text>{formatStart(item.request.body.start)}</Text>
         )}
         {photos.length > 0 && (
           <Text variant="detail">{t('photos', {count: photos.length})}</Text>
