@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {Provider} from 'react-redux';
-import {KitProvider} from '@/components';
 import {Root} from '@/navigation/Root';
 import {restoreSession} from '@/store/session';
 import {store} from '@/store/store';
@@ -10,9 +9,7 @@ void restoreSession();
 export function App(): ReactElement {
   return (
     <Provider store={store}>
-      <KitProvider>
-        <Root />
-      </KitProvider>
+      <Root />
     </Provider>
   );
 }

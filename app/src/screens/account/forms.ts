@@ -3,7 +3,7 @@ import {
   profileInput,
   userChange,
   type Mode,
-  type SpecialistProfile,
+  type ProfileInput,
   type Specialty,
   type User,
 } from '@physio/contract';
@@ -37,7 +37,9 @@ export function parseDecimal(text: string): number | null {
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }
 
-export function personValues(user: User): PersonValues {
+export function personValues(
+  user: Pick<User, keyof PersonValues>,
+): PersonValues {
   return {
     displayName: user.displayName,
     birthYear: String(user.birthYear ?? ''),
@@ -61,7 +63,9 @@ export const nameSchema = z
   .transform(({displayName}: PersonValues) => ({displayName}))
   .pipe(z.object({displayName}));
 
-export function practiceValues(profile?: SpecialistProfile): PracticeValues {
+export function practiceValues(
+  profile?: Partial<ProfileInput>,
+): PracticeValues {
   return {
     specialty: profile?.specialty ?? null,
     bio: profile?.bio ?? '',

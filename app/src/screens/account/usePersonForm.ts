@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {UserChange} from '@physio/contract';
 import {useForm, type UseFormReturn} from 'react-hook-form';
-import {useMe} from '@/hooks';
+import {useMe, useOutbox} from '@/hooks';
 import {
   nameSchema,
   patientSchema,
@@ -17,11 +17,14 @@ export type PersonForm = UseFormReturn<
 
 export function usePersonForm(): PersonForm {
   const me = useMe();
+  const unsent = useOutbox({names: ['updateMe'], status: 'waiting'});
   return useForm<PersonValues, unknown, Partial<UserChange>>({
     resolver:
       me.role === 'patient'
         ? zodResolver(patientSchema)
         : zodResolver(nameSchema),
-    defaultValues: personValues(me),
+    defaultValues: personValues(
+      unsent.reduce((user, {request}) => ({...user, ...request.body}), me),
+    ),
   });
 }

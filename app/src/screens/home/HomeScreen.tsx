@@ -46,8 +46,8 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
         />
       </Card>
       <WaitingWrites actions={item => <BookingWriteActions item={item} />} />
-      {needAction.map(visit => (
-        <AttentionCard key={visit.id} visit={visit} />
+      {needAction.map((visit, index) => (
+        <AttentionCard key={visit.id} visit={visit} first={index === 0} />
       ))}
       <QueryState query={upcoming}>
         {([next, ...later]) =>

@@ -19,6 +19,10 @@ interface HomeVisits {
   refresh: () => Promise<unknown>;
 }
 
+function isHold({actions}: Appointment): boolean {
+  return actions.includes('pay');
+}
+
 export function useHomeVisits(): HomeVisits {
   const now = useServerNow(TICK_MS);
   const upcoming = useListAppointmentsQuery({view: 'upcoming'});
@@ -30,23 +34,21 @@ export function useHomeVisits(): HomeVisits {
   const current = ({end, holdExpiresAt}: Appointment): boolean =>
     Date.parse(holdExpiresAt ?? end) > now;
   const delivered = useOutbox({names: ['book'], status: 'done'});
-  const onItsOwnCard = ({id, holdExpiresAt}: Appointment): boolean =>
-    holdExpiresAt !== null && delivered.some(({reply}) => reply?.id === id);
+  const onItsOwnCard = (visit: Appointment): boolean =>
+    isHold(visit) && delivered.some(({reply}) => reply?.id === visit.id);
 
   return {
     upcoming: {
       ...upcoming,
       currentData: upcoming.currentData?.filter(
         visit =>
-          current(visit) &&
-          visit.status !== 'cancelled' &&
-          !visit.actions.includes('pay'),
+          current(visit) && visit.status !== 'cancelled' && !isHold(visit),
       ),
     },
-    needAction:
-      needAction.currentData?.filter(
-        visit => current(visit) && !onItsOwnCard(visit),
-      ) ?? [],
+    // Holds come first, as they run out within minutes.
+    needAction: (needAction.currentData ?? [])
+      .filter(visit => current(visit) && !onItsOwnCard(visit))
+      .sort((a, b) => Number(isHold(b)) - Number(isHold(a))),
     last: past.currentData?.find(visit => visit.actions.includes('book_again')),
     refresh: () =>
       Promise.all([upcoming, needAction, past].map(query => query.refetch())),

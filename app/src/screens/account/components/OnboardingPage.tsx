@@ -1,6 +1,6 @@
 import type {AppRole} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, Page, Text} from '@/components';
 import {useOutbox} from '@/hooks';
@@ -23,11 +23,12 @@ export function OnboardingPage<Values extends FieldValues, Output>({
   ...bar
 }: Props<Values, Output>): ReactElement {
   const {t} = useTranslation(['account', 'common']);
+  const {isDirty} = useFormState({control: bar.control});
   const waiting = useOutbox({status: 'waiting'}).length > 0;
   return (
     <Page
       title={t(`onboarding.${role}.title`)}
-      actions={<SignOutButton />}
+      actions={<SignOutButton dirty={isDirty && !waiting} />}
       banner={<OfflineBanner message={t('onboarding.offline')} />}
       footer={!waiting && <SaveBar label={t('common:continue')} {...bar} />}>
       <WaitingWrites />

@@ -10,8 +10,14 @@ import {VisitSummary} from './VisitSummary';
 
 const NEXT_STEPS = ['pay', 'book_again'] as const;
 
+interface Props {
+  visit: Appointment;
+  /** The first card holds the screen's one filled button. */
+  first: boolean;
+}
+
 /** A hold that waits for payment, or a visit that the other side cancelled. */
-export function AttentionCard({visit}: {visit: Appointment}): ReactElement {
+export function AttentionCard({visit, first}: Props): ReactElement {
   const {t} = useTranslation(['home', 'appointment']);
   const {buttonFor} = useAppointmentActions();
   const {holdExpiresAt, cancelReason, specialistName: name} = visit;
@@ -36,7 +42,14 @@ export function AttentionCard({visit}: {visit: Appointment}): ReactElement {
           : t('attention.line', {name, service: visit.serviceName}),
         visit.paymentMethod === 'online' ? money : undefined,
       ]}
-      lead={step && <Button {...buttonFor(step, visit)} />}
+      lead={
+        step && (
+          <Button
+            variant={first ? 'filled' : 'tinted'}
+            {...buttonFor(step, visit)}
+          />
+        )
+      }
     />
   );
 }
