@@ -43,7 +43,7 @@ export const searchQuery = pageQuery
     sort: z.enum(SEARCH_SORTS).optional(),
   })
   .superRefine((query, context) => {
-    const require = (field: keyof typeof query, reason: string): void => {
+    const demand = (field: keyof typeof query, reason: string): void => {
       if (query[field] === undefined) {
         const message = `Give ${field} to ${reason}`;
         context.addIssue({code: 'custom', path: [field], message});
@@ -51,14 +51,14 @@ export const searchQuery = pageQuery
     };
     const place = query.lat ?? query.lng ?? query.radiusKm;
     if (place !== undefined || query.sort === 'distance') {
-      require('lat', 'measure distance');
-      require('lng', 'measure distance');
+      demand('lat', 'measure distance');
+      demand('lng', 'measure distance');
     }
     if (query.maxPriceMinor !== undefined || query.sort === 'price') {
-      require('currency', 'compare prices');
+      demand('currency', 'compare prices');
     }
     if (query.weekdays?.length || query.dayParts?.length) {
-      require('timeZone', 'match days and times');
+      demand('timeZone', 'match days and times');
     }
   });
 export type SearchQuery = z.output<typeof searchQuery>;

@@ -67,17 +67,17 @@ export const profileInput = diaryEdit
     bufferMin: wholeNumber(0, limits.maxBufferMin).optional(),
   })
   .superRefine((input, context) => {
-    const require = (field: keyof typeof input, message: string): void => {
+    const demand = (field: keyof typeof input, message: string): void => {
       if (input[field] == null) {
         context.addIssue({code: 'custom', path: [field], message});
       }
     };
     if (input.modes.includes('in_person')) {
-      require('address', 'Visits in person need an address');
-      require('city', 'Visits in person need a city');
+      demand('address', 'Visits in person need an address');
+      demand('city', 'Visits in person need a city');
     }
-    if (input.lat != null) require('lng', 'Give the longitude too');
-    if (input.lng != null) require('lat', 'Give the latitude too');
+    if (input.lat != null) demand('lng', 'Give the longitude too');
+    if (input.lng != null) demand('lat', 'Give the latitude too');
   });
 export type ProfileInput = z.output<typeof profileInput>;
 

@@ -1,0 +1,151 @@
+import {createHash, createHmac, randomBytes, randomUUID} from 'node:crypto';
+import {
+  DAY_MS,
+  id as idField,
+  type AccessClaims,
+  type Session,
+} from '@physio/contract';
+import {createSigner, createVerifier} from 'fast-jwt';
+import {later} from '../platform/clock';
+import type {Authenticate, Context} from '../platform/context';
+import {Refusal} from '../platform/errors';
+import {rooms} from '../platform/live';
+import {settle} from '../platform/settings';
+import {readUser} from './users';
+
+const ACCESS_TOKEN_SEC = 15 * 60;
+const IDLE_SESSION_MS = 90 * DAY_MS;
+
+export interface Sessions {
+  start(userId: string): Promise<Session>;
+  refresh(refreshToken: string, clientId?: string): Promise<Session>;
+  end(refreshToken: string): Promise<void>;
+  authenticate: Authenticate;
+}
+
+const signedOut = (): Refusal =>
+  new Refusal('unauthenticated', 'Sign in to continue');
+
+const digest = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
+
+/** A refresh token is `<session id>.<secret>`. */
+const sessionIdOf = (refreshToken: string): string | undefined =>
+  idField.safeParse(refreshToken.split('.')[0]).data;
+
+export async function createSessions(ctx: Context): Promise<Sessions> {
+  const {db, clock} = ctx;
+  const key = await settle(db, 'token_key', randomBytes(32).toString('hex'));
+  const sign = createSigner({key, algorithm: 'HS256', noTimestamp: true});
+  // Expiry is checked below, on our own clock.
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+  });
+
+  async function issue(
+    sid: string,
+    userId: string,
+    refreshToken: string,
+  ): Promise<Session> {
+    const user = await readUser(db, userId);
+    const exp = Math.floor(clock.now().getTime() / 1000) + ACCESS_TOKEN_SEC;
+    const claims: AccessClaims = {sub: userId, sid, role: user.role, exp};
+    return {accessToken: sign(claims), refreshToken, user};
+  }
+
+  function readClaims(token: unknown): AccessClaims {
+    try {
+      return verify(token as string) as AccessClaims;
+    } catch {
+      throw signedOut();
+    }
+  }
+
+  async function end(refreshToken: string): Promise<void> {
+    const id = sessionIdOf(refreshToken);
+    if (!id) return;
+    const hash = digest(refreshToken);
+    const ended = await db
+      .deleteFrom('sessions')
+      .where('id', '=', id)
+      .where(eb => eb.or({refreshHash: hash, spentHash: hash}))
+      .returning('id')
+      .executeTakeFirst();
+    if (ended) ctx.live.in(rooms.session(id)).disconnectSockets(true);
+  }
+
+  return {
+    end,
+
+    async start(userId) {
+      const id = randomUUID();
+      const refreshToken = `${id}.${randomBytes(32).toString('base64url')}`;
+      await db
+        .insertInto('sessions')
+        .values({
+          id,
+          userId,
+          refreshHash: digest(refreshToken),
+          expiresAt: later(clock.now(), IDLE_SESSION_MS),
+        })
+        .execute();
+      return issue(id, userId, refreshToken);
+    },
+
+    async refresh(refreshToken, clientId) {
+      const id = sessionIdOf(refreshToken);
+      if (!id) throw signedOut();
+      const hash = digest(refreshToken);
+      // Derived, so that a repeat after a lost reply gets the same successor.
+      const secret = createHmac('sha256', key).update(refreshToken);
+      const successor = `${id}.${secret.digest('base64url')}`;
+      const session = await db
+        .updateTable('sessions')
+        .set({
+          refreshHash: digest(successor),
+          spentHash: hash,
+          spentByClientId: clientId ?? null,
+          expiresAt: later(clock.now(), IDLE_SESSION_MS),
+        })
+        .where('id', '=', id)
+        .where('expiresAt', '>', clock.now())
+        .where(eb =>
+          eb('refreshHash', '=', hash).or(
+            eb('spentHash', '=', hash).and(
+              'spentByClientId',
+              '=',
+              clientId ?? null,
+            ),
+          ),
+        )
+        .returning('userId')
+        .executeTakeFirst();
+      if (session) return issue(id, session.userId, successor);
+      // A spent token in other hands means that it was copied.
+      await end(refreshToken);
+      throw signedOut();
+    },
+
+    async authenticate(token) {
+      const {sub, sid, role, exp} = readClaims(token);
+      const expiresAt = new Date(exp * 1000);
+      if (expiresAt <= clock.now()) throw signedOut();
+      const session = await db
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', '=', sid)
+        .executeTakeFirst();
+      if (!session) throw signedOut();
+      return {id: sub, role, sessionId: sid, expiresAt};
+    },
+  };
+}
+
+export async function forgetIdleSessions({db, clock}: Context): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('expiresAt', '<=', clock.now())
+    .execute();
+}

@@ -1,0 +1,88 @@
+import type {Credentials, Role, User, UserChange} from '@physio/contract';
+import {transactOnce} from '../platform/change';
+import type {Caller, Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
+import {invalidInput, Refusal} from '../platform/errors';
+import {rooms} from '../platform/live';
+import {forgive, RATE_LIMITS, spend} from '../platform/rateLimit';
+import {hashPassword, passwordMatches} from './passwords';
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const {profileId, createdAt, ...user} = await db
+    .selectFrom('users')
+    .leftJoin('specialistProfiles as profile', 'profile.userId', 'users.id')
+    .select(['id', 'role', 'email', 'displayName', 'birthYear', 'users.city'])
+    .select(['pushEnabled', 'suitableTimes', 'createdAt'])
+    .select('profile.userId as profileId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return {
+    ...user,
+    onboarded: (user.role === 'patient' ? user.birthYear : profileId) !== null,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function createUser(
+  {db, clock}: Pick<Context, 'db' | 'clock'>,
+  {password, ...details}: Credentials & {role: Role; displayName: string},
+): Promise<string> {
+  const user = await db
+    .insertInto('users')
+    .values({
+      ...details,
+      passwordHash: await hashPassword(password),
+      createdAt: clock.now(),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!user) {
+    const message = 'This address already has an account. Sign in instead';
+    throw new Refusal('email_taken', message, {fields: {email: message}});
+  }
+  return user.id;
+}
+
+/** Returns the user's id. */
+export async function checkCredentials(
+  ctx: Context,
+  {email, password}: Credentials,
+): Promise<string> {
+  await spend(ctx, RATE_LIMITS.passwords, email);
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
+    throw new Refusal('wrong_credentials', 'Wrong e-mail address or password');
+  }
+  await forgive(ctx, RATE_LIMITS.passwords, email);
+  return user.id;
+}
+
+export async function updateUser(
+  ctx: Context,
+  caller: Caller,
+  {clientId: _clientId, suitableTimes, ...details}: UserChange,
+): Promise<void> {
+  await transactOnce(ctx, caller, [], async change => {
+    if ((details.birthYear ?? 0) > change.now.getUTCFullYear()) {
+      throw invalidInput({birthYear: 'This year is in the future'});
+    }
+    await change.trx
+      .updateTable('users')
+      .set({
+        // Keeps the statement valid when nothing else is given.
+        role: caller.role,
+        ...details,
+        suitableTimes: suitableTimes && JSON.stringify(suitableTimes),
+      })
+      .where('id', '=', caller.id)
+      .execute();
+    change.afterCommit('account', () =>
+      ctx.live.to(rooms.user(caller.id)).emit('account:changed'),
+    );
+  });
+}

@@ -1,0 +1,74 @@
+import type {FastifyInstance} from 'fastify';
+import {accountRoutes} from './accounts/routes';
+import {createSessions} from './accounts/sessions';
+import {guardSockets} from './accounts/sockets';
+import {surveyPhotoGrant} from './appointments/photos';
+import {appointmentRoutes} from './appointments/routes';
+import {diaryRoutes} from './diary/routes';
+import {mediaRoutes} from './media/routes';
+import {loadGateway} from './payments/loadGateway';
+import {systemClock, type Clock} from './platform/clock';
+import type {Config} from './platform/config';
+import type {Context} from './platform/context';
+import {migrate} from './platform/database/migrate';
+import {openDatabase, type Database} from './platform/database/open';
+import {createHttp} from './platform/http/createHttp';
+import {createRouter} from './platform/http/router';
+import {createLiveServer} from './platform/live';
+import {platformRoutes} from './platform/routes';
+import {claimData} from './platform/settings';
+import {reviewRoutes} from './reviews/routes';
+import {serveDiaryWatchers} from './scheduling/diaryChanges';
+import {searchRoutes} from './search/routes';
+import {specialistRoutes} from './specialists/routes';
+
+export interface App {
+  http: FastifyInstance;
+  ctx: Context;
+}
+
+async function assemble(
+  config: Config,
+  clock: Clock,
+  database: Database,
+): Promise<App> {
+  const {db} = database;
+  await migrate(db);
+  await claimData(db, config.mode);
+  const gateway = await loadGateway(config, db);
+  const http = await createHttp(config, clock);
+  const live = createLiveServer(http.server, database.sharedPool, http.log);
+  const ctx: Context = {config, clock, db, live, gateway, log: http.log};
+  http.addHook('preClose', async () => {
+    live.engine.close();
+    await live.sockets.adapter.close();
+  });
+  http.addHook('onClose', () => database.close());
+
+  const sessions = await createSessions(ctx);
+  guardSockets(ctx, sessions.authenticate);
+  serveDiaryWatchers(ctx);
+
+  const route = createRouter(http, ctx, sessions.authenticate);
+  platformRoutes(route, ctx);
+  accountRoutes(route, ctx, sessions);
+  specialistRoutes(route, ctx);
+  diaryRoutes(route, ctx);
+  searchRoutes(route, ctx);
+  appointmentRoutes(route, ctx);
+  reviewRoutes(route, ctx);
+  await mediaRoutes(http, route, ctx, [surveyPhotoGrant]);
+  return {http, ctx};
+}
+
+/** The whole server, migrated and ready, but neither listening nor running jobs. */
+export async function buildApp(
+  config: Config,
+  clock: Clock = systemClock,
+): Promise<App> {
+  const database = await openDatabase(config);
+  return assemble(config, clock, database).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+}

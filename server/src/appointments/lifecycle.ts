@@ -1,0 +1,194 @@
+import {
+  HOUR_MS,
+  limits,
+  type AppointmentAction,
+  type AppointmentStatus,
+  type CancelReason,
+  type Role,
+} from '@physio/contract';
+import {later} from '../platform/clock';
+import type {Row} from '../platform/database/schema';
+import {Refusal} from '../platform/errors';
+
+export type AppointmentRow = Row<'appointments'>;
+
+interface Condition {
+  holds(visit: AppointmentRow, now: Date): boolean;
+  otherwise: string;
+}
+
+const noticeDeadline = (visit: AppointmentRow): Date =>
+  later(visit.startsAt, -limits.freeCancellationHours * HOUR_MS);
+
+const awaitsPayment: Condition = {
+  holds: visit => visit.paymentStatus === 'pending',
+  otherwise: 'There is nothing to pay online for this visit',
+};
+const awaitsAnswer: Condition = {
+  holds: visit => visit.paymentStatus !== 'pending',
+  otherwise: "Only the patient's payment confirms this visit",
+};
+const notStarted: Condition = {
+  holds: (visit, now) => now < visit.startsAt,
+  otherwise: 'This visit has already started',
+};
+const started: Condition = {
+  holds: (visit, now) => now >= visit.startsAt,
+  otherwise: 'This visit has not started yet',
+};
+const withNotice: Condition = {
+  holds: (visit, now) => now <= noticeDeadline(visit),
+  otherwise: `A visit can be moved only until ${limits.freeCancellationHours} hours before it starts`,
+};
+
+const OPEN = ['requested', 'confirmed'] as const;
+const ANY = [...OPEN, 'cancelled', 'completed', 'no_show'] as const;
+
+type Rule = [
+  action: AppointmentAction,
+  by: Role,
+  from: readonly AppointmentStatus[],
+  to: AppointmentStatus | null,
+  when?: Condition,
+];
+
+/** Everything that a party may do, and the status that it leads to. */
+const RULES: Rule[] = [
+  ['pay', 'patient', ['requested'], null, awaitsPayment],
+  ['confirm', 'specialist', ['requested'], 'confirmed', awaitsAnswer],
+  ['decline', 'specialist', ['requested'], 'cancelled', awaitsAnswer],
+  ['cancel', 'specialist', ['requested'], 'cancelled', awaitsPayment],
+  ['cancel', 'specialist', ['confirmed'], 'cancelled'],
+  ['cancel', 'patient', OPEN, 'cancelled', notStarted],
+  ['reschedule', 'specialist', OPEN, null, notStarted],
+  ['reschedule', 'patient', OPEN, null, withNotice],
+  ['complete', 'specialist', ['confirmed', 'no_show'], 'completed', started],
+  ['no_show', 'specialist', ['confirmed'], 'no_show', started],
+  ['edit_notes', 'specialist', ANY, null],
+  ['edit_photos', 'patient', OPEN, null],
+  ['add_to_calendar', 'patient', OPEN, null, notStarted],
+  ['add_to_calendar', 'specialist', OPEN, null, notStarted],
+  ['review', 'patient', ['completed'], null],
+  ['book_again', 'patient', ['cancelled', 'completed', 'no_show'], null],
+  ['book_again', 'patient', ['confirmed'], null, started],
+];
+
+const STATUS_NAMES: Record<AppointmentStatus, string> = {
+  requested: 'not confirmed',
+  confirmed: 'confirmed',
+  cancelled: 'cancelled',
+  completed: 'completed',
+  no_show: 'marked as a no-show',
+};
+
+function applies(
+  [, , from, , when]: Rule,
+  visit: AppointmentRow,
+  now: Date,
+): boolean {
+  return from.includes(visit.status) && (when?.holds(visit, now) ?? true);
+}
+
+export function allowedActions(
+  visit: AppointmentRow,
+  role: Role,
+  now: Date,
+): AppointmentAction[] {
+  return RULES.filter(
+    rule => rule[1] === role && applies(rule, visit, now),
+  ).map(([action]) => action);
+}
+
+/** What a caller asks for: an action, or a status however it is reached. */
+export type Wish = {action: AppointmentAction} | {status: AppointmentStatus};
+
+export function rulesFor(wish: Wish, role: Role): Rule[] {
+  const rules = RULES.filter(
+    ([action, by, , to]) =>
+      by === role &&
+      ('action' in wish ? action === wish.action : to === wish.status),
+  );
+  if (rules.length === 0) {
+    throw new Refusal('forbidden', `A ${role} cannot do this`);
+  }
+  return rules;
+}
+
+/** The action that grants the wish, or a refusal that says why none does. */
+export function requireAllowed(
+  wish: Wish,
+  visit: AppointmentRow,
+  role: Role,
+  now: Date,
+): AppointmentAction {
+  const rules = rulesFor(wish, role);
+  const granted = rules.find(rule => applies(rule, visit, now));
+  if (granted) return granted[0];
+  const unmet = rules.find(([, , from]) => from.includes(visit.status))?.[4];
+  throw new Refusal(
+    'action_not_allowed',
+    unmet?.otherwise ?? `This visit is ${STATUS_NAMES[visit.status]}`,
+  );
+}
+
+export function lapseReason(
+  visit: AppointmentRow,
+  now: Date,
+): CancelReason | null {
+  if (!visit.lapsesAt || now < visit.lapsesAt) return null;
+  return visit.holdExpiresAt ? 'payment_expired' : 'unanswered';
+}
+
+export function cancellation(
+  visit: AppointmentRow,
+  cancelReason: CancelReason,
+): Pick<
+  AppointmentRow,
+  'status' | 'cancelReason' | 'holdExpiresAt' | 'paymentStatus'
+> {
+  return {
+    status: 'cancelled',
+    cancelReason,
+    holdExpiresAt: null,
+    paymentStatus:
+      visit.paymentStatus === 'pending' ? 'none' : visit.paymentStatus,
+  };
+}
+
+/** The visit as it stands now, whether or not its lapse is stored yet. */
+export function asOf<Visit extends AppointmentRow>(
+  visit: Visit,
+  now: Date,
+): Visit {
+  const reason = lapseReason(visit, now);
+  return reason ? {...visit, ...cancellation(visit, reason)} : visit;
+}
+
+export function freeCancelUntil(visit: AppointmentRow): Date {
+  return visit.movedBySpecialist ? visit.startsAt : noticeDeadline(visit);
+}
+
+export function refundsOnCancel(
+  visit: AppointmentRow,
+  role: Role,
+  now: Date,
+): boolean {
+  return (
+    visit.paymentStatus === 'paid' &&
+    visit.status === 'confirmed' &&
+    (role !== 'patient' || now <= freeCancelUntil(visit))
+  );
+}
+
+/** When the table above next gives another answer, with no one acting. */
+export function nextChangeAt(visit: AppointmentRow, now: Date): Date | null {
+  if (visit.status !== 'requested' && visit.status !== 'confirmed') return null;
+  const times = [
+    visit.lapsesAt,
+    later(noticeDeadline(visit), 1),
+    visit.startsAt,
+  ]
+    .map(time => time?.getTime() ?? 0)
+    .filter(time => time > now.getTime());
+  return times.length > 0 ? new Date(Math.min(...times)) : null;
+}

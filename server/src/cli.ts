@@ -1,0 +1,60 @@
+#!/usr/bin/env node
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {program} from 'commander';
+import {buildApp} from './app';
+import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from './demo/seed';
+import {readConfig, type Config, type ServerMode} from './platform/config';
+import {DatabaseUnavailable} from './platform/database/driver';
+import {OperatorError} from './platform/errors';
+import {listen} from './server';
+
+// Both this file and its bundle lie two folders below the package's root.
+const packageDir = fileURLToPath(new URL('../..', import.meta.url));
+
+function configFor(mode: ServerMode): Config {
+  return readConfig(mode, process.env, path.join(packageDir, 'dist', 'app'));
+}
+
+async function run(mode: ServerMode): Promise<string> {
+  const app = await buildApp(configFor(mode));
+  if (mode === 'demo') await seedDemo(app.ctx);
+  const server = await listen(app);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.stop());
+  }
+  return server.url;
+}
+
+program
+  .name('physio-booking')
+  .description('The server of the Physio Booking app');
+
+program
+  .command('demo')
+  .description('run on this machine alone, with invented people and test cards')
+  .action(async () => {
+    const url = await run('demo');
+    console.log(`The demo is running at ${url}/app/\n`);
+    for (const [role, email] of Object.entries(DEMO_EMAILS)) {
+      console.log(`  ${role.padEnd(11)} ${email}`);
+    }
+    console.log(`  ${'password'.padEnd(11)} ${DEMO_PASSWORD}\n`);
+  });
+
+program
+  .command('serve')
+  .description('run for real users')
+  .action(async () => {
+    console.log(`Listening at ${await run('production')}`);
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof DatabaseUnavailable) {
+    program.error(`Check DATABASE_URL: ${error.message}`);
+  }
+  if (error instanceof OperatorError) program.error(error.message);
+  throw error;
+}

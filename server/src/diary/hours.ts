@@ -1,0 +1,108 @@
+import type {
+  AvailabilityInput,
+  AvailabilityRule,
+  DiaryEdit,
+  ExtraHours,
+  ExtraHoursInput,
+  Page,
+} from '@physio/contract';
+import type {Caller, Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
+import {found, invalidInput} from '../platform/errors';
+import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {changeOffer, reshapeHours} from './editDiary';
+import {practiceDay, requireRoom} from './practiceDay';
+
+export function readRules(
+  db: Db,
+  specialistId: string,
+): Promise<AvailabilityRule[]> {
+  return db
+    .selectFrom('availabilityRules')
+    .select(['weekday', 'startTime', 'endTime'])
+    .where('specialistId', '=', specialistId)
+    .orderBy('weekday')
+    .orderBy('startTime')
+    .execute();
+}
+
+/** Returns the ids of the visits that the new hours leave out. */
+export function replaceRules(
+  ctx: Context,
+  specialist: Caller,
+  input: AvailabilityInput,
+): Promise<string[]> {
+  const specialistId = specialist.id;
+  return changeOffer(ctx, specialist, change =>
+    reshapeHours(change, specialist, input, async () => {
+      await change.trx
+        .deleteFrom('availabilityRules')
+        .where('specialistId', '=', specialistId)
+        .execute();
+      if (input.rules.length === 0) return;
+      await change.trx
+        .insertInto('availabilityRules')
+        .values(input.rules.map(rule => ({...rule, specialistId})))
+        .execute();
+    }),
+  );
+}
+
+const EXTRA_HOURS = ['id', 'date', 'startTime', 'endTime'] as const;
+
+export async function listExtraHours(
+  {db, clock}: Context,
+  specialistId: string,
+  page: PageRequest,
+): Promise<Page<ExtraHours>> {
+  const {today} = await practiceDay(db, specialistId, clock.now());
+  const query = db
+    .selectFrom('extraHours')
+    .select(EXTRA_HOURS)
+    .where('specialistId', '=', specialistId)
+    .where('date', '>=', today);
+  const rows = await pageByTime(query, page, ['date', 'id']).execute();
+  return toPage(
+    rows,
+    page,
+    row => [row.date, row.id],
+    row => row,
+  );
+}
+
+export function addExtraHours(
+  ctx: Context,
+  specialist: Caller,
+  {date, startTime, endTime}: ExtraHoursInput,
+): Promise<ExtraHours> {
+  const specialistId = specialist.id;
+  return changeOffer(ctx, specialist, async ({trx, now}) => {
+    const {today} = await practiceDay(trx, specialistId, now);
+    if (date < today) throw invalidInput({date: 'This date has passed'});
+    await requireRoom(trx, specialistId, 'extraHours.date', today);
+    return trx
+      .insertInto('extraHours')
+      .values({specialistId, date, startTime, endTime})
+      .returning(EXTRA_HOURS)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export async function removeExtraHours(
+  ctx: Context,
+  specialist: Caller,
+  id: string,
+  edit: DiaryEdit,
+): Promise<void> {
+  await changeOffer(ctx, specialist, change =>
+    reshapeHours(change, specialist, edit, async () => {
+      const removed = await change.trx
+        .deleteFrom('extraHours')
+        .where('id', '=', id)
+        .where('specialistId', '=', specialist.id)
+        .returning('id')
+        .executeTakeFirst();
+      found(removed, 'entry');
+    }),
+  );
+}

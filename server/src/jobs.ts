@@ -1,0 +1,29 @@
+import {HOUR_MS, MINUTE_MS} from '@physio/contract';
+import {forgetIdleSessions} from './accounts/sessions';
+import {sweepLapsed} from './appointments/cancel';
+import {reconcileLedger} from './appointments/pay';
+import {deleteDiscarded} from './media/uploads';
+import type {Config} from './platform/config';
+import {tidyEmbedded} from './platform/database/upkeep';
+import type {Job} from './platform/dueWork';
+import {forgetOldCounts} from './platform/rateLimit';
+import {extendOpenings} from './scheduling/openings';
+
+const JOBS: Job[] = [
+  {name: 'lapsed appointments', everyMs: 1000, run: sweepLapsed},
+  {name: 'open ledger entries', everyMs: 1000, run: reconcileLedger},
+  {name: 'index of free time', everyMs: 10_000, run: extendOpenings},
+  {name: 'discarded uploads', everyMs: MINUTE_MS, run: deleteDiscarded},
+  {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
+  {name: 'idle sessions', everyMs: HOUR_MS, run: forgetIdleSessions},
+];
+
+const UPKEEP: Job = {
+  name: 'embedded database upkeep',
+  everyMs: MINUTE_MS,
+  run: ({db}) => tidyEmbedded(db),
+};
+
+export function jobsFor({databaseUrl}: Config): Job[] {
+  return databaseUrl ? JOBS : [...JOBS, UPKEEP];
+}

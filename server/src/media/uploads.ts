@@ -1,0 +1,106 @@
+import {randomUUID} from 'node:crypto';
+import {DAY_MS, type Media} from '@physio/contract';
+import {sql, type RawBuilder} from 'kysely';
+import {transactOnce, type Change} from '../platform/change';
+import {later} from '../platform/clock';
+import type {Caller, Context} from '../platform/context';
+import {found} from '../platform/errors';
+import {mediaUrl, removeFile, storeFile} from './files';
+
+/** Long enough for a phone that went offline between upload and use. */
+const UNUSED_UPLOAD_MS = 7 * DAY_MS;
+
+/** A condition on `media` under which this caller may download the file. */
+export type MediaGrant = (caller: Caller) => RawBuilder<boolean>;
+
+export function saveImage(
+  ctx: Context,
+  owner: Caller,
+  jpeg: Buffer,
+): Promise<Media> {
+  return transactOnce(ctx, owner, [], async ({trx, now}) => {
+    const id = randomUUID();
+    await trx
+      .insertInto('media')
+      .values({
+        id,
+        ownerId: owner.id,
+        contentType: 'image/jpeg',
+        createdAt: now,
+        discardAt: later(now, UNUSED_UPLOAD_MS),
+      })
+      .execute();
+    await storeFile(ctx.config, id, jpeg);
+    return {id, url: mediaUrl(id)};
+  });
+}
+
+/** Puts an upload to use. Only its owner can, and only once. */
+export async function keepUpload(
+  {trx, now}: Change,
+  owner: Caller,
+  id: string,
+  kind: 'image' | 'video',
+): Promise<void> {
+  const upload = await trx
+    .updateTable('media')
+    .set({discardAt: null})
+    .where('id', '=', id)
+    .where('ownerId', '=', owner.id)
+    .where('contentType', 'like', `${kind}/%`)
+    .where('discardAt', '>', now)
+    .returning('id')
+    .executeTakeFirst();
+  found(upload, `unused ${kind}`);
+}
+
+/** Out of reach at once. Due work then deletes the file. */
+export async function discardUpload(
+  {trx, now}: Change,
+  id: string,
+): Promise<void> {
+  await trx
+    .updateTable('media')
+    .set({discardAt: now})
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteDiscarded(ctx: Context): Promise<boolean> {
+  return ctx.db.transaction().execute(async trx => {
+    const files = await trx
+      .selectFrom('media')
+      .select('id')
+      .where('discardAt', '<=', ctx.clock.now())
+      .limit(50)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    for (const {id} of files) {
+      await removeFile(ctx.config, id);
+      await trx.deleteFrom('media').where('id', '=', id).execute();
+    }
+    return files.length > 0;
+  });
+}
+
+export async function readableContentType(
+  {db, clock}: Context,
+  caller: Caller,
+  id: string,
+  grants: MediaGrant[],
+): Promise<string> {
+  const file = await db
+    .selectFrom('media')
+    .select('contentType')
+    .where('id', '=', id)
+    .where(sql<boolean>`(discard_at is null or discard_at > ${clock.now()})`)
+    .where(eb =>
+      eb.or([
+        eb('ownerId', '=', caller.id),
+        ...grants.map(grant => grant(caller)),
+      ]),
+    )
+    .executeTakeFirst();
+  return found(file, 'file').contentType;
+}

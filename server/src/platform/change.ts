@@ -1,0 +1,117 @@
+import {sql} from 'kysely';
+import type {Caller, Context} from './context';
+import type {Db} from './database/schema';
+import {Refusal} from './errors';
+
+type Task = () => unknown;
+
+/** A transaction that holds the locks of every user whose data it changes. */
+export interface Change {
+  ctx: Context;
+  trx: Db;
+  /** Read once the locks are held. */
+  now: Date;
+  /** Starts the change again if it lacks one of these users' locks. */
+  requireLocks(userIds: string[]): void;
+  /** Tasks with one key run once. */
+  beforeCommit(key: string, task: Task): void;
+  afterCommit(key: string, task: Task): void;
+}
+
+class LocksMissing extends Error {
+  constructor(readonly userIds: string[]) {
+    super('more locks are needed');
+  }
+}
+
+/** One order for everyone, or racing writes deadlock on the constraints. */
+async function lockUsers(trx: Db, userIds: Set<string>): Promise<void> {
+  await sql`
+    select from users where id = any(${[...userIds]}::uuid[])
+    order by id for no key update
+  `.execute(trx);
+}
+
+/** `work` may run more than once, so it must act only through the change. */
+export async function transact<Result>(
+  ctx: Context,
+  userIds: string[],
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  const locked = new Set(userIds);
+  const before = new Map<string, Task>();
+  const after = new Map<string, Task>();
+  let result: Result;
+  try {
+    result = await ctx.db.transaction().execute(async trx => {
+      await lockUsers(trx, locked);
+      const value = await work({
+        ctx,
+        trx,
+        now: ctx.clock.now(),
+        requireLocks(needed) {
+          if (needed.some(id => !locked.has(id))) {
+            throw new LocksMissing(needed);
+          }
+        },
+        beforeCommit: (key, task) => void before.set(key, task),
+        afterCommit: (key, task) => void after.set(key, task),
+      });
+      for (const task of before.values()) await task();
+      return value;
+    });
+  } catch (error) {
+    if (!(error instanceof LocksMissing)) throw error;
+    return transact(ctx, [...userIds, ...error.userIds], work);
+  }
+  await Promise.all(
+    [...after].map(async ([key, task]) => {
+      try {
+        await task();
+      } catch (err) {
+        ctx.log.error({err, task: key}, 'a task failed after its commit');
+      }
+    }),
+  );
+  return result;
+}
+
+/**
+ * A change that a caller asked for. With a clientId it happens once: a repeat
+ * gets the first result, which must be JSON. A failure is not remembered.
+ */
+export function transactOnce<Result>(
+  ctx: Context,
+  caller: Caller,
+  otherUserIds: string[],
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  return transact(ctx, [caller.id, ...otherUserIds], async change => {
+    if (!caller.receipt) return work(change);
+    const {clientId, fingerprint} = caller.receipt;
+    const earlier = await change.trx
+      .selectFrom('writeReceipts')
+      .select(['fingerprint', 'result'])
+      .where('userId', '=', caller.id)
+      .where('clientId', '=', clientId)
+      .executeTakeFirst();
+    if (earlier?.fingerprint === fingerprint) return earlier.result as Result;
+    if (earlier) {
+      throw new Refusal(
+        'client_id_reused',
+        'This clientId was already used for a different request',
+      );
+    }
+    const result = await work(change);
+    await change.trx
+      .insertInto('writeReceipts')
+      .values({
+        userId: caller.id,
+        clientId,
+        fingerprint,
+        result: JSON.stringify(result ?? null),
+      })
+      .execute();
+    return result;
+  });
+}

@@ -1,0 +1,88 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import type {Db, Tables} from './schema';
+
+export class DatabaseUnavailable extends Error {
+  constructor(cause: unknown) {
+    const reason = cause instanceof Error ? cause.message : String(cause);
+    super(`the database does not answer (${reason})`, {cause});
+  }
+}
+
+const {DATE, INT8, TIME} = pg.types.builtins;
+export const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(DATE, value => value);
+typeParsers.setTypeParser(TIME, value => value.slice(0, 5));
+typeParsers.setTypeParser(INT8, Number);
+
+const PLAN_EACH_TIME = '/* plan each time */';
+
+/** Starts a query whose best plan depends on its values. */
+export const planEachTime = sql.raw(PLAN_EACH_TIME);
+
+const MAX_PREPARED_STATEMENTS = 400;
+/** More than this is a bulk insert, whose text is unlikely to come again. */
+const MAX_PREPARED_VALUES = 40;
+const statementNames = new Map<string, string>();
+
+/** Planning costs more than running most of our queries, so they are kept. */
+function statementName(text: string, values: unknown[]): string | undefined {
+  if (values.length === 0 || values.length > MAX_PREPARED_VALUES)
+    return undefined;
+  if (text.startsWith(PLAN_EACH_TIME)) return undefined;
+  if (!statementNames.has(text)) {
+    if (statementNames.size >= MAX_PREPARED_STATEMENTS) return undefined;
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** The five-character code, if the database itself raised this error. */
+export function sqlState(error: unknown): string | undefined {
+  return error instanceof Error && 'severity' in error && 'code' in error
+    ? String(error.code)
+    : undefined;
+}
+
+/** Lost connections, exhausted resources, time-outs and shutdowns. */
+const OUTAGE_STATES = /^(08|53|57|25P03)/;
+
+function rethrow(error: unknown): never {
+  const state = sqlState(error);
+  throw state && !OUTAGE_STATES.test(state)
+    ? error
+    : new DatabaseUnavailable(error);
+}
+
+function adapt(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client
+      .query({text, values, name: statementName(text, values)})
+      .catch(rethrow);
+  return {
+    // Kysely's other signature is for cursors, which nothing here uses.
+    query: query as unknown as PostgresPoolClient['query'],
+    release: () => client.release(),
+  };
+}
+
+export function createDb(pool: pg.Pool): Db {
+  return new Kysely<Tables>({
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+    dialect: new PostgresDialect({
+      pool: {
+        connect: () =>
+          pool.connect().then(adapt, (error: unknown) => {
+            throw new DatabaseUnavailable(error);
+          }),
+        end: () => pool.end(),
+      },
+    }),
+  });
+}

@@ -1,0 +1,30 @@
+import {Migrator, sql, type Migration} from 'kysely';
+import {OperatorError} from '../errors';
+import booking from './migrations/001-booking';
+import type {Db} from './schema';
+
+/** In order. A released migration is never edited. */
+const SCRIPTS: Record<string, string> = {'001-booking': booking};
+
+export const MIGRATIONS = Object.keys(SCRIPTS);
+
+/** Safe to run from several processes at once: Kysely takes a lock. */
+export async function migrate(db: Db, upTo?: string): Promise<void> {
+  const migrations = Object.entries(SCRIPTS).map(
+    ([name, script]): [string, Migration] => [
+      name,
+      {up: async trx => void (await sql.raw(script).execute(trx))},
+    ],
+  );
+  const migrator = new Migrator({
+    db,
+    provider: {getMigrations: async () => Object.fromEntries(migrations)},
+  });
+  const {error} = await (upTo
+    ? migrator.migrateTo(upTo)
+    : migrator.migrateToLatest());
+  if (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    throw new OperatorError(`The database could not be prepared: ${reason}`);
+  }
+}

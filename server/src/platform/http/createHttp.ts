@@ -1,0 +1,76 @@
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import swagger from '@fastify/swagger';
+import {limits, SERVER_TIME_HEADER} from '@physio/contract';
+import Fastify, {type FastifyInstance} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type {Clock} from '../clock';
+import type {Config} from '../config';
+import {notFound} from '../errors';
+import {replyWithError} from './errorReplies';
+
+const hidden = {schema: {hide: true}};
+
+export async function createHttp(
+  config: Config,
+  clock: Clock,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: limits.jsonBodyBytes,
+    trustProxy: config.trustedProxies ?? false,
+    frameworkErrors: replyWithError,
+    logger: {
+      level: config.logLevel,
+      // Queries and a database error's details can hold places and health data.
+      serializers: {
+        req: ({method, routeOptions}) => ({method, url: routeOptions.url}),
+        err: ({name, message, stack = ''}) => ({type: name, message, stack}),
+      },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply
+      .header(SERVER_TIME_HEADER, clock.now().toISOString())
+      .header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'connect-src': ["'self'", 'data:', 'blob:'],
+        'font-src': ["'self'"],
+        // react-native-web writes its styles at run time.
+        'style-src': ["'self'", "'unsafe-inline'"],
+        // HTTPS ends at the operator's proxy, and the demo has none.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: {title: 'Physio Booking', version: '1'},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(fastifyStatic, {
+    root: config.appDir,
+    prefix: '/app',
+    redirect: true,
+  });
+  app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
+  app.get('/openapi.json', hidden, () => app.swagger());
+  return app;
+}

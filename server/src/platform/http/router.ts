@@ -1,0 +1,109 @@
+import {createHash} from 'node:crypto';
+import {
+  apiError,
+  endpoints,
+  type BodyOf,
+  type Endpoint,
+  type EndpointName,
+  type Endpoints,
+  type ParamsOf,
+  type QueryOf,
+  type ReplyOf,
+} from '@physio/contract';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {Authenticate, Caller, Context} from '../context';
+import {notFound, Refusal} from '../errors';
+import {RATE_LIMITS, spend} from '../rateLimit';
+
+interface Input<E> {
+  caller: E extends {access: 'public'} ? null : Caller;
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Output<E> = E extends {reply: unknown} ? ReplyOf<E> : unknown;
+
+/** Serves one endpoint of the contract, which says who may call it and how. */
+export type Route = <Name extends EndpointName>(
+  name: Name,
+  handler: (input: Input<Endpoints[Name]>) => Promise<Output<Endpoints[Name]>>,
+) => void;
+
+function receiptOf(name: string, request: FastifyRequest): Caller['receipt'] {
+  const {params, query, body} = request;
+  const {clientId} = {...(query as object), ...(body as object)} as {
+    clientId?: string;
+  };
+  if (!clientId) return undefined;
+  const fingerprint = createHash('sha256')
+    .update(JSON.stringify([name, params, query, body]))
+    .digest('base64url');
+  return {clientId, fingerprint};
+}
+
+export function createRouter(
+  app: FastifyInstance,
+  ctx: Context,
+  authenticate: Authenticate,
+): Route {
+  app.decorateRequest('caller', null);
+
+  async function admit(
+    {access, method, path, params}: Endpoint,
+    request: FastifyRequest,
+  ): Promise<void> {
+    const writes = method !== 'GET';
+    if (access === 'public') {
+      if (writes) await spend(ctx, RATE_LIMITS.signedOut, request.ip);
+      return;
+    }
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const caller = await authenticate(token);
+    if (!access.includes(caller.role)) {
+      // Whether someone else's record exists is not for this caller to know.
+      throw params && !path.startsWith('/admin')
+        ? notFound('record')
+        : new Refusal('forbidden', 'Your account cannot do this');
+    }
+    if (writes) await spend(ctx, RATE_LIMITS.writes, caller.id);
+    request.setDecorator('caller', caller);
+  }
+
+  return (name, handler) => {
+    const endpoint: Endpoint = endpoints[name];
+    const {method, path, summary, params, query, body, status = 200} = endpoint;
+    app.route({
+      method,
+      url: path,
+      schema: {
+        operationId: name,
+        summary,
+        security: endpoint.access === 'public' ? [] : [{bearer: []}],
+        ...(params && {params}),
+        ...(query && {querystring: query}),
+        ...(body && {body}),
+        response: {
+          ...(endpoint.reply && {[status]: endpoint.reply}),
+          '4xx': apiError,
+        },
+      },
+      onRequest: request => admit(endpoint, request),
+      async handler(request, reply) {
+        const identity = request.getDecorator<Caller | null>('caller');
+        const receipt = method === 'GET' ? undefined : receiptOf(name, request);
+        const output = await handler({
+          caller: identity && {id: identity.id, role: identity.role, receipt},
+          params: request.params,
+          query: request.query,
+          body: request.body,
+          request,
+          reply: reply.code(status),
+        } as unknown as Parameters<typeof handler>[0]);
+        return status === 204 ? reply.send() : output;
+      },
+    });
+  };
+}

@@ -1,0 +1,69 @@
+import {calendarDate, id, instant, limits, type Page} from '@physio/contract';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import {z} from 'zod';
+import {invalidInput} from './errors';
+
+export interface PageRequest {
+  cursor?: string;
+  limit?: number;
+}
+
+export function pageSize({limit}: PageRequest): number {
+  return limit ?? limits.pageSize;
+}
+
+/** The sort key of the last row that was shown, or null on the first page. */
+export function readCursor<Key>(
+  {cursor}: PageRequest,
+  shape: z.ZodType<Key>,
+): Key | null {
+  if (!cursor) return null;
+  try {
+    return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalidInput({cursor: 'Use the nextCursor of the page before'});
+  }
+}
+
+/** `rows` holds one more than the page when another page follows. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  request: PageRequest,
+  keyOf: (row: Row) => unknown,
+  present: (row: Row) => Item,
+): Page<Item> {
+  const shown = rows.slice(0, pageSize(request));
+  const last = rows.length > shown.length ? shown.at(-1) : undefined;
+  return {
+    items: shown.map(present),
+    nextCursor: last
+      ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url')
+      : null,
+  };
+}
+
+const timeAndId = z.tuple([instant.or(calendarDate), id]);
+
+/**
+ * Orders a query by a date or time column and then an id column, and takes the
+ * rows for `toPage`, whose key is `[time, id]`.
+ */
+export function pageByTime<Schema, Table extends keyof Schema, Output>(
+  query: SelectQueryBuilder<Schema, Table, Output>,
+  request: PageRequest,
+  [timeColumn, idColumn]: [string, string],
+  direction: 'asc' | 'desc' = 'asc',
+): SelectQueryBuilder<Schema, Table, Output> {
+  const [time, tie] = [sql.ref(timeColumn), sql.ref(idColumn)];
+  const cursor = readCursor(request, timeAndId);
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const rest = cursor
+    ? query.where(
+        sql<boolean>`(${time}, ${tie}) ${beyond} (${cursor[0]}, ${cursor[1]})`,
+      )
+    : query;
+  return rest
+    .orderBy(time, direction)
+    .orderBy(tie, direction)
+    .limit(pageSize(request) + 1);
+}

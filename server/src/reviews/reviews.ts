@@ -1,0 +1,104 @@
+import type {Page, Review, ReviewInput} from '@physio/contract';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import {withOwnVisit} from '../appointments/change';
+import {requireAllowed} from '../appointments/lifecycle';
+import type {Caller, Context} from '../platform/context';
+import type {Db, Row, Tables} from '../platform/database/schema';
+import {Refusal} from '../platform/errors';
+import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {requireVisible} from '../specialists/profiles';
+
+type AuthoredReview = Row<'reviews'> & {authorName: string | null};
+
+function reviews(
+  db: Db,
+): SelectQueryBuilder<Tables, 'reviews', AuthoredReview> {
+  const name = sql<
+    string | null
+  >`(select display_name from users where id = patient_id)`;
+  return db.selectFrom('reviews').selectAll().select(name.as('authorName'));
+}
+
+function present({
+  id,
+  authorName,
+  stars,
+  text,
+  createdAt,
+}: AuthoredReview): Review {
+  const author = authorName?.split(' ')[0] ?? null;
+  return {id, author, stars, text, createdAt: createdAt.toISOString()};
+}
+
+/** Call it with these specialists locked, after any change to their reviews. */
+export async function recountRatings(
+  db: Db,
+  specialistIds: string[],
+): Promise<void> {
+  await sql`
+    update specialist_profiles set (rating_avg, review_count) = (
+      select coalesce(avg(stars), 0), count(*) from reviews
+      where specialist_id = user_id and not hidden)
+    where user_id = any(${specialistIds}::uuid[])
+  `.execute(db);
+}
+
+export async function createReview(
+  ctx: Context,
+  patient: Caller,
+  {appointmentId, stars, text = ''}: ReviewInput,
+): Promise<Review> {
+  const id = await withOwnVisit(
+    ctx,
+    patient,
+    appointmentId,
+    async (change, visit) => {
+      const {trx, now} = change;
+      const {patientId, specialistId} = visit;
+      requireAllowed({action: 'review'}, visit, patient.role, now);
+      const review = await trx
+        .insertInto('reviews')
+        .values({
+          appointmentId,
+          patientId,
+          specialistId,
+          stars,
+          text,
+          createdAt: now,
+        })
+        .onConflict(conflict => conflict.column('appointmentId').doNothing())
+        .returning('id')
+        .executeTakeFirst();
+      if (!review) {
+        throw new Refusal(
+          'already_reviewed',
+          'You have already reviewed this visit',
+        );
+      }
+      await recountRatings(trx, [specialistId]);
+      return review.id;
+    },
+  );
+  return present(
+    await reviews(ctx.db).where('id', '=', id).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function listReviews(
+  {db}: Context,
+  caller: Caller,
+  specialistId: string,
+  page: PageRequest,
+): Promise<Page<Review>> {
+  await requireVisible(db, caller, specialistId);
+  const query = reviews(db)
+    .where('specialistId', '=', specialistId)
+    .where(sql<boolean>`not hidden`);
+  const rows = await pageByTime(
+    query,
+    page,
+    ['createdAt', 'id'],
+    'desc',
+  ).execute();
+  return toPage(rows, page, row => [row.createdAt, row.id], present);
+}

@@ -1,0 +1,9 @@
+import type {Context} from '../platform/context';
+import type {Route} from '../platform/http/router';
+import {searchSpecialists} from './search';
+
+export function searchRoutes(route: Route, ctx: Context): void {
+  route('searchSpecialists', ({caller, query}) =>
+    searchSpecialists(ctx, caller, query),
+  );
+}

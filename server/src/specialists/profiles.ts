@@ -1,0 +1,139 @@
+import type {
+  Mode,
+  ProfileInput,
+  SpecialistDetail,
+  SpecialistProfile,
+} from '@physio/contract';
+import {sql} from 'kysely';
+import {changeOffer, reshapeHours} from '../diary/editDiary';
+import {transactOnce, type Change} from '../platform/change';
+import type {Caller, Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
+import {found, invalidInput, notFound} from '../platform/errors';
+import {rooms} from '../platform/live';
+import {requestedZone} from '../scheduling/zones';
+import {cityKey} from './cityKey';
+import {servicesOnOffer} from './services';
+
+export async function readProfile(
+  db: Db,
+  userId: string,
+): Promise<SpecialistProfile & {bookable: boolean}> {
+  const profile = await db
+    .selectFrom('specialistProfiles')
+    .innerJoin('users', 'id', 'userId')
+    .selectAll('specialistProfiles')
+    .select(['id', 'displayName'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return found(profile, 'specialist');
+}
+
+/** One who cannot be booked is hidden, except from their own patients. */
+export async function requireVisible(
+  db: Db,
+  caller: Caller,
+  specialistId: string,
+): Promise<void> {
+  const visible = await db
+    .selectFrom('specialistProfiles')
+    .select('userId')
+    .where('userId', '=', specialistId)
+    .where(
+      sql<boolean>`(bookable or user_id = ${caller.id} or exists (
+        select from appointments
+        where patient_id = ${caller.id} and specialist_id = user_id))`,
+    )
+    .executeTakeFirst();
+  if (!visible) throw notFound('specialist');
+}
+
+export async function viewSpecialist(
+  {db}: Context,
+  caller: Caller,
+  id: string,
+): Promise<SpecialistDetail> {
+  await requireVisible(db, caller, id);
+  return {
+    ...(await readProfile(db, id)),
+    services: await servicesOnOffer(db, [id]),
+  };
+}
+
+export function profileChanged(change: Change, userId: string): void {
+  change.afterCommit(`account:${userId}`, () =>
+    change.ctx.live.to(rooms.user(userId)).emit('account:changed'),
+  );
+}
+
+async function requireModesInUse(
+  db: Db,
+  userId: string,
+  modes: Mode[],
+): Promise<void> {
+  const services = await servicesOnOffer(db, [userId]);
+  const stranded = services.find(service => !modes.includes(service.mode));
+  if (stranded) {
+    throw invalidInput({
+      modes: `The service "${stranded.name}" needs this mode. Archive it first`,
+    });
+  }
+}
+
+/** Returns the ids of the visits that a new zone leaves outside the hours. */
+export function saveProfile(
+  ctx: Context,
+  specialist: Caller,
+  input: ProfileInput,
+): Promise<string[]> {
+  const userId = specialist.id;
+  const {specialty, bio, city, address, lat, lng, npi, bufferMin} = input;
+  const values = {
+    ...{specialty, bio, city, address, lat, lng, npi, bufferMin},
+    modes: [...new Set(input.modes)],
+    timeZone: requestedZone(input.timeZone).name,
+    cityKey: city && cityKey(city),
+  };
+  return transactOnce(ctx, specialist, [], async change => {
+    const {trx} = change;
+    profileChanged(change, userId);
+    const earlier = await trx
+      .selectFrom('specialistProfiles')
+      .select(['specialty', 'npi'])
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    if (!earlier) {
+      await trx
+        .insertInto('specialistProfiles')
+        .values({userId, ...values})
+        .execute();
+      return [];
+    }
+    await requireModesInUse(trx, userId, input.modes);
+    const needsVerifying =
+      specialty !== earlier.specialty ||
+      (npi !== undefined && npi !== earlier.npi);
+    return reshapeHours(change, specialist, input, () =>
+      trx
+        .updateTable('specialistProfiles')
+        .set({...values, status: needsVerifying ? 'pending' : undefined})
+        .where('userId', '=', userId)
+        .execute(),
+    );
+  });
+}
+
+export async function setBuffer(
+  ctx: Context,
+  specialist: Caller,
+  bufferMin: number,
+): Promise<void> {
+  await changeOffer(ctx, specialist, async change => {
+    await change.trx
+      .updateTable('specialistProfiles')
+      .set({bufferMin})
+      .where('userId', '=', specialist.id)
+      .execute();
+    profileChanged(change, specialist.id);
+  });
+}
