@@ -6,6 +6,7 @@ import {
   toSearchQuery,
   withFilters,
   withSort,
+  withoutDistance,
   type Filters,
 } from './filters';
 
@@ -66,4 +67,14 @@ test('a price limit outlasts a change of sort', () => {
   const limited = withFilters(FIRST_CRITERIA, everything);
   const sorted = withSort(withSort(limited, 'price', 'EUR'), 'rating', 'EUR');
   expect(sorted.filters).toEqual(everything);
+});
+
+test("without a position, the city typed or else the patient's own stands in", () => {
+  const near = {filters: {radiusKm: 5}, sort: 'distance'} as const;
+  expect(withoutDistance(near, 'York')).toEqual({
+    filters: {city: 'York'},
+    sort: 'soonest',
+  });
+  const typed = {...near, filters: everything};
+  expect(withoutDistance(typed, 'York').filters.city).toBe('Leeds');
 });

@@ -1,8 +1,7 @@
 import type {Page, SearchQuery, SearchResult} from '@physio/contract';
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {useSearchSpecialistsInfiniteQuery} from '@/api';
-import type {QueryResult} from '@/hooks';
+import {useAppSelector, type QueryResult} from '@/hooks';
 import type {RootState} from '@/store/store';
 import {uniqueItems} from './uniqueItems';
 
@@ -31,7 +30,7 @@ function newestSearch({api}: RootState): Pages | undefined {
 export function useSearchResults(search: SearchQuery): SearchResults {
   const query = useSearchSpecialistsInfiniteQuery(search);
   const {currentData, error, hasNextPage, isFetching, fetchNextPage} = query;
-  const standIn = useSelector((state: RootState) =>
+  const standIn = useAppSelector(state =>
     !currentData && error?.code === 'unreachable'
       ? newestSearch(state)
       : undefined,

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, Icon, Text} from '@/components';
-import {useAppNavigation, useOpenTab} from '@/navigation/routes';
+import {useObstacleFixes} from '../../services/useObstacleFixes';
 
 interface Props {
   obstacle: Obstacle;
@@ -14,16 +14,7 @@ interface Props {
 /** Why patients see no times, and the way to put it right. */
 export function ObstacleCard({obstacle, serviceId}: Props): ReactElement {
   const {t} = useTranslation('search');
-  const navigation = useAppNavigation();
-  const openTab = useOpenTab();
-  const fixes: Record<Obstacle, () => void> = {
-    not_verified: () => navigation.navigate('EditProfile'),
-    no_subscription: () => navigation.navigate('Settings'),
-    no_services: () => navigation.navigate('ServiceForm'),
-    no_hours: () => openTab('Calendar', {view: 'hours'}),
-    service_too_long: () => navigation.navigate('ServiceForm', {serviceId}),
-    no_free_time: () => openTab('Calendar', {view: 'timeOff'}),
-  };
+  const fixes = useObstacleFixes(serviceId);
   return (
     <Card className="flex-row gap-2.5">
       <Icon icon={TriangleAlert} color="warning" />

@@ -1,0 +1,206 @@
+import {
+  button,
+  day,
+  openProfile,
+  saveSuitableTimes,
+  shownText,
+  time,
+  times,
+} from './support/finding';
+import {expect, hours, test} from './support/fixtures';
+
+const MONDAY_MORNINGS = hours([1], '09:00', '12:00');
+
+function countSlotRequests(page) {
+  const seen = {count: 0};
+  page.on('request', request => {
+    if (request.url().includes('/slots?')) seen.count++;
+  });
+  return seen;
+}
+
+test('check 2: Monday 09:00–12:00 offers 09:00, 10:00 and 11:00 on the next Monday', async ({
+  people,
+  open,
+}) => {
+  await people.specialist({rules: MONDAY_MORNINGS});
+  const page = await open(await people.patient());
+  await openProfile(page);
+  await expect(day(page, 'Monday 11 January')).toBeChecked();
+  await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
+
+  await time(page, '10:00').click();
+  await expect(page.getByText('Free to cancel until Sun 10:00')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Mon 11 Jan, 10:00–11:00').first()).toBeVisible();
+});
+
+test('days switch with no request, and the weeks page on to day 60', async ({
+  people,
+  open,
+}) => {
+  await people.specialist({rules: hours([0, 3, 5], '09:00', '14:00')});
+  const page = await open(await people.patient());
+  const requests = countSlotRequests(page);
+  await openProfile(page);
+  await expect(times(page)).toHaveText(['12:00', '13:00']);
+  await time(page, '12:00').click();
+  await expect(page.getByText('cancelling is not refunded')).toBeVisible();
+
+  await day(page, 'Thursday 7 January, no free times').click();
+  await button(page, 'Next free: Fri 8 Jan').click();
+  await expect(times(page)).toHaveCount(5);
+  await button(page, 'Next week').click();
+  await expect(day(page, 'Friday 15 January')).toBeChecked();
+  expect(requests.count).toBe(1);
+
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/slots?*', route => held.then(() => route.continue()));
+  await button(page, 'Next week').click();
+  await expect(day(page, 'Friday 22 January, times not loaded')).toBeChecked();
+  await expect(page.getByText('No free times')).toBeHidden();
+  release();
+  await expect(day(page, 'Friday 22 January, 5 free times')).toBeVisible();
+
+  for (let week = 0; week < 6; week++) await button(page, 'Next week').click();
+  await expect(button(page, 'Next week')).toBeDisabled();
+  await day(page, 'Sunday 7 March').click();
+  await expect(times(page)).toHaveText(['09:00']);
+  expect(requests.count).toBe(2);
+});
+
+test('the picker opens past a long absence, and says when suitable times hide others', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist();
+  const away = {startDate: '2027-01-06', endDate: '2027-01-31'};
+  await maya.ok('addTimeOff', {body: away});
+  const patient = await people.patient();
+  const page = await open(patient);
+  await openProfile(page);
+  await expect(day(page, 'Monday 1 February')).toBeChecked();
+  await expect(times(page)).toHaveCount(8);
+
+  await page.context().setOffline(true);
+  await saveSuitableTimes(page, ['Thursday', 'Morning']);
+  await expect(day(page, 'Thursday 4 February')).toBeChecked();
+  await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
+  await expect(
+    page.getByText('5 other times on this day are hidden'),
+  ).toBeVisible();
+  await button(page, 'Show all').click();
+  await expect(times(page)).toHaveCount(8);
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await patient.ok('getMe')).suitableTimes)
+    .toEqual({weekdays: [4], dayParts: ['morning']});
+});
+
+test('an open picker follows the diary, and says when the chosen time goes', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist({rules: MONDAY_MORNINGS});
+  const rival = await people.patient({name: 'Tom Reyes'});
+  const page = await open(await people.patient());
+  await openProfile(page);
+  await time(page, '10:00').click();
+
+  const visit = await rival.book(maya, '2027-01-11T10:00:00Z');
+  await expect(times(page)).toHaveText(['09:00', '11:00']);
+  await expect(page.getByRole('status')).toContainText(
+    'Mon 11 Jan, 10:00 is no longer free',
+  );
+  await expect(button(page, 'Continue')).toBeHidden();
+
+  await rival.change(visit, {status: 'cancelled'});
+  await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
+  await time(page, '10:00').click();
+  await expect(page.getByRole('status')).toBeHidden();
+
+  await people.judge(maya, {subscription: 'past_due'});
+  await expect(page.getByText('Not taking bookings')).toBeVisible();
+});
+
+test('a patient in New York sees both clocks in the picker, the confirmation and the detail', async ({
+  people,
+  open,
+}) => {
+  await people.specialist({rules: MONDAY_MORNINGS, service: {priceMinor: 0}});
+  const page = await open(await people.patient(), {
+    timezoneId: 'America/New_York',
+  });
+  await openProfile(page);
+  await expect(times(page)).toHaveText([
+    '04:0009:00',
+    '05:0010:00',
+    '06:0011:00',
+  ]);
+  await time(page, '06:00, 11:00 at the practice').click();
+  await button(page, 'Continue').click();
+  await button(page, /^Body area/).click();
+  await page.getByRole('radio', {name: 'Knee'}).click();
+  await page.getByRole('radio', {name: 'Yesterday'}).click();
+  await button(page, 'Book visit').click();
+
+  const shown = (text: string) => shownText(page, text);
+  await expect(shown('Request sent')).toBeVisible();
+  await expect(shown('Mon 11 Jan, 06:00')).toBeVisible();
+  await expect(shown('11:00 at the practice')).toBeVisible();
+  await button(page, 'View visit').click();
+  await expect(button(page, 'Cancel visit')).toBeVisible();
+  await expect(shown('06:00–07:00')).toBeVisible();
+  await expect(shown('11:00 at the practice')).toBeVisible();
+});
+
+test('the two runs of a repeated hour are told apart', async ({
+  people,
+  open,
+  travelTo,
+}) => {
+  await travelTo('2027-10-29T09:00:00Z');
+  await people.specialist({rules: hours([0], '00:00', '03:00')});
+  const page = await open(await people.patient());
+  await openProfile(page);
+  await expect(times(page)).toHaveText([
+    '00:00',
+    '01:00 BST',
+    '01:00 GMT',
+    '02:00',
+  ]);
+});
+
+test('the preview says why patients see no times, and follows each fix', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist({
+    rules: [],
+    verified: false,
+    subscribed: false,
+  });
+  const page = await open(maya);
+  const shown = (text: string) => shownText(page, text);
+  await button(page, /^Preview/).click();
+  await expect(shown('Your profile is not verified')).toBeVisible();
+  await expect(shown('You have no active subscription')).toBeVisible();
+  await button(page, 'Set my hours').click();
+  await expect(page.getByRole('tab', {name: 'Hours'})).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+
+  await button(page, /^Preview/).click();
+  await maya.ok('putAvailability', {
+    body: {rules: hours([1], '09:00', '09:45')},
+  });
+  await expect(shown('This service is longer than your hours')).toBeVisible();
+  await maya.ok('putAvailability', {body: {rules: MONDAY_MORNINGS}});
+  await expect(shown('Patients cannot see these times yet')).toBeVisible();
+  await people.judge(maya, {status: 'verified', subscription: 'active'});
+  await expect(shown('These are the times that patients see')).toBeVisible();
+  await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
+});

@@ -1,0 +1,96 @@
+import {button, day, time, times} from './support/finding';
+import {expect, hours, test} from './support/fixtures';
+
+const MONDAY = '2027-01-11T10:00:00.000Z';
+const rules = hours([1], '09:00', '13:00');
+
+test('a patient who loses the race keeps the old time, then takes a near one', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist({rules, service: {priceMinor: 0}});
+  const patient = await people.patient();
+  const rival = await people.patient({name: 'Tom Reyes'});
+  const visit = await patient.book(maya, MONDAY);
+  await maya.change(visit, {status: 'confirmed'});
+  await maya.ok('updateService', {
+    params: {id: maya.service.id},
+    body: {durationMin: 30},
+  });
+  const page = await open(patient);
+  await button(page, 'Reschedule').click();
+  await expect(page.getByText('goes back to requested')).toBeVisible();
+  await expect(times(page)).toHaveText(['09:00', '11:00', '12:00']);
+
+  await time(page, '12:00').click();
+  await page.route(`**/appointments/${visit.id}`, async route => {
+    if (route.request().method() === 'PATCH') {
+      await rival.tryToBook(maya, '2027-01-11T12:00:00Z');
+    }
+    await route.continue();
+  });
+  await button(page, /^Move$/).click();
+  const sheet = page.getByRole('dialog', {name: 'Slot just taken'});
+  await expect(sheet).toContainText('The visit keeps its current time');
+  await expect(sheet.getByRole('radio').first()).toContainText('1 h earlier');
+  await expect(sheet).not.toContainText('Mon 11 Jan, 10:00');
+  expect(await patient.appointment(visit)).toMatchObject({
+    start: MONDAY,
+    status: 'confirmed',
+  });
+
+  await sheet.getByRole('button', {name: 'Move to 11:00'}).click();
+  await expect(page.getByText('Moved to Mon 11 Jan, 11:00')).toBeVisible();
+  expect(await patient.appointment(visit)).toMatchObject({
+    start: '2027-01-11T11:00:00.000Z',
+    durationMin: 60,
+    status: 'requested',
+  });
+});
+
+test('a move to within 24 hours warns first, and offline it reads "Not sent yet"', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist();
+  const patient = await people.patient();
+  const visit = await patient.bookAndPay(maya, MONDAY);
+  const page = await open(patient);
+  await button(page, 'Reschedule').click();
+  await time(page, '15:00').click();
+  await page.context().setOffline(true);
+  await button(page, /^Move$/).click();
+  const question = page.getByRole('dialog', {name: 'Move to within 24 hours?'});
+  await expect(question).toContainText('cancelling it is not refunded');
+  await question.getByRole('button', {name: 'Move the visit'}).click();
+
+  await expect(
+    page.getByRole('group', {name: /^Move the visit/}),
+  ).toContainText('Not sent yet');
+  await expect(page.getByText('Now Mon 11 Jan, 10:00')).toBeVisible();
+  expect((await patient.appointment(visit)).start).toBe(MONDAY);
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Now Wed 6 Jan, 15:00')).toBeVisible();
+});
+
+test('a specialist moves a visit, and it stays confirmed', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist();
+  const patient = await people.patient();
+  const visit = await patient.bookAndPay(maya, '2027-01-06T14:00:00Z');
+  const page = await open(maya);
+  await button(page, /^Ana Silva/).click();
+  await button(page, 'Reschedule').click();
+  await expect(page.getByText('may cancel it with a refund')).toBeVisible();
+  await day(page, 'Thursday 7 January').click();
+  await time(page, '09:00').click();
+  await button(page, /^Move$/).click();
+  await expect(page.getByText('Moved to Thu 7 Jan, 09:00')).toBeVisible();
+  expect(await patient.appointment(visit)).toMatchObject({
+    start: '2027-01-07T09:00:00.000Z',
+    status: 'confirmed',
+  });
+});
