@@ -191,10 +191,12 @@ test('signing out asks about unsent writes, ends the session and wipes the devic
   const tom = await people.patient({name: 'Tom Reyes'});
   await ana.bookAndPay(maya, MONDAY_AT_TEN);
   const page = await open(ana);
+  await expect(nextVisit(page)).toBeVisible();
   await expect.poll(() => stored(page)).toContain('Twisted it');
   const otherTab = await page.context().newPage();
   await otherTab.goto(page.url());
   await expect(nextVisit(otherTab)).toBeVisible();
+  await page.bringToFront();
   await page.route('**/me', route => route.abort());
   await renameOffline(page, 'Ana Costa');
   const sessions = async () =>
