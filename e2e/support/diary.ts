@@ -1,10 +1,13 @@
 import type {Locator, Page} from '@playwright/test';
 
-export const tab = (page: Page, name: string) => page.getByRole('tab', {name, exact: true});
+export const tab = (page: Page, name: string) =>
+  page.getByRole('tab', {name, exact: true});
 
-export const sheet = (page: Page, name: string) => page.getByRole('dialog', {name});
+export const sheet = (page: Page, name: string) =>
+  page.getByRole('dialog', {name});
 
-export const agenda = (page: Page) => page.getByRole('region', {name: /^Agenda for/});
+export const agenda = (page: Page) =>
+  page.getByRole('region', {name: /^Agenda for/});
 
 export const press = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', {name, exact: true}).click();
@@ -17,5 +20,7 @@ export async function fillTimes(within: Locator, from: string, until: string) {
 /** The times of day, in UTC, that a patient is offered on a date. */
 export async function offered(patient, specialist, date: string) {
   const slots: string[] = await patient.slots(specialist);
-  return slots.filter(slot => slot.startsWith(date)).map(slot => slot.slice(11, 16));
+  return slots
+    .filter(slot => slot.startsWith(date))
+    .map(slot => slot.slice(11, 16));
 }

@@ -1,9 +1,8 @@
 import type {Appointment, DiaryView} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useGetDiaryQuery, useListAppointmentsQuery} from '@/api';
-import {addDays, dayOf, monthStart, weekStart} from '@/components';
+import {addDays, monthStart, weekStart} from '@/components';
 import {useMe, useRefetchAtChange, type QueryResult} from '@/hooks';
-import {isCancelled} from './day/agenda';
 import {instantAt} from './wallClock';
 
 export interface Month extends DiaryView {
@@ -13,7 +12,7 @@ export interface Month extends DiaryView {
 const NO_DIARY: DiaryView = {free: [], blocks: [], timeOff: []};
 
 /** The day's month, widened to whole weeks so that any week strip is covered. */
-function rangeAround(day: string): {from: string; to: string} {
+export function rangeAround(day: string): {from: string; to: string} {
   const lastDay = addDays(monthStart(day, 1), -1);
   return {
     from: instantAt(weekStart(monthStart(day))),
@@ -44,21 +43,4 @@ export function useMonthsAhead(today: string): void {
   useMonth(today);
   useMonth(monthStart(today, 1));
   useMonth(monthStart(today, 2));
-}
-
-/** The first day after `day` with a visit, in its month or beyond. */
-export function useNextVisitDay(
-  day: string,
-  visits: readonly Appointment[],
-): string | undefined {
-  const inMonth = visits.find(
-    visit => !isCancelled(visit) && dayOf(visit.start) > day,
-  );
-  const later = useListAppointmentsQuery(
-    inMonth
-      ? skipToken
-      : {view: 'upcoming', from: rangeAround(day).to, first: 1},
-  );
-  const next = inMonth ?? later.currentData?.[0];
-  return next && dayOf(next.start);
 }

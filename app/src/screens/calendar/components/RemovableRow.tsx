@@ -1,12 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, IconButton, Text} from '@/components';
+import {Card, IconButton, Text, useConfirm} from '@/components';
+import {useOneAtATime} from '@/screens/appointment/useOneAtATime';
 
 interface Props {
   title: string;
   detail: string;
   removeLabel: string;
+  /** Asked before removing. */
+  question?: {title: string; message: string};
   onRemove: () => Promise<unknown>;
 }
 
@@ -15,13 +19,20 @@ export function RemovableRow({
   title,
   detail,
   removeLabel,
+  question,
   onRemove,
 }: Props): ReactElement {
-  const [removing, setRemoving] = useState(false);
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const [running, start] = useOneAtATime<'remove'>();
 
-  function remove(): void {
-    setRemoving(true);
-    void onRemove().finally(() => setRemoving(false));
+  async function remove(): Promise<void> {
+    const asked = question && {
+      ...question,
+      confirmLabel: t('remove'),
+      danger: true,
+    };
+    if (!asked || (await confirm(asked))) await start('remove', onRemove);
   }
 
   return (
@@ -38,8 +49,8 @@ export function RemovableRow({
         color="muted"
         icon={Trash}
         label={removeLabel}
-        disabled={removing}
-        onPress={remove}
+        disabled={running !== undefined}
+        onPress={() => void remove()}
       />
     </Card>
   );

@@ -1,9 +1,12 @@
 import type {Appointment} from '@physio/contract';
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner, Button, Card, Sheet, Text} from '@/components';
 import {formatDateTimeRange, formatPrice} from '@/i18n/format';
+
+/** The second half of a double tap must not cancel visits that nobody has seen. */
+const READING_MS = 700;
 
 export type VisitsChoice = 'keep' | 'cancel';
 
@@ -30,6 +33,13 @@ export function VisitsAffectedSheet({
   const {t} = useTranslation('calendar');
   const count = visits.length;
   const refunds = visits.some(visit => visit.refundOnCancel);
+  const [seen, setSeen] = useState<Appointment[]>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSeen(visits), READING_MS);
+    return () => clearTimeout(timer);
+  }, [visits]);
+  const disabled = !open || sending !== undefined || seen !== visits;
+
   return (
     <Sheet
       open={open}
@@ -45,7 +55,7 @@ export function VisitsAffectedSheet({
             surface="well"
             padding="none"
             className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
-            <View className="min-w-40 flex-1">
+            <View className="min-w-52 flex-1">
               <Text variant="strong">{visit.patientName}</Text>
               <Text variant="detail">
                 {formatDateTimeRange(visit.start, visit.end)}
@@ -67,14 +77,14 @@ export function VisitsAffectedSheet({
           count,
         })}
         busy={sending === 'cancel'}
-        disabled={sending !== undefined}
+        disabled={disabled}
         onPress={() => onAnswer('cancel')}
       />
       <Button
         variant="neutral"
         label={t('affected.keep', {count})}
         busy={sending === 'keep'}
-        disabled={sending !== undefined}
+        disabled={disabled}
         onPress={() => onAnswer('keep')}
       />
     </Sheet>

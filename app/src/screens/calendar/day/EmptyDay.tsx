@@ -1,36 +1,26 @@
-import type {Appointment} from '@physio/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {EmptyState, type ButtonProps} from '@/components';
-import {formatDate} from '@/i18n/format';
-import {useNextVisitDay} from '../useMonth';
+import {Button, EmptyState, type ButtonProps} from '@/components';
+import type {ShownDay} from './shownDay';
+import {useNextVisitButton} from './useNextVisitButton';
 
 interface Props {
-  day: string;
-  /** Those of the day's month. */
-  visits: readonly Appointment[];
-  onDayChange: (day: string) => void;
+  shown: ShownDay;
   title: string;
   message?: string;
   /** Offered when no later day has a visit. */
   otherwise?: ButtonProps;
 }
 
-export function EmptyDay({
-  day,
-  visits,
-  onDayChange,
-  otherwise,
-  ...texts
-}: Props): ReactElement {
-  const {t} = useTranslation('calendar');
-  const next = useNextVisitDay(day, visits);
-  const action = next
-    ? {
-        label: t('day.nextVisit', {date: formatDate(next)}),
-        onPress: () => onDayChange(next),
-      }
-    : otherwise;
-  return <EmptyState icon={CalendarDays} action={action} {...texts} />;
+export function EmptyDay({shown, otherwise, ...texts}: Props): ReactElement {
+  const next = useNextVisitButton(shown);
+  return (
+    <EmptyState icon={CalendarDays} action={next ?? otherwise} {...texts} />
+  );
+}
+
+/** The same way on, for a day that has free time or blocks but no visit. */
+export function NextVisitLink(shown: ShownDay): ReactElement | null {
+  const next = useNextVisitButton(shown);
+  return next ? <Button variant="ghost" className="-mb-1.5" {...next} /> : null;
 }

@@ -1,4 +1,3 @@
-import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetBookabilityQuery} from '@/api';
@@ -6,16 +5,8 @@ import {useOpenTab} from '@/navigation/routes';
 import {EmptyDay} from './EmptyDay';
 import type {ShownDay} from './shownDay';
 
-interface Props extends ShownDay {
-  visits: readonly Appointment[];
-}
-
-export function EmptyWorkDay({
-  day,
-  today,
-  visits,
-  onDayChange,
-}: Props): ReactElement {
+export function EmptyWorkDay(shown: ShownDay): ReactElement {
+  const {day, today} = shown;
   const {t} = useTranslation('calendar');
   const openTab = useOpenTab();
   const noHours = useGetBookabilityQuery({}).currentData?.obstacles.includes(
@@ -31,7 +22,7 @@ export function EmptyWorkDay({
   };
   return (
     <EmptyDay
-      {...{day, visits, onDayChange}}
+      shown={shown}
       {...firstStep}
       title={t(day < today || noHours ? 'day.noVisits' : closed)}
     />

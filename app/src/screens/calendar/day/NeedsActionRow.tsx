@@ -31,7 +31,7 @@ export function NeedsActionRow({visit}: {visit: Appointment}): ReactElement {
         onPress={() =>
           navigation.navigate('Appointment', {appointmentId: visit.id})
         }>
-        <Text>{visit.patientName}</Text>
+        <Text numberOfLines={1}>{visit.patientName}</Text>
         <Text variant="label">{when}</Text>
       </Touchable>
       {unsent && <Badge tone="warning" label={t('appointment:row.waiting')} />}

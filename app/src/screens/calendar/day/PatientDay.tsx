@@ -9,7 +9,8 @@ import {EmptyDay} from './EmptyDay';
 import type {ShownDay} from './shownDay';
 import {CancelledVisits, VisitList} from './VisitList';
 
-export function PatientDay({day, month, onDayChange}: ShownDay): ReactElement {
+export function PatientDay(shown: ShownDay): ReactElement {
+  const {day, month} = shown;
   const {t} = useTranslation('calendar');
   const openTab = useOpenTab();
   return (
@@ -28,7 +29,7 @@ export function PatientDay({day, month, onDayChange}: ShownDay): ReactElement {
               </Card>
             ) : (
               <EmptyDay
-                {...{day, visits, onDayChange}}
+                shown={shown}
                 title={t('day.noVisits')}
                 otherwise={{
                   label: t('day.findSpecialist'),

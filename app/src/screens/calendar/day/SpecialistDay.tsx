@@ -10,6 +10,7 @@ import {agendaFor, startingOn, timeOffOn} from './agenda';
 import {AgendaRow} from './AgendaRow';
 import {BlockSheet, type BlockDraft} from './BlockSheet';
 import {DayActions} from './DayActions';
+import {NextVisitLink} from './EmptyDay';
 import {EmptyWorkDay} from './EmptyWorkDay';
 import type {ShownDay} from './shownDay';
 import {CancelledVisits} from './VisitList';
@@ -32,7 +33,7 @@ export function SpecialistDay({now, ...shown}: Props): ReactElement {
         {diary => {
           const agenda = agendaFor(day, diary, now);
           if (agenda.length + daysOff.length === 0)
-            return <EmptyWorkDay {...shown} visits={visits} />;
+            return <EmptyWorkDay {...shown} />;
           return (
             <Card
               role="region"
@@ -49,6 +50,9 @@ export function SpecialistDay({now, ...shown}: Props): ReactElement {
                   onBlock={stretch => blockSheet.show({day, stretch})}
                 />
               ))}
+              {agenda.every(entry => entry.kind !== 'visit') && (
+                <NextVisitLink {...shown} />
+              )}
             </Card>
           );
         }}

@@ -1,11 +1,10 @@
 import {DAY_MS, type TimeOff} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '@/components';
 import {useWrite} from '@/hooks';
-import {formatDateRange} from '@/i18n/format';
 import {announce} from '../announce';
 import {RemovableRow} from '../components/RemovableRow';
+import {formatDates} from './formatDates';
 
 interface Props {
   timeOff: TimeOff;
@@ -14,22 +13,14 @@ interface Props {
 }
 
 export function TimeOffRow({timeOff, named = false}: Props): ReactElement {
-  const {t} = useTranslation(['calendar', 'common']);
-  const confirm = useConfirm();
+  const {t} = useTranslation('calendar');
   const write = useWrite();
   const {id, startDate, endDate} = timeOff;
-  const dates = formatDateRange(startDate, endDate);
+  const dates = formatDates(startDate, endDate);
   const count = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
   const summary = t('timeOff.remove', {dates});
 
   async function remove(): Promise<void> {
-    const confirmed = await confirm({
-      title: t('timeOff.removeTitle'),
-      message: t('timeOff.removeMessage', {dates}),
-      confirmLabel: t('common:remove'),
-      danger: true,
-    });
-    if (!confirmed) return;
     announce(await write('removeTimeOff', {params: {id}}, {summary}), {
       done: t('timeOff.removed'),
     });
@@ -40,6 +31,10 @@ export function TimeOffRow({timeOff, named = false}: Props): ReactElement {
       title={named ? t('timeOff.title') : dates}
       detail={named ? dates : t('timeOff.days', {count})}
       removeLabel={summary}
+      question={{
+        title: t('timeOff.removeTitle'),
+        message: t('timeOff.removeMessage', {dates}),
+      }}
       onRemove={remove}
     />
   );

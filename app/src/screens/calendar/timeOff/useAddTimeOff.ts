@@ -2,7 +2,7 @@ import type {DiaryEdit, TimeOff} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
 import {useWrite} from '@/hooks';
-import {formatDateRange} from '@/i18n/format';
+import {formatDates} from './formatDates';
 
 export function useAddTimeOff(): (
   dates: Omit<TimeOff, 'id'>,
@@ -16,7 +16,7 @@ export function useAddTimeOff(): (
       {body: {startDate, endDate, ...edit}},
       {
         summary: t('timeOff.summary', {
-          dates: formatDateRange(startDate, endDate),
+          dates: formatDates(startDate, endDate),
         }),
       },
     );

@@ -19,8 +19,8 @@ export function BookabilityCard({
   const {t} = useTranslation(['services', 'search']);
   const navigation = useAppNavigation();
   const query = useGetBookabilityQuery({});
-  const [longest] = [...offered].sort((a, b) => b.durationMin - a.durationMin);
-  const fixes = useObstacleFixes(longest?.id);
+  const [shortest] = [...offered].sort((a, b) => a.durationMin - b.durationMin);
+  const fixes = useObstacleFixes(shortest?.id);
 
   return (
     <QueryState query={query}>

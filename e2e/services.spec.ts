@@ -1,0 +1,101 @@
+import {press, sheet, tab} from './support/diary';
+import {button} from './support/finding';
+import {expect, test} from './support/fixtures';
+
+test('a service is priced with a decimal comma, edited, archived and restored', async ({
+  open,
+  people,
+}) => {
+  const maya = await people.specialist({
+    service: {currency: 'EUR'},
+    profile: {modes: ['in_person']},
+  });
+  const stored = async () =>
+    (await maya.ok('listMyServices')).items.find(
+      ({name}) => name === 'Sports massage',
+    );
+  const page = await open(maya);
+  const price = page.getByRole('textbox', {name: 'Price'});
+  await tab(page, 'Services').click();
+  await press(page, 'Add a service');
+  await expect(button(page, 'Currency: EUR')).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'In person'})).toBeChecked();
+  await expect(page.getByRole('radio', {name: 'Online'})).toBeHidden();
+
+  await page.getByRole('textbox', {name: 'Name'}).fill(' Sports  massage ');
+  await price.fill('1.234');
+  await press(page, 'Save service');
+  await expect(page.getByText('“1.234” can be read in two ways')).toBeVisible();
+  await price.fill('45,50');
+  await press(page, 'Save service');
+  const row = button(page, /^Sports massage/);
+  await expect(row).toContainText('45 min • In person • €45.50');
+  expect(await stored()).toMatchObject({priceMinor: 4550, currency: 'EUR'});
+
+  await row.click();
+  await expect(price).toHaveValue('45.50');
+  await price.fill('€ 50');
+  await press(page, 'Back');
+  await press(sheet(page, 'Discard your changes?'), 'Keep editing');
+  await press(page, 'Save service');
+  await expect(row).toContainText('€50');
+
+  await row.click();
+  await press(page, 'Archive service');
+  await press(sheet(page, 'Archive this service?'), 'Archive');
+  await press(page, '1 archived service');
+  await expect(row).toBeHidden();
+  expect(await stored()).toMatchObject({archived: true});
+  await press(page, 'Restore Sports massage');
+  await expect(row).toBeVisible();
+  expect(await stored()).toMatchObject({archived: false, priceMinor: 5000});
+});
+
+test('a new specialist is led through each step to being bookable', async ({
+  open,
+  people,
+}) => {
+  const maya = await people.specialist({
+    rules: [],
+    verified: false,
+    subscribed: false,
+  });
+  const page = await open(maya);
+  await tab(page, 'Services').click();
+  await expect(page.getByText('Your profile is not verified')).toBeVisible();
+
+  await press(page, 'Restore purchase');
+  await expect(
+    page.getByText('No active subscription was found.'),
+  ).toBeVisible();
+  await press(page, 'Subscribe');
+  await expect(page.getByText('You have no active subscription')).toBeHidden();
+
+  await press(page, 'Set my hours');
+  await press(page, /^Monday/);
+  await press(page, 'Save hours');
+  await expect(button(page, /^Monday/)).toContainText('09:00–17:00');
+
+  await tab(page, 'Services').click();
+  await people.judge(maya, {status: 'verified'});
+  await expect(page.getByText('Patients can book you.')).toBeVisible();
+});
+
+test('where an admin sets subscriptions, none is sold', async ({
+  open,
+  people,
+}) => {
+  const maya = await people.specialist({subscribed: false});
+  const page = await open(maya);
+  await page.route('**/features', route =>
+    route.fulfill({json: {payments: 'at_visit', subscriptions: 'by_admin'}}),
+  );
+  await tab(page, 'Services').click();
+  await expect(
+    page.getByText('An administrator sets your subscription'),
+  ).toBeVisible();
+  await expect(button(page, 'Subscribe')).toBeHidden();
+
+  await people.judge(maya, {subscription: 'active'});
+  await expect(page.getByText('Patients can book you.')).toBeVisible();
+});
