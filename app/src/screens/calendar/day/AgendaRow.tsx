@@ -29,7 +29,7 @@ export function AgendaRow({day, entry, onBlock}: Props): ReactElement {
 
   return (
     <View className="flex-row flex-wrap">
-      <View className="pr-1 pt-3" style={{width: timeColumn() * fontScale}}>
+      <View className="pr-1 pt-3" style={{minWidth: timeColumn() * fontScale}}>
         <Text variant="caption" color="ink">
           {formatStartTime(start)}
         </Text>
