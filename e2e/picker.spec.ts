@@ -6,7 +6,7 @@ import {
   shownText,
   time,
   times,
-} from './support/finding';
+} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
 const MONDAY_MORNINGS = hours([1], '09:00', '12:00');
@@ -45,7 +45,7 @@ test('days switch with no request, and the weeks page on to day 60', async ({
   await openProfile(page);
   await expect(times(page)).toHaveText(['12:00', '13:00']);
   await time(page, '12:00').click();
-  await expect(page.getByText('cancelling is not refunded')).toBeVisible();
+  await expect(page.getByText('no refund if you cancel')).toBeVisible();
 
   await day(page, 'Thursday 7 January, no free times').click();
   await button(page, 'Next free: Fri 8 Jan').click();
@@ -203,4 +203,43 @@ test('the preview says why patients see no times, and follows each fix', async (
   await people.judge(maya, {status: 'verified', subscription: 'active'});
   await expect(shown('These are the times that patients see')).toBeVisible();
   await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
+});
+
+test('a profile offers each service its own times, and pages its reviews', async ({
+  people,
+  open,
+  travelTo,
+}) => {
+  const maya = await people.specialist({
+    rules: hours([4, 5, 6], '09:00', '16:00'),
+  });
+  await maya.addService({
+    name: 'Assessment',
+    durationMin: 180,
+    priceMinor: 9000,
+  });
+  const patient = await people.patient();
+  const visits = [];
+  for (const start of (await patient.slots(maya)).slice(0, 21)) {
+    visits.push(await patient.bookAndPay(maya, start));
+  }
+  await travelTo('2027-01-10T09:00:00Z');
+  for (const visit of visits) {
+    await maya.change(visit, {status: 'completed'});
+    await patient.ok('createReview', {
+      body: {appointmentId: visit.id, stars: 4},
+    });
+  }
+  const page = await open(patient);
+  await openProfile(page);
+  await time(page, '09:00').click();
+  await button(page, 'Change service').click();
+  await page.getByRole('radio', {name: 'Assessment'}).click();
+  await expect(times(page)).toHaveText(['09:00', '12:00']);
+  await expect(button(page, 'Continue')).toBeHidden();
+
+  await expect(page.getByRole('listitem')).toHaveCount(20);
+  await button(page, 'Show more reviews').click();
+  await expect(page.getByRole('listitem')).toHaveCount(21);
+  await expect(button(page, 'Show more reviews')).toBeHidden();
 });

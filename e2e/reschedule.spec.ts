@@ -1,4 +1,4 @@
-import {button, day, time, times} from './support/finding';
+import {button, day, time, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
 const MONDAY = '2027-01-11T10:00:00.000Z';

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {button, openSearch, saveSuitableTimes} from './support/finding';
+import {button, openSearch, saveSuitableTimes} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
 const LEEDS = {lat: 53.8, lng: -1.55};

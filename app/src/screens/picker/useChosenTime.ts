@@ -12,7 +12,8 @@ export interface ChosenTime {
   lose: (start: string) => void;
 }
 
-export function useChosenTime(): ChosenTime {
+/** A time belongs to its service, and is forgotten when that changes. */
+export function useChosenTime(serviceId?: string): ChosenTime {
   const {t} = useTranslation('search');
   const isFocused = useIsFocused();
   const [start, setStart] = useState<string | null>(null);
@@ -22,6 +23,12 @@ export function useChosenTime(): ChosenTime {
     setStart(chosen);
     setNotice(null);
   }, []);
+
+  const [chosenFor, setChosenFor] = useState(serviceId);
+  if (chosenFor !== serviceId) {
+    setChosenFor(serviceId);
+    choose(null);
+  }
 
   const lose = useCallback(
     (lost: string) => {

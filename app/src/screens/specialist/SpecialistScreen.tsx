@@ -24,7 +24,6 @@ export function SpecialistScreen({
   const {specialistId, serviceId, againFromId} = route.params;
   const openTab = useOpenTab();
   const query = useGetSpecialistQuery(specialistId);
-  const chosen = useChosenTime();
   useDiaryWatch(specialistId);
 
   const isWithdrawn = isGone(query.error);
@@ -33,6 +32,7 @@ export function SpecialistScreen({
       ? query.currentData.services
       : [];
   const service = services.find(each => each.id === serviceId) ?? services[0];
+  const chosen = useChosenTime(service?.id);
 
   const notBookable = (
     <EmptyState
@@ -84,10 +84,7 @@ export function SpecialistScreen({
                   <ServiceChoice
                     services={services}
                     value={service}
-                    onChange={({id}) => {
-                      if (id !== service.id) chosen.choose(null);
-                      navigation.setParams({serviceId: id});
-                    }}
+                    onChange={({id}) => navigation.setParams({serviceId: id})}
                   />
                   <SlotPicker
                     key={service.id}

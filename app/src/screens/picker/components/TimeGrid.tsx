@@ -1,15 +1,11 @@
 import {DAY_PARTS, type ClockOffset} from '@physio/contract';
-import type {ReactElement} from 'react';
+import {useCallback, useLayoutEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceTile, Text, classes} from '@/components';
-import {
-  formatStartTime,
-  offsetAt,
-  practiceTime,
-  practiceTimeNote,
-} from '../practiceClock';
+import {Text} from '@/components';
+import {formatStartTime, offsetAt, practiceTime} from '../practiceClock';
 import type {Slot} from '../slotDays';
+import {TimeTile} from './TimeTile';
 
 // "14:30" fits four to a row; "10:15 AM" and "Thu 09:00" need a third of it.
 const SHORT_LABEL_CHARS = 5;
@@ -29,13 +25,23 @@ export function TimeGrid({
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation('search');
-  const tiles = slots.map(({start, part}) => {
-    const offsetMin = offsetAt(offsets, start);
-    const label = formatStartTime(start);
-    const note = practiceTimeNote(start, offsetMin);
-    const name = note === undefined ? label : `${label}, ${note}`;
-    return {start, part, label, name, detail: practiceTime(start, offsetMin)};
+  // One handler for every day, so that a change of day redraws only the tiles that differ.
+  const latest = useRef({slots, onChange});
+  useLayoutEffect(() => {
+    latest.current = {slots, onChange};
   });
+  const choose = useCallback((place: number) => {
+    const slot = latest.current.slots[place];
+    if (slot) latest.current.onChange(slot.start);
+  }, []);
+
+  const tiles = slots.map(({start, part}, place) => ({
+    start,
+    part,
+    place,
+    label: formatStartTime(start),
+    detail: practiceTime(start, offsetAt(offsets, start)),
+  }));
   const isWide = tiles.some(
     ({label, detail = ''}) =>
       Math.max(label.length, detail.length) > SHORT_LABEL_CHARS,
@@ -44,6 +50,9 @@ export function TimeGrid({
 
   return (
     <View className="gap-2.5">
+      {tiles.some(tile => tile.detail !== undefined) && (
+        <Text variant="caption">{t('picker.twoClocks')}</Text>
+      )}
       {parts.map(part => (
         <View key={part} className="gap-1.5">
           <Text variant="label">{t(`dayPart.${part}`)}</Text>
@@ -53,28 +62,20 @@ export function TimeGrid({
             className="-m-1 flex-row flex-wrap">
             {tiles
               .filter(tile => tile.part === part)
-              .map(({start, label, name, detail}) => (
-                <View
-                  key={start}
-                  className={classes(
-                    'p-1',
-                    isWide ? 'min-w-[33.3%]' : 'min-w-[25%]',
-                  )}>
-                  <ChoiceTile
-                    label={label}
-                    detail={detail}
-                    aria-label={name}
-                    selected={start === value}
-                    onPress={() => onChange(start)}
-                  />
-                </View>
+              .map(({start, place, label, detail}) => (
+                <TimeTile
+                  key={place}
+                  place={place}
+                  time={label}
+                  practiceTime={detail}
+                  wide={isWide}
+                  selected={start === value}
+                  onPress={choose}
+                />
               ))}
           </View>
         </View>
       ))}
-      {tiles.some(tile => tile.detail !== undefined) && (
-        <Text variant="caption">{t('picker.twoClocks')}</Text>
-      )}
     </View>
   );
 }

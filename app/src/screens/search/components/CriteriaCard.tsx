@@ -1,5 +1,5 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
@@ -40,7 +40,7 @@ export function CriteriaCard({
         />
         {ownCity && isAnywhere ? (
           <Chip
-            icon={MapPin}
+            icon={Plus}
             label={t('filters.useCity', {city: ownCity})}
             onPress={() => onFilter({city: ownCity})}
           />
