@@ -1,8 +1,9 @@
 import type {Appointment, AppointmentChange} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
-import {showToast, useConfirm} from '@/components';
+import {useConfirm} from '@/components';
 import {useWrite} from '@/hooks';
+import {announce} from '../calendar/announce';
 import {formatStart} from '../picker/practiceClock';
 import {cancelQuestion, lostRefundQuestion, noShowQuestion} from './questions';
 import {otherPartyName} from './standing';
@@ -23,7 +24,7 @@ export function useStatusChange(): (
   action: StatusAction,
   appointment: Appointment,
 ) => Promise<void> {
-  const {t} = useTranslation(['appointment', 'sync']);
+  const {t} = useTranslation('appointment');
   const confirm = useConfirm();
   const write = useWrite();
   const viewer = useViewer();
@@ -69,9 +70,6 @@ export function useStatusChange(): (
 
   return async (action, appointment) => {
     const outcome = await askAndSend(action, appointment);
-    if (outcome?.status === 'done') showToast(t(`done.${action}`));
-    if (outcome?.status === 'queued') showToast(t('sync:queued'), 'warning');
-    if (outcome?.status === 'refused')
-      showToast(outcome.error.message, 'danger');
+    if (outcome) announce(outcome, {done: t(`done.${action}`)});
   };
 }

@@ -13,6 +13,8 @@ interface Props {
   onPress: () => void;
   /** For lists that span several days. */
   showDate?: boolean;
+  /** For lists with a time column of their own. */
+  hideTime?: boolean;
   /** A change to it has not reached the server. */
   waiting?: boolean;
   /** Buttons under the row. */
@@ -25,6 +27,7 @@ export function AppointmentRow({
   viewer,
   onPress,
   showDate = false,
+  hideTime = false,
   waiting = false,
   children,
 }: Props): ReactElement {
@@ -48,7 +51,7 @@ export function AppointmentRow({
         onPress={onPress}>
         <View className="min-w-32 flex-1">
           <Text variant="strong">{otherPartyName(appointment, viewer)}</Text>
-          <Text variant="detail">{formatWhen(start, end)}</Text>
+          {!hideTime && <Text variant="detail">{formatWhen(start, end)}</Text>}
           <Text variant="detail">{facts.join(' • ')}</Text>
         </View>
         <View className="items-end gap-1">

@@ -4,20 +4,20 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Field} from '@/components';
-import {usePhotoSources} from '@/lib/photos/sources';
-import type {Gallery, PhotoUri} from '@/lib/photos/types';
+import type {Gallery, PhotoSources, PhotoUri} from '@/lib/photos/types';
 import {CameraSheet} from './CameraSheet';
 
 interface Props {
-  /** Stands above the buttons, and is hidden with them. */
-  label?: string;
+  sources: PhotoSources;
   onPhoto: (uri: PhotoUri) => void;
 }
 
 /** A button for each source of photos that the device allows. */
-export function PhotoButtons({label, onPhoto}: Props): ReactElement | null {
+export function PhotoButtons({
+  sources: {camera, gallery},
+  onPhoto,
+}: Props): ReactElement | null {
   const {t} = useTranslation('appointment');
-  const {camera, gallery} = usePhotoSources();
   const [aiming, setAiming] = useState(false);
   const [error, setError] = useState<string>();
   if (!camera && !gallery) return null;
@@ -33,7 +33,7 @@ export function PhotoButtons({label, onPhoto}: Props): ReactElement | null {
   }
 
   return (
-    <Field label={label ?? ''} hideLabel={!label} error={error}>
+    <Field hideLabel label={t('photos.label')} error={error}>
       <View className="flex-row flex-wrap gap-2">
         {camera && (
           <Button

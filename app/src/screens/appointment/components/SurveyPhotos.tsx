@@ -1,6 +1,7 @@
 import {limits, type Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {Banner} from '@/components';
+import {usePhotoSources} from '@/lib/photos/sources';
 import {sendPhotos} from '../sendPhotos';
 import {useQueuedPhotos} from '../useQueuedPhotos';
 import {PhotoButtons} from './PhotoButtons';
@@ -21,6 +22,7 @@ export function SurveyPhotos({
 }: Props): ReactElement {
   const {id: appointmentId, survey, actions} = appointment;
   const queued = useQueuedPhotos(appointmentId);
+  const sources = usePhotoSources();
   const editable = editing && actions.includes('edit_photos');
   const stored = survey.photoUrls.length;
   const refusal = queued.find(item => item.error)?.error;
@@ -47,6 +49,7 @@ export function SurveyPhotos({
       {refusal && <Banner tone="danger" message={refusal.message} />}
       {editable && stored + queued.length < limits.surveyPhotos && (
         <PhotoButtons
+          sources={sources}
           onPhoto={uri => void sendPhotos([uri], {appointmentId})}
         />
       )}

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
-import {Banner, Button, Sheet, showToast} from '@/components';
+import {Banner, Button, Sheet} from '@/components';
 import {useConfirmDiscard, useRefusal} from '@/hooks';
+import {announce} from '../../calendar/announce';
 import {useOneAtATime} from '../useOneAtATime';
 
 interface Props<Values extends FieldValues> {
@@ -28,7 +28,6 @@ export function WriteSheet<Values extends FieldValues>({
   children,
   ...sheet
 }: Props<Values>): ReactElement {
-  const {t} = useTranslation('sync');
   const refusal = useRefusal(form);
   const confirmDiscard = useConfirmDiscard();
   const [busy, start] = useOneAtATime<true>();
@@ -36,10 +35,8 @@ export function WriteSheet<Values extends FieldValues>({
 
   const submit = form.handleSubmit(async values => {
     const outcome = await send(values);
-    if (outcome.status === 'refused') return refusal.show(outcome.error);
-    if (outcome.status === 'done') showToast(doneMessage);
-    else showToast(t('queued'), 'warning');
-    onClose();
+    if (announce(outcome, {done: doneMessage, onRefusal: refusal.show}))
+      onClose();
   });
 
   async function askToClose(): Promise<void> {
@@ -54,9 +51,10 @@ export function WriteSheet<Values extends FieldValues>({
       {refusal.message !== undefined && (
         <Banner tone="danger" message={refusal.message} />
       )}
+      {/* Still busy while sliding away, or a late second tap would send again. */}
       <Button
         label={submitLabel}
-        busy={busy}
+        busy={busy || !sheet.open}
         onPress={() => void start(true, submit)}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OutboxItem} from '@/api';
 import {Button} from '@/components';
-import {dismissWrite} from '@/hooks';
+import {dismissWrite, useAppointment} from '@/hooks';
 import {useShowBooked} from '../useShowBooked';
 import {RefusedBooking} from './RefusedBooking';
 
@@ -14,19 +14,22 @@ interface Props {
 export function BookingWriteActions({item}: Props): ReactElement | null {
   const {t} = useTranslation('booking');
   const showBooked = useShowBooked();
+  const reply = item.name === 'book' ? item.reply : undefined;
+  // The reply is as old as the delivery, and the hold may have ended since.
+  const booked = useAppointment(reply?.id).currentData ?? reply;
   if (item.name !== 'book') return null;
-  const {reply, status, mayHaveArrived} = item;
+  const {status, mayHaveArrived} = item;
   if (status === 'refused' && !mayHaveArrived)
     return <RefusedBooking item={item} />;
-  if (!reply) return null;
+  if (!booked) return null;
   return (
     <Button
       variant="tinted"
       label={t(
-        reply.actions.includes('pay') ? 'queued.pay' : 'outcome.details',
+        booked.actions.includes('pay') ? 'queued.pay' : 'outcome.details',
       )}
       onPress={() => {
-        showBooked(reply);
+        showBooked(booked);
         void dismissWrite(item);
       }}
     />

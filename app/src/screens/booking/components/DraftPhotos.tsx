@@ -1,21 +1,25 @@
 import {limits} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Field} from '@/components';
 import {
   addDraftPhoto,
   removeDraftPhoto,
   useSurveyDraft,
 } from '@/hooks/useSurveyDraft';
+import {usePhotoSources} from '@/lib/photos/sources';
 import {PhotoButtons} from '../../appointment/components/PhotoButtons';
 import {PhotoRow} from '../../appointment/components/PhotoRow';
 import {PhotoTile} from '../../appointment/components/PhotoTile';
 
 /** Photos that stay on the device until the slot is held. */
-export function DraftPhotos(): ReactElement {
+export function DraftPhotos(): ReactElement | null {
   const {t} = useTranslation('booking');
   const {photos} = useSurveyDraft();
+  const sources = usePhotoSources();
+  if (photos.length === 0 && !sources.camera && !sources.gallery) return null;
   return (
-    <>
+    <Field label={t('survey.photos', {max: limits.surveyPhotos})}>
       <PhotoRow>
         {photos.map((uri, index) => (
           <PhotoTile
@@ -27,11 +31,8 @@ export function DraftPhotos(): ReactElement {
         ))}
       </PhotoRow>
       {photos.length < limits.surveyPhotos && (
-        <PhotoButtons
-          label={t('survey.photos', {max: limits.surveyPhotos})}
-          onPhoto={addDraftPhoto}
-        />
+        <PhotoButtons sources={sources} onPhoto={addDraftPhoto} />
       )}
-    </>
+    </Field>
   );
 }

@@ -5,7 +5,9 @@ export const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
 
 /** Screens that were visited stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
+  page
+    .getByText(text, {exact: true})
+    .and(page.locator(':not([aria-hidden="true"] *):visible'));
 
 export const description = (page: Page) =>
   page.getByRole('textbox', {name: 'What happened?'});
