@@ -28,7 +28,8 @@ const config: ToastConfig = {news: renderNews};
 
 export function Toaster(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + 12} />;
+  // With no type, the library parks its own toast off screen, wider than a small phone.
+  return <Toast type="news" config={config} topOffset={insets.top + 12} />;
 }
 
 export function showToast(message: string, tone: Tone = 'success'): void {
