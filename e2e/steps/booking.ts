@@ -3,7 +3,7 @@ import {button, day, openProfile, time} from './finding';
 
 export const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
 
-/** Screens that were visited stay in the page, hidden. */
+/** A whole text, on the screen in front. */
 export const shown = (page: Page, text: string | RegExp) =>
   page
     .getByText(text, {exact: true})
