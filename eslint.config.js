@@ -5,8 +5,8 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', 'server/test/**', 'e2e/**', 'app/jest/**'];
-const SOURCE = ['{app,contract,server}/src/**/*.{ts,tsx}', 'bench/**/*.ts'];
+const TESTS = ['**/*.test.*', 'server/test/**', '{e2e,bench}/**', 'app/jest/**'];
+const SOURCE = ['{app,contract,server}/src/**/*.{ts,tsx}'];
 
 /** Each may import only those after it, so that areas form no cycles. */
 const SERVER_AREAS = [

@@ -21,8 +21,8 @@ export default defineConfig({
           testTimeout: 120_000,
         },
       },
-      onDatabase('embedded', ['server/test/{api,embedded}/*.test.ts']),
-      onDatabase('postgres', ['server/test/{api,postgres}/*.test.ts']),
+      onDatabase('embedded', ['server/test/{api,proof,embedded}/*.test.ts']),
+      onDatabase('postgres', ['server/test/{api,proof,postgres}/*.test.ts']),
     ],
   },
 });

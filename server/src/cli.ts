@@ -4,6 +4,8 @@ import {fileURLToPath} from 'node:url';
 import {program} from 'commander';
 import {buildApp} from './app';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from './demo/seed';
+import {operate} from './operations/control';
+import {restore} from './operations/restore';
 import {readConfig, type Config, type ServerMode} from './platform/config';
 import {DatabaseUnavailable} from './platform/database/driver';
 import {OperatorError} from './platform/errors';
@@ -47,6 +49,24 @@ program
   .description('run for real users')
   .action(async () => {
     console.log(`Listening at ${await run('production')}`);
+  });
+
+program
+  .command('backup')
+  .description('copy the data and media into one file, even while serving')
+  .argument('<file>', 'the .tar.gz to write')
+  .action(async (file: string) => {
+    await operate(configFor('production'), 'backup', path.resolve(file));
+    console.log(`Backed up to ${file}`);
+  });
+
+program
+  .command('restore')
+  .description('fill an empty database, of either kind, from a backup')
+  .argument('<file>', 'the .tar.gz to read')
+  .action(async (file: string) => {
+    await restore(configFor('production'), file);
+    console.log(`Restored from ${file}`);
   });
 
 try {

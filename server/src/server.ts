@@ -1,5 +1,6 @@
 import type {App} from './app';
 import {jobsFor} from './jobs';
+import {serveOperations} from './operations/control';
 import {startJobs} from './platform/dueWork';
 import {OperatorError} from './platform/errors';
 
@@ -16,9 +17,11 @@ export async function listen({http, ctx}: App): Promise<RunningServer> {
     throw new OperatorError(`Check HOST and PORT: ${error.message}`);
   });
   const stopJobs = startJobs(ctx, jobsFor(ctx.config));
+  const stopControl = await serveOperations(ctx);
   return {
     url,
     async stop() {
+      await stopControl();
       await stopJobs();
       await http.close();
     },

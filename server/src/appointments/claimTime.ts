@@ -63,7 +63,7 @@ export async function claimTime(
   );
   if (verdict !== 'free') {
     throw new Refusal(verdict, REFUSALS[verdict], {
-      alternatives: toIsoMinutes(nearestSlots(diary, request, wanted)),
+      alternatives: toIsoMinutes(nearestSlots(diary, request, wanted, left)),
     });
   }
 }

@@ -4,6 +4,7 @@ import {sql, type RawBuilder} from 'kysely';
 import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
 import {found} from '../platform/errors';
 import {mediaUrl, removeFile, storeFile} from './files';
 
@@ -66,8 +67,14 @@ export async function discardUpload(
     .execute();
 }
 
+/** No one else deletes a file until this transaction ends. Uploads go on. */
+export async function holdFiles(trx: Db): Promise<void> {
+  await sql`lock table media in share update exclusive mode`.execute(trx);
+}
+
 export async function deleteDiscarded(ctx: Context): Promise<boolean> {
   return ctx.db.transaction().execute(async trx => {
+    await holdFiles(trx);
     const files = await trx
       .selectFrom('media')
       .select('id')

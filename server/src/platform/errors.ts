@@ -14,6 +14,8 @@ export class Refusal extends Error {
 /** Something that the operator must put right. Printed without a stack. */
 export class OperatorError extends Error {}
 
+export class DatabaseInUse extends OperatorError {}
+
 export function invalidInput(fields: Record<string, string>): Refusal {
   const message = Object.entries(fields)
     .map(([field, problem]) => `${field}: ${problem}`)

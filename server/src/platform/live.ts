@@ -22,6 +22,23 @@ export const rooms = {
   diary: (specialistId: string): string => `diary:${specialistId}`,
 };
 
+const RELISTEN_MS = 3500;
+
+/**
+ * Events from other processes are lost while the adapter's connection is down.
+ * It is back within 3 s of the database. Sockets are dropped then, and apps
+ * that reconnect read everything afresh.
+ */
+function dropSocketsAfterGaps(live: LiveServer, pool: Pool): void {
+  let hasGap = false;
+  pool.on('connect', client => {
+    client.once('error', () => (hasGap = true));
+    if (!hasGap) return;
+    hasGap = false;
+    setTimeout(() => live.local.disconnectSockets(true), RELISTEN_MS).unref();
+  });
+}
+
 /** With a shared pool, events reach the sockets of every server process. */
 export function createLiveServer(
   server: HttpServer,
@@ -35,6 +52,7 @@ export function createLiveServer(
     maxHttpBufferSize: 64 * 1024,
   });
   if (sharedPool) {
+    dropSocketsAfterGaps(live, sharedPool);
     live.adapter(
       createAdapter(sharedPool, {
         errorHandler: (err: Error) => log.warn({err}, 'live event not shared'),

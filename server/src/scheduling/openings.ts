@@ -93,3 +93,19 @@ export async function extendOpenings(ctx: Context): Promise<boolean> {
   });
   return true;
 }
+
+/** For data that was loaded in bulk, while no server is running on it. */
+export async function rebuildOpenings(db: Db, now: Date): Promise<void> {
+  const profiles = await db
+    .updateTable('specialistProfiles')
+    // Spread over a day, so that they do not all fall due together.
+    .set({
+      openingsDueAt: sql`${now}::timestamptz + random() * interval '1 day'`,
+    })
+    .returning('userId')
+    .execute();
+  const ids = profiles.map(profile => profile.userId);
+  for (let from = 0; from < ids.length; from += BATCH) {
+    await writeOpenings(db, ids.slice(from, from + BATCH), now);
+  }
+}

@@ -73,10 +73,12 @@ export function nearestSlots(
   diary: Diary,
   request: SlotRequest,
   wanted: number,
+  except?: number,
 ): number[] {
   const near: number[] = [];
   let laterOnes = 0;
   for (const start of findSlots(diary, request)) {
+    if (start === except) continue;
     near.push(start);
     if (start > wanted && ++laterOnes === ALTERNATIVES) break;
   }

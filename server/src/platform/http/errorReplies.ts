@@ -31,7 +31,8 @@ export function replyWithError(
 ): void {
   const refusal = toRefusal(error);
   const status = ERROR_STATUS[refusal.code];
-  if (status >= 500) request.log.error({err: error}, 'request failed');
+  if (status >= 500 && refusal !== error)
+    request.log.error({err: error}, 'request failed');
   if (refusal instanceof RateLimited) {
     void reply.header('retry-after', refusal.retryAfterSec);
   }

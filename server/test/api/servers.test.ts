@@ -1,0 +1,82 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {endpoints} from '@physio/contract';
+import {expect, onTestFinished} from 'vitest';
+import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../src/demo/seed';
+import {Client} from '../support/client';
+import {at, databaseEnv, test} from '../support/useWorld';
+import {temporaryDir, World} from '../support/world';
+
+async function bookablePair({people}) {
+  const maya = await people.specialist({subscribed: false});
+  await people.judge(maya, {subscription: 'active'});
+  return [maya, await people.patient()];
+}
+
+test('production takes no test cards or local receipts, and keeps its data from the demo', async () => {
+  const env = {...(await databaseEnv()), DATA_DIR: await temporaryDir()};
+  let world = await World.start({env, mode: 'production'});
+  onTestFinished(() => world.stop());
+  const [maya, ana] = await bookablePair(world);
+  expect(await ana.ok('getFeatures')).toEqual({
+    payments: 'at_visit',
+    subscriptions: 'by_admin',
+  });
+  expect(
+    (await maya.call('subscribe', {body: {receipt: 'local'}})).status,
+  ).toBe(400);
+  const visit = await ana.book(maya, at('11 10:00'));
+  expect((await ana.pay(visit)).status).toBe(409);
+  expect((await maya.change(visit, {status: 'confirmed'})).body).toMatchObject({
+    status: 'confirmed',
+    paymentMethod: 'at_visit',
+    paymentStatus: 'none',
+  });
+  await world.stop({keepData: true});
+
+  await expect(World.start({env, mode: 'demo'})).rejects.toThrow(
+    'holds production data',
+  );
+  const PAYMENT_GATEWAY = path.join(env.DATA_DIR, 'gateway.mjs');
+  await fs.writeFile(
+    PAYMENT_GATEWAY,
+    `const answer = async ({token}) => ({status: token === 'own' ? 'succeeded' : 'declined', reference: 'r'});
+    export default {charge: answer, refund: answer, lookUp: async () => null};`,
+  );
+  world = await World.start({
+    env: {...env, PAYMENT_GATEWAY},
+    mode: 'production',
+  });
+  ana.url = world.url;
+  const hold = await ana.book(maya, at('12 10:00'));
+  expect((await ana.pay(hold, 'test_ok')).status).toBe(402);
+  expect((await ana.pay(hold, 'own')).body.paymentStatus).toBe('paid');
+});
+
+test('the demo is seeded once, with specialists who can be booked', async ({
+  world,
+}) => {
+  await world.query(`delete from settings where name = 'demo_seeded_at'`);
+  await seedDemo(world.ctx);
+  await seedDemo(world.ctx);
+  const patient = new Client(world.url);
+  patient.session = await patient.ok('login', {
+    body: {email: DEMO_EMAILS.patient, password: DEMO_PASSWORD},
+  });
+  const {items} = await patient.ok('searchSpecialists', {query: {limit: 100}});
+  expect(items).toHaveLength(30);
+  expect(new Set(items.map(item => item.specialty)).size).toBe(8);
+  expect(items.filter(item => !item.earliestSlot)).toEqual([]);
+});
+
+test('OpenAPI describes every endpoint of the contract', async ({world}) => {
+  const {paths} = await (await fetch(`${world.url}/openapi.json`)).json();
+  const described = Object.values(paths)
+    .flatMap(Object.values)
+    .map(call => call.operationId);
+  expect(described.sort()).toEqual(Object.keys(endpoints).sort());
+  expect(
+    paths['/appointments'].post.requestBody.content['application/json'].schema
+      .required,
+  ).toContain('survey');
+});

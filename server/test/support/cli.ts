@@ -1,0 +1,17 @@
+import {execFile} from 'node:child_process';
+import path from 'node:path';
+
+const CLI = path.join(import.meta.dirname, '../../src/cli.ts');
+
+/** Runs `physio-booking` to its end. */
+export function runCli(env: object, ...args: string[]) {
+  return new Promise<{failed: boolean; output: string}>(resolve =>
+    execFile(
+      process.execPath,
+      ['--import', 'tsx', CLI, ...args],
+      {env: {...process.env, ...env}},
+      (error, stdout, stderr) =>
+        resolve({failed: error !== null, output: stdout + stderr}),
+    ),
+  );
+}
