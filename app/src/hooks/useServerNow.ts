@@ -1,12 +1,17 @@
 import {useEffect, useState} from 'react';
-import {serverNow} from '@/api';
+import {serverClockAhead, serverNow} from '@/api/http/serverClock';
 
 /** The server's time in milliseconds, renewed at the given pace. */
 export function useServerNow(everyMs: number): number {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), everyMs);
-    return () => clearInterval(timer);
+    const renew = (): void => setNow(serverNow());
+    const timer = setInterval(renew, everyMs);
+    const unsubscribe = serverClockAhead.subscribe(renew);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [everyMs]);
   return now;
 }

@@ -47,6 +47,8 @@ export function useHomeVisits(): HomeVisits {
     },
     // Holds come first, as they run out within minutes.
     needAction: (needAction.currentData ?? [])
+      // A hold that was just paid stays in the cached list until it is read again.
+      .filter(visit => isHold(visit) || visit.status === 'cancelled')
       .filter(visit => current(visit) && !onItsOwnCard(visit))
       .sort((a, b) => Number(isHold(b)) - Number(isHold(a))),
     last: past.currentData?.find(visit => visit.actions.includes('book_again')),

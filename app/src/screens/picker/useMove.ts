@@ -57,11 +57,7 @@ export function useMove(onSent: (moved: boolean) => void): Move {
     );
     setBusy(false);
     if (outcome.status === 'refused') {
-      // A visit does not block its own move, so its own time counts as free.
-      const alternatives = outcome.error.alternatives?.filter(
-        each => each !== visit.start,
-      );
-      const lostTime = lostTimeOf({...outcome.error, alternatives}, start);
+      const lostTime = lostTimeOf(outcome.error, start);
       if (lostTime) setLost(lostTime);
       else setError(outcome.error.message);
       return;

@@ -25,6 +25,7 @@ export async function createHttp(
     frameworkErrors: replyWithError,
     logger: {
       level: config.logLevel,
+      stream: process.stderr,
       // Queries and a database error's details can hold places and health data.
       serializers: {
         req: ({method, routeOptions}) => ({method, url: routeOptions.url}),
