@@ -5,22 +5,34 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', 'server/test/**', '{e2e,bench}/**', 'app/jest/**'];
-const SOURCE = ['{app,contract,server}/src/**/*.{ts,tsx}'];
+const TESTS = [
+  '**/*.test.*',
+  'server/test/**',
+  '{e2e,bench}/**',
+  'app/jest/**',
+];
+const SOURCE = ['{admin,app,contract,server}/src/**/*.{ts,tsx}'];
 
 /** Each may import only those after it, so that areas form no cycles. */
 const SERVER_AREAS = [
   'demo',
   'operations',
+  'erasure',
+  'backOffice',
+  'reminders',
+  'rooms',
+  'chat',
+  'workouts',
   'search',
   'reviews',
   'specialists',
   'diary',
   'appointments',
+  'notifications',
   'media',
   'payments',
-  'scheduling',
   'accounts',
+  'scheduling',
   'platform',
 ];
 const APP_LAYERS = ['screens', 'hooks', 'api', 'lib'];

@@ -6,6 +6,7 @@ import {
   idOut,
   instantOut,
   line,
+  timeZone,
   wholeNumber,
 } from './fields';
 import {limits} from './limits';
@@ -45,6 +46,8 @@ export const user = z.object({
   displayName: z.string(),
   birthYear: z.number().nullable(),
   city: z.string().nullable(),
+  /** The device's, for reminders and for counting the user's own days. */
+  timeZone: z.string(),
   pushEnabled: z.boolean(),
   suitableTimes,
   /** A patient has given a birth year; a specialist has saved a profile. */
@@ -92,6 +95,7 @@ export const userChange = z.object({
     .pipe(wholeNumber(1900, 2099))
     .optional(),
   city: clearable(line(limits.nameChars)),
+  timeZone: timeZone.optional(),
   pushEnabled: z.boolean().optional(),
   suitableTimes: suitableTimes.optional(),
 });

@@ -1,13 +1,20 @@
 import {accountEndpoints} from './accounts';
 import {appointmentEndpoints} from './appointments';
+import {backOfficeEndpoints} from './backOffice';
+import {chatEndpoints} from './chat';
 import {diaryEndpoints} from './diary';
+import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
+import {notificationEndpoints} from './notifications';
 import {reviewEndpoints} from './reviews';
+import {roomEndpoints} from './rooms';
 import {searchEndpoints} from './search';
 import {serverEndpoints} from './server';
 import {serviceEndpoints} from './services';
+import {signInLinkEndpoints} from './signInLinks';
 import {slotEndpoints} from './slots';
 import {specialistEndpoints} from './specialists';
+import {workoutEndpoints} from './workouts';
 
 export const endpoints = {
   ...serverEndpoints,
@@ -20,6 +27,13 @@ export const endpoints = {
   ...appointmentEndpoints,
   ...mediaEndpoints,
   ...reviewEndpoints,
+  ...signInLinkEndpoints,
+  ...backOfficeEndpoints,
+  ...erasureEndpoints,
+  ...workoutEndpoints,
+  ...chatEndpoints,
+  ...notificationEndpoints,
+  ...roomEndpoints,
 };
 export type Endpoints = typeof endpoints;
 export type EndpointName = keyof Endpoints;

@@ -10,6 +10,9 @@ export interface ServerEvents {
   'appointment:changed': (event: {appointmentId: string}) => void;
   /** The user's own account, profile, verification or subscription. */
   'account:changed': () => void;
+  /** A plan or a session log of the user's, or of one of their patients. */
+  'workouts:changed': () => void;
+  'inbox:changed': () => void;
 }
 
 export interface ClientEvents {

@@ -1,11 +1,17 @@
 import type {FastifyInstance} from 'fastify';
+import {signInLinkRoutes} from './accounts/linkRoutes';
 import {accountRoutes} from './accounts/routes';
 import {createSessions} from './accounts/sessions';
 import {guardSockets} from './accounts/sockets';
 import {surveyPhotoGrant} from './appointments/photos';
 import {appointmentRoutes} from './appointments/routes';
+import {backOfficeRoutes} from './backOffice/routes';
+import {chatImageGrant} from './chat/mediaGrant';
+import {chatRoutes} from './chat/routes';
 import {diaryRoutes} from './diary/routes';
+import {erasureRoutes} from './erasure/routes';
 import {mediaRoutes} from './media/routes';
+import {notificationRoutes} from './notifications/routes';
 import {loadGateway} from './payments/loadGateway';
 import {systemClock, type Clock} from './platform/clock';
 import type {Config} from './platform/config';
@@ -15,12 +21,17 @@ import {openDatabase, type Database} from './platform/database/open';
 import {createHttp} from './platform/http/createHttp';
 import {createRouter} from './platform/http/router';
 import {createLiveServer} from './platform/live';
+import {createMailer} from './platform/mail';
 import {platformRoutes} from './platform/routes';
 import {claimData} from './platform/settings';
 import {reviewRoutes} from './reviews/routes';
+import {roomRoutes} from './rooms/routes';
 import {serveDiaryWatchers} from './scheduling/diaryChanges';
 import {searchRoutes} from './search/routes';
+import {profilePhotoGrant} from './specialists/photo';
 import {specialistRoutes} from './specialists/routes';
+import {exerciseMediaGrant} from './workouts/mediaGrant';
+import {workoutRoutes} from './workouts/routes';
 
 export interface App {
   http: FastifyInstance;
@@ -38,7 +49,16 @@ async function assemble(
   const gateway = await loadGateway(config, db);
   const http = await createHttp(config, clock);
   const live = createLiveServer(http.server, database.sharedPool, http.log);
-  const ctx: Context = {config, clock, db, live, gateway, log: http.log};
+  const ctx: Context = {
+    config,
+    clock,
+    db,
+    live,
+    gateway,
+    sendMail: createMailer(config, clock),
+    publicUrl: () => config.publicUrl ?? http.listeningOrigin,
+    log: http.log,
+  };
   http.addHook('preClose', async () => {
     live.engine.close();
     await live.sockets.adapter.close();
@@ -57,7 +77,19 @@ async function assemble(
   searchRoutes(route, ctx);
   appointmentRoutes(route, ctx);
   reviewRoutes(route, ctx);
-  await mediaRoutes(http, route, ctx, [surveyPhotoGrant]);
+  workoutRoutes(route, ctx);
+  chatRoutes(route, ctx);
+  notificationRoutes(route, ctx);
+  erasureRoutes(route, ctx);
+  await signInLinkRoutes(http, route, ctx, sessions);
+  await backOfficeRoutes(http, route, ctx);
+  await roomRoutes(http, route, ctx);
+  await mediaRoutes(http, route, ctx, [
+    surveyPhotoGrant,
+    profilePhotoGrant,
+    exerciseMediaGrant,
+    chatImageGrant,
+  ]);
   return {http, ctx};
 }
 

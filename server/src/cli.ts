@@ -9,13 +9,14 @@ import {restore} from './operations/restore';
 import {readConfig, type Config, type ServerMode} from './platform/config';
 import {DatabaseUnavailable} from './platform/database/driver';
 import {OperatorError} from './platform/errors';
+import {mailDir} from './platform/mail';
 import {listen} from './server';
 
 // Both this file and its bundle lie two folders below the package's root.
 const packageDir = fileURLToPath(new URL('../..', import.meta.url));
 
 function configFor(mode: ServerMode): Config {
-  return readConfig(mode, process.env, path.join(packageDir, 'dist', 'app'));
+  return readConfig(mode, process.env, path.join(packageDir, 'dist'));
 }
 
 async function run(mode: ServerMode): Promise<string> {
@@ -42,6 +43,8 @@ program
       console.log(`  ${role.padEnd(11)} ${email}`);
     }
     console.log(`  ${'password'.padEnd(11)} ${DEMO_PASSWORD}\n`);
+    console.log(`The admin signs in at ${url}/backoffice/`);
+    console.log(`Mail is written to ${mailDir(configFor('demo'))}`);
   });
 
 program

@@ -7,6 +7,7 @@ import type {Config} from './platform/config';
 import {tidyEmbedded} from './platform/database/upkeep';
 import type {Job} from './platform/dueWork';
 import {forgetOldCounts} from './platform/rateLimit';
+import {NOTIFICATION_JOBS} from './reminders/jobs';
 import {extendOpenings} from './scheduling/openings';
 
 const JOBS: Job[] = [
@@ -16,6 +17,7 @@ const JOBS: Job[] = [
   {name: 'discarded uploads', everyMs: MINUTE_MS, run: deleteDiscarded},
   {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
   {name: 'idle sessions', everyMs: HOUR_MS, run: forgetIdleSessions},
+  ...NOTIFICATION_JOBS,
 ];
 
 const UPKEEP: Job = {

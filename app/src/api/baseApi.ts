@@ -7,6 +7,11 @@ export const TAG_TYPES = [
   'Appointment',
   'AppointmentList',
   'Diary',
+  'Exercises',
+  'Inbox',
+  'Messages',
+  'Patients',
+  'Plans',
   'Rebooking',
   'Reviews',
   'Search',
@@ -14,6 +19,7 @@ export const TAG_TYPES = [
   'Services',
   'Slots',
   'Specialist',
+  'Threads',
 ] as const;
 
 type TagType = (typeof TAG_TYPES)[number];

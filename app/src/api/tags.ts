@@ -6,9 +6,11 @@ export function appointmentTags(id?: string): Tag[] {
     id ? {type: 'Appointment', id} : 'Appointment',
     'AppointmentList',
     'Diary',
+    'Patients',
     'Rebooking',
     'Search',
     'Slots',
+    'Threads',
   ];
 }
 

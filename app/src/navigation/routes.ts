@@ -16,6 +16,10 @@ type TabRoutes = {
   Calendar:
     {date?: string; view?: 'day' | 'month' | 'hours' | 'timeOff'} | undefined;
   Services: undefined;
+  Workouts: undefined;
+  Chat: undefined;
+  Patients: undefined;
+  Library: undefined;
 };
 
 export type Routes = TabRoutes & {
@@ -36,6 +40,19 @@ export type Routes = TabRoutes & {
   Confirmation: {appointmentId: string};
   Appointment: {appointmentId: string};
   ServiceForm: {serviceId?: string} | undefined;
+  Inbox: undefined;
+  NotificationSettings: undefined;
+  Thread: {threadId: string};
+  Plan: {planId: string};
+  Player: {planId: string};
+  Patient: {patientId: string};
+  PlanBuilder: {patientId: string};
+  Exercise: {exerciseId: string};
+  ExerciseForm: undefined;
+  Subscription: undefined;
+  Appearance: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
 };
 
 export type TabName = keyof TabRoutes;

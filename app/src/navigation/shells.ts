@@ -1,25 +1,45 @@
 import type {AppRole} from '@physio/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
+import Users from 'lucide-react-native/icons/users';
 import type {ComponentType} from 'react';
 import type {Glyph} from '@/components';
+import {AppearanceScreen} from '@/screens/account/AppearanceScreen';
 import {EditPracticeScreen} from '@/screens/account/EditPracticeScreen';
 import {EditProfileScreen} from '@/screens/account/EditProfileScreen';
+import {PasswordScreen} from '@/screens/account/PasswordScreen';
 import {SettingsScreen} from '@/screens/account/SettingsScreen';
 import {AppointmentScreen} from '@/screens/appointment/AppointmentScreen';
 import {BookingScreen} from '@/screens/booking/BookingScreen';
 import {ConfirmationScreen} from '@/screens/booking/ConfirmationScreen';
 import {PaymentScreen} from '@/screens/booking/PaymentScreen';
 import {CalendarScreen} from '@/screens/calendar/CalendarScreen';
+import {ChatScreen} from '@/screens/chat/ChatScreen';
+import {ThreadScreen} from '@/screens/chat/ThreadScreen';
+import {DeleteAccountScreen} from '@/screens/erasure/DeleteAccountScreen';
 import {HomeScreen} from '@/screens/home/HomeScreen';
+import {InboxScreen} from '@/screens/inbox/InboxScreen';
+import {NotificationSettingsScreen} from '@/screens/inbox/NotificationSettingsScreen';
+import {ExerciseFormScreen} from '@/screens/library/ExerciseFormScreen';
+import {ExerciseScreen} from '@/screens/library/ExerciseScreen';
+import {LibraryScreen} from '@/screens/library/LibraryScreen';
+import {PatientScreen} from '@/screens/patients/PatientScreen';
+import {PatientsScreen} from '@/screens/patients/PatientsScreen';
 import {RescheduleScreen} from '@/screens/picker/RescheduleScreen';
 import {SlotPreviewScreen} from '@/screens/picker/SlotPreviewScreen';
+import {PlanBuilderScreen} from '@/screens/planBuilder/PlanBuilderScreen';
+import {PlayerScreen} from '@/screens/player/PlayerScreen';
 import {SearchScreen} from '@/screens/search/SearchScreen';
 import {ServiceFormScreen} from '@/screens/services/ServiceFormScreen';
 import {ServicesScreen} from '@/screens/services/ServicesScreen';
 import {SpecialistScreen} from '@/screens/specialist/SpecialistScreen';
+import {SubscriptionScreen} from '@/screens/subscription/SubscriptionScreen';
+import {PlanScreen} from '@/screens/workouts/PlanScreen';
+import {WorkoutsScreen} from '@/screens/workouts/WorkoutsScreen';
 import type {Routes, ScreenProps, TabName} from './routes';
 
 export const SCREENS: {
@@ -40,6 +60,23 @@ export const SCREENS: {
   Confirmation: ConfirmationScreen,
   Appointment: AppointmentScreen,
   ServiceForm: ServiceFormScreen,
+  Workouts: WorkoutsScreen,
+  Chat: ChatScreen,
+  Patients: PatientsScreen,
+  Library: LibraryScreen,
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  Thread: ThreadScreen,
+  Plan: PlanScreen,
+  Player: PlayerScreen,
+  Patient: PatientScreen,
+  PlanBuilder: PlanBuilderScreen,
+  Exercise: ExerciseScreen,
+  ExerciseForm: ExerciseFormScreen,
+  Subscription: SubscriptionScreen,
+  Appearance: AppearanceScreen,
+  Password: PasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
 };
 
 export const TAB_ICONS: Record<TabName, Glyph> = {
@@ -47,6 +84,10 @@ export const TAB_ICONS: Record<TabName, Glyph> = {
   Search,
   Calendar: CalendarDays,
   Services: Tag,
+  Workouts: Dumbbell,
+  Chat: MessageCircle,
+  Patients: Users,
+  Library: Dumbbell,
 };
 
 interface ShellPlan {
@@ -62,19 +103,43 @@ const SHARED = [
   'EditProfile',
   'Appointment',
   'Reschedule',
+  'Appearance',
+  'Password',
+  'DeleteAccount',
+  'Inbox',
+  'NotificationSettings',
+  'Thread',
+  'Plan',
+  'Exercise',
 ] as const;
 
 export const SHELLS: Record<AppRole, ShellPlan> = {
   patient: {
-    tabs: ['Search', 'Home', 'Calendar'],
+    tabs: ['Search', 'Calendar', 'Home', 'Workouts', 'Chat'],
     opensOn: 'Home',
     afterOnboarding: 'Home',
-    pushed: [...SHARED, 'Specialist', 'Booking', 'Payment', 'Confirmation'],
+    pushed: [
+      ...SHARED,
+      'Specialist',
+      'Booking',
+      'Payment',
+      'Confirmation',
+      'Player',
+    ],
   },
   specialist: {
-    tabs: ['Calendar', 'Services'],
+    tabs: ['Patients', 'Library', 'Calendar', 'Services', 'Chat'],
     opensOn: 'Calendar',
     afterOnboarding: 'Services',
-    pushed: [...SHARED, 'EditPractice', 'SlotPreview', 'ServiceForm'],
+    pushed: [
+      ...SHARED,
+      'EditPractice',
+      'SlotPreview',
+      'ServiceForm',
+      'Subscription',
+      'Patient',
+      'PlanBuilder',
+      'ExerciseForm',
+    ],
   },
 };

@@ -1,6 +1,8 @@
 import {DAY_MS} from '@physio/contract';
 import {QueryStatus} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
+import {INBOX_KEPT_RESULTS} from '@/api/inbox/cacheRules';
+import {WORKOUT_KEPT_RESULTS} from '@/api/workouts/cacheRules';
 
 export type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 
@@ -17,7 +19,9 @@ const KEPT_RESULTS: Record<string, number> = {
   listTimeOff: 1,
   listExtraHours: 1,
   getBookability: 3,
+  ...WORKOUT_KEPT_RESULTS,
   listAppointments: 24,
+  ...INBOX_KEPT_RESULTS,
   getAppointment: 40,
   getDiary: 24,
   searchSpecialists: 5,

@@ -5,6 +5,7 @@ import type {Db} from '../platform/database/schema';
 import {invalidInput, Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {forgive, RATE_LIMITS, spend} from '../platform/rateLimit';
+import {requestedZone} from '../scheduling/zones';
 import {hashPassword, passwordMatches} from './passwords';
 
 export async function readUser(db: Db, id: string): Promise<User> {
@@ -12,7 +13,7 @@ export async function readUser(db: Db, id: string): Promise<User> {
     .selectFrom('users')
     .leftJoin('specialistProfiles as profile', 'profile.userId', 'users.id')
     .select(['id', 'role', 'email', 'displayName', 'birthYear', 'users.city'])
-    .select(['pushEnabled', 'suitableTimes', 'createdAt'])
+    .select(['users.timeZone', 'pushEnabled', 'suitableTimes', 'createdAt'])
     .select('profile.userId as profileId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
@@ -65,7 +66,7 @@ export async function checkCredentials(
 export async function updateUser(
   ctx: Context,
   caller: Caller,
-  {clientId: _clientId, suitableTimes, ...details}: UserChange,
+  {clientId: _clientId, suitableTimes, timeZone, ...details}: UserChange,
 ): Promise<void> {
   await transactOnce(ctx, caller, [], async change => {
     if ((details.birthYear ?? 0) > change.now.getUTCFullYear()) {
@@ -77,6 +78,7 @@ export async function updateUser(
         // Keeps the statement valid when nothing else is given.
         role: caller.role,
         ...details,
+        timeZone: timeZone && requestedZone(timeZone).name,
         suitableTimes: suitableTimes && JSON.stringify(suitableTimes),
       })
       .where('id', '=', caller.id)

@@ -12,6 +12,7 @@ import {found, invalidInput, Refusal} from '../platform/errors';
 import {diaryChanged} from '../scheduling/diaryChanges';
 import {cancelLapsed} from './cancel';
 import {claimTime, requireRoomForRequest} from './claimTime';
+import {linkParties} from './pairs';
 import {record} from './store';
 
 /** The patient's zone is unknown, and the furthest is this far ahead of UTC. */
@@ -98,6 +99,7 @@ export async function book(
       .values({appointmentId: visit.id, ...survey})
       .execute();
     await record(change, visit, {kind: 'booked', by: patient});
+    if (!isHold) await linkParties(change, visit);
     await diaryChanged(change, specialistId);
     return visit.id;
   });

@@ -15,6 +15,7 @@ import {diaryChanged} from '../scheduling/diaryChanges';
 import {cancelLapsed} from './cancel';
 import {withOwnVisit} from './change';
 import {asOf, requireAllowed} from './lifecycle';
+import {linkParties} from './pairs';
 import {oweRefund, settleRefund} from './refunds';
 import {amend, partiesOf, readVisit, record} from './store';
 
@@ -45,6 +46,7 @@ async function settleCharge(
         {status: 'confirmed', paymentStatus: 'paid', holdExpiresAt: null},
         {kind: 'paid', by},
       );
+      await linkParties(change, visit);
       await diaryChanged(change, visit.specialistId);
     } else {
       // The hold ended while the gateway worked.

@@ -11,6 +11,14 @@ export interface Config {
   dataDir: string;
   /** The built browser app. */
   appDir: string;
+  /** The built back office. */
+  backOfficeDir: string;
+  /** The address at which users reach this server, with no slash at its end. */
+  publicUrl?: string;
+  smtpUrl?: string;
+  mailFrom: string;
+  /** STUN and TURN servers for online visits, as WebRTC takes them. */
+  iceServers: z.output<typeof iceServers>;
   databaseUrl?: string;
   paymentGateway?: string;
   rateLimit: boolean;
@@ -19,6 +27,24 @@ export interface Config {
 }
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
+
+const iceServers = z.array(
+  z.object({
+    urls: z.string().or(z.array(z.string())),
+    username: z.string().optional(),
+    credential: z.string().optional(),
+  }),
+);
+
+function parseIceServers(text: string): Config['iceServers'] {
+  try {
+    return iceServers.parse(JSON.parse(text));
+  } catch {
+    throw new OperatorError(
+      'ICE_SERVERS must be JSON such as [{"urls": "stun:stun.clinic.example"}]',
+    );
+  }
+}
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -30,6 +56,15 @@ const settings = z.object({
     .default(3000),
   DATA_DIR: z.string().optional(),
   APP_DIR: z.string().optional(),
+  BACK_OFFICE_DIR: z.string().optional(),
+  PUBLIC_URL: z
+    .url({protocol: /^https?$/, error: 'must be an http or https address'})
+    .optional(),
+  SMTP_URL: z
+    .url({protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://'})
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  ICE_SERVERS: z.string().default('[]'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -48,7 +83,7 @@ const settings = z.object({
 export function readConfig(
   mode: ServerMode,
   env: NodeJS.ProcessEnv,
-  builtAppDir: string,
+  distDir: string,
 ): Config {
   const given = Object.entries(env).filter(([, value]) => value !== '');
   const parsed = settings.safeParse(Object.fromEntries(given));
@@ -59,13 +94,27 @@ export function readConfig(
     throw new OperatorError(problems.join('\n'));
   }
   const values = parsed.data;
+  if (
+    mode === 'production' &&
+    values.SMTP_URL &&
+    !(values.PUBLIC_URL && values.MAIL_FROM)
+  ) {
+    throw new OperatorError('SMTP_URL needs PUBLIC_URL and MAIL_FROM too');
+  }
   return {
     mode,
     // The demo's passwords are public, so it never leaves this machine.
     host: mode === 'demo' ? '127.0.0.1' : values.HOST,
     port: values.PORT,
     dataDir: path.resolve(values.DATA_DIR ?? path.join('.data', mode)),
-    appDir: path.resolve(values.APP_DIR ?? builtAppDir),
+    appDir: path.resolve(values.APP_DIR ?? path.join(distDir, 'app')),
+    backOfficeDir: path.resolve(
+      values.BACK_OFFICE_DIR ?? path.join(distDir, 'backoffice'),
+    ),
+    publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM ?? 'Physio Booking <demo@demo.test>',
+    iceServers: parseIceServers(values.ICE_SERVERS),
     databaseUrl: values.DATABASE_URL,
     paymentGateway: values.PAYMENT_GATEWAY,
     rateLimit: values.RATE_LIMIT === 'on',

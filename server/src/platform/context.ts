@@ -5,6 +5,7 @@ import type {Config} from './config';
 import type {Db} from './database/schema';
 import type {PaymentGateway} from './gateway';
 import type {LiveServer} from './live';
+import type {SendMail} from './mail';
 
 /** What every area works with. */
 export interface Context {
@@ -14,6 +15,10 @@ export interface Context {
   live: LiveServer;
   /** Null when priced visits are paid at the visit. */
   gateway: PaymentGateway | null;
+  /** Null when the server has no way to send mail. */
+  sendMail: SendMail | null;
+  /** For links. It comes from the settings, never from a request. */
+  publicUrl(): string;
   log: FastifyBaseLogger;
 }
 

@@ -10,7 +10,7 @@ import {addAdmin, TestClock} from './world';
 const clock = new TestClock();
 clock.set(process.env.CLOCK);
 const app = await buildApp(
-  readConfig('demo', process.env, import.meta.dirname),
+  readConfig('demo', process.env, 'dist'),
   clock,
 );
 const {ctx} = app;

@@ -73,7 +73,7 @@ export class World {
     const config = readConfig(
       mode as 'demo',
       settings,
-      os.tmpdir() + '/no-app',
+      'dist',
     );
     const app = await buildApp(config, clock);
     const url = await app.http.listen({host: '127.0.0.1', port: 0});

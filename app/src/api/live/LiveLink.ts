@@ -48,6 +48,8 @@ export class LiveLink {
     socket.on('disconnect', () => this.recover(socket));
     socket.on('connect_error', () => this.recover(socket));
     socket.on('account:changed', () => onStale(ACCOUNT_TAGS));
+    socket.on('workouts:changed', () => onStale(['Plans', 'Patients']));
+    socket.on('inbox:changed', () => onStale(['Inbox']));
     socket.on('diary:changed', event => onStale(diaryTags(event.specialistId)));
     socket.on('appointment:changed', event =>
       onStale(appointmentTags(event.appointmentId)),

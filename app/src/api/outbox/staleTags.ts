@@ -1,3 +1,6 @@
+import {ACCOUNT_STALE_TAGS} from '../account/cacheRules';
+import {INBOX_STALE_TAGS} from '../inbox/cacheRules';
+import {WORKOUT_STALE_TAGS} from '../workouts/cacheRules';
 import type {Tag} from '../baseApi';
 import {ACCOUNT_TAGS, appointmentTags, diaryTags} from '../tags';
 import type {ItemName} from './types';
@@ -8,6 +11,9 @@ const SURVEY: Tag[] = ['Appointment', 'AppointmentList'];
 
 /** What to read again after each write. A refusal, too, means that the screen was stale. */
 export const STALE_TAGS: Record<ItemName, Tag[]> = {
+  ...ACCOUNT_STALE_TAGS,
+  ...INBOX_STALE_TAGS,
+  ...WORKOUT_STALE_TAGS,
   updateMe: ['Account'],
   putMyProfile: [...ACCOUNT_TAGS, ...DIARY_AND_VISITS],
   setBuffer: [...ACCOUNT_TAGS, ...DIARY],

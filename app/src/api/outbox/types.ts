@@ -8,15 +8,15 @@ import type {Reply, RequestOf} from '../http/types';
 
 type Changing = {
   [Name in EndpointName]: Endpoints[Name] extends
-    {method: 'GET'} | {access: 'public'}
+    {method: 'GET'} | {access: 'public' | readonly ['admin']}
     ? never
     : Name;
 }[EndpointName];
 
-/** Paying needs a connection, and a photo is uploaded as part of its own item. */
+/** These need a connection, and a file is uploaded as part of its own item. */
 export type WriteName = Exclude<
   Changing,
-  'pay' | 'uploadMedia' | 'judgeSpecialist'
+  'pay' | 'setPassword' | 'deleteAccount' | 'joinRoom' | 'uploadMedia'
 >;
 
 /** The outbox adds the clientId. */

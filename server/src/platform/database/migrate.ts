@@ -1,10 +1,22 @@
 import {Migrator, sql, type Migration} from 'kysely';
 import {OperatorError} from '../errors';
 import booking from './migrations/001-booking';
+import signInLinks from './migrations/002-sign-in-links';
+import backOffice from './migrations/003-back-office';
+import workouts from './migrations/004-workouts';
+import chat from './migrations/005-chat';
+import notifications from './migrations/006-notifications';
 import type {Db} from './schema';
 
 /** In order. A released migration is never edited. */
-const SCRIPTS: Record<string, string> = {'001-booking': booking};
+const SCRIPTS: Record<string, string> = {
+  '001-booking': booking,
+  '002-sign-in-links': signInLinks,
+  '003-back-office': backOffice,
+  '004-workouts': workouts,
+  '005-chat': chat,
+  '006-notifications': notifications,
+};
 
 export const MIGRATIONS = Object.keys(SCRIPTS);
 

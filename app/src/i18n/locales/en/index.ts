@@ -2,20 +2,32 @@ import account from './account.json';
 import appointment from './appointment.json';
 import booking from './booking.json';
 import calendar from './calendar.json';
+import chat from './chat.json';
 import common from './common.json';
+import erasure from './erasure.json';
 import home from './home.json';
+import inbox from './inbox.json';
+import plans from './plans.json';
+import room from './room.json';
 import search from './search.json';
 import services from './services.json';
 import sync from './sync.json';
+import workouts from './workouts.json';
 
 export const en = {
   account,
   appointment,
   booking,
   calendar,
+  chat,
   common,
+  erasure,
   home,
+  inbox,
+  plans,
+  room,
   search,
   services,
   sync,
+  workouts,
 };

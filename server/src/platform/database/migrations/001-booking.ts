@@ -25,9 +25,11 @@ create table users (
   display_name text not null,
   birth_year integer,
   city text,
+  time_zone text not null default 'UTC',
   push_enabled boolean not null default true,
   suitable_times jsonb not null default '{"weekdays": [], "dayParts": []}',
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  deleted_at timestamptz
 );
 
 create table sessions (
@@ -149,6 +151,14 @@ create table openings (
 create index on openings (specialist_id);
 create index on openings (currency, price_minor, specialist_id);
 
+-- The same starts for the coming days alone, in order of time.
+create table near_openings (
+  minute integer not null,
+  specialist_id uuid not null,
+  primary key (minute, specialist_id)
+);
+create index on near_openings (specialist_id);
+
 create table appointments (
   id uuid primary key default gen_random_uuid(),
   patient_id uuid not null references users,
@@ -194,6 +204,16 @@ create index on appointments (patient_id, starts_at, id);
 create index on appointments (specialist_id, starts_at, id)
   where status in ('requested', 'confirmed');
 create index on appointments (lapses_at) where lapses_at is not null;
+
+-- A patient and a specialist who have had a real appointment together.
+create table pairs (
+  id uuid primary key default gen_random_uuid(),
+  patient_id uuid not null references users,
+  specialist_id uuid not null references users,
+  linked_at timestamptz not null,
+  unique (patient_id, specialist_id)
+);
+create index on pairs (specialist_id);
 
 create table injury_surveys (
   appointment_id uuid primary key references appointments,

@@ -1,0 +1,3 @@
+export function MessageButton(_props: {otherUserId: string}): null {
+  return null;
+}

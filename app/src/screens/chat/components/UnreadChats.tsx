@@ -1,0 +1,3 @@
+export function UnreadChats(): null {
+  return null;
+}

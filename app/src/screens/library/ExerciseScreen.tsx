@@ -1,0 +1,3 @@
+export function ExerciseScreen(): null {
+  return null;
+}

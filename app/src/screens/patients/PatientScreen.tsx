@@ -1,0 +1,3 @@
+export function PatientScreen(): null {
+  return null;
+}

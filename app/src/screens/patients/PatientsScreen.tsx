@@ -1,0 +1,3 @@
+export function PatientsScreen(): null {
+  return null;
+}

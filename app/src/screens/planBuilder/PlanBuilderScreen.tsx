@@ -1,0 +1,3 @@
+export function PlanBuilderScreen(): null {
+  return null;
+}

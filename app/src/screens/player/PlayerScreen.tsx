@@ -1,0 +1,3 @@
+export function PlayerScreen(): null {
+  return null;
+}

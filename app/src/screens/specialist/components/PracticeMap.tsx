@@ -1,0 +1,3 @@
+export function PracticeMap(_props: {specialistId: string}): null {
+  return null;
+}

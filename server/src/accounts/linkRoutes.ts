@@ -1,0 +1,10 @@
+import type {FastifyInstance} from 'fastify';
+import type {Context} from '../platform/context';
+import type {Route} from '../platform/http/router';
+
+export async function signInLinkRoutes(
+  _http: FastifyInstance,
+  _route: Route,
+  _ctx: Context,
+  _sessions: unknown,
+): Promise<void> {}

@@ -1,0 +1,4 @@
+import type {Context} from '../platform/context';
+import type {Route} from '../platform/http/router';
+
+export function notificationRoutes(_route: Route, _ctx: Context): void {}

@@ -1,0 +1,1 @@
+export type SignInLinkTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type WorkoutTables = Record<never, never>;

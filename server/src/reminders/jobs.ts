@@ -1,0 +1,3 @@
+import type {Job} from '../platform/dueWork';
+
+export const NOTIFICATION_JOBS: Job[] = [];
