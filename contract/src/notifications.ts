@@ -1,6 +1,144 @@
-import type {Endpoint} from './endpoint';
+import {z} from 'zod';
+import {APP_ROLES, type Endpoint} from './endpoint';
+import {
+  clientId,
+  id,
+  idOut,
+  instant,
+  instantOut,
+  pageOf,
+  pageQuery,
+} from './fields';
+import {HOUR_MS} from './limits';
 
-export const notificationEndpoints = {} as const satisfies Record<
-  string,
-  Endpoint
+/** How long before a confirmed visit each of its reminders is due. */
+export const VISIT_REMINDERS = [
+  {event: 'visit_in_a_day', leadMs: 24 * HOUR_MS},
+  {event: 'visit_in_an_hour', leadMs: HOUR_MS},
+] as const;
+export type VisitReminderEvent = (typeof VISIT_REMINDERS)[number]['event'];
+
+/** On the patient's own clock. */
+export const WORKOUT_REMINDER_HOUR = 18;
+
+/** Counting stops here, and the app shows "99+". */
+export const MAX_UNREAD_COUNT = 100;
+
+/** What can happen, by kind. */
+export const NOTIFICATION_EVENTS = {
+  booking: [
+    'requested',
+    'booked',
+    'confirmed',
+    'moved',
+    'move_requested',
+    'cancelled',
+    'declined',
+    'unanswered',
+    'payment_expired',
+  ],
+  reminder: ['visit_in_a_day', 'visit_in_an_hour'],
+  workout: ['plan_assigned', 'plan_changed', 'session_logged', 'workout_due'],
+  chat: ['message'],
+  review: ['reviewed'],
+} as const;
+export type NotificationKind = keyof typeof NOTIFICATION_EVENTS;
+export type NotificationEvent<
+  Kind extends NotificationKind = NotificationKind,
+> = (typeof NOTIFICATION_EVENTS)[Kind][number];
+
+export const inboxEntry = z.object({
+  id: idOut,
+  kind: z.enum(Object.keys(NOTIFICATION_EVENTS) as NotificationKind[]),
+  event: z.enum(Object.values(NOTIFICATION_EVENTS).flat()),
+  /**
+   * An appointment for `booking` and `reminder`, a plan for `workout`, a thread
+   * for `chat` and a review for `review`.
+   */
+  refId: idOut,
+  /** The other person. A review does not say who wrote it. */
+  fromId: idOut.nullable(),
+  fromName: z.string().nullable(),
+  /** The visit's start when this was sent. */
+  start: instantOut.nullable(),
+  sentAt: instantOut,
+  readAt: instantOut.nullable(),
+});
+export type InboxEntry = z.output<typeof inboxEntry>;
+
+const unreadCount = z.object({unread: z.number()});
+
+export const inboxReading = z
+  .object({
+    clientId: clientId.optional(),
+    id: id.optional(),
+    /** Marks every entry that was sent until then. */
+    until: instant.optional(),
+  })
+  .refine(({id, until}) => !id !== !until, {
+    path: ['id'],
+    error: 'Give exactly one of id and until',
+  });
+export type InboxReading = z.output<typeof inboxReading>;
+
+const toggle = z.boolean('Use true or false');
+export const notificationSettings = z.object({
+  visitReminders: toggle,
+  workoutReminders: toggle,
+  email: toggle,
+});
+export type NotificationSettings = z.output<typeof notificationSettings>;
+
+const notificationSettingsChange = notificationSettings
+  .partial()
+  .extend({clientId: clientId.optional()});
+export type NotificationSettingsChange = z.output<
+  typeof notificationSettingsChange
 >;
+
+const shownSettings = notificationSettings.extend({
+  /** False on a server that has no way to send mail. */
+  sendsMail: z.boolean(),
+});
+export type ShownNotificationSettings = z.output<typeof shownSettings>;
+
+export const notificationEndpoints = {
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: "The user's inbox, newest first",
+    access: APP_ROLES,
+    query: pageQuery,
+    reply: pageOf(inboxEntry),
+  },
+  countUnreadNotifications: {
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: `How many inbox entries are unread, up to ${MAX_UNREAD_COUNT}`,
+    access: APP_ROLES,
+    reply: unreadCount,
+  },
+  readNotifications: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark one inbox entry as read, or all until a time',
+    access: APP_ROLES,
+    body: inboxReading,
+    status: 204,
+  },
+  getNotificationSettings: {
+    method: 'GET',
+    path: '/me/notification-settings',
+    summary: 'Which reminders and e-mail the user gets',
+    access: APP_ROLES,
+    reply: shownSettings,
+  },
+  updateNotificationSettings: {
+    method: 'PATCH',
+    path: '/me/notification-settings',
+    summary: 'Turn reminders or e-mail on or off',
+    access: APP_ROLES,
+    body: notificationSettingsChange,
+    reply: shownSettings,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,1 +1,46 @@
-export type NotificationTables = Record<never, never>;
+import type {
+  NotificationEvent,
+  NotificationKind,
+  VisitReminderEvent,
+} from '@physio/contract';
+import type {Generated, GeneratedAlways} from 'kysely';
+
+export interface NotificationTables {
+  notifications: {
+    id: Generated<string>;
+    /** The inbox's order. */
+    seq: GeneratedAlways<number>;
+    userId: string;
+    kind: NotificationKind;
+    event: NotificationEvent;
+    refId: string;
+    fromId: string | null;
+    startsAt: Date | null;
+    formerStart: Date | null;
+    sentAt: Date;
+    readAt: Date | null;
+  };
+  mailOutbox: {
+    notificationId: string;
+    userId: string;
+    attempts: Generated<number>;
+    dueAt: Date;
+  };
+  notificationSettings: {
+    userId: string;
+    visitReminders: Generated<boolean>;
+    workoutReminders: Generated<boolean>;
+    email: Generated<boolean>;
+  };
+  visitReminders: {
+    appointmentId: string;
+    event: VisitReminderEvent;
+    dueAt: Date;
+  };
+  workoutReminders: {
+    userId: string;
+    dueAt: Date | null;
+    /** The patient's last date that was dealt with. */
+    lastDate: string | null;
+  };
+}

@@ -1,0 +1,80 @@
+import type {NotificationEvent, NotificationKind} from '@physio/contract';
+import {sql} from 'kysely';
+import type {Change} from '../platform/change';
+import {rooms} from '../platform/live';
+
+type KindAndEvent = {
+  [Kind in NotificationKind]: {kind: Kind; event: NotificationEvent<Kind>};
+}[NotificationKind];
+
+export type Notice = KindAndEvent & {
+  userId: string;
+  refId: string;
+  /** The other person, whom the inbox names. */
+  fromId?: string;
+  startsAt?: Date;
+  formerStart?: Date;
+  byMail?: boolean;
+};
+
+export function inboxChanged(change: Change, userId: string): void {
+  change.afterCommit(`inbox:${userId}`, () =>
+    change.ctx.live.to(rooms.user(userId)).emit('inbox:changed'),
+  );
+}
+
+/**
+ * Writes to inboxes and to the mail outbox in one statement, leaving out
+ * deleted users and what a user has turned off. A thread that already has an
+ * unread entry only moves it to the top.
+ */
+export async function notify(
+  change: Change,
+  ...notices: Notice[]
+): Promise<void> {
+  if (notices.length === 0) return;
+  const {ctx, trx, now} = change;
+  const {rows} = await sql<{userId: string}>`
+    with wanted as (
+      select gen_random_uuid() as id, notice.*, settings.email
+      from json_to_recordset(${JSON.stringify(notices)}::text::json) as notice (
+        "userId" uuid, kind text, event text, "refId" uuid, "fromId" uuid,
+        "startsAt" timestamptz, "formerStart" timestamptz, "byMail" boolean
+      )
+      left join notification_settings settings on user_id = "userId"
+      where (select deleted_at is null from users where id = "userId")
+        and (kind <> 'reminder' or visit_reminders is not false)
+        and (event <> 'workout_due' or workout_reminders is not false)
+    ), written as (
+      insert into notifications
+        (id, user_id, kind, event, ref_id, from_id, starts_at, former_start, sent_at)
+      select id, "userId", kind, event, "refId", "fromId", "startsAt",
+        "formerStart", ${now}::timestamptz
+      from wanted
+      on conflict (user_id, ref_id) where read_at is null and kind = 'chat'
+        do update set sent_at = excluded.sent_at, seq = excluded.seq
+    ), queued as (
+      insert into mail_outbox (notification_id, user_id, due_at)
+      select id, "userId", ${now}::timestamptz from wanted
+      where "byMail" and email is not false and ${ctx.sendMail !== null}
+    )
+    select "userId" from wanted
+  `.execute(trx);
+  for (const {userId} of rows) inboxChanged(change, userId);
+}
+
+/** The user has seen the thing itself, so its entries are no longer news. */
+export async function markSeen(
+  change: Change,
+  userId: string,
+  refId: string,
+): Promise<void> {
+  const {numUpdatedRows} = await change.trx
+    .updateTable('notifications')
+    .set({readAt: change.now})
+    .where('userId', '=', userId)
+    .where('refId', '=', refId)
+    .where('readAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) inboxChanged(change, userId);
+}

@@ -1,0 +1,61 @@
+import {VISIT_REMINDERS, WORKOUT_REMINDER_HOUR} from '@physio/contract';
+import type {Change} from '../platform/change';
+import {later} from '../platform/clock';
+import type {Row} from '../platform/database/schema';
+import {zoneNamed} from '../scheduling/zones';
+
+/** Leaves the visit with the reminders that are still ahead of it. */
+export async function planVisitReminders(
+  {trx, now}: Pick<Change, 'trx' | 'now'>,
+  visit: Pick<Row<'appointments'>, 'id' | 'status' | 'startsAt'>,
+): Promise<void> {
+  await trx
+    .deleteFrom('visitReminders')
+    .where('appointmentId', '=', visit.id)
+    .execute();
+  const ahead = VISIT_REMINDERS.map(({event, leadMs}) => ({
+    appointmentId: visit.id,
+    event,
+    dueAt: later(visit.startsAt, -leadMs),
+  })).filter(({dueAt}) => dueAt > now);
+  if (visit.status !== 'confirmed' || ahead.length === 0) return;
+  await trx.insertInto('visitReminders').values(ahead).execute();
+}
+
+export function nextWorkoutReminder(timeZone: string, after: Date): Date {
+  const zone = zoneNamed(timeZone);
+  const today = zone.dayAt(after.getTime());
+  const on = (day: number): Date =>
+    new Date(zone.instantAt(day, WORKOUT_REMINDER_HOUR * 60));
+  return on(today) > after ? on(today) : on(today + 1);
+}
+
+/** Call it when a patient's plans or time zone have changed. */
+export async function planWorkoutReminders(
+  {trx, now}: Pick<Change, 'trx' | 'now'>,
+  userId: string,
+): Promise<void> {
+  const {timeZone} = await trx
+    .selectFrom('users')
+    .select('timeZone')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const dueAt = nextWorkoutReminder(timeZone, now);
+  await trx
+    .insertInto('workoutReminders')
+    .values({userId, dueAt})
+    .onConflict(conflict =>
+      conflict
+        .column('userId')
+        .doUpdateSet({dueAt})
+        // One that is due already is about to be sent, and then plans the next.
+        .where(eb =>
+          eb('workoutReminders.dueAt', 'is', null).or(
+            'workoutReminders.dueAt',
+            '>',
+            now,
+          ),
+        ),
+    )
+    .execute();
+}
