@@ -1,5 +1,23 @@
 import type {Tag} from '../baseApi';
 
-export const WORKOUT_STALE_TAGS = {} satisfies Record<string, Tag[]>;
+const PLANS: Tag[] = ['Plans', 'Patients'];
 
-export const WORKOUT_KEPT_RESULTS = {};
+export const WORKOUT_STALE_TAGS = {
+  createExercise: ['Exercises'],
+  removeExercise: ['Exercises'],
+  createPlan: PLANS,
+  archivePlan: PLANS,
+  logSession: PLANS,
+} satisfies Record<string, Tag[]>;
+
+export const WORKOUT_KEPT_RESULTS = {
+  listMyPlans: 1,
+  listExercises: 1,
+  listPatients: 1,
+  listPlanSchedules: 3,
+  getPatient: 10,
+  listPatientPlans: 10,
+  getPlan: 10,
+  listSessionLogs: 10,
+  listPatientSurveys: 10,
+};

@@ -1,0 +1,64 @@
+import {z} from 'zod';
+import {survey} from './appointments';
+import type {Endpoint} from './endpoint';
+import {byId, dateOut, idOut, instantOut, pageOf, pageQuery} from './fields';
+
+export const PAIN_TREND_POINTS = 30;
+
+export const linkedPatient = z.object({
+  /** The user's id. */
+  id: idOut,
+  displayName: z.string(),
+  activePlans: z.number(),
+  /** Over the last 7 days, for the caller's plans alone. */
+  adherence: z.object({
+    completedItems: z.number(),
+    scheduledItems: z.number(),
+    percent: z.number().nullable(),
+  }),
+});
+export type LinkedPatient = z.output<typeof linkedPatient>;
+
+export const patientDetail = linkedPatient.extend({
+  birthYear: z.number().nullable(),
+  /** The date on the patient's calendar. */
+  today: dateOut,
+  /** The highest pain on each of the latest logged days, oldest first. */
+  painTrend: z.array(z.object({date: dateOut, pain: z.number()})),
+});
+export type PatientDetail = z.output<typeof patientDetail>;
+
+export const visitSurvey = survey.omit({photoUrls: true}).extend({
+  appointmentId: idOut,
+  start: instantOut,
+  photoCount: z.number(),
+});
+export type VisitSurvey = z.output<typeof visitSurvey>;
+
+export const patientEndpoints = {
+  listPatients: {
+    method: 'GET',
+    path: '/patients',
+    summary: "The caller's linked patients with their adherence, by name",
+    access: ['specialist'],
+    query: pageQuery,
+    reply: pageOf(linkedPatient),
+  },
+  getPatient: {
+    method: 'GET',
+    path: '/patients/:id',
+    summary: 'A linked patient, with adherence and the pain trend',
+    access: ['specialist'],
+    params: byId,
+    reply: patientDetail,
+  },
+  listPatientSurveys: {
+    method: 'GET',
+    path: '/patients/:id/surveys',
+    summary: 'The surveys that a patient gave the caller, latest visit first',
+    access: ['specialist'],
+    params: byId,
+    query: pageQuery,
+    reply: pageOf(visitSurvey),
+  },
+} as const satisfies Record<string, Endpoint>;
