@@ -18,10 +18,10 @@ export {mediaIdOf} from './media/queries';
 export type {
   ItemName,
   ItemOf,
+  LocalFiles,
   OutboxItem,
   Outcome,
   PhotoItem,
-  PhotoTarget,
   WriteItem,
   WriteName,
   WriteNote,

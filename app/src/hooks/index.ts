@@ -10,12 +10,14 @@ export {useOutbox, type OutboxFilter} from './useOutbox';
 export {useRefetchAtChange} from './useRefetchAtChange';
 export {useRefusal} from './useRefusal';
 export {useServerNow} from './useServerNow';
+export {useUploadProgress} from './useUploadProgress';
 export {useWithdraw} from './useWithdraw';
 export {useWrite, type Write} from './useWrite';
 export {
   dismissWrite,
   payForAppointment,
-  queuedPhotoUri,
+  queuedFileUri,
   queuePhoto,
+  queueWrite,
   retryWrite,
 } from './writeActions';

@@ -1,12 +1,21 @@
 import {useCallback, useEffect, useRef} from 'react';
-import type {Outcome, Reply, WriteName, WriteNote, WriteRequest} from '@/api';
+import type {
+  LocalFiles,
+  Outcome,
+  Reply,
+  WriteName,
+  WriteNote,
+  WriteRequest,
+} from '@/api';
 import {writeItem} from '@/api/outbox/items';
 import {outbox} from '@/store/sync';
 
-export type Write = <Name extends WriteName>(
+export type Write = <Name extends WriteName, Fields extends string = never>(
   name: Name,
-  request: WriteRequest<Name>,
+  request: WriteRequest<Name, NoInfer<Fields>>,
   note: WriteNote,
+  /** Uploaded first. Each one's media id goes into the body under its key. */
+  files?: LocalFiles<Fields>,
 ) => Promise<Outcome<Reply<Name>>>;
 
 /**
@@ -22,9 +31,9 @@ export function useWrite(): Write {
     };
   }, []);
   return useCallback<Write>(
-    (name, request, note) =>
+    (name, request, note, files) =>
       outbox.send(
-        writeItem(name, request, note),
+        writeItem(name, request, note, files),
         () => mounted.current,
       ) as Promise<Outcome<Reply<typeof name>>>,
     [],

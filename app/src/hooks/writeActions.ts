@@ -4,24 +4,46 @@ import {
   call,
   type OutboxItem,
   type Outcome,
-  type PhotoItem,
-  type PhotoTarget,
+  type LocalFiles,
   type Result,
+  type WriteName,
+  type WriteNote,
+  type WriteRequest,
 } from '@/api';
-import {photoItem} from '@/api/outbox/items';
+import {photoItem, writeItem} from '@/api/outbox/items';
 import {tokenKeeper} from '@/api/session/TokenKeeper';
 import {appointmentTags} from '@/api/tags';
 import {locatePhoto} from '@/lib/photos/store';
 import {cacheAppointment, refetch} from '@/store/cache';
 import {outbox} from '@/store/sync';
 
-/** Stores a photo for upload in the background. False if it could not be stored. */
-export function queuePhoto(uri: string, target: PhotoTarget): Promise<boolean> {
-  return outbox.add(photoItem(uri, target));
+/** Stores a write that no screen waits for. False if it could not be stored. */
+export function queueWrite<
+  Name extends WriteName,
+  Fields extends string = never,
+>(
+  name: Name,
+  request: WriteRequest<Name, NoInfer<Fields>>,
+  note: WriteNote,
+  files?: LocalFiles<Fields>,
+): Promise<boolean> {
+  return outbox.add(writeItem<Name, Fields>(name, request, note, files));
 }
 
-export function queuedPhotoUri(photo: PhotoItem): string {
-  return locatePhoto(photo.file);
+export function queuePhoto(
+  uri: string,
+  appointmentId: string,
+): Promise<boolean> {
+  return outbox.add(photoItem(uri, appointmentId));
+}
+
+/** Where a waiting write's file can be shown from: that of `field`, or its first. */
+export function queuedFileUri(
+  {files}: OutboxItem,
+  field?: string,
+): string | undefined {
+  const file = files?.find(it => field === undefined || it.field === field);
+  return file && locatePhoto(file.uri);
 }
 
 /** Sends an item again. `fields` change a refused write's body, or a DELETE's query. */

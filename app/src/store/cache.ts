@@ -56,7 +56,6 @@ function cacheReply(item: OutboxItem): void {
     case 'changeAppointment':
     case 'attachPhoto':
     case 'removePhoto':
-    case 'photo':
       return cacheAppointment(item.reply);
     case 'updateMe':
       return cacheUser(item.reply);

@@ -19,7 +19,7 @@ const failure = (code: string) => ({error: {code, message: `No: ${code}`}});
 const UNREACHABLE = failure('unreachable');
 const watching = () => true;
 
-const booking = (summary: string) =>
+const booking = (summary: string, surveyPhotos?: string[]) =>
   writeItem(
     'book',
     {
@@ -34,7 +34,7 @@ const booking = (summary: string) =>
         },
       },
     },
-    {summary},
+    {summary, surveyPhotos},
   );
 
 const opened: Outbox[] = [];
@@ -227,9 +227,9 @@ describe('waiting writes', () => {
 describe('photos', () => {
   async function refusedBookingWithPhoto() {
     const started = await start();
-    const {clientId} = await started.outbox.send(booking('A'), watching);
-    await started.outbox.add(
-      photoItem('knee.jpg', {bookingClientId: clientId}),
+    const {clientId} = await started.outbox.send(
+      booking('A', ['knee.jpg']),
+      watching,
     );
     started.deliver.mockResolvedValue(failure('slot_taken'));
     await pass(1000);
@@ -244,7 +244,7 @@ describe('photos', () => {
 
     expect(deliver.mock.calls.map(([item]) => item)).toMatchObject([
       {request: {body: {start: '2027-01-13T15:15:00Z', survey: {pain: 6}}}},
-      {file: 'knee.jpg', appointmentId: 'visit-1'},
+      {files: [{uri: 'knee.jpg'}], request: {params: {id: 'visit-1'}}},
     ]);
     expect(states()).toEqual([]);
     expect(discardPhoto).toHaveBeenCalledWith('knee.jpg');
@@ -258,12 +258,37 @@ describe('photos', () => {
     expect(discardPhoto).toHaveBeenCalledWith('knee.jpg');
   });
 
+  it("survive a kill during their booking's first request", async () => {
+    const killed = await start();
+    killed.deliver.mockReturnValue(new Promise(() => {}));
+    void killed.outbox.send(booking('A', ['knee.jpg']), watching);
+    await pass(0);
+
+    const {deliver} = await start();
+    deliver.mockResolvedValue(VISIT);
+    await pass(1000);
+    expect(deliver.mock.calls.map(([item]) => item)).toMatchObject([
+      {name: 'book'},
+      {files: [{uri: 'knee.jpg'}], appointmentId: 'visit-1'},
+    ]);
+  });
+
+  it('stay with the form that shows their refusal', async () => {
+    const {outbox, deliver, states} = await start();
+    deliver.mockResolvedValue(failure('slot_taken'));
+    await outbox.send(booking('A', ['knee.jpg']), watching);
+    await outbox.send(photoItem('hip.jpg', 'visit-1'), watching);
+
+    expect(states()).toEqual([]);
+    expect(discardPhoto).not.toHaveBeenCalled();
+  });
+
   it('never hold up another write', async () => {
     const {outbox, deliver} = await start();
     deliver.mockImplementation(({name}) =>
-      name === 'photo' ? new Promise(() => {}) : Promise.resolve(VISIT),
+      name === 'attachPhoto' ? new Promise(() => {}) : Promise.resolve(VISIT),
     );
-    await outbox.add(photoItem('knee.jpg', {appointmentId: 'visit-1'}));
+    await outbox.add(photoItem('knee.jpg', 'visit-1'));
 
     expect((await outbox.send(booking('A'), watching)).status).toBe('done');
   });

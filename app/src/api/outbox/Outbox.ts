@@ -2,7 +2,7 @@ import {i18n} from '@/i18n';
 import {hasNetwork} from '@/lib/network';
 import type {Result} from '../http/types';
 import {Observable} from '../observable';
-import {followsBooking, freshProgress, withFields} from './items';
+import {endsQuietly, followUps, freshProgress, withFields} from './items';
 import {Lane, type Step} from './Lane';
 import {keepOnly, removeItem, saveItem} from './storage';
 import type {OutboxItem, Outcome} from './types';
@@ -20,10 +20,10 @@ interface Caller {
   showsRefusal: () => boolean;
 }
 
-type Kind = 'write' | 'photo';
+type Kind = 'write' | 'upload';
 
 const kindOf = (item: OutboxItem): Kind =>
-  item.name === 'photo' ? 'photo' : 'write';
+  item.files?.length ? 'upload' : 'write';
 // The item lives on in memory, and repeating a stored one later changes nothing.
 const ignoreStorageFault = (): undefined => undefined;
 
@@ -34,10 +34,10 @@ export class Outbox {
   /** The clientIds whose outcome a screen is waiting for. */
   readonly awaited = new Observable<readonly string[]>([]);
   private readonly callers = new Map<string, Caller>();
-  // Photos have their own lane, so that a slow upload never delays a booking.
+  // A lane each, so that a slow upload never delays a booking.
   private readonly lanes = {
     write: new Lane(() => this.sendNext('write')),
-    photo: new Lane(() => this.sendNext('photo')),
+    upload: new Lane(() => this.sendNext('upload')),
   };
   private owner: {userId: string} | null = null;
 
@@ -111,29 +111,21 @@ export class Outbox {
       this.flush();
       return {clientId, status: 'queued'};
     }
-    const changed = item.name === 'photo' ? item : withFields(item, fields);
-    return this.send(changed, () => false);
+    return this.send(withFields(item, fields), () => false);
   }
 
-  /** Withdraws or dismisses an item. A booking that was not made takes its photos. */
+  /** Withdraws or dismisses an item, and deletes its files. */
   async remove(clientId: string): Promise<void> {
-    const gone = this.items
-      .get()
-      .filter(
-        item =>
-          item.clientId === clientId ||
-          (followsBooking(item, clientId) && !item.appointmentId),
-      );
-    this.items.set(this.items.get().filter(item => !gone.includes(item)));
-    this.release(gone);
+    const gone = this.find(clientId);
+    if (!gone) return;
+    this.items.set(this.items.get().filter(item => item !== gone));
+    this.release([gone]);
     this.flush();
-    const userId = this.owner?.userId ?? '';
-    await Promise.allSettled(gone.map(item => removeItem(userId, item)));
+    await removeItem(this.owner?.userId ?? '', gone).catch(ignoreStorageFault);
   }
 
   private async sendNext(kind: Kind): Promise<Step> {
     const {owner} = this;
-    if (kind === 'photo') await this.linkPhotos();
     const [item] = this.waiting(kind);
     if (!item) return 'empty';
     const hadNetwork = hasNetwork();
@@ -159,37 +151,28 @@ export class Outbox {
     this.ports.onSettled(item, !caller);
     // Withdrawn in mid-flight and too late: the user must learn that it was done.
     if (!error && !this.find(clientId)) this.show(item);
-    await this.update(item);
-    await this.linkPhotos();
-    this.lanes.photo.wake();
+    for (const next of followUps(item)) await this.add(next);
     const seen = error
       ? caller?.showsRefusal()
-      : caller !== undefined || item.name === 'photo';
+      : caller !== undefined || endsQuietly(item);
+    // The files of a refusal on show go back to its form, for another try.
+    const files = error && seen ? [] : item.files;
+    const surveyPhotos = error && !seen ? item.surveyPhotos : undefined;
+    await this.update({...item, files, surveyPhotos});
     this.callers.delete(clientId);
     if (seen) await this.remove(clientId);
     caller?.resolve(
       error
-        ? {clientId, status: 'refused', error}
+        ? {clientId, status: 'refused', error, kept: !seen}
         : {clientId, status: 'done', reply},
     );
     this.awaited.set([...this.callers.keys()]);
   }
 
-  /** Points photos at the visit that their booking became. */
-  private async linkPhotos(): Promise<void> {
-    for (const photo of this.items.get()) {
-      if (photo.name !== 'photo' || photo.appointmentId) continue;
-      const booking = this.find(photo.bookingClientId ?? '');
-      if (booking?.name === 'book' && booking.reply)
-        await this.update({...photo, appointmentId: booking.reply.id});
-    }
-  }
-
   private waiting(kind: Kind): OutboxItem[] {
     return this.items
       .get()
-      .filter(item => item.status === 'waiting' && kindOf(item) === kind)
-      .filter(item => item.name !== 'photo' || item.appointmentId);
+      .filter(item => item.status === 'waiting' && kindOf(item) === kind);
   }
 
   private find(clientId: string): OutboxItem | undefined {

@@ -1,11 +1,10 @@
 import {endpoints} from '@physio/contract';
-import {v4 as uuid} from 'uuid';
+import {v4 as uuid, v5 as derivedUuid} from 'uuid';
 import {i18n} from '@/i18n';
 import type {RequestParts} from '../http/types';
 import type {
+  LocalFiles,
   OutboxItem,
-  PhotoItem,
-  PhotoTarget,
   WriteItem,
   WriteName,
   WriteNote,
@@ -30,28 +29,58 @@ export function freshProgress(
 
 const UNSENT = {...freshProgress([]), mayHaveArrived: false};
 
-export function writeItem<Name extends WriteName>(
+export function writeItem<
+  Name extends WriteName,
+  Fields extends string = never,
+>(
   name: Name,
-  request: WriteRequest<Name>,
+  request: WriteRequest<Name, NoInfer<Fields>>,
   note: WriteNote,
+  localFiles?: LocalFiles<Fields>,
+  clientId: string = uuid(),
 ): WriteItem {
   const appointmentId = endpoints[name].path.startsWith('/appointments/:id')
     ? (request as RequestParts).params?.id
     : undefined;
-  const item = {...UNSENT, ...note, clientId: uuid(), appointmentId};
+  const files = Object.entries<string | undefined>(localFiles ?? {}).flatMap(
+    ([field, uri]) =>
+      uri ? [{field, uri, clientId: derivedUuid(field, clientId)}] : [],
+  );
+  const item = {...UNSENT, ...note, clientId, appointmentId, files};
   return {...item, name, request} as unknown as WriteItem;
 }
 
-export function photoItem(file: string, target: PhotoTarget): PhotoItem {
-  return {
-    ...UNSENT,
-    ...target,
-    name: 'photo',
-    summary: i18n.t('sync:photo'),
-    clientId: uuid(),
-    attachClientId: uuid(),
-    file,
-  };
+export function photoItem(
+  uri: string,
+  appointmentId: string,
+  clientId?: string,
+): WriteItem {
+  return writeItem(
+    'attachPhoto',
+    {params: {id: appointmentId}},
+    {summary: i18n.t('sync:photo')},
+    {mediaId: uri},
+    clientId,
+  );
+}
+
+/** The photos of a booking that was made. A repeated booking gives the same items. */
+export function followUps(item: OutboxItem): OutboxItem[] {
+  if (item.name !== 'book' || !item.reply) return [];
+  const {id} = item.reply;
+  return (item.surveyPhotos ?? []).map((uri, index) =>
+    photoItem(uri, id, derivedUuid(`photo ${index}`, item.clientId)),
+  );
+}
+
+/** The files on this device that the item still needs. */
+export function filesOf({files = [], surveyPhotos = []}: OutboxItem): string[] {
+  return [...files.map(file => file.uri), ...surveyPhotos];
+}
+
+/** Its own screen shows how it ended well, so nobody has to dismiss it. */
+export function endsQuietly(item: OutboxItem): boolean {
+  return Boolean(item.files?.length);
 }
 
 /** Adds fields to a write's body, or to its query where it can have no body. */
@@ -62,11 +91,4 @@ export function withFields(item: WriteItem, fields: object): WriteItem {
     ...item,
     request: {...request, [part]: {...request[part], ...fields}},
   } as WriteItem;
-}
-
-export function followsBooking(
-  item: OutboxItem,
-  clientId: string,
-): item is PhotoItem {
-  return item.name === 'photo' && item.bookingClientId === clientId;
 }

@@ -31,6 +31,5 @@ export const STALE_TAGS: Record<ItemName, Tag[]> = {
   changeAppointment: appointmentTags(),
   attachPhoto: SURVEY,
   removePhoto: SURVEY,
-  photo: SURVEY,
   createReview: [...SURVEY, 'Reviews', 'Search', 'Specialist'],
 };

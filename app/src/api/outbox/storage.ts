@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {discardPhoto} from '@/lib/photos/store';
+import {filesOf} from './items';
 import type {OutboxItem} from './types';
 
 // One row an item, so that two browser tabs never overwrite each other's writes.
@@ -11,8 +12,7 @@ function keyOf(userId: string, item: OutboxItem): string {
 
 async function removeRow(key: string, item: OutboxItem): Promise<void> {
   await rows.removeItem(key);
-  if (item.name === 'photo')
-    await discardPhoto(item.file).catch(() => undefined);
+  await Promise.allSettled(filesOf(item).map(uri => discardPhoto(uri)));
 }
 
 export function saveItem(userId: string, item: OutboxItem): Promise<void> {

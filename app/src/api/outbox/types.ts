@@ -1,9 +1,4 @@
-import type {
-  ApiError,
-  Appointment,
-  EndpointName,
-  Endpoints,
-} from '@physio/contract';
+import type {ApiError, EndpointName, Endpoints} from '@physio/contract';
 import type {Reply, RequestOf} from '../http/types';
 
 type Changing = {
@@ -13,25 +8,44 @@ type Changing = {
     : Name;
 }[EndpointName];
 
-/** These need a connection, and a file is uploaded as part of its own item. */
+/** These need a connection, and a file is uploaded as part of the write that uses it. */
 export type WriteName = Exclude<
   Changing,
   'pay' | 'setPassword' | 'deleteAccount' | 'joinRoom' | 'uploadMedia'
 >;
 
-/** The outbox adds the clientId. */
-export type WriteRequest<Name extends WriteName> = RequestOf<Name, 'clientId'>;
+/** The outbox adds the clientId, and a media id for each of the file `Fields`. */
+export type WriteRequest<
+  Name extends WriteName,
+  Fields extends string = never,
+> = RequestOf<Name, 'clientId' | Fields>;
+
+/** For fields of a write's body: the file whose media id goes there. */
+export type LocalFiles<Fields extends string> = Record<
+  Fields,
+  string | undefined
+>;
+
+export interface QueuedFile {
+  field: string;
+  uri: string;
+  /** Makes the upload once-only. */
+  clientId: string;
+}
 
 export interface WriteNote {
   /** Names the write while it waits: "Cancel the visit on Wed 13 Jan". */
   summary: string;
   /** With a booking, so that a refusal can lead back to the picker. */
   specialistId?: string;
+  /** With a booking: photos to attach to the visit that it becomes. */
+  surveyPhotos?: readonly string[];
 }
 
 export type Outcome<Data> = {clientId: string} & (
   | {status: 'done'; reply: Data}
-  | {status: 'refused'; error: ApiError}
+  // Unless the outbox has `kept` a refused write, its files are the caller's again.
+  | {status: 'refused'; error: ApiError; kept?: boolean}
   | {status: 'queued'}
 );
 
@@ -40,6 +54,8 @@ interface Progress<Data> extends WriteNote {
   /** Orders the items, and rises with the time at which each was made. */
   position: number;
   appointmentId?: string;
+  /** Uploaded before the write is sent, and deleted when the item goes. */
+  files?: QueuedFile[];
   status: 'waiting' | 'refused' | 'done';
   /** An attempt went out and got no clear answer. */
   mayHaveArrived: boolean;
@@ -55,17 +71,7 @@ export type WriteItem<Names extends WriteName = WriteName> = {
   };
 }[Names];
 
-/** A photo follows a visit, or a booking that is itself still in the outbox. */
-export type PhotoTarget = {appointmentId: string} | {bookingClientId: string};
-
-export interface PhotoItem extends Progress<Appointment> {
-  name: 'photo';
-  file: string;
-  bookingClientId?: string;
-  /** The item's own clientId goes with the upload. */
-  attachClientId: string;
-}
-
-export type OutboxItem = WriteItem | PhotoItem;
+export type OutboxItem = WriteItem;
 export type ItemName = OutboxItem['name'];
 export type ItemOf<Name extends ItemName> = Extract<OutboxItem, {name: Name}>;
+export type PhotoItem = ItemOf<'attachPhoto'>;

@@ -14,15 +14,21 @@ it('looks for a file by its path', async () => {
 });
 
 it('streams the file as the multipart field, and returns a refusal too', async () => {
-  jest
-    .mocked(BlobUtil.fetch)
-    .mockResolvedValue({info: () => ({status: 415}), text: () => '{}'});
+  const onProgress = jest.fn();
+  jest.mocked(BlobUtil.fetch).mockReturnValue({
+    uploadProgress: async (_: object, report: (...bytes: number[]) => void) => {
+      report(25, 100);
+      return {info: () => ({status: 415}), text: () => '{}'};
+    },
+  } as never);
   const reply = await uploadFile({
     url: 'https://clinic.test/media',
     headers: {Authorization: 'Bearer t'},
     file: 'file:///photos/knee.jpg',
+    onProgress,
   });
 
+  expect(onProgress).toHaveBeenCalledWith(0.25);
   expect(reply).toEqual({status: 415, text: '{}'});
   expect(BlobUtil.fetch).toHaveBeenCalledWith(
     'POST',

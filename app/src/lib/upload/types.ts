@@ -3,6 +3,8 @@ export interface Upload {
   headers: Record<string, string>;
   /** A file:// address on phones, and a data: URL in a browser. */
   file: string;
+  /** From 0 to 1. */
+  onProgress: (fraction: number) => void;
 }
 
 export interface UploadReply {
@@ -11,5 +13,7 @@ export interface UploadReply {
 }
 
 export const UPLOAD_FIELD = 'file';
-export const UPLOAD_NAME = 'photo.jpg';
+/** The server reads the type from the content, and keeps no name. */
+export const UPLOAD_NAME = 'upload';
+/** With no progress for this long, the upload has failed. */
 export const UPLOAD_TIMEOUT_MS = 90_000;

@@ -8,9 +8,12 @@ import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '@/components';
 import {useRefusal, useWrite} from '@/hooks';
-import {takeSurveyDraft} from '@/hooks/useSurveyDraft';
+import {
+  changeSurveyDraft,
+  takeSurveyDraft,
+  useSurveyDraft,
+} from '@/hooks/useSurveyDraft';
 import {useOpenTab} from '@/navigation/routes';
-import {sendPhotos} from '../appointment/sendPhotos';
 import {useBookingAttempt, type BookingAttempt} from './useBookingAttempt';
 import {useShowBooked} from './useShowBooked';
 
@@ -19,7 +22,7 @@ interface BookingSubmit extends BookingAttempt {
   refusal: string | undefined;
 }
 
-/** Books with the form's answers, then hands over the photos and moves on. */
+/** Books with the form's answers and photos, then moves on. */
 export function useBookingSubmit(
   form: UseFormReturn<SurveyInput>,
   specialist: SpecialistDetail,
@@ -27,6 +30,7 @@ export function useBookingSubmit(
 ): BookingSubmit {
   const {t} = useTranslation(['booking', 'sync']);
   const write = useWrite();
+  const {photos} = useSurveyDraft();
   const openTab = useOpenTab();
   const showBooked = useShowBooked();
   const refusal = useRefusal(form, path => path.replace('survey.', ''));
@@ -39,28 +43,28 @@ export function useBookingSubmit(
       await form.handleSubmit(() => (valid = true))();
       return valid;
     },
-    send(offer) {
+    async send(offer) {
       const survey = surveyInput.parse(form.getValues());
-      return write(
+      const outcome = await write(
         'book',
         {body: {...offer, serviceId: service.id, survey}},
         {
           specialistId: specialist.id,
+          surveyPhotos: photos,
           summary: t('summary.title', {
             service: service.name,
             name: specialist.displayName,
           }),
         },
       );
+      if (outcome.status === 'refused' && outcome.kept)
+        changeSurveyDraft({photos: []});
+      return outcome;
     },
-    async onOutcome(outcome) {
+    onOutcome(outcome) {
       if (outcome.status === 'refused') return refusal.show(outcome.error);
-      const {photos} = takeSurveyDraft();
-      if (outcome.status === 'done') {
-        await sendPhotos(photos, {appointmentId: outcome.reply.id});
-        return showBooked(outcome.reply);
-      }
-      await sendPhotos(photos, {bookingClientId: outcome.clientId});
+      takeSurveyDraft();
+      if (outcome.status === 'done') return showBooked(outcome.reply);
       showToast(t('sync:queued'), 'warning');
       // Home shows the waiting booking, and later its outcome.
       openTab('Home');

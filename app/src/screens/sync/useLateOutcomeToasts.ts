@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {endsQuietly} from '@/api/outbox/items';
 import {showToast} from '@/components';
 import {lateOutcome} from '@/store/sync';
 
@@ -10,9 +11,10 @@ export function useLateOutcomeToasts(): void {
     () =>
       lateOutcome.subscribe(item => {
         if (!item) return;
-        const {summary, error, name} = item;
+        const {summary, error} = item;
         if (error) showToast(t('late.refused', {summary}), 'danger');
-        else if (name !== 'photo') showToast(t('late.done', {summary}), 'info');
+        else if (!endsQuietly(item))
+          showToast(t('late.done', {summary}), 'info');
       }),
     [t],
   );

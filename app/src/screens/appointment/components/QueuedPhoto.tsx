@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {PhotoItem} from '@/api';
-import {dismissWrite, queuedPhotoUri, retryWrite, useOffline} from '@/hooks';
+import {dismissWrite, queuedFileUri, retryWrite, useOffline} from '@/hooks';
 import {PhotoTile} from './PhotoTile';
 
 interface Props {
@@ -17,7 +17,7 @@ export function QueuedPhoto({item, number}: Props): ReactElement {
   return (
     <PhotoTile
       number={number}
-      uri={queuedPhotoUri(item)}
+      uri={queuedFileUri(item)}
       state={state}
       onRetry={state === 'sending' ? undefined : () => void retryWrite(item)}
       onRemove={state === 'sending' ? undefined : () => void dismissWrite(item)}

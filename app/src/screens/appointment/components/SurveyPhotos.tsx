@@ -1,8 +1,9 @@
 import {limits, type Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
-import {Banner} from '@/components';
+import {useTranslation} from 'react-i18next';
+import {Banner, showToast} from '@/components';
+import {queuePhoto} from '@/hooks';
 import {usePhotoSources} from '@/lib/photos/sources';
-import {sendPhotos} from '../sendPhotos';
 import {useQueuedPhotos} from '../useQueuedPhotos';
 import {PhotoButtons} from './PhotoButtons';
 import {PhotoRow} from './PhotoRow';
@@ -20,12 +21,19 @@ export function SurveyPhotos({
   appointment,
   editing = false,
 }: Props): ReactElement {
+  const {t} = useTranslation('appointment');
   const {id: appointmentId, survey, actions} = appointment;
   const queued = useQueuedPhotos(appointmentId);
   const sources = usePhotoSources();
   const editable = editing && actions.includes('edit_photos');
   const stored = survey.photoUrls.length;
   const refusal = queued.find(item => item.error)?.error;
+
+  async function add(uri: string): Promise<void> {
+    if (!(await queuePhoto(uri, appointmentId)))
+      showToast(t('photos.notStored'), 'danger');
+  }
+
   return (
     <>
       <PhotoRow>
@@ -48,10 +56,7 @@ export function SurveyPhotos({
       </PhotoRow>
       {refusal && <Banner tone="danger" message={refusal.message} />}
       {editable && stored + queued.length < limits.surveyPhotos && (
-        <PhotoButtons
-          sources={sources}
-          onPhoto={uri => void sendPhotos([uri], {appointmentId})}
-        />
+        <PhotoButtons sources={sources} onPhoto={uri => void add(uri)} />
       )}
     </>
   );

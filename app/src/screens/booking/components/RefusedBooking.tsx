@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ItemOf} from '@/api';
 import {Button, showToast} from '@/components';
-import {dismissWrite, retryWrite, useOutbox} from '@/hooks';
+import {dismissWrite, retryWrite} from '@/hooks';
 import {changeSurveyDraft} from '@/hooks/useSurveyDraft';
 import {useAppNavigation} from '@/navigation/routes';
 import {
@@ -21,11 +21,9 @@ export function RefusedBooking({item}: Props): ReactElement {
   const {t} = useTranslation('booking');
   const navigation = useAppNavigation();
   const showBooked = useShowBooked();
-  const {clientId, error, specialistId} = item;
+  const {error, specialistId} = item;
   const {start, serviceId, survey, ...offer} = item.request.body;
-  const hasPhotos = useOutbox({names: ['photo']}).some(
-    photo => photo.bookingClientId === clientId,
-  );
+  const hasPhotos = Boolean(item.surveyPhotos?.length);
   const {book, busy, lost, setLost} = useBookingAttempt({
     seenPrice: {
       priceMinor: offer.expectedPriceMinor ?? 0,

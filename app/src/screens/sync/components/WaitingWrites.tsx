@@ -10,10 +10,7 @@ interface Props extends OutboxFilter {
 
 /** A card for each write that waits, was refused later, or was delivered later. */
 export function WaitingWrites({actions, ...filter}: Props): ReactElement {
-  const items = useOutbox(filter).filter(
-    // Until its booking is made, a photo is counted on the booking's card.
-    item => item.name !== 'photo' || item.appointmentId,
-  );
+  const items = useOutbox(filter);
   return (
     <>
       {items.map(item => (

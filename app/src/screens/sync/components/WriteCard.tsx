@@ -8,7 +8,7 @@ import {
   dismissWrite,
   retryWrite,
   useAppointment,
-  useOutbox,
+  useUploadProgress,
   useWithdraw,
 } from '@/hooks';
 import {StatusBadge} from '../../appointment/components/StatusBadge';
@@ -30,9 +30,8 @@ interface Props {
 export function WriteCard({item, children}: Props): ReactElement {
   const {t} = useTranslation(['sync', 'common']);
   const withdraw = useWithdraw();
-  const photos = useOutbox({names: ['photo']}).filter(
-    photo => photo.bookingClientId === item.clientId && !photo.appointmentId,
-  );
+  const photos = item.surveyPhotos ?? [];
+  const progress = useUploadProgress(item);
   // A delivered booking may since have been paid, declined or released.
   const booked = useAppointment(
     item.name === 'book' ? item.reply?.id : undefined,
@@ -42,7 +41,10 @@ export function WriteCard({item, children}: Props): ReactElement {
   const state = status === 'refused' && mayHaveArrived ? 'failed' : status;
   const typed = status === 'refused' ? typedText(item) : undefined;
   const canRetry =
-    state === 'failed' || (item.name === 'photo' && status !== 'done');
+    state === 'failed' ||
+    (Boolean(item.files?.length) &&
+      status !== 'done' &&
+      progress === undefined);
 
   function button(label: string, act: () => unknown): ButtonProps {
     const name = t('about', {action: label, summary});
@@ -63,7 +65,12 @@ export function WriteCard({item, children}: Props): ReactElement {
         {photos.length > 0 && (
           <Text variant="detail">{t('photos', {count: photos.length})}</Text>
         )}
-        {status === 'waiting' && (
+        {progress !== undefined && (
+          <Text variant="detail">
+            {t('uploading', {percent: Math.round(progress * 100)})}
+          </Text>
+        )}
+        {status === 'waiting' && progress === undefined && (
           <Text variant="detail">
             {t(
               item.name === 'book'

@@ -1,0 +1,67 @@
+import type {Media} from '@physio/contract';
+import {i18n} from '@/i18n';
+import {locatePhoto} from '@/lib/photos/store';
+import {hasFile, uploadFile} from '@/lib/upload';
+import {readReply, unreachable} from '../http/replies';
+import {bearer, urlOf} from '../http/transmit';
+import type {Result} from '../http/types';
+import {Observable} from '../observable';
+import type {QueuedFile} from '../outbox/types';
+import {tokenKeeper} from '../session/TokenKeeper';
+
+/** From 0 to 1, by the clientId of each write whose files are going up now. */
+export const uploadProgress = new Observable<
+  Record<string, number | undefined>
+>({});
+
+/** By each file's clientId, so that a write's next attempt skips what has arrived. */
+const uploaded = new Map<string, Media>();
+
+function report(writeId: string, progress: number | undefined): void {
+  uploadProgress.set({...uploadProgress.get(), [writeId]: progress});
+}
+
+async function upload(
+  {uri, clientId}: QueuedFile,
+  onProgress: (fraction: number) => void,
+): Promise<Result<Media>> {
+  const known = uploaded.get(clientId);
+  if (known) return {data: known};
+  const file = locatePhoto(uri);
+  if (!(await hasFile(file)))
+    return {error: {code: 'not_found', message: i18n.t('sync:fileGone')}};
+  const url = urlOf('uploadMedia', {query: {clientId}});
+  return tokenKeeper.authorised(token =>
+    uploadFile({url, file, headers: bearer(token), onProgress}).then(
+      ({status, text}) => readReply<Media>(status, text, true),
+      unreachable,
+    ),
+  );
+}
+
+/** Uploads a write's files in turn, and gives the media id for each field. */
+export async function uploadFiles(
+  writeId: string,
+  files: readonly QueuedFile[],
+): Promise<Result<Record<string, string>>> {
+  const sender = tokenKeeper.identity.get();
+  const ids: Record<string, string> = {};
+  try {
+    for (const [index, file] of files.entries()) {
+      const media = await upload(file, fraction =>
+        report(writeId, (index + fraction) / files.length),
+      );
+      if (media.error) return media;
+      // One user's write must never go on as the next user.
+      if (tokenKeeper.identity.get() !== sender)
+        return {
+          error: {code: 'unauthenticated', message: i18n.t('sync:signedOut')},
+        };
+      uploaded.set(file.clientId, media.data);
+      ids[file.field] = media.data.id;
+    }
+    return {data: ids};
+  } finally {
+    if (files.length > 0) report(writeId, undefined);
+  }
+}
