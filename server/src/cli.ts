@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import path from 'node:path';
+import {text} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
 import {program} from 'commander';
 import {buildApp} from './app';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from './demo/seed';
 import {operate} from './operations/control';
+import {adminCredentials} from './operations/createAdmin';
 import {restore} from './operations/restore';
 import {readConfig, type Config, type ServerMode} from './platform/config';
 import {DatabaseUnavailable} from './platform/database/driver';
@@ -52,6 +54,21 @@ program
   .description('run for real users')
   .action(async () => {
     console.log(`Listening at ${await run('production')}`);
+  });
+
+program
+  .command('create-admin')
+  .description('add an account for the back office, even while serving')
+  .argument('<email>', 'the address that the admin signs in with')
+  .option('--password-stdin', 'read the password instead of generating one')
+  .action(async (email: string, {passwordStdin}: {passwordStdin?: true}) => {
+    const admin = adminCredentials(
+      email,
+      passwordStdin && (await text(process.stdin)),
+    );
+    await operate(configFor('production'), 'createAdmin', admin);
+    console.log(`${admin.email} can now sign in at /backoffice/`);
+    if (!passwordStdin) console.log(`Password, shown once: ${admin.password}`);
   });
 
 program

@@ -10,9 +10,10 @@ import type {Context} from '../platform/context';
 import {openDatabase} from '../platform/database/open';
 import {DatabaseInUse, OperatorError} from '../platform/errors';
 import {backUp, type Site} from './backup';
+import {createAdmin} from './createAdmin';
 
 /** Commands that need the database, and may run beside a server. */
-const OPERATIONS = {backup: backUp};
+const OPERATIONS = {backup: backUp, createAdmin};
 
 type Name = keyof typeof OPERATIONS;
 type Argument<N extends Name> = Parameters<(typeof OPERATIONS)[N]>[1];

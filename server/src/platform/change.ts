@@ -13,6 +13,8 @@ export interface Change {
   now: Date;
   /** Starts the change again if it lacks one of these users' locks. */
   requireLocks(userIds: string[]): void;
+  /** Whether a locked user's account is deleted. */
+  isDeleted(userId: string): boolean;
   /** Tasks with one key run once. */
   beforeCommit(key: string, task: Task): void;
   afterCommit(key: string, task: Task): void;
@@ -24,12 +26,16 @@ class LocksMissing extends Error {
   }
 }
 
-/** One order for everyone, or racing writes deadlock on the constraints. */
-async function lockUsers(trx: Db, userIds: Set<string>): Promise<void> {
-  await sql`
-    select from users where id = any(${[...userIds]}::uuid[])
+/**
+ * One order for everyone, or racing writes deadlock on the constraints.
+ * Returns those of them whose accounts are deleted.
+ */
+async function lockUsers(trx: Db, userIds: Set<string>): Promise<Set<string>> {
+  const {rows} = await sql<{id: string; deletedAt: Date | null}>`
+    select id, deleted_at from users where id = any(${[...userIds]}::uuid[])
     order by id for no key update
   `.execute(trx);
+  return new Set(rows.filter(user => user.deletedAt).map(user => user.id));
 }
 
 /** `work` may run more than once, so it must act only through the change. */
@@ -44,7 +50,7 @@ export async function transact<Result>(
   let result: Result;
   try {
     result = await ctx.db.transaction().execute(async trx => {
-      await lockUsers(trx, locked);
+      const deleted = await lockUsers(trx, locked);
       const value = await work({
         ctx,
         trx,
@@ -54,6 +60,7 @@ export async function transact<Result>(
             throw new LocksMissing(needed);
           }
         },
+        isDeleted: userId => deleted.has(userId),
         beforeCommit: (key, task) => void before.set(key, task),
         afterCommit: (key, task) => void after.set(key, task),
       });
@@ -87,6 +94,10 @@ export function transactOnce<Result>(
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   return transact(ctx, [caller.id, ...otherUserIds], async change => {
+    // The account can go while a request that was let in waits for its lock.
+    if (change.isDeleted(caller.id)) {
+      throw new Refusal('unauthenticated', 'This account has been deleted');
+    }
     if (!caller.receipt) return work(change);
     const {clientId, fingerprint} = caller.receipt;
     const earlier = await change.trx

@@ -2,15 +2,16 @@ import type {Page, Review, ReviewInput} from '@physio/contract';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {withOwnVisit} from '../appointments/change';
 import {requireAllowed} from '../appointments/lifecycle';
+import {notify} from '../notifications/notify';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
 import {pageByTime, toPage, type PageRequest} from '../platform/paging';
 import {requireVisible} from '../specialists/profiles';
 
-type AuthoredReview = Row<'reviews'> & {authorName: string | null};
+export type AuthoredReview = Row<'reviews'> & {authorName: string | null};
 
-function reviews(
+export function authoredReviews(
   db: Db,
 ): SelectQueryBuilder<Tables, 'reviews', AuthoredReview> {
   const name = sql<
@@ -19,7 +20,7 @@ function reviews(
   return db.selectFrom('reviews').selectAll().select(name.as('authorName'));
 }
 
-function present({
+export function presentReview({
   id,
   authorName,
   stars,
@@ -76,11 +77,19 @@ export async function createReview(
         );
       }
       await recountRatings(trx, [specialistId]);
+      await notify(change, {
+        userId: specialistId,
+        kind: 'review',
+        event: 'reviewed',
+        refId: review.id,
+      });
       return review.id;
     },
   );
-  return present(
-    await reviews(ctx.db).where('id', '=', id).executeTakeFirstOrThrow(),
+  return presentReview(
+    await authoredReviews(ctx.db)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(),
   );
 }
 
@@ -91,7 +100,7 @@ export async function listReviews(
   page: PageRequest,
 ): Promise<Page<Review>> {
   await requireVisible(db, caller, specialistId);
-  const query = reviews(db)
+  const query = authoredReviews(db)
     .where('specialistId', '=', specialistId)
     .where(sql<boolean>`not hidden`);
   const rows = await pageByTime(
@@ -100,5 +109,5 @@ export async function listReviews(
     ['createdAt', 'id'],
     'desc',
   ).execute();
-  return toPage(rows, page, row => [row.createdAt, row.id], present);
+  return toPage(rows, page, row => [row.createdAt, row.id], presentReview);
 }

@@ -1,40 +1,51 @@
-import {
-  LOCAL_RECEIPT,
-  type ProfileStatus,
-  type SubscriptionState,
-} from '@physio/contract';
+import {LOCAL_RECEIPT, type Judgement} from '@physio/contract';
 import {cancelAndRefund, visitsAhead} from '../appointments/cancel';
 import {requireProfile} from '../diary/editDiary';
 import {transact} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
-import {found, invalidInput} from '../platform/errors';
+import {invalidInput, notFound, Refusal} from '../platform/errors';
 import {diaryChanged} from '../scheduling/diaryChanges';
-import {profileChanged} from './profiles';
-
-interface Standing {
-  status?: ProfileStatus;
-  subscription?: SubscriptionState;
-}
+import {recordAdminAction} from './adminRecord';
+import {profileChanged, readProfile} from './profiles';
 
 /** Sets what decides whether a specialist can be found and booked. */
 export async function setStanding(
   ctx: Context,
   by: Caller,
   specialistId: string,
-  standing: Standing,
+  {status, subscription, seen}: Judgement,
 ): Promise<void> {
   await transact(ctx, [specialistId], async change => {
-    const profile = await change.trx
+    if (change.isDeleted(specialistId)) throw notFound('specialist');
+    const before = await readProfile(change.trx, specialistId);
+    if (
+      seen &&
+      (seen.specialty !== before.specialty || seen.npi !== before.npi)
+    ) {
+      throw new Refusal(
+        'action_not_allowed',
+        'The specialty or NPI has changed since you looked. Check the profile again',
+      );
+    }
+    await change.trx
       .updateTable('specialistProfiles')
-      .set(standing)
+      .set({status, subscription})
       .where('userId', '=', specialistId)
-      .returning('userId')
-      .executeTakeFirst();
-    found(profile, 'specialist');
-    if (standing.status === 'rejected') {
+      .execute();
+    if (status === 'rejected') {
       const visits = await visitsAhead(change, specialistId);
       const future = visits.filter(visit => visit.startsAt > change.now);
       await cancelAndRefund(change, future, 'specialist_removed', by);
+    }
+    if (by.role === 'admin') {
+      if (status && status !== before.status) {
+        const kind = `status_${status}` as const;
+        await recordAdminAction(change, by, {kind, specialistId});
+      }
+      if (subscription && subscription !== before.subscription) {
+        const kind = `subscription_${subscription}` as const;
+        await recordAdminAction(change, by, {kind, specialistId});
+      }
     }
     await diaryChanged(change, specialistId);
     profileChanged(change, specialistId);

@@ -1,1 +1,13 @@
-export type BackOfficeTables = Record<never, never>;
+import type {AdminAction} from '@physio/contract';
+import type {Generated} from 'kysely';
+
+export interface BackOfficeTables {
+  adminActions: {
+    id: Generated<number>;
+    at: Date;
+    adminId: string;
+    kind: AdminAction['kind'];
+    specialistId: string;
+    reviewId: string | null;
+  };
+}

@@ -1,0 +1,74 @@
+import type {
+  AdminAction,
+  DossierQuery,
+  Judgement,
+  ModeratedReview,
+  ModerationQuery,
+  Page,
+  SpecialistDossier,
+  SpecialistProfile,
+} from '@physio/contract';
+import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import type {Failure} from '../../../app/src/api/http/types';
+import {call} from './session';
+
+const paged = {
+  infiniteQueryOptions: {
+    initialPageParam: '',
+    getNextPageParam: (last: Page<unknown>): string | null => last.nextCursor,
+  },
+  providesTags: ['List'] as const,
+};
+
+export const api = createApi({
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes: ['List'],
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  endpoints: build => ({
+    dossiers: build.infiniteQuery<
+      Page<SpecialistDossier>,
+      DossierQuery,
+      string
+    >({
+      ...paged,
+      queryFn: ({queryArg, pageParam: cursor}) =>
+        call('listDossiers', {query: {...queryArg, cursor}}),
+    }),
+    reviews: build.infiniteQuery<
+      Page<ModeratedReview>,
+      ModerationQuery,
+      string
+    >({
+      ...paged,
+      queryFn: ({queryArg, pageParam: cursor}) =>
+        call('listModeratedReviews', {query: {...queryArg, cursor}}),
+    }),
+    actions: build.infiniteQuery<Page<AdminAction>, void, string>({
+      ...paged,
+      queryFn: ({pageParam: cursor}) =>
+        call('listAdminActions', {query: {cursor}}),
+    }),
+    /** A download needs the token, so an image is shown from an object URL. */
+    photo: build.query<string, string>({
+      async queryFn(url) {
+        const id = url.split('/').at(-1)!;
+        const {data, error} = await call('downloadMedia', {params: {id}});
+        return error ? {error} : {data: URL.createObjectURL(data)};
+      },
+      async onCacheEntryAdded(_url, {cacheDataLoaded, cacheEntryRemoved}) {
+        const loaded = await cacheDataLoaded.catch(() => null);
+        await cacheEntryRemoved;
+        if (loaded) URL.revokeObjectURL(loaded.data);
+      },
+    }),
+    judge: build.mutation<SpecialistProfile, Judgement & {id: string}>({
+      queryFn: ({id, ...body}) => call('judgeSpecialist', {params: {id}, body}),
+      invalidatesTags: ['List'],
+    }),
+    moderate: build.mutation<ModeratedReview, {id: string; hidden: boolean}>({
+      queryFn: ({id, ...body}) => call('moderateReview', {params: {id}, body}),
+      invalidatesTags: ['List'],
+    }),
+  }),
+});

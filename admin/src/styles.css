@@ -1,0 +1,3 @@
+@import './styles/page.css';
+@import './styles/controls.css';
+@import './styles/content.css';
