@@ -28,10 +28,10 @@ const SERVER_AREAS = [
   'specialists',
   'diary',
   'appointments',
-  'notifications',
   'media',
   'payments',
   'accounts',
+  'notifications',
   'scheduling',
   'platform',
 ];

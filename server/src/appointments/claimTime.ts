@@ -6,6 +6,7 @@ import {toIsoMinutes} from '../scheduling/days';
 import {
   currentDiary,
   formerEndsBefore,
+  patientRange,
   patientVisits,
 } from '../scheduling/diaryStore';
 import {
@@ -38,7 +39,7 @@ export async function claimTime(
     .selectFrom('specialistProfiles')
     .select([
       'diaryVersion',
-      patientVisits(patientId, now).as('ownVisits'),
+      patientVisits(patientId, patientRange(now)).as('ownVisits'),
       formerEndsBefore(specialistId, start).as('formerEnds'),
     ])
     .where('userId', '=', specialistId)

@@ -1,7 +1,11 @@
 import {DAY_MS, type Rebooking} from '@physio/contract';
 import {sql} from 'kysely';
 import type {Caller, Context} from '../platform/context';
-import {currentDiary, patientVisits} from '../scheduling/diaryStore';
+import {
+  currentDiary,
+  patientRange,
+  patientVisits,
+} from '../scheduling/diaryStore';
 import {findSlots} from '../scheduling/slots';
 import {zoneNamed} from '../scheduling/zones';
 import {readOwnVisit} from './store';
@@ -30,7 +34,10 @@ export async function suggestRebooking(
     .selectFrom('services')
     .innerJoin('specialistProfiles', 'userId', 'specialistId')
     .selectAll('services')
-    .select(['diaryVersion', patientVisits(patient.id, now).as('ownVisits')])
+    .select([
+      'diaryVersion',
+      patientVisits(patient.id, patientRange(now)).as('ownVisits'),
+    ])
     .where('id', '=', visit.serviceId)
     .where(sql<boolean>`bookable and not archived`)
     .executeTakeFirst();

@@ -1,20 +1,37 @@
-import {
-  DAY_MS,
-  limits,
-  MINUTE_MS,
-  type SlotList,
-  type SlotQuery,
-} from '@physio/contract';
+import {DAY_MS, limits, MINUTE_MS, type SlotQuery} from '@physio/contract';
 import type {Caller, Context} from '../platform/context';
+import {precompiled} from '../platform/database/precompiled';
 import {invalidInput, notFound} from '../platform/errors';
-import {toIsoMinutes} from '../scheduling/days';
-import {currentDiary, patientVisits} from '../scheduling/diaryStore';
-import {bookableRange, findSlots, firstSlot} from '../scheduling/slots';
+import {
+  currentDiary,
+  patientRange,
+  patientVisits,
+} from '../scheduling/diaryStore';
+import {slotReply} from '../scheduling/slotReplies';
 import {spanOf, type Span} from '../scheduling/spans';
-import {withoutVisitAt} from '../scheduling/startCheck';
-import {zoneNamed} from '../scheduling/zones';
 import {asOf, requireAllowed, type AppointmentRow} from './lifecycle';
 import {readOwnVisit} from './store';
+
+const readOffer = precompiled(
+  (
+    db,
+    given: {
+      serviceId: string;
+      specialistId: string;
+      patientId: string;
+      from: Date;
+      to: Date;
+    },
+  ) =>
+    db
+      .selectFrom('services')
+      .innerJoin('specialistProfiles', 'userId', 'specialistId')
+      .select(['specialistId', 'diaryVersion', 'bookable', 'archived'])
+      .select('durationMin')
+      .select(patientVisits(given.patientId, given).as('ownVisits'))
+      .where('id', '=', given.serviceId)
+      .where('specialistId', '=', given.specialistId),
+);
 
 function rangeOf({from, to}: SlotQuery, now: Date): Span {
   const start = from ? Date.parse(from) : now.getTime();
@@ -44,49 +61,32 @@ export async function listSlots(
   caller: Caller,
   specialistId: string,
   query: SlotQuery,
-): Promise<SlotList> {
+): Promise<Buffer> {
   const now = ctx.clock.now();
   const range = rangeOf(query, now);
   const moving = query.movingId
     ? await readMovable(ctx, caller, query.movingId, specialistId)
     : null;
-  const offer = await ctx.db
-    .selectFrom('services')
-    .innerJoin('specialistProfiles', 'userId', 'specialistId')
-    .select(['specialistId', 'diaryVersion', 'bookable', 'archived'])
-    .select('durationMin')
-    .select(patientVisits(moving?.patientId ?? caller.id, now).as('ownVisits'))
-    .where('id', '=', query.serviceId)
-    .where('specialistId', '=', specialistId)
-    .executeTakeFirst();
+  const patientId = moving?.patientId ?? caller.id;
+  const [offer] = await readOffer(ctx.db, {
+    serviceId: query.serviceId,
+    specialistId,
+    patientId,
+    ...patientRange(now),
+  });
   const isPreview = caller.id === specialistId;
   if (!offer || !(moving || isPreview || (offer.bookable && !offer.archived))) {
     throw notFound('service on offer');
   }
 
   const leaving = moving && spanOf(moving);
-  const whole = await currentDiary(ctx.db, offer, now);
-  const diary = leaving
-    ? {...whole, visits: withoutVisitAt(whole.visits, leaving.start)}
-    : whole;
-  const request = {
+  return slotReply(await currentDiary(ctx.db, offer, now), {
     durationMin: leaving
       ? (leaving.end - leaving.start) / MINUTE_MS
       : offer.durationMin,
     now: now.getTime(),
-    patientVisits: withoutVisitAt(offer.ownVisits, leaving?.start),
-  };
-  const next = firstSlot(diary, {
-    ...request,
-    range: {start: range.end, end: Infinity},
+    range,
+    patientVisits: offer.ownVisits,
+    leaving: leaving?.start,
   });
-  return {
-    timeZone: diary.timeZone,
-    slots: toIsoMinutes(findSlots(diary, {...request, range})),
-    offsets: zoneNamed(diary.timeZone).offsetsOver({
-      start: Math.floor(request.now / DAY_MS) * DAY_MS,
-      end: bookableRange(request.now).end,
-    }),
-    nextSlot: next === null ? null : new Date(next).toISOString(),
-  };
 }

@@ -13,6 +13,8 @@ export interface Config {
   appDir: string;
   /** The built back office. */
   backOfficeDir: string;
+  /** The built-in exercises' clips. */
+  clipsDir: string;
   /** The address at which users reach this server, with no slash at its end. */
   publicUrl?: string;
   smtpUrl?: string;
@@ -111,6 +113,7 @@ export function readConfig(
     backOfficeDir: path.resolve(
       values.BACK_OFFICE_DIR ?? path.join(distDir, 'backoffice'),
     ),
+    clipsDir: path.resolve(distDir, '..', 'assets', 'clips'),
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? 'Physio Booking <demo@demo.test>',

@@ -28,7 +28,13 @@ export function createMailer(config: Config, clock: Clock): SendMail | null {
     date: clock.now(),
   });
   if (config.smtpUrl) {
-    const smtp = createTransport(config.smtpUrl);
+    const smtp = createTransport({
+      url: config.smtpUrl,
+      // Its own limits are minutes long, and shutdown waits for a send.
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 30_000,
+    });
     return async mail => void (await smtp.sendMail(envelope(mail)));
   }
   if (config.mode !== 'demo') return null;

@@ -44,16 +44,19 @@ function visitsWhere(
     order by starts_at`);
 }
 
-/** The visits that can stand in the way of a patient's next booking. */
+/** Where the visits start that can stand in the way of a new booking. */
+export function patientRange(now: Date): {from: Date; to: Date} {
+  return {
+    from: later(now, -limits.maxDurationMin * MINUTE_MS),
+    to: later(now, DIARY_REACH_MS),
+  };
+}
+
 export function patientVisits(
   patientId: string,
-  now: Date,
+  {from, to}: {from: Date; to: Date},
 ): RawBuilder<Visit[]> {
-  return visitsWhere(
-    sql`patient_id = ${patientId}`,
-    later(now, -limits.maxDurationMin * MINUTE_MS),
-    later(now, DIARY_REACH_MS),
-  );
+  return visitsWhere(sql`patient_id = ${patientId}`, from, to);
 }
 
 export async function readPatientVisits(
@@ -62,7 +65,7 @@ export async function readPatientVisits(
   now: Date,
 ): Promise<Visit[]> {
   const {visits} = await db
-    .selectNoFrom(patientVisits(patientId, now).as('visits'))
+    .selectNoFrom(patientVisits(patientId, patientRange(now)).as('visits'))
     .executeTakeFirstOrThrow();
   return visits;
 }
@@ -121,9 +124,9 @@ export async function currentDiaries(
   db: Db,
   keys: DiaryKey[],
   now: Date,
-): Promise<Diary[]> {
+): Promise<VersionedDiary[]> {
   const time = now.getTime();
-  const diaries = new Map<string, Diary>();
+  const diaries = new Map<string, VersionedDiary>();
   for (const {specialistId, diaryVersion} of keys) {
     const entry = cache.get(specialistId);
     if (
@@ -149,7 +152,7 @@ export async function currentDiary(
   db: Db,
   key: DiaryKey,
   now: Date,
-): Promise<Diary> {
+): Promise<VersionedDiary> {
   const [diary] = await currentDiaries(db, [key], now);
   return diary!;
 }

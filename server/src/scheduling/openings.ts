@@ -21,6 +21,49 @@ export function weekHoursOf(spans: Span[]): string {
   return bits.join('');
 }
 
+/** How far ahead `near_openings` is written. It is carried forward daily. */
+const NEAR_REACH_MS = 9 * DAY_MS;
+
+/** How far ahead it is sure to be whole: a week, so every weekday once. */
+export const NEAR_MS = 7 * DAY_MS;
+
+interface ServiceStarts {
+  specialistId: string;
+  minutes: number[];
+}
+
+/** Touches only the rows that differ, since one booking changes few. */
+async function writeNearOpenings(
+  db: Db,
+  specialistIds: string[],
+  services: ServiceStarts[],
+  now: Date,
+): Promise<void> {
+  const lastMinute = (now.getTime() + NEAR_REACH_MS) / MINUTE_MS;
+  const near = Object.fromEntries(
+    specialistIds.map(id => [
+      id,
+      services
+        .filter(service => service.specialistId === id)
+        .flatMap(({minutes}) => minutes.filter(minute => minute < lastMinute)),
+    ]),
+  );
+  await sql`
+    with wanted as (
+      select distinct minute::int, key::uuid as specialist_id
+      from json_each(${JSON.stringify(near)}), json_array_elements_text(value) minute
+    ), stored as (
+      select minute, specialist_id from near_openings
+      where specialist_id = any(${specialistIds}::uuid[])
+    ), gone as (
+      delete from near_openings
+      where specialist_id = any(${specialistIds}::uuid[])
+        and (minute, specialist_id) not in (table wanted)
+    )
+    insert into near_openings table wanted except table stored
+  `.execute(db);
+}
+
 /**
  * Rewrites Search's index for these specialists: for each service on offer,
  * its free starts in order, as minutes since 1970.
@@ -31,7 +74,6 @@ export async function writeOpenings(
   now: Date,
 ): Promise<void> {
   const ofThese = sql<boolean>`specialist_id = any(${specialistIds}::uuid[])`;
-  await db.deleteFrom('openings').where(ofThese).execute();
   const services = await db
     .selectFrom('services')
     .innerJoin('specialistProfiles', 'userId', 'specialistId')
@@ -40,27 +82,29 @@ export async function writeOpenings(
     .where(ofThese)
     .where(sql<boolean>`bookable and not archived`)
     .execute();
-  if (services.length === 0) return;
   const range = {start: now.getTime(), end: now.getTime() + DIARY_REACH_MS};
   const diaries = await loadDiaries(db, specialistIds, range);
-  const rows = diaries.flatMap(diary =>
-    services
-      .filter(service => service.specialistId === diary.specialistId)
-      .map(service => {
-        const starts = [
-          ...steppedStarts(diary, service.durationMin, range, range.start),
-        ];
-        return {
-          ...service,
-          weekHours: weekHoursOf(
-            starts.map(start => ({start, end: start + 1})),
-          ),
-          starts: sql<
-            number[]
-          >`${`{${starts.map(start => start / MINUTE_MS).join()}}`}`,
-        };
-      }),
-  );
+  const indexed = services.map(service => {
+    const diary = diaries.find(
+      one => one.specialistId === service.specialistId,
+    )!;
+    const starts = [
+      ...steppedStarts(diary, service.durationMin, range, range.start),
+    ];
+    return {
+      ...service,
+      weekHours: weekHoursOf(starts.map(start => ({start, end: start + 1}))),
+      minutes: starts.map(start => start / MINUTE_MS),
+    };
+  });
+
+  await writeNearOpenings(db, specialistIds, indexed, now);
+  await db.deleteFrom('openings').where(ofThese).execute();
+  if (indexed.length === 0) return;
+  const rows = indexed.map(({minutes, ...row}) => ({
+    ...row,
+    starts: sql<number[]>`${`{${minutes.join()}}`}`,
+  }));
   await db.insertInto('openings').values(rows).execute();
 }
 

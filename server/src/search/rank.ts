@@ -1,14 +1,21 @@
-import {id, MINUTE_MS, type SearchQuery} from '@physio/contract';
-import {sql, type RawBuilder} from 'kysely';
+import {id, type SearchQuery, type SearchSort} from '@physio/contract';
+import {sql} from 'kysely';
 import {z} from 'zod';
 import {planEachTime} from '../platform/database/driver';
 import type {Db} from '../platform/database/schema';
 import {pageSize, readCursor} from '../platform/paging';
-import {weekHoursOf} from '../scheduling/openings';
-import {cityKey} from '../specialists/cityKey';
+import {NEAR_MS} from '../scheduling/openings';
+import {
+  all,
+  distanceKm,
+  firstSuitableMinute,
+  isWithinKm,
+  minuteOf,
+  profileFilter,
+  serviceFilter,
+  type Sql,
+} from './conditions';
 import {hasPreference, type SuitableWindow} from './suitableWindows';
-
-type Sql = RawBuilder<unknown>;
 
 export interface Ranked {
   id: string;
@@ -16,106 +23,139 @@ export interface Ranked {
   rank: number;
 }
 
-const EARTH_RADIUS_KM = 6371;
 /** Ranks those with no free time, or no place on the map, after all others. */
-const LAST = sql.lit(2 ** 31 - 1);
+const LAST = 2 ** 31 - 1;
+/** How many entries of an index a shortcut looks at before it gives up. */
+const WALK_LIMIT = sql.lit(600);
+const NEARBY_KM = [30, 300];
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-const all = (conditions: (Sql | false)[]): Sql =>
-  sql.join(
-    [sql`true`, ...conditions.filter(condition => condition !== false)],
-    sql` and `,
-  );
-
-/** The haversine formula. Null for a practice with no coordinates. */
-export function distanceKm({lat, lng}: SearchQuery): RawBuilder<number | null> {
-  if (lat === undefined) return sql`null::float8`;
-  const halfChord = sql`sqrt(
-    sin(radians(profile.lat - ${lat}) / 2) ^ 2 + cos(radians(profile.lat))
-    * cos(radians(${lat})) * sin(radians(profile.lng - ${lng}) / 2) ^ 2)`;
-  return sql`case when profile.lat is not null
-    then ${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, ${halfChord})) end`;
+interface Search {
+  query: SearchQuery;
+  windows: SuitableWindow[];
+  now: number;
+  /** The last one shown. */
+  after: Ranked;
 }
 
-function profileFilter(query: SearchQuery): Sql {
-  const {specialty, city, minRating, lat = 0, radiusKm} = query;
-  const degrees = ((radiusKm ?? 0) / EARTH_RADIUS_KM) * (180 / Math.PI);
-  return all([
-    sql`bookable`,
-    specialty !== undefined && sql`specialty = ${specialty}`,
-    !!city && sql`city_key = (select ${cityKey(city)})`,
-    minRating !== undefined && sql`-rating_avg <= ${-minRating}`,
-    radiusKm !== undefined &&
-      sql`lat between ${lat - degrees} and ${lat + degrees}
-        and ${distanceKm(query)} <= ${radiusKm}`,
-  ]);
+/** The first free starts within the windows, of any specialist and service. */
+function nearStarts(
+  windows: SuitableWindow[],
+  now: number,
+  after: Ranked,
+): Sql {
+  const spans = windows
+    .filter(({start}) => start < now + NEAR_MS)
+    .map(({start, end}) => ({
+      ...(after.rank < minuteOf(start)
+        ? {opens: minuteOf(start), beyond: LOWEST_ID}
+        : {opens: Math.floor(after.rank), beyond: after.id}),
+      closes: minuteOf(Math.min(end, now + NEAR_MS)),
+    }));
+  return sql`
+    select id, rank from (
+      select id, rank
+      from rows from (
+        json_to_recordset(${JSON.stringify(spans)}) as (opens int, beyond uuid, closes int)
+      ) with ordinality span, lateral (
+        select specialist_id as id, minute as rank from near_openings
+        where (minute, specialist_id) > (opens, beyond) and minute < closes
+        order by minute, specialist_id limit ${WALK_LIMIT}) within_span
+      order by ordinality limit 2 * ${WALK_LIMIT}) within_spans`;
 }
 
 /**
- * The first indexed start within a window. `width_bucket` is a binary search,
- * and `coalesce` stops at the first window that has one.
+ * Queries for `id` and `rank`. The last one lists every match. Those before it
+ * are shortcuts, whose cost does not grow with the platform: each lists the
+ * matches that come first, with none missing, but perhaps too few for a page.
  */
-function firstSuitableMinute(windows: SuitableWindow[]): Sql {
-  const minute = (time: number): number => Math.ceil(time / MINUTE_MS);
-  const tries = windows.map(({start, end, overBy}) => {
-    const first = `starts[width_bucket(${minute(start) - 1}, starts) + 1]`;
-    const limit =
-      overBy === Infinity
-        ? minute(end)
-        : `least(${minute(end)}, ${minute(overBy) + 1} - duration_min)`;
-    return `nullif(least(${first}, ${limit}), ${limit})`;
-  });
-  return sql.raw(`coalesce(${[...tries, 'null::int'].join(', ')})`);
+function waysToRank({query, windows, now, after}: Search): Sql[] {
+  const needsTime = hasPreference(query);
+  const needsService = needsTime || Boolean(query.mode ?? query.currency);
+  const soonest = firstSuitableMinute(windows);
+  const offered = serviceFilter(query, windows);
+  const suitable = all([offered, needsTime && sql`${soonest} is not null`]);
+  const cursor = sql`(${Math.floor(after.rank)}::int, ${after.id}::uuid)`;
+
+  const byProfile = (rank: Sql, narrowing: Sql | false = false): Sql => sql`
+    select user_id as id, ${rank} as rank from specialist_profiles profile
+    where ${all([
+      profileFilter(query),
+      narrowing,
+      needsService &&
+        sql`exists (select from openings where specialist_id = user_id and ${suitable})`,
+    ])}`;
+
+  // `offset 0` ranks each row first, so that grouping carries no arrays.
+  const byService = (rank: Sql, filter: Sql): Sql => sql`
+    select id, coalesce(min(rank), ${sql.lit(LAST)}) as rank from (
+      select user_id as id, ${rank} as rank from specialist_profiles profile
+      ${sql.raw(needsService ? 'join' : 'left join')} openings
+        on specialist_id = user_id and ${filter}
+      where ${profileFilter(query)} offset 0) service
+    where ${needsTime ? sql`rank is not null` : sql`true`}
+    group by id`;
+
+  /** Keeps each entry that is its specialist's best. A place leaves too few. */
+  const walking = (entries: Sql, rank: Sql, filter: Sql): Sql[] => {
+    if (query.city || query.radiusKm) return [byService(rank, filter)];
+    const walk = sql`
+      select id, rank from (${entries} order by rank, id limit ${WALK_LIMIT}) entry
+      where rank = (
+        select min(${rank})
+        from specialist_profiles profile join openings on specialist_id = user_id
+        where user_id = entry.id and ${profileFilter(query)} and ${filter})`;
+    return [walk, byService(rank, filter)];
+  };
+
+  const ways: Record<SearchSort, () => Sql[]> = {
+    rating: () => [byProfile(sql`-rating_avg`)],
+    distance() {
+      const rank = sql`coalesce(${distanceKm(query)}, ${sql.lit(LAST)})`;
+      const radii = NEARBY_KM.map(km => Math.max(0, after.rank) + km).filter(
+        km => km < (query.radiusKm ?? LAST),
+      );
+      return [
+        ...radii.map(km => byProfile(rank, isWithinKm(query, km))),
+        byProfile(rank),
+      ];
+    },
+    price: () =>
+      walking(
+        sql`select distinct price_minor as rank, specialist_id as id from openings
+          where ${offered} and (price_minor, specialist_id) > ${cursor}`,
+        sql`price_minor`,
+        suitable,
+      ),
+    soonest: () => walking(nearStarts(windows, now, after), soonest, offered),
+  };
+  return ways[query.sort ?? 'rating']();
 }
+
+const cursorShape = z.tuple([z.number().min(-LAST).max(LAST), id]);
 
 /** One page of matches in order, and one more. It reads no diary. */
 export async function rankSpecialists(
   db: Db,
   query: SearchQuery,
   windows: SuitableWindow[],
+  now: number,
 ): Promise<Ranked[]> {
-  const {mode, currency, maxPriceMinor, sort = 'rating'} = query;
-  const needsTime = hasPreference(query);
-  const needsService = needsTime || Boolean(mode ?? currency);
-  const soonest = firstSuitableMinute(windows);
-  const serviceFilter = all([
-    sql`specialist_id = user_id`,
-    mode !== undefined && sql`mode = ${mode}`,
-    currency !== undefined && sql`currency = ${currency}`,
-    maxPriceMinor !== undefined && sql`price_minor <= ${maxPriceMinor}`,
-    // Spares the windows for services that are never open at such an hour.
-    needsTime &&
-      sql`bit_count(week_hours & ${weekHoursOf(windows)}::bit(168)) > 0`,
-  ]);
-  const suitable = all([
-    serviceFilter,
-    needsTime && sql`${soonest} is not null`,
-  ]);
-
-  const byProfile = (rank: Sql): Sql => sql`
-    select user_id as id, ${rank} as rank from specialist_profiles profile
-    where ${all([
-      profileFilter(query),
-      needsService && sql`exists (select from openings where ${suitable})`,
-    ])}`;
-  const byService = (rank: Sql, filter: Sql): Sql => sql`
-    select user_id as id, coalesce(min(${rank}), ${LAST}) as rank
-    from specialist_profiles profile
-    ${sql.raw(needsService ? 'join' : 'left join')} openings on ${filter}
-    where ${profileFilter(query)}
-    group by user_id
-    having ${needsTime ? sql`min(${rank}) is not null` : sql`true`}`;
-  const matches = {
-    rating: byProfile(sql`-rating_avg`),
-    distance: byProfile(sql`coalesce(${distanceKm(query)}, ${LAST})`),
-    price: byService(sql`price_minor`, suitable),
-    soonest: byService(soonest, serviceFilter),
-  }[sort];
-
-  const after = readCursor(query, z.tuple([z.number(), id]));
-  const {rows} = await sql<Ranked>`${planEachTime}
-    select id, rank from (${matches}) match
-    where ${after ? sql`(rank, id) > (${after[0]}::float8, ${after[1]}::uuid)` : sql`true`}
-    order by rank, id limit ${sql.lit(pageSize(query) + 1)}
-  `.execute(db);
+  const [rank, lastId] = readCursor(query, cursorShape) ?? [-LAST, LOWEST_ID];
+  const wanted = pageSize(query) + 1;
+  let rows: Ranked[] = [];
+  for (const matches of waysToRank({
+    query,
+    windows,
+    now,
+    after: {rank, id: lastId},
+  })) {
+    ({rows} = await sql<Ranked>`${planEachTime}
+      select id, rank from (${matches}) match
+      where (rank, id) > (${rank}::float8, ${lastId}::uuid)
+      order by rank, id limit ${sql.lit(wanted)}
+    `.execute(db));
+    if (rows.length === wanted) break;
+  }
   return rows;
 }

@@ -5,7 +5,8 @@ import {toPage} from '../platform/paging';
 import {currentDiaries, readPatientVisits} from '../scheduling/diaryStore';
 import {firstSlot} from '../scheduling/slots';
 import {servicesOnOffer} from '../specialists/services';
-import {distanceKm, rankSpecialists} from './rank';
+import {distanceKm} from './conditions';
+import {rankSpecialists} from './rank';
 import {hasPreference, suitableWindows} from './suitableWindows';
 
 function matchesFilters(service: Service, query: SearchQuery): boolean {
@@ -26,7 +27,7 @@ export async function searchSpecialists(
   const patientVisits = await readPatientVisits(db, caller.id, now);
   const windows = suitableWindows(query, patientVisits, now.getTime());
   const {items: ids, nextCursor} = toPage(
-    await rankSpecialists(db, query, windows),
+    await rankSpecialists(db, query, windows, now.getTime()),
     query,
     row => [row.rank, row.id],
     row => row.id,
@@ -36,7 +37,13 @@ export async function searchSpecialists(
     .selectFrom('specialistProfiles as profile')
     .innerJoin('users', 'id', 'userId')
     .select(['id', 'id as specialistId', 'diaryVersion', 'displayName'])
-    .select(['specialty', 'modes', 'profile.city', 'timeZone', 'photoUrl'])
+    .select([
+      'specialty',
+      'modes',
+      'profile.city',
+      'profile.timeZone',
+      'photoUrl',
+    ])
     .select(['ratingAvg', 'reviewCount', distanceKm(query).as('distanceKm')])
     .where(sql<boolean>`user_id = any(${ids}::uuid[])`)
     .orderBy(sql`array_position(${ids}::uuid[], user_id)`)

@@ -200,3 +200,40 @@ test('the soonest suitable time orders all matches, as each picker shows it', as
     expect(shown.length).toBeGreaterThan(1);
   }
 });
+
+test('every order reads the same a page at a time as in one go', async ({
+  people,
+  ana,
+}) => {
+  for (const [index, lat] of [
+    53.8,
+    53.81,
+    53.81,
+    53.9,
+    55,
+    55.1,
+    40,
+    null,
+  ].entries()) {
+    const specialist = await people.specialist({
+      profile: {lat, lng: lat && -1.5},
+      service: {priceMinor: 3000 + (index % 3) * 500},
+      rules: hours([index % 7], '09:00', '12:00'),
+    });
+    await specialist.addService({priceMinor: 3500, durationMin: 20});
+  }
+  for (const sort of ['soonest', 'rating', 'distance', 'price']) {
+    const query = {sort, lat: 53.8, lng: -1.5, currency: 'GBP'};
+    const paged = [];
+    let cursor;
+    do {
+      const page = await ana.ok('searchSpecialists', {
+        query: {...query, limit: 1, cursor},
+      });
+      paged.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    expect(paged).toHaveLength(8);
+    expect(paged).toEqual(await search(ana, query));
+  }
+});

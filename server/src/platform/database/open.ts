@@ -20,8 +20,8 @@ function connect(connectionString: string): pg.Pool {
     keepAlive: true,
     // A frozen process must not keep a diary locked.
     idle_in_transaction_session_timeout: 60_000,
-    // Compiling a query takes longer than any of ours runs.
-    options: '-c jit=off -c timezone=UTC',
+    // Compiling a query, or starting workers, takes longer than ours run.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
   });
   // An unheard error would end the process. The next query reports the outage.
   pool.on('error', () => {});

@@ -51,6 +51,7 @@ export async function createHttp(
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
         'connect-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'blob:'],
         'font-src': ["'self'"],
         // react-native-web writes its styles at run time.
         'style-src': ["'self'", "'unsafe-inline'"],

@@ -24,7 +24,8 @@ interface Input<E> {
   reply: FastifyReply;
 }
 
-type Output<E> = E extends {reply: unknown} ? ReplyOf<E> : unknown;
+/** A Buffer is a reply that is JSON already. */
+type Output<E> = E extends {reply: unknown} ? ReplyOf<E> | Buffer : unknown;
 
 /** Serves one endpoint of the contract, which says who may call it and how. */
 export type Route = <Name extends EndpointName>(
@@ -102,6 +103,8 @@ export function createRouter(
           request,
           reply: reply.code(status),
         } as unknown as Parameters<typeof handler>[0]);
+        if (output instanceof Buffer)
+          void reply.type('application/json; charset=utf-8');
         return status === 204 ? reply.send() : output;
       },
     });
