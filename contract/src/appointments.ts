@@ -85,6 +85,7 @@ export const APPOINTMENT_ACTIONS = [
   'decline',
   'cancel',
   'reschedule',
+  'join',
   'complete',
   'no_show',
   'edit_notes',
@@ -122,7 +123,10 @@ export const appointment = z.object({
   holdExpiresAt: instantOut.nullable(),
   cancelledBy: idOut.nullable(),
   cancelReason: cancelReason.nullable(),
+  /** Of an online visit. A move gives it another. */
   roomId: z.string().nullable(),
+  /** While the video room has yet to open: when it does. */
+  roomOpensAt: instantOut.nullable(),
   /** Always null for the patient. */
   notes: z.string().nullable(),
   survey,

@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '@physio/contract';
+import {forgetExpiredLinks} from './accounts/linkRequests';
 import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
 import {reconcileLedger} from './appointments/pay';
@@ -17,6 +18,7 @@ const JOBS: Job[] = [
   {name: 'discarded uploads', everyMs: MINUTE_MS, run: deleteDiscarded},
   {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
   {name: 'idle sessions', everyMs: HOUR_MS, run: forgetIdleSessions},
+  {name: 'expired sign-in links', everyMs: MINUTE_MS, run: forgetExpiredLinks},
   ...NOTIFICATION_JOBS,
 ];
 

@@ -28,6 +28,8 @@ import {
   freeCancelUntil,
   nextChangeAt,
   refundsOnCancel,
+  roomIdOf,
+  roomOpensAt,
   type AppointmentRow,
 } from './lifecycle';
 import {isPartyOf, readOwnVisit, SPECIALIST_ONLY} from './store';
@@ -90,6 +92,8 @@ function present(
       startsAt.getTime(),
     ),
     holdExpiresAt: visit.holdExpiresAt?.toISOString() ?? null,
+    roomId: roomIdOf(visit),
+    roomOpensAt: roomOpensAt(visit, now)?.toISOString() ?? null,
     notes: role === 'specialist' ? visit.notes : null,
     survey: {...visit.survey, photoUrls: visit.photoIds.map(mediaUrl)},
     actions,

@@ -4,7 +4,7 @@ import {DatabaseUnavailable} from '../database/driver';
 import {invalidInput, Refusal} from '../errors';
 import {RateLimited} from '../rateLimit';
 
-function toRefusal(error: FastifyError): Refusal {
+export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof DatabaseUnavailable) {
     return new Refusal('unavailable', 'The server is busy. Try again shortly');

@@ -189,7 +189,6 @@ create table appointments (
   cancelled_by uuid references users,
   cancel_reason text
     check ((cancel_reason is not null) = (status = 'cancelled')),
-  room_id text,
   notes text,
   created_at timestamptz not null,
   constraint specialist_has_one_visit_at_a_time exclude using gist

@@ -124,7 +124,6 @@ export interface BookingTables {
     cancelledAt: Date | null;
     cancelledBy: string | null;
     cancelReason: CancelReason | null;
-    roomId: string | null;
     notes: string | null;
     createdAt: Date;
   };
