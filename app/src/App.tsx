@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {Provider} from 'react-redux';
 import {Root} from '@/navigation/Root';
-import {restoreSession} from '@/store/session';
+import {tieRemindersTo} from '@/store/reminders';
+import {restoreSession, viewer} from '@/store/session';
 import {store} from '@/store/store';
 
+tieRemindersTo(viewer);
 void restoreSession();
 
 export function App(): ReactElement {

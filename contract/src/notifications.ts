@@ -10,6 +10,7 @@ import {
   pageQuery,
 } from './fields';
 import {HOUR_MS} from './limits';
+import {isPlanDay, type Timetable} from './planDays';
 
 /** How long before a confirmed visit each of its reminders is due. */
 export const VISIT_REMINDERS = [
@@ -20,6 +21,11 @@ export type VisitReminderEvent = (typeof VISIT_REMINDERS)[number]['event'];
 
 /** On the patient's own clock. */
 export const WORKOUT_REMINDER_HOUR = 18;
+
+/** A session that was cut short may have hurt, so any log ends the reminding. */
+export function awaitsWorkout(plan: Timetable, date: string): boolean {
+  return isPlanDay(plan, date) && !(date in plan.completedByDate);
+}
 
 /** Counting stops here, and the app shows "99+". */
 export const MAX_UNREAD_COUNT = 100;

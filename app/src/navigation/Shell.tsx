@@ -4,7 +4,9 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGetUnreadChatsQuery} from '@/api';
 import {TabBar} from '@/components';
+import {useReminderTaps} from '@/screens/inbox/useReminderTaps';
 import {useTheme} from '@/themes';
 import {linking} from './linking';
 import {tabRouteName, type Routes} from './routes';
@@ -36,9 +38,11 @@ interface Props {
 
 /** One role's tabs, each with its own stack. */
 export function Shell({role, isNew}: Props): ReactElement {
-  const {t} = useTranslation('home');
+  const {t} = useTranslation(['home', 'chat']);
+  const unread = useGetUnreadChatsQuery().currentData?.count ?? 0;
   const {scheme, colors} = useTheme();
   const {tabs, opensOn, afterOnboarding, pushed} = SHELLS[role];
+  const reminderTaps = useReminderTaps();
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -47,6 +51,7 @@ export function Shell({role, isNew}: Props): ReactElement {
 
   return (
     <NavigationContainer
+      {...reminderTaps}
       theme={theme}
       linking={linking}
       documentTitle={{enabled: false}}>
@@ -57,12 +62,17 @@ export function Shell({role, isNew}: Props): ReactElement {
         tabBar={props => <TabBar {...props} />}>
         {tabs.map(tab => {
           const TabIcon = TAB_ICONS[tab];
+          const count = tab === 'Chat' ? unread : 0;
           return (
             <Tabs.Screen
               key={tab}
               name={tabRouteName(tab)}
               options={{
                 title: t(`tabs.${tab}`),
+                ...(count > 0 && {
+                  tabBarBadge: count,
+                  tabBarAccessibilityLabel: t('chat:tab', {count}),
+                }),
                 tabBarIcon: ({color, size}) => (
                   <TabIcon color={color} size={size} />
                 ),

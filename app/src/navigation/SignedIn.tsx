@@ -4,8 +4,17 @@ import {useGetMeQuery} from '@/api/account/queries';
 import {MeContext} from '@/hooks/useMe';
 import {AccountLoadingScreen} from '@/screens/account/AccountLoadingScreen';
 import {OnboardingScreen} from '@/screens/account/OnboardingScreen';
+import {useDeviceZone} from '@/screens/inbox/useDeviceZone';
+import {useReminders} from '@/screens/inbox/useReminders';
 import {useLateOutcomeToasts} from '@/screens/sync/useLateOutcomeToasts';
 import {Shell} from './Shell';
+
+/** Apart from the shell, so that what it reads redraws no screen. */
+function DeviceUpkeep(): null {
+  useDeviceZone();
+  useReminders();
+  return null;
+}
 
 export function SignedIn({role}: {role: AppRole}): ReactElement {
   const query = useGetMeQuery();
@@ -18,7 +27,10 @@ export function SignedIn({role}: {role: AppRole}): ReactElement {
   return (
     <MeContext value={me}>
       {me.onboarded ? (
-        <Shell role={role} isNew={isNew} />
+        <>
+          <Shell role={role} isNew={isNew} />
+          <DeviceUpkeep />
+        </>
       ) : (
         <OnboardingScreen role={role} />
       )}

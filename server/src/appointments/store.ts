@@ -5,6 +5,7 @@ import type {
   SqlBool,
   Updateable,
 } from 'kysely';
+import {spreadNews} from '../notifications/bookingNews';
 import type {Change} from '../platform/change';
 import type {Caller} from '../platform/context';
 import type {Db, Tables} from '../platform/database/schema';
@@ -77,6 +78,7 @@ export async function record(
       actorRole: by?.role ?? 'system',
     })
     .execute();
+  await spreadNews(change, visit, {...event, by});
   const audience =
     event.kind === SPECIALIST_ONLY ? [visit.specialistId] : partiesOf(visit);
   for (const userId of audience) {

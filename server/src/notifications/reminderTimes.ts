@@ -4,22 +4,33 @@ import {later} from '../platform/clock';
 import type {Row} from '../platform/database/schema';
 import {zoneNamed} from '../scheduling/zones';
 
-/** Leaves the visit with the reminders that are still ahead of it. */
+type Visit = Pick<Row<'appointments'>, 'id' | 'status' | 'startsAt'>;
+
+export function remindersAhead(
+  {id, status, startsAt}: Visit,
+  now: Date,
+): Row<'visitReminders'>[] {
+  if (status !== 'confirmed') return [];
+  return VISIT_REMINDERS.map(({event, leadMs}) => ({
+    appointmentId: id,
+    event,
+    dueAt: later(startsAt, -leadMs),
+  })).filter(({dueAt}) => dueAt > now);
+}
+
+/** Call it when a visit's status or time has changed. */
 export async function planVisitReminders(
-  {trx, now}: Pick<Change, 'trx' | 'now'>,
-  visit: Pick<Row<'appointments'>, 'id' | 'status' | 'startsAt'>,
+  {trx, now}: Change,
+  visit: Visit,
 ): Promise<void> {
   await trx
     .deleteFrom('visitReminders')
     .where('appointmentId', '=', visit.id)
     .execute();
-  const ahead = VISIT_REMINDERS.map(({event, leadMs}) => ({
-    appointmentId: visit.id,
-    event,
-    dueAt: later(visit.startsAt, -leadMs),
-  })).filter(({dueAt}) => dueAt > now);
-  if (visit.status !== 'confirmed' || ahead.length === 0) return;
-  await trx.insertInto('visitReminders').values(ahead).execute();
+  const ahead = remindersAhead(visit, now);
+  if (ahead.length > 0) {
+    await trx.insertInto('visitReminders').values(ahead).execute();
+  }
 }
 
 export function nextWorkoutReminder(timeZone: string, after: Date): Date {

@@ -40,7 +40,7 @@ export interface NotificationTables {
   workoutReminders: {
     userId: string;
     dueAt: Date | null;
-    /** The patient's last date that was dealt with. */
+    /** The patient's date at the last reminder. */
     lastDate: string | null;
   };
 }

@@ -1,0 +1,73 @@
+import type {InboxEntry, NotificationKind} from '@physio/contract';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Star from 'lucide-react-native/icons/star';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Badge,
+  Card,
+  classes,
+  dayOf,
+  Icon,
+  Text,
+  type Glyph,
+} from '@/components';
+import {formatDateTime, formatTime} from '@/i18n/format';
+
+const ICONS: Record<NotificationKind, Glyph> = {
+  booking: CalendarDays,
+  reminder: AlarmClock,
+  workout: Dumbbell,
+  chat: MessageCircle,
+  review: Star,
+};
+
+interface Props {
+  entry: InboxEntry;
+  today: string;
+  onOpen: (entry: InboxEntry) => void;
+}
+
+export const EntryCard = memo(function EntryCard({
+  entry,
+  today,
+  onOpen,
+}: Props): ReactElement {
+  const {t} = useTranslation('inbox');
+  const {kind, event, fromName, start, sentAt, readAt} = entry;
+  const isNew = readAt === null;
+  return (
+    <Card className="flex-row gap-3" onPress={() => onOpen(entry)}>
+      <View
+        className={classes(
+          'h-10 w-10 items-center justify-center rounded-full',
+          isNew ? 'bg-tint' : 'bg-well',
+        )}>
+        <Icon icon={ICONS[kind]} color={isNew ? 'accentText' : 'muted'} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant={isNew ? 'strong' : 'body'}>
+          {t(`events.${event}.title`)}
+        </Text>
+        <Text variant="detail">
+          {t(`events.${event}.detail`, {
+            name: fromName ?? '',
+            start: start ? formatDateTime(start) : '',
+          })}
+        </Text>
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption">
+            {dayOf(sentAt) === today
+              ? t('sentToday', {time: formatTime(sentAt)})
+              : t('sent', {time: formatDateTime(sentAt)})}
+          </Text>
+          {isNew && <Badge tone="info" label={t('unread')} />}
+        </View>
+      </View>
+    </Card>
+  );
+});

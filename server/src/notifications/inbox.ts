@@ -1,0 +1,92 @@
+import {
+  MAX_UNREAD_COUNT,
+  type InboxEntry,
+  type InboxReading,
+  type Page,
+} from '@physio/contract';
+import {z} from 'zod';
+import {transact} from '../platform/change';
+import type {Caller, Context} from '../platform/context';
+import {found} from '../platform/errors';
+import {
+  pageSize,
+  readCursor,
+  toPage,
+  type PageRequest,
+} from '../platform/paging';
+import {inboxChanged} from './notify';
+
+export async function listInbox(
+  {db}: Context,
+  caller: Caller,
+  request: PageRequest,
+): Promise<Page<InboxEntry>> {
+  const rows = await db
+    .selectFrom('notifications')
+    .selectAll()
+    .select(eb =>
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'fromId')
+        .as('fromName'),
+    )
+    .where('userId', '=', caller.id)
+    .where('seq', '<', readCursor(request, z.int()) ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('seq', 'desc')
+    .limit(pageSize(request) + 1)
+    .execute();
+  return toPage(
+    rows,
+    request,
+    row => row.seq,
+    row => ({
+      ...row,
+      start: row.startsAt?.toISOString() ?? null,
+      sentAt: row.sentAt.toISOString(),
+      readAt: row.readAt?.toISOString() ?? null,
+    }),
+  );
+}
+
+export function countUnread(
+  {db}: Context,
+  caller: Caller,
+): Promise<{unread: number}> {
+  return db
+    .selectFrom(
+      db
+        .selectFrom('notifications')
+        .select('refId')
+        .where('userId', '=', caller.id)
+        .where('readAt', 'is', null)
+        .limit(MAX_UNREAD_COUNT)
+        .as('entries'),
+    )
+    .select(eb => eb.fn.countAll<number>().as('unread'))
+    .executeTakeFirstOrThrow();
+}
+
+/** A repeat changes nothing, so no receipt is kept. */
+export function markRead(
+  ctx: Context,
+  caller: Caller,
+  {id, until}: InboxReading,
+): Promise<void> {
+  return transact(ctx, [caller.id], async change => {
+    const own = change.trx
+      .updateTable('notifications')
+      .set(eb => ({readAt: eb.fn.coalesce('readAt', eb.val(change.now))}))
+      .where('userId', '=', caller.id);
+    if (id) {
+      const entry = own.where('id', '=', id).returning('id');
+      found(await entry.executeTakeFirst(), 'notification');
+    } else {
+      await own
+        .where('readAt', 'is', null)
+        .where('sentAt', '<=', new Date(until!))
+        .execute();
+    }
+    inboxChanged(change, caller.id);
+  });
+}
