@@ -1,5 +1,8 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import DatePicker from 'react-native-date-picker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {
   DateField,
   KitProvider,
@@ -8,26 +11,39 @@ import {
   TimeField,
 } from '@/components';
 
-test("the phone's pickers exchange local days and wall-clock times", () => {
-  const onChange = jest.fn();
-  render(<DateField label="Onset" value="2027-01-13" onChange={onChange} />);
-  expect(screen.UNSAFE_getByType(DatePicker).props.date).toEqual(
-    new Date(2027, 0, 13),
-  );
-  fireEvent(
-    screen.UNSAFE_getByType(DatePicker),
-    'confirm',
-    new Date(2027, 0, 2, 23, 59),
-  );
-  expect(onChange).toHaveBeenLastCalledWith('2027-01-02');
+afterEach(() => jest.restoreAllMocks());
 
-  render(<TimeField label="From" value="" onChange={onChange} />);
-  fireEvent(
-    screen.UNSAFE_getByType(DatePicker),
-    'confirm',
-    new Date(2001, 0, 10, 8, 5),
+const press = name => fireEvent.press(screen.getByRole('button', {name}));
+
+test("iOS's wheels start within bounds and give a local day", () => {
+  const onChange = jest.fn();
+  render(
+    <DateField label="Onset" value="" max="2020-01-13" onChange={onChange} />,
+    {wrapper: KitProvider},
   );
-  expect(onChange).toHaveBeenLastCalledWith('08:05');
+  press(/^Onset/);
+  const wheels = screen.UNSAFE_getByType(DateTimePicker);
+  expect(wheels.props.value).toEqual(new Date(2020, 0, 13));
+  fireEvent(wheels, 'valueChange', {}, new Date(2019, 6, 2, 0, 30));
+  expect(onChange).not.toHaveBeenCalled();
+  press('Done');
+  expect(onChange).toHaveBeenCalledWith('2019-07-02');
+});
+
+test("Android's dialog exchanges wall-clock times", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+  const onChange = jest.fn();
+  render(<TimeField label="From" value="14:30" onChange={onChange} />);
+  press(/^From/);
+  const [[dialog]] = open.mock.calls;
+  expect(dialog).toMatchObject({
+    mode: 'time',
+    is24Hour: true,
+    value: new Date(2001, 0, 10, 14, 30),
+  });
+  act(() => dialog.onValueChange({}, new Date(2001, 0, 10, 8, 5)));
+  expect(onChange).toHaveBeenCalledWith('08:05');
 });
 
 test('chips toggle and keep the order of their options', () => {

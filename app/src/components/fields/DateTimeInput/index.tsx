@@ -1,12 +1,17 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import DatePicker from 'react-native-date-picker';
+import {Platform} from 'react-native';
 import {formatClock, formatDateWithYear} from '@/i18n/format';
-import {deviceLocale} from '@/lib/locale';
+import {deviceUses24HourClock} from '@/lib/locale';
 import {useTheme} from '@/themes';
+import {Button} from '../../Button';
+import {Sheet} from '../../overlays/Sheet';
 import {PickerButton} from '../PickerButton';
 import type {DateTimeInputProps} from './types';
 
@@ -44,6 +49,40 @@ export function DateTimeInput({
   const {scheme} = useTheme();
   const [open, setOpen] = useState(false);
   const {icon, pattern, show, parse} = kinds[kind];
+  const [draft, setDraft] = useState(() => parse(value));
+  const options = {
+    mode: kind,
+    minimumDate: min ? parse(min) : undefined,
+    maximumDate: max ? parse(max) : undefined,
+    minuteInterval: minuteStep,
+  };
+
+  function choose(date: Date): void {
+    setOpen(false);
+    onChange(dayjs(date).format(pattern));
+  }
+
+  /** Android has a dialog of its own. iOS has only the wheels. */
+  function openPicker(): void {
+    // Wheels that start out of bounds move without reporting it.
+    const start = new Date(
+      Math.min(
+        Math.max(+parse(value), +(options.minimumDate ?? -Infinity)),
+        +(options.maximumDate ?? Infinity),
+      ),
+    );
+    if (Platform.OS === 'android') {
+      return DateTimePickerAndroid.open({
+        ...options,
+        value: start,
+        is24Hour: deviceUses24HourClock(),
+        onValueChange: (_, date) => choose(date),
+      });
+    }
+    setDraft(start);
+    setOpen(true);
+  }
+
   return (
     <>
       <PickerButton
@@ -51,27 +90,19 @@ export function DateTimeInput({
         text={value ? show(value) : undefined}
         icon={icon}
         invalid={invalid}
-        onPress={() => setOpen(true)}
+        onPress={openPicker}
       />
-      <DatePicker
-        modal
-        open={open}
-        mode={kind}
-        title={label}
-        theme={scheme}
-        locale={deviceLocale()}
-        date={parse(value)}
-        minimumDate={min ? parse(min) : undefined}
-        maximumDate={max ? parse(max) : undefined}
-        minuteInterval={minuteStep}
-        confirmText={t('done')}
-        cancelText={t('cancel')}
-        onCancel={() => setOpen(false)}
-        onConfirm={date => {
-          setOpen(false);
-          onChange(dayjs(date).format(pattern));
-        }}
-      />
+      <Sheet open={open} title={label} onClose={() => setOpen(false)}>
+        <DateTimePicker
+          {...options}
+          display="spinner"
+          themeVariant={scheme}
+          value={draft}
+          style={{alignSelf: 'center'}}
+          onValueChange={(_, date) => setDraft(date)}
+        />
+        <Button label={t('done')} onPress={() => choose(draft)} />
+      </Sheet>
     </>
   );
 }
