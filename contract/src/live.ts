@@ -1,7 +1,16 @@
+import type {
+  ChatEventName,
+  ChatEventOf,
+  ChatMessage,
+  ChatReplies,
+  ReadReceipt,
+} from './chat';
+import type {ApiError} from './errors';
+
 /**
  * Socket.IO, over WebSocket only, with `auth: {token}`. The server drops a
- * socket when its token ends. Events only name what changed; the app reads the
- * change over HTTP, where access is checked.
+ * socket when its token ends. Apart from chat, events only name what changed;
+ * the app reads the change over HTTP, where access is checked.
  */
 export interface ServerEvents {
   /** To the diary's watchers and its specialist. */
@@ -13,9 +22,24 @@ export interface ServerEvents {
   /** A plan or a session log of the user's, or of one of their patients. */
   'workouts:changed': () => void;
   'inbox:changed': () => void;
+  /** Someone with whom the user had an appointment has deleted their account. */
+  'contact:deleted': () => void;
+  /** To every device of both parties. Events may overtake each other: go by `seq`. */
+  'message:new': (message: ChatMessage) => void;
+  'message:read': (receipt: ReadReceipt) => void;
 }
 
-export interface ClientEvents {
+export type Ack<Data> =
+  {data: Data; error?: undefined} | {error: ApiError; data?: undefined};
+
+type ChatRequests = {
+  [Name in ChatEventName]: (
+    event: ChatEventOf<Name>,
+    ack: (answer: Ack<ChatReplies[Name]>) => void,
+  ) => void;
+};
+
+export interface ClientEvents extends ChatRequests {
   /** Replaces the diaries that this socket watches. Send it on each connect. */
   'diary:watch': (event: {specialistIds: string[]}, done?: () => void) => void;
 }

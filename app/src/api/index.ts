@@ -6,6 +6,12 @@ export {
 } from './appointments/queries';
 export {call} from './call';
 export {
+  useFindThreadQuery,
+  useGetConversationQuery,
+  useGetUnreadChatsQuery,
+  useListThreadsInfiniteQuery,
+} from './chat/queries';
+export {
   useGetAvailabilityQuery,
   useGetBookabilityQuery,
   useGetDiaryQuery,

@@ -11,6 +11,7 @@ export {ChoiceTile} from './choices/ChoiceTile';
 export type {Option} from './choices/option';
 export {Segmented} from './choices/Segmented';
 export {classes} from './classes';
+export {Count} from './Count';
 export {
   WEEKDAYS,
   addDays,

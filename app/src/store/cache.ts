@@ -3,8 +3,10 @@ import {accountApi} from '@/api/account/queries';
 import {appointmentsApi} from '@/api/appointments/queries';
 import {baseApi, type Tag} from '@/api/baseApi';
 import {diaryApi} from '@/api/diary/queries';
+import {inboxApi} from '@/api/inbox/queries';
 import {STALE_TAGS} from '@/api/outbox/staleTags';
 import type {OutboxItem} from '@/api/outbox/types';
+import {cacheMessage} from './chat';
 import {cacheOwnerChanged, persistor, store} from './store';
 
 export function refetch(tags: readonly Tag[]): void {
@@ -57,6 +59,8 @@ function cacheReply(item: OutboxItem): void {
     case 'attachPhoto':
     case 'removePhoto':
       return cacheAppointment(item.reply);
+    case 'sendMessage':
+      return cacheMessage(item.reply);
     case 'updateMe':
       return cacheUser(item.reply);
     case 'putMyProfile':
@@ -64,6 +68,17 @@ function cacheReply(item: OutboxItem): void {
       store.dispatch(
         accountApi.util.upsertQueryEntries([
           {endpointName: 'getMyProfile', arg: undefined, value: item.reply},
+        ]),
+      );
+      return;
+    case 'updateNotificationSettings':
+      store.dispatch(
+        inboxApi.util.upsertQueryEntries([
+          {
+            endpointName: 'getNotificationSettings',
+            arg: undefined,
+            value: item.reply,
+          },
         ]),
       );
       return;

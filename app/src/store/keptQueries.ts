@@ -1,6 +1,7 @@
 import {DAY_MS} from '@physio/contract';
 import {QueryStatus} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
+import {shortened, type Conversation} from '@/api/chat/conversation';
 import {INBOX_KEPT_RESULTS} from '@/api/inbox/cacheRules';
 import {WORKOUT_KEPT_RESULTS} from '@/api/workouts/cacheRules';
 
@@ -21,6 +22,10 @@ const KEPT_RESULTS: Record<string, number> = {
   getBookability: 3,
   ...WORKOUT_KEPT_RESULTS,
   listAppointments: 24,
+  getUnreadChats: 1,
+  listThreads: 1,
+  getConversation: 30,
+  findThread: 30,
   ...INBOX_KEPT_RESULTS,
   getAppointment: 40,
   getDiary: 24,
@@ -55,11 +60,16 @@ export function keptQueries(queries: Queries): Queries {
   for (const [name, count] of Object.entries(KEPT_RESULTS)) {
     const results = newestFirst.filter(it => it.entry.endpointName === name);
     for (const {key, entry} of results.slice(0, count)) {
-      const size = sizeOf(entry.data as object);
+      const data =
+        name === 'getConversation'
+          ? shortened(entry.data as Conversation)
+          : (entry.data as object);
+      const size = sizeOf(data);
       if (size > room) continue;
       room -= size;
       kept[key] = {
         ...entry,
+        data,
         status: QueryStatus.fulfilled,
         error: undefined,
       } as Queries[string];

@@ -9,6 +9,7 @@ import {Outbox} from '@/api/outbox/Outbox';
 import type {OutboxItem} from '@/api/outbox/types';
 import {onNetworkChange} from '@/lib/network';
 import {cacheOutcome, refetch} from './cache';
+import {cacheMessage, cacheReceipt} from './chat';
 
 const PROBE_MS = 5000;
 
@@ -16,14 +17,19 @@ const PROBE_MS = 5000;
 export const lateOutcome = new Observable<OutboxItem | null>(null);
 
 export const outbox = new Outbox({
-  deliver,
+  deliver: item => deliver(item, liveLink),
   onSettled(item, late) {
     cacheOutcome(item);
     if (late) lateOutcome.set(item);
   },
 });
 
-export const liveLink = new LiveLink({onStale: refetch, onConnect: catchUp});
+export const liveLink = new LiveLink({
+  onStale: refetch,
+  onConnect: catchUp,
+  onMessage: cacheMessage,
+  onReceipt: cacheReceipt,
+});
 
 function catchUp(): void {
   outbox.flush();

@@ -1,25 +1,36 @@
 import {
   MAX_WATCHED_DIARIES,
+  type Ack,
+  type ChatEventName,
+  type ChatEventOf,
+  type ChatMessage,
+  type ChatReplies,
   type ClientEvents,
+  type ReadReceipt,
   type ServerEvents,
 } from '@physio/contract';
 import {io, type Socket} from 'socket.io-client';
+import {hasNetwork} from '@/lib/network';
 import {serverAddress} from '@/lib/serverAddress';
 import type {Tag} from '../baseApi';
 import {call} from '../call';
-import {tokenKeeper} from '../session/TokenKeeper';
+import type {Result} from '../http/types';
+import {signedOut, tokenKeeper} from '../session/TokenKeeper';
 import {ACCOUNT_TAGS, appointmentTags, diaryTags} from '../tags';
 
 const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 30_000;
+const ACK_WAIT_MS = 5000;
 
 interface Ports {
   onStale: (tags: Tag[]) => void;
   /** Anything may have changed while the socket was down. */
   onConnect: () => void;
+  onMessage: (message: ChatMessage) => void;
+  onReceipt: (receipt: ReadReceipt) => void;
 }
 
-/** The socket. Its events only say what to read again. */
+/** The socket. Apart from chat, its events only say what to read again. */
 export class LiveLink {
   private socket: Socket<ServerEvents, ClientEvents> | null = null;
   private readonly watched: string[] = [];
@@ -30,7 +41,7 @@ export class LiveLink {
 
   open(): void {
     this.close();
-    const {onStale, onConnect} = this.ports;
+    const {onStale, onConnect, onMessage, onReceipt} = this.ports;
     const socket: Socket<ServerEvents, ClientEvents> = io(serverAddress(), {
       transports: ['websocket'],
       forceNew: true,
@@ -54,6 +65,8 @@ export class LiveLink {
     socket.on('appointment:changed', event =>
       onStale(appointmentTags(event.appointmentId)),
     );
+    socket.on('message:new', onMessage);
+    socket.on('message:read', onReceipt);
     this.socket = socket;
   }
 
@@ -77,6 +90,23 @@ export class LiveLink {
       this.watched.splice(this.watched.lastIndexOf(specialistId), 1);
       this.sendWatched();
     };
+  }
+
+  /** The server's ack. While the socket is down or silent, `overHttp` does the same. */
+  async ask<Name extends ChatEventName>(
+    name: Name,
+    event: ChatEventOf<Name>,
+    overHttp: () => Promise<Result<ChatReplies[Name]>>,
+  ): Promise<Result<ChatReplies[Name]>> {
+    const socket: Socket | null = this.socket;
+    if (!socket?.connected || !hasNetwork()) return overHttp();
+    const asker = tokenKeeper.identity.get();
+    const ack = (await socket
+      .timeout(ACK_WAIT_MS)
+      .emitWithAck<string>(name, event)
+      .catch(() => null)) as Ack<ChatReplies[Name]> | null;
+    if (tokenKeeper.identity.get() !== asker) return signedOut();
+    return ack && ack.error?.code !== 'unavailable' ? ack : overHttp();
   }
 
   private sendWatched(): void {

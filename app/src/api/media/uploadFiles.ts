@@ -7,7 +7,7 @@ import {bearer, urlOf} from '../http/transmit';
 import type {Result} from '../http/types';
 import {Observable} from '../observable';
 import type {QueuedFile} from '../outbox/types';
-import {tokenKeeper} from '../session/TokenKeeper';
+import {signedOut, tokenKeeper} from '../session/TokenKeeper';
 
 /** From 0 to 1, by the clientId of each write whose files are going up now. */
 export const uploadProgress = new Observable<
@@ -53,10 +53,7 @@ export async function uploadFiles(
       );
       if (media.error) return media;
       // One user's write must never go on as the next user.
-      if (tokenKeeper.identity.get() !== sender)
-        return {
-          error: {code: 'unauthenticated', message: i18n.t('sync:signedOut')},
-        };
+      if (tokenKeeper.identity.get() !== sender) return signedOut();
       uploaded.set(file.clientId, media.data);
       ids[file.field] = media.data.id;
     }

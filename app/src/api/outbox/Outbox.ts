@@ -20,10 +20,13 @@ interface Caller {
   showsRefusal: () => boolean;
 }
 
-type Kind = 'write' | 'upload';
+type Kind = 'write' | 'upload' | 'message';
 
-const kindOf = (item: OutboxItem): Kind =>
-  item.files?.length ? 'upload' : 'write';
+function kindOf(item: OutboxItem): Kind {
+  if (item.name === 'sendMessage') return 'message';
+  return item.files?.length ? 'upload' : 'write';
+}
+
 // The item lives on in memory, and repeating a stored one later changes nothing.
 const ignoreStorageFault = (): undefined => undefined;
 
@@ -38,6 +41,7 @@ export class Outbox {
   private readonly lanes = {
     write: new Lane(() => this.sendNext('write')),
     upload: new Lane(() => this.sendNext('upload')),
+    message: new Lane(() => this.sendNext('message')),
   };
   private owner: {userId: string} | null = null;
 

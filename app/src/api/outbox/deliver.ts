@@ -1,14 +1,23 @@
 import {call} from '../call';
 import type {Result} from '../http/types';
+import type {LiveLink} from '../live/LiveLink';
 import {uploadFiles} from '../media/uploadFiles';
 import {withFields} from './items';
 import type {OutboxItem} from './types';
 
 /** One attempt. Every attempt at an item carries the same clientId. */
-export async function deliver(item: OutboxItem): Promise<Result<unknown>> {
+export async function deliver(
+  item: OutboxItem,
+  live: LiveLink,
+): Promise<Result<unknown>> {
   const {clientId, files = []} = item;
   const mediaIds = await uploadFiles(clientId, files);
   if (mediaIds.error) return mediaIds;
-  const {name, request} = withFields(item, {...mediaIds.data, clientId});
-  return call(name, request);
+  const write = withFields(item, {...mediaIds.data, clientId});
+  const overHttp = (): Promise<Result<never>> =>
+    call(write.name, write.request) as Promise<Result<never>>;
+  if (write.name !== 'sendMessage') return overHttp();
+  const {params, body} = write.request;
+  const event = {...body, clientId, threadId: params.id};
+  return live.ask('message:send', event, overHttp);
 }

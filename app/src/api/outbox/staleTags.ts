@@ -31,5 +31,6 @@ export const STALE_TAGS: Record<ItemName, Tag[]> = {
   changeAppointment: appointmentTags(),
   attachPhoto: SURVEY,
   removePhoto: SURVEY,
+  sendMessage: ['Threads'],
   createReview: [...SURVEY, 'Reviews', 'Search', 'Specialist'],
 };

@@ -11,7 +11,12 @@ type Changing = {
 /** These need a connection, and a file is uploaded as part of the write that uses it. */
 export type WriteName = Exclude<
   Changing,
-  'pay' | 'setPassword' | 'deleteAccount' | 'joinRoom' | 'uploadMedia'
+  | 'pay'
+  | 'setPassword'
+  | 'deleteAccount'
+  | 'joinRoom'
+  | 'uploadMedia'
+  | 'readThread'
 >;
 
 /** The outbox adds the clientId, and a media id for each of the file `Fields`. */

@@ -45,7 +45,7 @@ async function loadTokens(): Promise<Tokens | null | undefined> {
   }
 }
 
-function signedOut(): {error: Failure} {
+export function signedOut(): {error: Failure} {
   return {error: {code: 'unauthenticated', message: i18n.t('sync:signedOut')}};
 }
 

@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {useSharedValue, withSpring} from 'react-native-reanimated';
 import {useColors} from '@/themes';
+import {Count} from '../Count';
 import {useKeyboardVisible} from '../keyboard';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -15,12 +16,21 @@ const SPRING = {damping: 14, stiffness: 320, mass: 0.6};
 
 interface TabProps {
   label: string;
+  spokenLabel: string | undefined;
+  badge: BottomTabNavigationOptions['tabBarBadge'];
   icon: BottomTabNavigationOptions['tabBarIcon'];
   focused: boolean;
   onPress: () => void;
 }
 
-function Tab({label, icon, focused, onPress}: TabProps): ReactElement {
+function Tab({
+  label,
+  spokenLabel,
+  badge,
+  icon,
+  focused,
+  onPress,
+}: TabProps): ReactElement {
   const colors = useColors();
   const scale = useSharedValue(1);
   const color = focused ? 'accentText' : 'muted';
@@ -28,7 +38,7 @@ function Tab({label, icon, focused, onPress}: TabProps): ReactElement {
     <Touchable
       role="tab"
       aria-selected={focused}
-      aria-label={label}
+      aria-label={spokenLabel ?? label}
       className="flex-1 justify-center rounded-full"
       onPress={onPress}
       onPressIn={() => scale.set(withSpring(0.88, SPRING))}
@@ -37,6 +47,9 @@ function Tab({label, icon, focused, onPress}: TabProps): ReactElement {
         style={{alignItems: 'center', gap: 2, transform: [{scale}]}}>
         <View aria-hidden>
           {icon?.({focused, color: colors[color], size: 22})}
+          <View className="absolute -top-1.5 left-3 w-12 flex-row">
+            <Count small value={Number(badge ?? 0)} />
+          </View>
         </View>
         <Text
           variant="tiny"
@@ -51,7 +64,7 @@ function Tab({label, icon, focused, onPress}: TabProps): ReactElement {
   );
 }
 
-/** Reads each tab's `title` and `tabBarIcon` options. */
+/** Reads each tab's `title`, `tabBarIcon`, `tabBarBadge` and `tabBarAccessibilityLabel` options. */
 export function TabBar({
   state,
   descriptors,
@@ -88,6 +101,8 @@ export function TabBar({
           <Tab
             key={route.key}
             label={options?.title ?? route.name}
+            spokenLabel={options?.tabBarAccessibilityLabel}
+            badge={options?.tabBarBadge}
             icon={options?.tabBarIcon}
             focused={focused}
             onPress={open}

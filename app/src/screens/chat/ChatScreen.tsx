@@ -1,3 +1,53 @@
-export function ChatScreen(): null {
-  return null;
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useListThreadsInfiniteQuery} from '@/api';
+import {Card, EmptyState, LoadingState, Page, PageList} from '@/components';
+import {useMe} from '@/hooks';
+import {useOpenTab} from '@/navigation/routes';
+import {uniqueItems} from '../search/uniqueItems';
+import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {QueryState} from '../sync/components/QueryState';
+import {ThreadRow} from './components/ThreadRow';
+
+function NoChats(): ReactElement {
+  const {t} = useTranslation('chat');
+  const isPatient = useMe().role === 'patient';
+  const openTab = useOpenTab();
+  const find = {label: t('none.find'), onPress: () => openTab('Search')};
+  return (
+    <EmptyState
+      icon={MessageCircle}
+      title={t('none.title')}
+      message={t(isPatient ? 'none.patient' : 'none.specialist')}
+      action={isPatient ? find : undefined}
+    />
+  );
+}
+
+export function ChatScreen(): ReactElement {
+  const {t} = useTranslation('chat');
+  const query = useListThreadsInfiniteQuery();
+  return (
+    <Page title={t('title')} banner={<OfflineBanner />} scroll={false}>
+      <QueryState query={query}>
+        {({pages}) => (
+          <PageList
+            data={uniqueItems(pages)}
+            renderItem={({item}) => (
+              <Card padding="rows">
+                <ThreadRow thread={item} />
+              </Card>
+            )}
+            onRefresh={query.refetch}
+            onEndReached={() => void query.fetchNextPage()}
+            ListEmptyComponent={NoChats}
+            ListFooterComponent={
+              query.isFetchingNextPage ? <LoadingState /> : null
+            }
+          />
+        )}
+      </QueryState>
+    </Page>
+  );
 }

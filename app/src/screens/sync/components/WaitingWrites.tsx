@@ -10,7 +10,8 @@ interface Props extends OutboxFilter {
 
 /** A card for each write that waits, was refused later, or was delivered later. */
 export function WaitingWrites({actions, ...filter}: Props): ReactElement {
-  const items = useOutbox(filter);
+  // An unsent message shows in its thread.
+  const items = useOutbox(filter).filter(item => item.name !== 'sendMessage');
   return (
     <>
       {items.map(item => (

@@ -1,0 +1,67 @@
+import type {ChatThread} from '@physio/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Avatar, Count, Text, Touchable} from '@/components';
+import {useMe} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
+import {formatLatest} from '../formatDay';
+import {useUnsent} from '../useUnsent';
+
+interface Props {
+  thread: ChatThread;
+  /** With no picture or time. */
+  brief?: boolean;
+}
+
+export function ThreadRow({thread, brief = false}: Props): ReactElement {
+  const {t} = useTranslation('chat');
+  const me = useMe();
+  const navigation = useAppNavigation();
+  const {id: threadId, lastMessage, unreadCount: count} = thread;
+  const unsent = useUnsent(threadId).at(-1);
+  const name = thread.otherName ?? t('deletedName');
+  const when = lastMessage && !brief ? formatLatest(lastMessage.sentAt) : '';
+
+  function previewOf(): string {
+    if (unsent && !brief)
+      return t('preview.unsent', {
+        text: unsent.request.body?.text || t('photo.name'),
+      });
+    if (!lastMessage) return t('preview.empty');
+    const text =
+      lastMessage.text ??
+      t(lastMessage.imageUrl ? 'photo.name' : 'message.removed');
+    return lastMessage.senderId === me.id ? t('preview.own', {text}) : text;
+  }
+
+  const preview = previewOf();
+  const spoken = [name, count > 0 && t('unread', {count}), preview, when];
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      className={`min-h-11 flex-row items-center gap-3 ${brief ? 'py-1' : 'py-2.5'}`}
+      onPress={() => navigation.navigate('Thread', {threadId})}>
+      {!brief && <Avatar name={name} />}
+      <View className="min-w-0 flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text variant="strong" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          {when !== '' && <Text variant="caption">{when}</Text>}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="detail"
+            color={count > 0 && !brief ? 'ink' : 'muted'}
+            numberOfLines={1}
+            className="flex-1">
+            {preview}
+          </Text>
+          {!brief && <Count value={count} />}
+        </View>
+      </View>
+      {brief && <Count value={count} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,157 @@
+import {randomUUID} from 'node:crypto';
+import type {Page} from '@playwright/test';
+import sharp from 'sharp';
+import {storeConversation} from '../server/src/demo/chat';
+import {picture} from '../server/test/support/files';
+import {expect, test} from './support/fixtures';
+
+async function linkedPair(people) {
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  await ana.bookAndPay(maya, '2027-01-11T10:00:00Z');
+  const params = {id: (await ana.ok('listThreads')).items[0].id};
+  const say = (person, text: string) =>
+    person.ok('sendMessage', {params, body: {clientId: randomUUID(), text}});
+  return {ana, maya, params, say};
+}
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
+/** Newest first. */
+const bubbles = (page: Page) =>
+  page.getByRole('group', {name: /^(Your message|Message from)/});
+const bubble = (page: Page, hasText: string) => bubbles(page).filter({hasText});
+
+async function openThread(page: Page, name: RegExp) {
+  await page.getByRole('tab', {name: 'Chat'}).click();
+  await button(page, name).click();
+}
+
+async function write(page: Page, text: string) {
+  await page.getByRole('textbox', {name: 'Message'}).fill(text);
+  await button(page, 'Send').click();
+}
+
+const showWindow = (page: Page, state: 'visible' | 'hidden') =>
+  page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+
+test('check 10: a message arrives live, and is marked read once it is opened', async ({
+  open,
+  people,
+}) => {
+  const {ana, maya, params} = await linkedPair(people);
+  const [patient, specialist] = [await open(ana), await open(maya)];
+  await specialist.getByRole('tab', {name: 'Chat'}).click();
+  await expect(button(specialist, 'Ana Silva, No messages yet')).toBeVisible();
+  await openThread(patient, /^Maya Okafor/);
+
+  await write(patient, 'My <b>knee</b> is swollen');
+  await expect(
+    specialist.getByRole('tab', {name: 'Chat, 1 unread'}),
+  ).toBeVisible();
+  await expect(bubble(patient, 'swollen')).toContainText('• Sent');
+  await button(specialist, /^Ana Silva, 1 unread, My <b>knee/).click();
+  await expect(bubbles(specialist)).toContainText([
+    'My <b>knee</b> is swollen',
+  ]);
+  await expect(bubble(patient, 'swollen')).toContainText('• Read');
+
+  // An open thread in a window that is hidden has not been read.
+  await showWindow(specialist, 'hidden');
+  await patient.getByRole('textbox', {name: 'Message'}).fill('Like this');
+  await button(patient, 'Add a photo').click();
+  const chooser = patient.waitForEvent('filechooser');
+  await button(patient, 'Choose a photo').click();
+  const buffer = await picture(2400, 1800).png().toBuffer();
+  await (
+    await chooser
+  ).setFiles({name: 'a.png', mimeType: 'image/png', buffer});
+  await expect(patient.getByText('Photo to send')).toBeVisible();
+  await button(patient, 'Send').click();
+  await expect(bubble(specialist, 'Like this').locator('img')).toBeAttached();
+  const {unreadCount, lastMessage} = await maya.ok('getThread', {params});
+  expect(unreadCount).toBe(1);
+  await showWindow(specialist, 'visible');
+  await expect(bubble(patient, 'Like this')).toContainText('• Read');
+
+  await button(specialist, 'View the photo').click();
+  await expect(specialist.getByRole('dialog', {name: 'Photo'})).toBeVisible();
+  const id = lastMessage.imageUrl.split('/').at(-1);
+  const stored = await maya.ok('downloadMedia', {params: {id}});
+  expect((await sharp(stored).metadata()).width).toBe(1600);
+});
+
+test('messages written offline arrive once and in order, and history catches up', async ({
+  open,
+  people,
+  world,
+}) => {
+  const {ana, maya, params, say} = await linkedPair(people);
+  const notes = Array.from({length: 45}, (_, index) => `Note ${index + 1}.`);
+  const pair = {patientId: ana.id, specialistId: maya.id};
+  await storeConversation(world.ctx.db, pair, world.clock.now(), notes);
+  const page = await open(ana);
+  const unread = page.getByRole('group', {name: 'Unread chats'});
+  await unread
+    .getByRole('button', {name: 'Maya Okafor, 1 unread, Note 45.'})
+    .click();
+  await expect(bubbles(page).first()).toContainText('Note 45.');
+  await expect.poll(async () => (await ana.ok('getUnreadChats')).count).toBe(0);
+
+  await page.context().setOffline(true);
+  world.ctx.live.disconnectSockets(true);
+  await say(maya, 'Missed one');
+  await say(maya, 'Missed two');
+  await write(page, 'Offline one');
+  await write(page, 'Offline two');
+  await expect(button(page, 'Send again')).toHaveCount(2);
+  await button(page, 'Send again').first().click();
+
+  // History and the queue outlive a restart with no server in reach.
+  await page.route(
+    url => !url.pathname.startsWith('/app'),
+    route => route.abort(),
+  );
+  let hasServer = false;
+  await page.routeWebSocket(/socket\.io/, socket =>
+    hasServer ? void socket.connectToServer() : socket.close(),
+  );
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto(`${world.url}/app/`);
+  await openThread(page, /^Maya Okafor, Not sent: Offline two/);
+  await expect(bubbles(page)).toContainText([
+    'Offline two',
+    'Offline one',
+    'Note 45.',
+  ]);
+  await expect(bubble(page, 'Missed')).toHaveCount(0);
+
+  hasServer = true;
+  await page.unrouteAll();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  const latest = [
+    'Offline two',
+    'Offline one',
+    'Missed two',
+    'Missed one',
+    'Note 45.',
+  ];
+  await expect(bubbles(page)).toContainText(latest);
+  await expect(bubble(page, 'Offline')).toHaveText([/• Sent/, /• Sent/]);
+  const {items} = await maya.ok('listMessages', {params, query: {after: 44}});
+  expect(items.map(({text}) => text)).toEqual(latest);
+
+  // Scrolling up pages back to the first message.
+  await expect(async () => {
+    await bubbles(page).last().scrollIntoViewIfNeeded();
+    await expect(bubbles(page).last()).toContainText('Note 1.', {timeout: 300});
+  }).toPass();
+  await button(page, 'Go to the latest message').click();
+  await expect(bubble(page, 'Offline two')).toBeInViewport();
+});
