@@ -1,0 +1,66 @@
+import type {PlanItem, PlanSchedule} from '@physio/contract';
+import {WEEKDAYS} from '@/components';
+import {i18n} from '@/i18n';
+import {formatDateRange, formatDuration, formatWeekday} from '@/i18n/format';
+
+export type Dose = Pick<PlanItem, 'sets' | 'restSec'> &
+  Partial<Pick<PlanItem, 'reps' | 'holdSec'>>;
+
+const SECONDS_A_REP = 4;
+
+export function joinParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(i18n.t('workouts:separator'));
+}
+
+export function formatPercent(percent: number): string {
+  return i18n.t('workouts:percent', {percent});
+}
+
+/** "10 reps" or "30 s hold" */
+export function describeSet({reps, holdSec}: Dose): string {
+  return holdSec
+    ? i18n.t('workouts:dose.hold', {seconds: holdSec})
+    : i18n.t('workouts:dose.reps', {count: reps ?? 0});
+}
+
+/** "3 × 10 reps • 30 s rest" */
+export function describeDose(dose: Dose): string {
+  const {sets, restSec} = dose;
+  return joinParts(
+    i18n.t('workouts:dose.sets', {sets, set: describeSet(dose)}),
+    restSec > 0 && i18n.t('workouts:dose.rest', {seconds: restSec}),
+  );
+}
+
+/** "3 exercises • about 12 min" */
+export function describeWorkout(items: readonly Dose[]): string {
+  const seconds = items.reduce(
+    (sum, {sets, reps, holdSec, restSec}) =>
+      sum + sets * ((holdSec ?? (reps ?? 0) * SECONDS_A_REP) + restSec),
+    0,
+  );
+  return joinParts(
+    i18n.t('workouts:exercises', {count: items.length}),
+    i18n.t('workouts:about', {
+      duration: formatDuration(Math.ceil(seconds / 60)),
+    }),
+  );
+}
+
+/** "Mon, Wed, Fri" or "Every day" */
+export function describeWeekdays(weekdays: readonly number[]): string {
+  const days = WEEKDAYS.filter(day => weekdays.includes(day));
+  return days.length === WEEKDAYS.length
+    ? i18n.t('workouts:everyDay')
+    : days.map(day => formatWeekday(day, 'short')).join(', ');
+}
+
+/** "Mon, Wed, Fri • Mon 11 Jan – Fri 5 Feb" */
+export function describeSchedule(
+  plan: Pick<PlanSchedule, 'weekdays' | 'startDate' | 'endDate'>,
+): string {
+  return joinParts(
+    describeWeekdays(plan.weekdays),
+    formatDateRange(plan.startDate, plan.endDate),
+  );
+}
