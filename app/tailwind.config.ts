@@ -5,7 +5,7 @@ import {colorsFor, cssName} from './src/themes/colors';
 const tokens = Object.keys(colorsFor('blue', 'light')).map(cssName);
 
 export default {
-  content: {relative: true, files: ['./src/**/*.{ts,tsx}']},
+  content: {relative: true, files: ['./{src,web}/**/*.{ts,tsx}']},
   presets: [nativewind],
   theme: {
     // Tailwind's own palette is left out, so that every colour follows the theme.

@@ -16,7 +16,10 @@ export default defineConfig({
   build: {
     outDir: here('../dist/app'),
     emptyOutDir: true,
-    // One bundle, as on the phones, so that every screen opens offline.
+    rolldownOptions: {
+      input: {app: here('web/index.html'), room: here('web/room/index.html')},
+    },
+    // No screen loads late, as on the phones, so that every screen opens offline.
     chunkSizeWarningLimit: 4000,
   },
   server: {

@@ -1,6 +1,8 @@
 import {
   HOUR_MS,
   limits,
+  MINUTE_MS,
+  roomLimits,
   type AppointmentAction,
   type AppointmentStatus,
   type CancelReason,
@@ -19,6 +21,11 @@ interface Condition {
 
 const noticeDeadline = (visit: AppointmentRow): Date =>
   later(visit.startsAt, -limits.freeCancellationHours * HOUR_MS);
+
+const roomOpening = (visit: AppointmentRow): Date =>
+  later(visit.startsAt, -roomLimits.opensBeforeMin * MINUTE_MS);
+const roomClosing = (visit: AppointmentRow): Date =>
+  later(visit.endsAt, roomLimits.closesAfterMin * MINUTE_MS);
 
 const awaitsPayment: Condition = {
   holds: visit => visit.paymentStatus === 'pending',
@@ -39,6 +46,13 @@ const started: Condition = {
 const withNotice: Condition = {
   holds: (visit, now) => now <= noticeDeadline(visit),
   otherwise: `A visit can be moved only until ${limits.freeCancellationHours} hours before it starts`,
+};
+const roomIsOpen: Condition = {
+  holds: (visit, now) =>
+    visit.mode === 'online' &&
+    now >= roomOpening(visit) &&
+    now < roomClosing(visit),
+  otherwise: `An online visit can be joined from ${roomLimits.opensBeforeMin} minutes before its start until ${roomLimits.closesAfterMin} minutes after its end`,
 };
 
 const OPEN = ['requested', 'confirmed'] as const;
@@ -62,6 +76,8 @@ const RULES: Rule[] = [
   ['cancel', 'patient', OPEN, 'cancelled', notStarted],
   ['reschedule', 'specialist', OPEN, null, notStarted],
   ['reschedule', 'patient', OPEN, null, withNotice],
+  ['join', 'patient', ['confirmed', 'completed'], null, roomIsOpen],
+  ['join', 'specialist', ['confirmed', 'completed'], null, roomIsOpen],
   ['complete', 'specialist', ['confirmed', 'no_show'], 'completed', started],
   ['no_show', 'specialist', ['confirmed'], 'no_show', started],
   ['edit_notes', 'specialist', ANY, null],
@@ -180,13 +196,28 @@ export function refundsOnCancel(
   );
 }
 
+/** The start is part of it, so that a move leaves earlier links behind. */
+export function roomIdOf(visit: AppointmentRow): string | null {
+  return visit.mode === 'online'
+    ? `${visit.id}-${visit.startsAt.getTime().toString(36)}`
+    : null;
+}
+
+/** Null unless only time stands between the parties and their room. */
+export function roomOpensAt(visit: AppointmentRow, now: Date): Date | null {
+  if (visit.mode !== 'online' || visit.status !== 'confirmed') return null;
+  return now < roomOpening(visit) ? roomOpening(visit) : null;
+}
+
 /** When the table above next gives another answer, with no one acting. */
 export function nextChangeAt(visit: AppointmentRow, now: Date): Date | null {
-  if (visit.status !== 'requested' && visit.status !== 'confirmed') return null;
+  const isOpen = visit.status === 'requested' || visit.status === 'confirmed';
+  const canJoin = allowedActions(visit, 'patient', now).includes('join');
   const times = [
-    visit.lapsesAt,
-    later(noticeDeadline(visit), 1),
-    visit.startsAt,
+    ...(isOpen
+      ? [visit.lapsesAt, later(noticeDeadline(visit), 1), visit.startsAt]
+      : []),
+    canJoin ? roomClosing(visit) : roomOpensAt(visit, now),
   ]
     .map(time => time?.getTime() ?? 0)
     .filter(time => time > now.getTime());

@@ -1,9 +1,18 @@
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
+import {serveSignalling} from './signalling';
+import {createTickets} from './tickets';
 
 export async function roomRoutes(
-  _http: FastifyInstance,
-  _route: Route,
-  _ctx: Context,
-): Promise<void> {}
+  http: FastifyInstance,
+  route: Route,
+  ctx: Context,
+): Promise<void> {
+  const tickets = await createTickets(ctx);
+  route('joinRoom', ({caller, params}) => tickets.issue(caller, params.id));
+
+  const {adapter} = serveSignalling(ctx, tickets);
+  // The database's listener is released only when every namespace has closed.
+  http.addHook('preClose', async () => adapter.close());
+}

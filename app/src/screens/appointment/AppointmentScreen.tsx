@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '@/components';
 import {useAppointment} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
+import {MessageButton} from '../chat/components/MessageButton';
+import {formatStart} from '../picker/practiceClock';
 import {WriteCard} from '../sync/components/WriteCard';
 import {layOutActions, type ShownAction} from './actionLayout';
 import {ActionButtons} from './components/ActionButtons';
@@ -42,11 +44,20 @@ export function AppointmentScreen({
       : actions.buttonFor(action, appointment);
   }
 
+  function mainButton(): ButtonProps | undefined {
+    if (!visit || !layout) return undefined;
+    if (layout.main) return buttonFor(layout.main, visit);
+    if (!visit.roomOpensAt) return undefined;
+    return {
+      ...buttonFor('join', visit),
+      label: t('action.joinFrom', {when: formatStart(visit.roomOpensAt)}),
+      variant: 'neutral',
+      disabled: true,
+    };
+  }
+
   return (
-    <AppointmentPage
-      title={t('title')}
-      query={query}
-      action={visit && layout?.main && buttonFor(layout.main, visit)}>
+    <AppointmentPage title={t('title')} query={query} action={mainButton()}>
       {appointment => (
         <>
           {unsent.map(item => (
@@ -57,6 +68,13 @@ export function AppointmentScreen({
             <ActionButtons
               actions={layout?.others ?? []}
               buttonFor={action => buttonFor(action, appointment)}
+            />
+            <MessageButton
+              otherUserId={
+                viewer === 'patient'
+                  ? appointment.specialistId
+                  : appointment.patientId
+              }
             />
           </VisitCard>
           <SurveyCard survey={appointment.survey} viewer={viewer}>

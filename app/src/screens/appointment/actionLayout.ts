@@ -3,7 +3,7 @@ import type {DirectAction} from './useAppointmentActions';
 
 export type ShownAction = DirectAction | 'review';
 
-const STEPS = ['pay', 'confirm', 'complete', 'review'] as const;
+const STEPS = ['join', 'pay', 'confirm', 'complete', 'review'] as const;
 const ORDER = [
   ...STEPS,
   'no_show',

@@ -2,6 +2,7 @@ import type {Appointment, AppointmentAction} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '@/components';
 import {useAppNavigation} from '@/navigation/routes';
+import {joinRoom} from '../room/joinRoom';
 import {addToCalendar} from './addToCalendar';
 import {useOneAtATime} from './useOneAtATime';
 import {useStatusChange} from './useStatusChange';
@@ -43,6 +44,8 @@ export function useAppointmentActions(): AppointmentActions {
         );
       case 'add_to_calendar':
         return addToCalendar(id);
+      case 'join':
+        return joinRoom(id);
       default:
         return changeStatus(action, appointment);
     }

@@ -9,6 +9,7 @@ import {View} from 'react-native';
 import {Card, Divider, ListRow, Text} from '@/components';
 import {formatDuration, formatPrice} from '@/i18n/format';
 import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
+import {PracticeMap} from '../../specialist/components/PracticeMap';
 import {formatSpan} from '../formatSpan';
 import {otherPartyName, paymentStandingOf} from '../standing';
 import {StatusBadge} from './StatusBadge';
@@ -75,6 +76,9 @@ export function VisitCard({
           label={t(`mode.${mode}`)}
           detail={inPerson && address ? address : undefined}
         />
+        {inPerson && viewer === 'patient' && (
+          <PracticeMap specialistId={appointment.specialistId} />
+        )}
         <PaymentRow appointment={appointment} viewer={viewer} />
       </View>
       {children}

@@ -1,0 +1,118 @@
+import type {Admission, RoomSignal} from '@physio/contract';
+import {ALL_ON, type CallState, type Devices} from './callState';
+import {Peer, type Candidate} from './Peer';
+
+// Mends a greeting that was lost between two server processes.
+const HELLO_EVERY_MS = 10_000;
+
+interface Options {
+  admission: Admission;
+  stream: MediaStream;
+  devices(): Devices;
+  send(signal: RoomSignal): void;
+  show(change: Partial<CallState>): void;
+  onFailed(): void;
+}
+
+/** Connects to whoever takes the other seat. Only the specialist offers, so offers never cross. */
+export class Handshake {
+  private peer: Peer | undefined;
+  private attempts = 0;
+  private candidates: {from: string; signal: Candidate}[] = [];
+  private readonly greeter: ReturnType<typeof setInterval>;
+
+  constructor(private readonly options: Options) {
+    const greet = (): void => {
+      if (!this.peer) options.send({kind: 'hello'});
+    };
+    this.greeter = setInterval(greet, HELLO_EVERY_MS);
+    this.wait();
+    greet();
+  }
+
+  hear(signal: RoomSignal, from: string): void {
+    const current = this.peer?.options.from === from ? this.peer : undefined;
+    switch (signal.kind) {
+      case 'hello':
+        if (this.options.admission.role === 'patient')
+          return this.options.send({kind: 'hello'});
+        return this.run(this.connect(from, ++this.attempts).offer());
+      case 'offer':
+        if (current && signal.attempt < current.options.attempt) return;
+        return this.run(
+          this.connect(from, signal.attempt).accept('offer', signal.sdp),
+        );
+      case 'answer':
+        if (signal.attempt === current?.options.attempt)
+          this.run(current.accept('answer', signal.sdp));
+        return;
+      case 'candidate':
+        this.candidates.push({from, signal});
+        return this.passCandidates();
+      case 'devices':
+        if (current) this.options.show({other: signal});
+    }
+  }
+
+  /** A tab that was replaced may leave after its successor has arrived. */
+  otherLeft(from: string): void {
+    if (this.peer?.options.from === from) this.wait();
+  }
+
+  close(): void {
+    clearInterval(this.greeter);
+    this.hangUp();
+  }
+
+  private hangUp(): void {
+    this.peer?.close();
+    this.peer = undefined;
+    this.options.show({otherStream: undefined, other: ALL_ON});
+  }
+
+  private wait(): void {
+    this.hangUp();
+    this.options.show({stage: 'waiting'});
+  }
+
+  private connect(from: string, attempt: number): Peer {
+    const {admission, stream, devices, send, show, onFailed} = this.options;
+    this.hangUp();
+    show({stage: 'connecting'});
+    this.peer = new Peer({
+      from,
+      attempt,
+      iceServers: admission.iceServers,
+      stream,
+      send,
+      onConnected(otherStream) {
+        show({stage: 'connected', otherStream});
+        send({kind: 'devices', ...devices()});
+      },
+      onInterrupted: () => show({stage: 'reconnecting'}),
+      onFailed,
+    });
+    return this.peer;
+  }
+
+  private run(step: Promise<void>): void {
+    const {peer} = this;
+    step.then(
+      () => this.passCandidates(),
+      () => peer === this.peer && this.options.onFailed(),
+    );
+  }
+
+  /** A candidate can arrive before the offer that it belongs to. */
+  private passCandidates(): void {
+    const {peer} = this;
+    if (!peer?.takesCandidates) return;
+    const waiting = this.candidates.splice(0);
+    for (const entry of waiting) {
+      const {from, attempt} = peer.options;
+      if (entry.from === from && entry.signal.attempt === attempt)
+        peer.addCandidate(entry.signal);
+      else this.candidates.push(entry);
+    }
+  }
+}

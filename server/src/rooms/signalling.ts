@@ -1,0 +1,69 @@
+import {
+  ROOM_CLOSED,
+  ROOM_NAMESPACE,
+  roomSignal,
+  type RoomClientEvents,
+  type RoomServerEvents,
+} from '@physio/contract';
+import type {Namespace} from 'socket.io';
+import type {Context} from '../platform/context';
+import type {Seat, Tickets} from './tickets';
+
+type RoomNamespace = Namespace<
+  RoomClientEvents,
+  RoomServerEvents,
+  Record<string, never>,
+  {seat: Seat}
+>;
+
+/** Passes signals between a room's two seats. It keeps no state, so any process can serve either. */
+export function serveSignalling(
+  {live, config, log}: Context,
+  {seatFor}: Tickets,
+): RoomNamespace {
+  const namespace = live.of(ROOM_NAMESPACE) as unknown as RoomNamespace;
+  const warn = (err: unknown): void => log.warn({err}, 'ticket not checked');
+
+  namespace.use((socket, next) => {
+    seatFor(socket.handshake.auth.ticket).then(
+      seat => {
+        if (!seat) return next(new Error(ROOM_CLOSED));
+        socket.data.seat = seat;
+        next();
+      },
+      (error: unknown) => {
+        warn(error);
+        next(new Error('unavailable'));
+      },
+    );
+  });
+
+  namespace.on('connection', socket => {
+    const {roomId, role, otherName} = socket.data.seat;
+    const ownSeat = `${roomId}:${role}`;
+    const otherSeat = `${roomId}:${role === 'patient' ? 'specialist' : 'patient'}`;
+
+    function dismissIfClosed(): void {
+      seatFor(socket.handshake.auth.ticket).then(seat => {
+        if (seat) return;
+        socket.emit('closed');
+        socket.disconnect(true);
+      }, warn);
+    }
+
+    socket.to(ownSeat).disconnectSockets(true);
+    void socket.join(ownSeat);
+    socket.emit('admitted', {role, otherName, iceServers: config.iceServers});
+
+    socket.on('signal', input => {
+      const {data: signal} = roomSignal.safeParse(input);
+      if (signal) socket.to(otherSeat).emit('signal', signal, socket.id);
+    });
+    socket.conn.on('heartbeat', dismissIfClosed);
+    socket.on('disconnect', () => {
+      socket.conn.off('heartbeat', dismissIfClosed);
+      socket.to(otherSeat).emit('left', socket.id);
+    });
+  });
+  return namespace;
+}

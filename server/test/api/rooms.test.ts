@@ -1,0 +1,176 @@
+import {ROOM_NAMESPACE} from '@physio/contract';
+import {io} from 'socket.io-client';
+import {expect, onTestFinished} from 'vitest';
+import {PASSWORD} from '../support/people';
+import {at, databaseEnv, refusal, test} from '../support/useWorld';
+import {World} from '../support/world';
+
+const ONLINE = {service: {mode: 'online'}};
+const NOT_ALLOWED = refusal(409, 'action_not_allowed');
+const eventually = read => expect.poll(read, {timeout: 20_000});
+
+/** Access tokens end as the clock moves. */
+async function travel(world, time, ...people) {
+  world.clock.set(time);
+  for (const person of people) person.session = await person.signIn();
+}
+
+const join = (person, {id}) => person.call('joinRoom', {params: {id}});
+const ticketOf = async (person, visit) =>
+  new URL((await join(person, visit)).body.joinUrl).hash.slice(1);
+
+async function enter(world, ticket) {
+  const socket = io(world.url + ROOM_NAMESPACE, {
+    transports: ['websocket'],
+    auth: {ticket},
+    reconnection: false,
+    forceNew: true,
+  });
+  onTestFinished(() => void socket.close());
+  const heard = [];
+  const admission = await new Promise((resolve, reject) =>
+    socket.once('admitted', resolve).once('connect_error', reject),
+  );
+  socket.onAny((...event) => heard.push(event));
+  return {socket, id: socket.id, admission, heard};
+}
+
+const expectClosed = (world, ticket) =>
+  expect(enter(world, ticket)).rejects.toThrow('room_closed');
+
+test('a room is open to its two parties from 10 minutes before the visit until 30 after', async ({
+  world,
+  people,
+}) => {
+  const maya = await people.specialist(ONLINE);
+  const [ana, tom] = [await people.patient(), await people.patient()];
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  expect(visit.roomOpensAt).toBe(at('11 09:50'));
+
+  await travel(world, at('11 09:49:59.999'), ana, maya, tom);
+  expect(await join(ana, visit)).toMatchObject(NOT_ALLOWED);
+  expect(await ana.appointment(visit)).toMatchObject({
+    actions: expect.not.arrayContaining(['join']),
+    changesAt: at('11 09:50'),
+  });
+
+  world.clock.set(at('11 09:50'));
+  expect(await maya.appointment(visit)).toMatchObject({
+    actions: expect.arrayContaining(['join']),
+    roomOpensAt: null,
+  });
+  const {body: room} = await join(ana, visit);
+  expect(room.roomId).toBe(visit.roomId);
+  expect(room.joinUrl.split('#')[0]).toBe(`${world.url}/app/room/`);
+  expect(await join(tom, visit)).toMatchObject(refusal(404, 'not_found'));
+  const ticket = await ticketOf(ana, visit);
+  expect((await enter(world, ticket)).admission).toEqual({
+    role: 'patient',
+    otherName: 'Maya Okafor',
+    iceServers: [],
+  });
+
+  for (const wrong of [undefined, {}, `${ticket}x`, ana.session.accessToken])
+    await expectClosed(world, wrong);
+  tom.session = {accessToken: ticket};
+  expect((await join(tom, visit)).status).toBe(401);
+
+  await travel(world, at('11 11:29:59.999'), ana, maya);
+  await maya.change(visit, {status: 'completed'});
+  expect((await join(maya, visit)).status).toBe(200);
+  expect((await ana.appointment(visit)).changesAt).toBe(at('11 11:30'));
+  const late = await enter(world, ticket);
+
+  world.clock.set(at('11 11:30'));
+  expect(await join(maya, visit)).toMatchObject(NOT_ALLOWED);
+  await expectClosed(world, ticket);
+  // As the next ping's answer would, within 25 seconds.
+  world.ctx.live.of(ROOM_NAMESPACE).sockets.get(late.id).conn.emit('heartbeat');
+  await eventually(() => late.socket.connected).toBe(false);
+  expect(late.heard).toEqual([['closed']]);
+});
+
+test('visits in person and unconfirmed ones have no room to join', async ({
+  world,
+  people,
+}) => {
+  const maya = await people.specialist();
+  const omar = await people.specialist({
+    service: {mode: 'online', priceMinor: 0},
+  });
+  const [ana, tom] = [await people.patient(), await people.patient()];
+  const inPerson = await ana.bookAndPay(maya, at('11 10:00'));
+  const request = await tom.book(omar, at('11 10:00'));
+  expect(inPerson).toMatchObject({roomId: null, roomOpensAt: null});
+  expect(request.roomOpensAt).toBeNull();
+  await travel(world, at('11 09:55'), ana, tom);
+  expect(await join(ana, inPerson)).toMatchObject(NOT_ALLOWED);
+  expect(await join(tom, request)).toMatchObject(NOT_ALLOWED);
+});
+
+test('a ticket ends with a move, a cancellation or a deleted account', async ({
+  world,
+  people,
+}) => {
+  const maya = await people.specialist(ONLINE);
+  const ana = await people.patient();
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  const next = await ana.bookAndPay(maya, at('12 10:00'));
+
+  await travel(world, at('11 09:55'), ana, maya);
+  const beforeMove = await ticketOf(ana, visit);
+  await maya.change(visit, {start: at('11 14:00')});
+  await travel(world, at('11 13:55'), ana, maya);
+  await expectClosed(world, beforeMove);
+
+  const afterMove = await ticketOf(ana, visit);
+  await enter(world, afterMove);
+  await maya.change(visit, {status: 'cancelled'});
+  await expectClosed(world, afterMove);
+
+  await travel(world, at('12 10:05'), ana, maya);
+  const tickets = [await ticketOf(ana, next), await ticketOf(maya, next)];
+  await ana.ok('deleteAccount', {body: {currentPassword: PASSWORD}});
+  for (const ticket of tickets) await expectClosed(world, ticket);
+});
+
+test('signals reach the other seat only, on any server, and a second tab takes the seat', async () => {
+  const iceServers = [{urls: 'stun:127.0.0.1'}];
+  const database = await databaseEnv();
+  const env = {...database, ICE_SERVERS: JSON.stringify(iceServers)};
+  const first = await World.start({env});
+  onTestFinished(() => first.stop());
+  // The embedded database allows one server.
+  let second = first;
+  if (database.DATABASE_URL) {
+    second = await World.start({env, clock: first.clock});
+    onTestFinished(() => second.stop());
+  }
+  const maya = await first.people.specialist(ONLINE);
+  const [ana, tom] = [
+    await first.people.patient(),
+    await first.people.patient(),
+  ];
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  const next = await tom.bookAndPay(maya, at('11 11:00'));
+  await travel(first, at('11 10:55'), ana, maya, tom);
+
+  const patient = await enter(first, await ticketOf(ana, visit));
+  const specialist = await enter(second, await ticketOf(maya, visit));
+  const nextPatient = await enter(first, await ticketOf(tom, next));
+  expect(specialist.admission).toMatchObject({iceServers});
+
+  // Longer than one PostgreSQL notification, as real offers are.
+  const offer = {kind: 'offer', attempt: 1, sdp: 'v=0\n'.repeat(3000)};
+  specialist.socket.emit('signal', {kind: 'offer'});
+  specialist.socket.emit('signal', offer);
+  await eventually(() => patient.heard).toEqual([
+    ['signal', offer, specialist.id],
+  ]);
+
+  const secondTab = await enter(second, await ticketOf(ana, visit));
+  await eventually(() => patient.socket.connected).toBe(false);
+  await eventually(() => specialist.heard).toEqual([['left', patient.id]]);
+  expect(secondTab.socket.connected).toBe(true);
+  expect(nextPatient.heard).toEqual([]);
+});
