@@ -64,11 +64,15 @@ test('a new specialist is led through each step to being bookable', async ({
   await tab(page, 'Services').click();
   await expect(page.getByText('Your profile is not verified')).toBeVisible();
 
+  await press(page, 'See my subscription');
+  await expect(page.getByText('Not subscribed')).toBeVisible();
   await press(page, 'Restore purchase');
   await expect(
     page.getByText('No active subscription was found.'),
   ).toBeVisible();
   await press(page, 'Subscribe');
+  await expect(page.getByText('Active', {exact: true})).toBeVisible();
+  await press(page, 'Back');
   await expect(page.getByText('You have no active subscription')).toBeHidden();
 
   await press(page, 'Set my hours');
@@ -90,12 +94,15 @@ test('where an admin sets subscriptions, none is sold', async ({
   await page.route('**/features', route =>
     route.fulfill({json: {payments: 'at_visit', subscriptions: 'by_admin'}}),
   );
-  await tab(page, 'Services').click();
+  await people.judge(maya, {subscription: 'past_due'});
+  await press(page, 'Settings');
+  await press(page, 'Subscription');
+  await expect(page.getByText('Past due')).toBeVisible();
   await expect(
     page.getByText('An administrator sets your subscription'),
   ).toBeVisible();
-  await expect(button(page, 'Subscribe')).toBeHidden();
+  await expect(button(page, /^(Subscribe|Renew)/)).toBeHidden();
 
   await people.judge(maya, {subscription: 'active'});
-  await expect(page.getByText('Patients can book you.')).toBeVisible();
+  await expect(page.getByText('Active', {exact: true})).toBeVisible();
 });

@@ -3,9 +3,11 @@ import {Provider} from 'react-redux';
 import {Root} from '@/navigation/Root';
 import {tieRemindersTo} from '@/store/reminders';
 import {restoreSession, viewer} from '@/store/session';
+import {followSignInLinks} from '@/store/signInLink';
 import {store} from '@/store/store';
 
 tieRemindersTo(viewer);
+followSignInLinks();
 void restoreSession();
 
 export function App(): ReactElement {

@@ -101,6 +101,19 @@ export const userChange = z.object({
 });
 export type UserChange = z.output<typeof userChange>;
 
+export const passwordChange = z.object({
+  currentPassword: password.optional(),
+  password: newPassword,
+});
+export type PasswordChange = z.output<typeof passwordChange>;
+
+const passwordStatus = z.object({
+  hasPassword: z.boolean(),
+  /** The session has just begun with a link, and needs no current password. */
+  provenByLink: z.boolean(),
+});
+export type PasswordStatus = z.output<typeof passwordStatus>;
+
 const refreshToken = z.string().max(200);
 
 export const accountEndpoints = {
@@ -152,5 +165,21 @@ export const accountEndpoints = {
     access: APP_ROLES,
     body: userChange,
     reply: user,
+  },
+  getPasswordStatus: {
+    method: 'GET',
+    path: '/me/password',
+    summary: 'What this session must show to set a password',
+    access: APP_ROLES,
+    reply: passwordStatus,
+  },
+  setPassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary:
+      'Set a password and end all other sessions. It needs the current one, except just after a sign-in link.',
+    access: APP_ROLES,
+    body: passwordChange,
+    status: 204,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -13,6 +13,8 @@ export const serverFeatures = z.object({
   payments: z.enum(['test_cards', 'gateway', 'at_visit']),
   /** `local` accepts the local receipt. Otherwise an admin sets the state. */
   subscriptions: z.enum(['local', 'by_admin']),
+  /** False on a server that cannot send mail. */
+  signInLinks: z.boolean(),
 });
 export type ServerFeatures = z.output<typeof serverFeatures>;
 
@@ -27,7 +29,7 @@ export const serverEndpoints = {
   getFeatures: {
     method: 'GET',
     path: '/features',
-    summary: 'How this server takes payments and subscriptions',
+    summary: 'How this server handles payments, subscriptions and sign-in',
     access: 'public',
     reply: serverFeatures,
   },

@@ -5,6 +5,7 @@ import {
   byId,
   clearable,
   clientId,
+  id,
   idOut,
   latitude,
   line,
@@ -64,6 +65,8 @@ export const profileInput = diaryEdit
     lat: latitude.nullish(),
     lng: longitude.nullish(),
     npi: clearable(npi),
+    /** An unused upload of the caller's. Null removes the photo. */
+    photoId: id.nullish(),
     bufferMin: wholeNumber(0, limits.maxBufferMin).optional(),
   })
   .superRefine((input, context) => {
@@ -163,23 +166,5 @@ export const specialistEndpoints = {
     access: APP_ROLES,
     params: byId,
     reply: specialistDetail,
-  },
-  judgeSpecialist: {
-    method: 'PATCH',
-    path: '/admin/specialists/:id',
-    summary:
-      'Verify or reject a profile, or set its subscription. Rejection cancels and refunds future visits.',
-    access: ['admin'],
-    params: byId,
-    body: z
-      .object({
-        status: profileStatus.optional(),
-        subscription: subscriptionState.optional(),
-      })
-      .refine(change => change.status ?? change.subscription, {
-        path: ['status'],
-        error: 'Give a status or a subscription',
-      }),
-    reply: specialistProfile,
   },
 } as const satisfies Record<string, Endpoint>;

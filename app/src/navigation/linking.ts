@@ -1,4 +1,4 @@
 import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
 
-/** No link opens the phone app. */
+/** Only a sign-in link opens the phone app, and lib/signInLink reads it. */
 export const linking: LinkingOptions<ParamListBase> | undefined = undefined;

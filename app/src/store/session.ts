@@ -6,6 +6,7 @@ import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
 import {i18n} from '@/i18n';
 import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
+import {restoreLook} from './appearance';
 import {cacheUser, giveCacheTo} from './cache';
 import {cacheRestored} from './store';
 import {lateOutcome, outbox, startSync} from './sync';
@@ -14,6 +15,7 @@ import {lateOutcome, outbox, startSync} from './sync';
 export const viewer = new Observable<Identity>({status: 'unknown'});
 
 let stopSync: (() => void) | undefined;
+let following: Promise<void> | undefined;
 
 async function follow(identity: Identity): Promise<void> {
   stopSync?.();
@@ -34,13 +36,19 @@ async function follow(identity: Identity): Promise<void> {
 
 /** Call it once, when the app starts. It needs no connection. */
 export async function restoreSession(): Promise<void> {
-  await cacheRestored;
-  tokenKeeper.identity.subscribe(identity => void follow(identity));
+  await Promise.all([cacheRestored, restoreLook()]);
+  tokenKeeper.identity.subscribe(identity => {
+    following = follow(identity);
+  });
   onTokensErasedElsewhere(() => tokenKeeper.forget({expired: false}));
   await tokenKeeper.restore();
 }
 
-async function enter({data, error}: Result<Session>): Promise<Failure | null> {
+/** Resolves once the screens are the new user's. */
+export async function enter({
+  data,
+  error,
+}: Result<Session>): Promise<Failure | null> {
   if (error) return error;
   if (data.user.role === 'admin') {
     void call('logout', {body: {refreshToken: data.refreshToken}});
@@ -49,6 +57,7 @@ async function enter({data, error}: Result<Session>): Promise<Failure | null> {
   await giveCacheTo(data.user.id);
   cacheUser(data.user);
   await tokenKeeper.begin(data);
+  await following;
   return null;
 }
 

@@ -1,12 +1,13 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
-import type {Accent, Scheme} from './colors';
+import type {Accent} from './colors';
 import {paperTheme} from './paperTheme';
 import {ThemeContext, createTheme} from './theme';
 import {ThemeScope} from './ThemeScope';
 
-export type ThemeMode = Scheme | 'system';
+export const THEME_MODES = ['light', 'dark', 'system'] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
 
 interface Props {
   accent?: Accent;

@@ -1,10 +1,19 @@
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
+import {requestLink} from './linkRequests';
+import {previewLink, signInByLink} from './linkSignIn';
+import type {Sessions} from './sessions';
 
 export async function signInLinkRoutes(
   _http: FastifyInstance,
-  _route: Route,
-  _ctx: Context,
-  _sessions: unknown,
-): Promise<void> {}
+  route: Route,
+  ctx: Context,
+  sessions: Sessions,
+): Promise<void> {
+  route('requestSignInLink', ({body, request}) =>
+    requestLink(ctx, body.email, request.ip),
+  );
+  route('previewSignInLink', ({body}) => previewLink(ctx, body.token));
+  route('signInByLink', ({body}) => signInByLink(ctx, sessions, body));
+}

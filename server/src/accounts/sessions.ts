@@ -6,8 +6,11 @@ import {
   type Session,
 } from '@physio/contract';
 import {createSigner, createVerifier} from 'fast-jwt';
+import {sql, type RawBuilder} from 'kysely';
+import type {Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Authenticate, Context} from '../platform/context';
+import {precompiled} from '../platform/database/precompiled';
 import {Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {settle} from '../platform/settings';
@@ -16,22 +19,33 @@ import {readUser} from './users';
 const ACCESS_TOKEN_SEC = 15 * 60;
 const IDLE_SESSION_MS = 90 * DAY_MS;
 
+/** How someone has shown who they are. */
+export interface Proof {
+  /** A condition on `users`, for a proof that may be overtaken by a change. */
+  stillHolds?: RawBuilder<boolean>;
+  provenUntil?: Date;
+}
+
 export interface Sessions {
-  start(userId: string): Promise<Session>;
+  start(userId: string, proof?: Proof): Promise<Session>;
   refresh(refreshToken: string, clientId?: string): Promise<Session>;
   end(refreshToken: string): Promise<void>;
   authenticate: Authenticate;
 }
 
-const signedOut = (): Refusal =>
+export const signedOut = (): Refusal =>
   new Refusal('unauthenticated', 'Sign in to continue');
 
-const digest = (token: string): string =>
+export const digest = (token: string): string =>
   createHash('sha256').update(token).digest('base64url');
 
 /** A refresh token is `<session id>.<secret>`. */
 const sessionIdOf = (refreshToken: string): string | undefined =>
   idField.safeParse(refreshToken.split('.')[0]).data;
+
+const findSession = precompiled((db, {sid}: {sid: string}) =>
+  db.selectFrom('sessions').select('id').where('id', '=', sid),
+);
 
 export async function createSessions(ctx: Context): Promise<Sessions> {
   const {db, clock} = ctx;
@@ -42,6 +56,7 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
     key,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: true,
   });
 
   async function issue(
@@ -79,18 +94,18 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
   return {
     end,
 
-    async start(userId) {
+    async start(userId, {stillHolds = sql`true`, provenUntil = null} = {}) {
       const id = randomUUID();
       const refreshToken = `${id}.${randomBytes(32).toString('base64url')}`;
-      await db
-        .insertInto('sessions')
-        .values({
-          id,
-          userId,
-          refreshHash: digest(refreshToken),
-          expiresAt: later(clock.now(), IDLE_SESSION_MS),
-        })
-        .execute();
+      const expiresAt = later(clock.now(), IDLE_SESSION_MS);
+      // The lock orders this against a change that ends the user's sessions.
+      const {rows} = await sql`
+        insert into sessions (id, user_id, refresh_hash, expires_at, proven_until)
+        select ${id}, id, ${digest(refreshToken)}, ${expiresAt}, ${provenUntil}
+        from users where id = ${userId} and deleted_at is null and ${stillHolds}
+        for share returning id
+      `.execute(db);
+      if (rows.length === 0) throw signedOut();
       return issue(id, userId, refreshToken);
     },
 
@@ -132,15 +147,33 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
       const {sub, sid, role, exp} = readClaims(token);
       const expiresAt = new Date(exp * 1000);
       if (expiresAt <= clock.now()) throw signedOut();
-      const session = await db
-        .selectFrom('sessions')
-        .select('id')
-        .where('id', '=', sid)
-        .executeTakeFirst();
+      const [session] = await findSession(db, {sid});
       if (!session) throw signedOut();
       return {id: sub, role, sessionId: sid, expiresAt};
     },
   };
+}
+
+/** Ends a user's sessions, and their sockets once the change commits. */
+export async function endSessions(
+  change: Change,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  change.requireLocks([userId]);
+  const ended = await change.trx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptSessionId ?? null)
+    .returning('id')
+    .execute();
+  // An empty list of rooms would mean every socket.
+  if (ended.length === 0) return;
+  change.afterCommit(`sessions:${userId}`, () =>
+    change.ctx.live
+      .in(ended.map(({id}) => rooms.session(id)))
+      .disconnectSockets(true),
+  );
 }
 
 export async function forgetIdleSessions({db, clock}: Context): Promise<void> {

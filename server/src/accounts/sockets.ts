@@ -24,6 +24,10 @@ export function guardSockets(
   live.on('connection', socket => {
     const {id, sessionId, expiresAt} = identities.get(socket)!;
     void socket.join([rooms.user(id), rooms.session(sessionId)]);
+    // A session that ended during the handshake found no socket to drop.
+    authenticate(socket.handshake.auth.token).catch(() =>
+      socket.disconnect(true),
+    );
     const expiry = setTimeout(
       () => socket.disconnect(true),
       expiresAt.getTime() - clock.now().getTime(),

@@ -1,12 +1,12 @@
 import type {Credentials, Role, User, UserChange} from '@physio/contract';
+import {planWorkoutReminders} from '../notifications/reminderTimes';
 import {transactOnce} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {invalidInput, Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
-import {forgive, RATE_LIMITS, spend} from '../platform/rateLimit';
 import {requestedZone} from '../scheduling/zones';
-import {hashPassword, passwordMatches} from './passwords';
+import {hashPassword} from './passwords';
 
 export async function readUser(db: Db, id: string): Promise<User> {
   const {profileId, createdAt, ...user} = await db
@@ -45,24 +45,6 @@ export async function createUser(
   return user.id;
 }
 
-/** Returns the user's id. */
-export async function checkCredentials(
-  ctx: Context,
-  {email, password}: Credentials,
-): Promise<string> {
-  await spend(ctx, RATE_LIMITS.passwords, email);
-  const user = await ctx.db
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
-    throw new Refusal('wrong_credentials', 'Wrong e-mail address or password');
-  }
-  await forgive(ctx, RATE_LIMITS.passwords, email);
-  return user.id;
-}
-
 export async function updateUser(
   ctx: Context,
   caller: Caller,
@@ -83,6 +65,9 @@ export async function updateUser(
       })
       .where('id', '=', caller.id)
       .execute();
+    if (timeZone && caller.role === 'patient') {
+      await planWorkoutReminders(change, caller.id);
+    }
     change.afterCommit('account', () =>
       ctx.live.to(rooms.user(caller.id)).emit('account:changed'),
     );

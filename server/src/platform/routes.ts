@@ -8,12 +8,13 @@ export function platformRoutes(route: Route, ctx: Context): void {
     return {status: 'ok' as const};
   });
 
-  route('getFeatures', async () =>
-    ctx.config.mode === 'demo'
+  route('getFeatures', async () => ({
+    ...(ctx.config.mode === 'demo'
       ? ({payments: 'test_cards', subscriptions: 'local'} as const)
       : ({
           payments: ctx.gateway ? 'gateway' : 'at_visit',
           subscriptions: 'by_admin',
-        } as const),
-  );
+        } as const)),
+    signInLinks: ctx.sendMail !== null,
+  }));
 }

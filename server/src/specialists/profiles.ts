@@ -4,7 +4,6 @@ import type {
   SpecialistDetail,
   SpecialistProfile,
 } from '@physio/contract';
-import {sql} from 'kysely';
 import {changeOffer, reshapeHours} from '../diary/editDiary';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -13,7 +12,9 @@ import {found, invalidInput, notFound} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {requestedZone} from '../scheduling/zones';
 import {cityKey} from './cityKey';
+import {replacePhoto} from './photo';
 import {servicesOnOffer} from './services';
+import {visibleTo} from './visibility';
 
 export async function readProfile(
   db: Db,
@@ -29,7 +30,6 @@ export async function readProfile(
   return found(profile, 'specialist');
 }
 
-/** One who cannot be booked is hidden, except from their own patients. */
 export async function requireVisible(
   db: Db,
   caller: Caller,
@@ -39,11 +39,7 @@ export async function requireVisible(
     .selectFrom('specialistProfiles')
     .select('userId')
     .where('userId', '=', specialistId)
-    .where(
-      sql<boolean>`(bookable or user_id = ${caller.id} or exists (
-        select from appointments
-        where patient_id = ${caller.id} and specialist_id = user_id))`,
-    )
+    .where(visibleTo(caller))
     .executeTakeFirst();
   if (!visible) throw notFound('specialist');
 }
@@ -54,8 +50,15 @@ export async function viewSpecialist(
   id: string,
 ): Promise<SpecialistDetail> {
   await requireVisible(db, caller, id);
+  const profile = await readProfile(db, id);
   return {
-    ...(await readProfile(db, id)),
+    ...profile,
+    // Someone who only works online may have left a home address behind.
+    ...(!profile.modes.includes('in_person') && {
+      address: null,
+      lat: null,
+      lng: null,
+    }),
     services: await servicesOnOffer(db, [id]),
   };
 }
@@ -99,13 +102,22 @@ export function saveProfile(
     profileChanged(change, userId);
     const earlier = await trx
       .selectFrom('specialistProfiles')
-      .select(['specialty', 'npi'])
+      .select(['specialty', 'npi', 'photoUrl'])
       .where('userId', '=', userId)
       .executeTakeFirst();
+    const photoUrl =
+      input.photoId === undefined
+        ? undefined
+        : await replacePhoto(
+            change,
+            specialist,
+            earlier?.photoUrl,
+            input.photoId,
+          );
     if (!earlier) {
       await trx
         .insertInto('specialistProfiles')
-        .values({userId, ...values})
+        .values({userId, ...values, photoUrl})
         .execute();
       return [];
     }
@@ -116,7 +128,11 @@ export function saveProfile(
     return reshapeHours(change, specialist, input, () =>
       trx
         .updateTable('specialistProfiles')
-        .set({...values, status: needsVerifying ? 'pending' : undefined})
+        .set({
+          ...values,
+          photoUrl,
+          status: needsVerifying ? 'pending' : undefined,
+        })
         .where('userId', '=', userId)
         .execute(),
     );

@@ -21,6 +21,7 @@ test('production takes no test cards or local receipts, and keeps its data from 
   expect(await ana.ok('getFeatures')).toEqual({
     payments: 'at_visit',
     subscriptions: 'by_admin',
+    signInLinks: false,
   });
   expect(
     (await maya.call('subscribe', {body: {receipt: 'local'}})).status,

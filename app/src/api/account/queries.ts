@@ -1,4 +1,10 @@
-import type {ServerFeatures, SpecialistProfile, User} from '@physio/contract';
+import type {
+  LinkPreview,
+  PasswordStatus,
+  ServerFeatures,
+  SpecialistProfile,
+  User,
+} from '@physio/contract';
 import {baseApi} from '../baseApi';
 import {call} from '../call';
 
@@ -12,6 +18,15 @@ export const accountApi = baseApi.injectEndpoints({
       queryFn: () => call('getMyProfile', {}),
       providesTags: ['Account'],
     }),
+    getPasswordStatus: build.query<PasswordStatus, void>({
+      queryFn: () => call('getPasswordStatus', {}),
+      providesTags: ['Account'],
+      keepUnusedDataFor: 0,
+    }),
+    previewSignInLink: build.query<LinkPreview, string>({
+      queryFn: token => call('previewSignInLink', {body: {token}}),
+      keepUnusedDataFor: 0,
+    }),
     getFeatures: build.query<ServerFeatures, void>({
       queryFn: () => call('getFeatures', {}),
       providesTags: ['Server'],
@@ -19,5 +34,10 @@ export const accountApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {useGetMeQuery, useGetMyProfileQuery, useGetFeaturesQuery} =
-  accountApi;
+export const {
+  useGetMeQuery,
+  useGetMyProfileQuery,
+  useGetFeaturesQuery,
+  useGetPasswordStatusQuery,
+  usePreviewSignInLinkQuery,
+} = accountApi;

@@ -3,25 +3,33 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery} from '@/api';
 import {Page, useConfirm} from '@/components';
-import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
+import {useLeaveGuard, useOutbox, useRefusal} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
 import {useDiaryEdit} from '../calendar/useDiaryEdit';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
+import {WaitingWrites} from '../sync/components/WaitingWrites';
+import {PhotoField} from './components/PhotoField';
 import {PracticeFields} from './components/PracticeFields';
 import {SaveBar} from './components/SaveBar';
 import {usePracticeForm} from './usePracticeForm';
+import {useSavePractice} from './useSavePractice';
 
 export function EditPracticeScreen({
   navigation,
 }: ScreenProps<'EditPractice'>): ReactElement {
   const {t} = useTranslation(['account', 'common']);
   const confirm = useConfirm();
-  const write = useWrite();
   const editor = useDiaryEdit();
   const query = useGetMyProfileQuery();
   const profile = query.currentData;
   const form = usePracticeForm(profile);
+  const savePractice = useSavePractice(form);
+  // A save with no photo would overtake this one, and then be undone by it.
+  const uploading = useOutbox({
+    names: ['putMyProfile'],
+    status: 'waiting',
+  }).some(item => item.files?.length);
   const refusal = useRefusal(form);
   const allowLeave = useLeaveGuard(form.formState.isDirty);
 
@@ -41,10 +49,9 @@ export function EditPracticeScreen({
 
   const save = form.handleSubmit(async input => {
     if (!(await acceptsNewCheck(input))) return;
-    const summary = t('summary.practice');
     // A new zone moves the working hours, which may leave visits outside them.
     const accepted = await editor.save(
-      edit => write('putMyProfile', {body: {...input, ...edit}}, {summary}),
+      edit => savePractice({...input, ...edit}),
       {done: t('saved'), onRefusal: refusal.show},
     );
     if (!accepted) return;
@@ -58,7 +65,8 @@ export function EditPracticeScreen({
       onBack={() => navigation.goBack()}
       banner={<OfflineBanner />}
       footer={
-        profile && (
+        profile &&
+        !uploading && (
           <SaveBar
             control={form.control}
             label={t('common:save')}
@@ -67,9 +75,18 @@ export function EditPracticeScreen({
           />
         )
       }>
-      <QueryState query={query}>
-        {() => <PracticeFields form={form} />}
-      </QueryState>
+      {uploading ? (
+        <WaitingWrites names={['putMyProfile']} />
+      ) : (
+        <QueryState query={query}>
+          {({photoUrl}) => (
+            <>
+              <PhotoField form={form} photoUrl={photoUrl} />
+              <PracticeFields form={form} />
+            </>
+          )}
+        </QueryState>
+      )}
       {editor.sheet}
     </Page>
   );

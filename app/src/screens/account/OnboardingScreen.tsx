@@ -4,9 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useRefusal, useWrite} from '@/hooks';
 import {OnboardingPage} from './components/OnboardingPage';
 import {PersonFields} from './components/PersonFields';
+import {PhotoField} from './components/PhotoField';
 import {PracticeFields} from './components/PracticeFields';
 import {usePersonForm} from './usePersonForm';
 import {usePracticeForm} from './usePracticeForm';
+import {useSavePractice} from './useSavePractice';
 
 // Neither navigates: the tabs open once the server says that the user is onboarded.
 
@@ -32,13 +34,11 @@ function PatientOnboarding(): ReactElement {
 }
 
 function SpecialistOnboarding(): ReactElement {
-  const {t} = useTranslation('account');
-  const write = useWrite();
   const form = usePracticeForm();
+  const savePractice = useSavePractice(form);
   const refusal = useRefusal(form);
   const save = form.handleSubmit(async body => {
-    const summary = t('summary.practice');
-    const outcome = await write('putMyProfile', {body}, {summary});
+    const outcome = await savePractice(body);
     if (outcome.status === 'refused') refusal.show(outcome.error);
   });
   return (
@@ -47,6 +47,7 @@ function SpecialistOnboarding(): ReactElement {
       control={form.control}
       refusal={refusal.message}
       onSave={save}>
+      <PhotoField form={form} />
       <PracticeFields form={form} />
     </OnboardingPage>
   );

@@ -1,62 +1,82 @@
+import Bell from 'lucide-react-native/icons/bell';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Palette from 'lucide-react-native/icons/palette';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type {ReactElement} from 'react';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Avatar, Card, Divider, ListRow, Page, Text} from '@/components';
+import {Card, Divider, ListRow, Page} from '@/components';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
+import {NotificationsOffHint} from '../inbox/components/NotificationsOffHint';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {WaitingWrites} from '../sync/components/WaitingWrites';
-import {ProfileStanding} from './components/ProfileStanding';
+import {AccountCard} from './components/AccountCard';
 import {useSignOut} from './useSignOut';
+
+const ROWS = [
+  {label: 'details', icon: UserRound, screen: 'EditProfile'},
+  {
+    label: 'practice',
+    icon: BriefcaseMedical,
+    screen: 'EditPractice',
+    only: 'specialist',
+  },
+  {
+    label: 'subscription',
+    icon: CreditCard,
+    screen: 'Subscription',
+    only: 'specialist',
+  },
+  {label: 'password', icon: KeyRound, screen: 'Password'},
+  {label: 'notifications', icon: Bell, screen: 'NotificationSettings'},
+  {label: 'appearance', icon: Palette, screen: 'Appearance'},
+] as const;
 
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation(['account', 'common']);
-  const {displayName, email, role} = useMe();
+  const {role} = useMe();
   const signOut = useSignOut();
-  const isSpecialist = role === 'specialist';
+  const rows = ROWS.filter(row => !('only' in row) || row.only === role);
 
   return (
     <Page
       title={t('common:settings')}
       onBack={() => navigation.goBack()}
       banner={<OfflineBanner />}>
-      <Card className="flex-row items-center gap-3">
-        <Avatar name={displayName} />
-        <View className="flex-1">
-          <Text variant="heading">{displayName}</Text>
-          <Text variant="detail">{email}</Text>
-          {isSpecialist && <ProfileStanding />}
-        </View>
-      </Card>
+      <AccountCard />
+      <NotificationsOffHint />
       <WaitingWrites />
       <Card padding="rows">
-        <ListRow
-          icon={UserRound}
-          label={t('settings.details')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-        <Divider />
-        {isSpecialist && (
-          <>
+        {rows.map(({label, icon, screen}, index) => (
+          <Fragment key={screen}>
+            {index > 0 && <Divider />}
             <ListRow
-              icon={BriefcaseMedical}
-              label={t('settings.practice')}
-              onPress={() => navigation.navigate('EditPractice')}
+              icon={icon}
+              label={t(`settings.${label}`)}
+              onPress={() => navigation.navigate(screen)}
             />
-            <Divider />
-          </>
-        )}
+          </Fragment>
+        ))}
+      </Card>
+      <Card padding="rows">
         <ListRow
-          danger
           icon={LogOut}
           label={t('signOut.action')}
           trailing={false}
           onPress={() => void signOut()}
+        />
+        <Divider />
+        <ListRow
+          danger
+          icon={UserRoundX}
+          label={t('settings.delete')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
     </Page>

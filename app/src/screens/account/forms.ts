@@ -18,7 +18,11 @@ export interface PersonValues {
   city: string;
 }
 
+export const PHOTO_UNCHANGED = '';
+
 export interface PracticeValues {
+  /** A new photo on this device, `PHOTO_UNCHANGED`, or null to remove the photo. */
+  photo: string | null;
   specialty: Specialty | null;
   bio: string;
   modes: Mode[];
@@ -67,6 +71,7 @@ export function practiceValues(
   profile?: Partial<ProfileInput>,
 ): PracticeValues {
   return {
+    photo: profile?.photoId === null ? null : PHOTO_UNCHANGED,
     specialty: profile?.specialty ?? null,
     bio: profile?.bio ?? '',
     modes: profile?.modes ?? ['in_person'],

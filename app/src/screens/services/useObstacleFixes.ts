@@ -8,8 +8,8 @@ export function useObstacleFixes(
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   return {
-    not_verified: () => navigation.navigate('EditProfile'),
-    no_subscription: () => openTab('Services'),
+    not_verified: () => navigation.navigate('EditPractice'),
+    no_subscription: () => navigation.navigate('Subscription'),
     no_services: () => navigation.navigate('ServiceForm'),
     no_hours: () => openTab('Calendar', {view: 'hours'}),
     service_too_long: () => navigation.navigate('ServiceForm', {serviceId}),

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {
   credentials,
+  email,
   limits,
   registration,
   type AppRole,
@@ -9,15 +10,15 @@ import {
 } from '@physio/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
-import UserRound from 'lucide-react-native/icons/user-round';
 import {useEffect, type ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Banner, Button, FormTextField} from '@/components';
 import {useRefusal} from '@/hooks';
 import {signIn, signUp} from '@/store/session';
-import {RoleChoice} from './RoleChoice';
+import {MailLinkButton} from './MailLinkButton';
+import {NewcomerFields} from './NewcomerFields';
 
 export type AccessMode = 'signIn' | 'signUp';
 
@@ -47,32 +48,25 @@ export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
     if (failure) refusal.show(failure);
   });
 
+  function addressForLink(): string | undefined {
+    clearErrors();
+    const {data, error} = email.safeParse(form.getValues('email'));
+    if (error)
+      form.setError(
+        'email',
+        {message: error.issues[0]?.message},
+        {shouldFocus: true},
+      );
+    return data;
+  }
+
   return (
     <>
       {isNew && (
-        <>
-          <Controller
-            control={control}
-            name="role"
-            render={({field, fieldState}) => (
-              <RoleChoice
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <FormTextField
-            control={control}
-            name="displayName"
-            label={t('field.name')}
-            icon={UserRound}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="next"
-            onSubmitEditing={() => setFocus('email')}
-          />
-        </>
+        <NewcomerFields
+          control={control}
+          onNameDone={() => setFocus('email')}
+        />
       )}
       <FormTextField
         control={control}
@@ -107,6 +101,10 @@ export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
         label={t(`welcome.submit.${mode}`)}
         busy={form.formState.isSubmitting}
         onPress={() => void submit()}
+      />
+      <MailLinkButton
+        prompt={t(`welcome.link.${mode}`)}
+        getAddress={addressForLink}
       />
     </>
   );

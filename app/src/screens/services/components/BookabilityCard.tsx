@@ -8,7 +8,6 @@ import {Section} from '@/screens/appointment/components/Section';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {useObstacleFixes} from '../useObstacleFixes';
 import {Step} from './Step';
-import {SubscriptionStep} from './SubscriptionStep';
 
 /** What is still needed before patients can book, each with its fix. */
 export function BookabilityCard({
@@ -43,24 +42,20 @@ export function BookabilityCard({
         return (
           steps.length > 0 && (
             <Section title={t('bookable.title')}>
-              {steps.map(obstacle =>
-                obstacle === 'no_subscription' ? (
-                  <SubscriptionStep key={obstacle} onActive={query.refetch} />
-                ) : (
-                  <Step
-                    key={obstacle}
-                    title={t(`search:preview.obstacle.${obstacle}.title`)}
-                    message={t(`search:preview.obstacle.${obstacle}.message`, {
-                      days: limits.bookingHorizonDays,
-                    })}>
-                    <Button
-                      variant="tinted"
-                      label={t(`search:preview.obstacle.${obstacle}.fix`)}
-                      onPress={fixes[obstacle]}
-                    />
-                  </Step>
-                ),
-              )}
+              {steps.map(obstacle => (
+                <Step
+                  key={obstacle}
+                  title={t(`search:preview.obstacle.${obstacle}.title`)}
+                  message={t(`search:preview.obstacle.${obstacle}.message`, {
+                    days: limits.bookingHorizonDays,
+                  })}>
+                  <Button
+                    variant="tinted"
+                    label={t(`search:preview.obstacle.${obstacle}.fix`)}
+                    onPress={fixes[obstacle]}
+                  />
+                </Step>
+              ))}
             </Section>
           )
         );

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Text} from '@/components';
 import {Section} from '../../appointment/components/Section';
+import {PracticeMap} from './PracticeMap';
 
 interface Props {
   specialist: SpecialistDetail;
@@ -11,9 +12,7 @@ interface Props {
 
 export function AboutCard({specialist}: Props): ReactElement | null {
   const {t} = useTranslation('search');
-  const {bio, city, modes} = specialist;
-  // Someone who only works online may have left a home address behind.
-  const address = modes.includes('in_person') ? specialist.address : null;
+  const {bio, city, address} = specialist;
   if (!bio && !address) return null;
   return (
     <Section title={t('specialist.about')}>
@@ -25,6 +24,7 @@ export function AboutCard({specialist}: Props): ReactElement | null {
           detail={city && !address.includes(city) ? city : undefined}
         />
       ) : null}
+      <PracticeMap specialistId={specialist.id} />
     </Section>
   );
 }

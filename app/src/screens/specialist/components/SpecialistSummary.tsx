@@ -2,7 +2,8 @@ import type {SpecialistCard} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Rating, Text} from '@/components';
+import {Rating, Text} from '@/components';
+import {SpecialistAvatar} from './SpecialistAvatar';
 
 interface Props {
   specialist: SpecialistCard;
@@ -21,7 +22,7 @@ export function SpecialistSummary({
   const specialty = t(`common:specialty.${specialist.specialty}`);
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={displayName} uri={photoUrl} />
+      <SpecialistAvatar name={displayName} photoUrl={photoUrl} />
       <View className="flex-1">
         <Text variant={nameVariant}>{displayName}</Text>
         <Text variant="detail">

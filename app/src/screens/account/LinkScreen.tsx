@@ -1,0 +1,41 @@
+import {SIGN_IN_LINK_MIN} from '@physio/contract';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePreviewSignInLinkQuery} from '@/api/account/queries';
+import {Button, EmptyState} from '@/components';
+import {leaveLink} from '@/store/signInLink';
+import {QueryState} from '../sync/components/QueryState';
+import {EntrancePage} from './components/EntrancePage';
+import {LinkForm} from './components/LinkForm';
+
+/** Where a mailed link lands, in the browser and in the phone app. */
+export function LinkScreen({token}: {token: string}): ReactElement {
+  const {t} = useTranslation(['account', 'common']);
+  const query = usePreviewSignInLinkQuery(token);
+  if (query.error?.code === 'wrong_credentials')
+    return (
+      <EntrancePage>
+        <EmptyState
+          icon={Unlink}
+          title={t('link.deadTitle')}
+          message={t('link.dead', {minutes: SIGN_IN_LINK_MIN})}
+          action={{label: t('common:continue'), onPress: leaveLink}}
+        />
+      </EntrancePage>
+    );
+  return (
+    <EntrancePage>
+      <QueryState query={query}>
+        {preview => <LinkForm token={token} {...preview} />}
+      </QueryState>
+      {!query.currentData && (
+        <Button
+          variant="neutral"
+          label={t('common:cancel')}
+          onPress={leaveLink}
+        />
+      )}
+    </EntrancePage>
+  );
+}

@@ -1,0 +1,24 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Page, Text} from '@/components';
+
+/** The page of the screens that come before signing in. */
+export function EntrancePage({children}: {children: ReactNode}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Page>
+      <View className="gap-2 px-2">
+        <Text
+          role="heading"
+          variant="display"
+          color="onPage"
+          maxFontSizeMultiplier={1.3}
+          className="mb-5 text-center">
+          {t('appName')}
+        </Text>
+        {children}
+      </View>
+    </Page>
+  );
+}

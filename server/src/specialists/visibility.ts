@@ -1,0 +1,12 @@
+import {sql, type RawBuilder} from 'kysely';
+import type {Caller} from '../platform/context';
+
+/**
+ * A condition on `specialist_profiles`. One who cannot be booked is hidden,
+ * except from their own patients.
+ */
+export function visibleTo(caller: Caller): RawBuilder<boolean> {
+  return sql`(bookable or user_id = ${caller.id} or exists (
+    select from appointments
+    where patient_id = ${caller.id} and specialist_id = user_id))`;
+}
