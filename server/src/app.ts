@@ -30,6 +30,7 @@ import {serveDiaryWatchers} from './scheduling/diaryChanges';
 import {searchRoutes} from './search/routes';
 import {profilePhotoGrant} from './specialists/photo';
 import {specialistRoutes} from './specialists/routes';
+import {storeBuiltInExercises} from './workouts/exercises';
 import {exerciseMediaGrant} from './workouts/mediaGrant';
 import {workoutRoutes} from './workouts/routes';
 
@@ -46,6 +47,7 @@ async function assemble(
   const {db} = database;
   await migrate(db);
   await claimData(db, config.mode);
+  await storeBuiltInExercises(db);
   const gateway = await loadGateway(config, db);
   const http = await createHttp(config, clock);
   const live = createLiveServer(http.server, database.sharedPool, http.log);

@@ -64,7 +64,8 @@ export class Client {
       );
       await this.refreshing;
     }
-    return this.send(name, parts, url);
+    // The clock may jump again before the second try arrives.
+    return session === this.session ? response : this.call(name, parts, url);
   }
 
   private async renew(url: string) {

@@ -7,6 +7,7 @@ import {buildApp, type App} from '../../src/app';
 import {jobsFor} from '../../src/jobs';
 import {readConfig} from '../../src/platform/config';
 import {drain} from '../../src/platform/dueWork';
+import {storeBuiltInExercises} from '../../src/workouts/exercises';
 import {PASSWORD, People, Person} from './people';
 
 /** A Wednesday. London is on UTC until 28 March. */
@@ -111,6 +112,7 @@ export class World {
         )
         .execute(trx),
     );
+    await storeBuiltInExercises(this.ctx.db);
     this.clock.set(START);
     this.ctx.gateway = this.gateway;
     this.forgetPeople();
