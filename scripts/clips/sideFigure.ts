@@ -77,6 +77,7 @@ export function sideFigure(pose: SidePose): string {
   const {hip, shoulder, arms, legs, toes, headShift = 0, marks = ''} = pose;
   const lean = direction(hip, shoulder);
   const turn = (pose.headAngle ?? lean) + 90;
+  const [, , waist = hip] = spine(hip, shoulder, pose.round);
   const collar = at(shoulder, lean, 14);
   const head = offset(collar, [3 + headShift, -34], turn);
   return [
@@ -84,7 +85,7 @@ export function sideFigure(pose: SidePose): string {
     drawLeg(legs[1], FAR, toes),
     taper(collar, offset(head, [-4, 8], turn), 9, 8, NEAR.skin),
     placed(head, turn, PROFILE),
-    taper(hip, between(hip, shoulder, 0.17), 20, 18, NEAR.trousers),
+    taper(hip, waist, 19, 17.5, NEAR.trousers),
     drawTorso(pose),
     drawLeg(legs[0], NEAR, toes),
     marks,

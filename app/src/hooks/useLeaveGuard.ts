@@ -18,13 +18,16 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /** Asks before a dirty screen is left. Call the result after a save, to leave unasked. */
-export function useLeaveGuard(dirty: boolean): () => void {
+export function useLeaveGuard(
+  dirty: boolean,
+  ask?: () => Promise<boolean>,
+): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const saved = useRef(false);
   usePreventRemove(dirty, ({data: {action}}) => {
     if (saved.current) return navigation.dispatch(action);
-    void confirmDiscard().then(discard => {
+    void (ask ?? confirmDiscard)().then(discard => {
       if (discard) navigation.dispatch(action);
     });
   });

@@ -29,7 +29,7 @@ export const wristBend: Movement = {
 
 export const fistAndOpen: Movement = {
   seconds: 3.5,
-  view: [135, 72, 310],
+  view: [160, 82, 290],
   draw({effort}) {
     const angle = -66;
     const wrist = at(ELBOW, angle, FOREARM);

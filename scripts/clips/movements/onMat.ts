@@ -8,7 +8,7 @@ import {
   posed,
   type Point,
 } from '../geometry';
-import {ANKLE_HEIGHT, ARM, belly, LEG, TORSO} from '../limbs';
+import {ANKLE_HEIGHT, ARM, LEG, TORSO} from '../limbs';
 import type {Movement} from '../movement';
 import {mat, MAT} from '../props';
 import {box, disc, PAINT, working} from '../shapes';
@@ -172,11 +172,11 @@ export const birdDog: Movement = {
 
 export const anklePump: Movement = {
   seconds: 3,
-  view: [375, 305, 190],
+  view: [400, 325, 160],
   draw({swing}) {
     const pose = lying();
     const leg = posed(pose.hip, LEG, -3, -3, -72 - 36 * swing);
-    const towel: Point = [474, MAT - 10];
+    const towel: Point = [468, MAT - 10];
     return [
       mat(),
       disc(towel, 10, PAINT.panel),
@@ -185,7 +185,7 @@ export const anklePump: Movement = {
         ...pose,
         legs: [leg, leg],
         marks: working(
-          [...belly(leg.joint, leg.end), leg.end],
+          [between(leg.joint, leg.end, 0.8), leg.end],
           5,
           Math.abs(swing),
         ),

@@ -52,7 +52,7 @@ export const chinTuck: Movement = {
   view: [175, 128, 200],
   draw({effort}) {
     const pose = seated();
-    const headShift = mix(11, -3, effort);
+    const headShift = mix(13, -4, effort);
     const neck = offset(pose.shoulder, [0, -20]);
     return [
       chair(244),

@@ -17,6 +17,8 @@ export interface DayChoice {
   today?: string;
   /** Puts a dot under the day. */
   isMarked?: (day: string) => boolean;
+  /** Puts a hollow dot there, for a second kind of entry. */
+  isAlsoMarked?: (day: string) => boolean;
   /** Greys a day that can still be chosen. */
   isDimmed?: (day: string) => boolean;
   /** Words for the dot or the grey, read after the date: "3 free times". */
@@ -37,6 +39,7 @@ export function DayButton({
   max,
   today = dayOf(),
   isMarked,
+  isAlsoMarked,
   isDimmed,
   describe,
 }: Props): ReactElement {
@@ -82,12 +85,12 @@ export function DayButton({
           {dayjs(day).date()}
         </Text>
       </View>
-      <View
-        className={classes(
-          'h-1.5 w-1.5 rounded-full',
-          isMarked?.(day) ? 'bg-accent' : 'bg-transparent',
+      <View className="h-1.5 flex-row gap-[3px]">
+        {isMarked?.(day) && <View className="w-1.5 rounded-full bg-accent" />}
+        {isAlsoMarked?.(day) && (
+          <View className="w-1.5 rounded-full border border-success" />
         )}
-      />
+      </View>
     </Touchable>
   );
 }

@@ -3,20 +3,24 @@ import Eye from 'lucide-react-native/icons/eye';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card, dayOf, IconButton, Page, Segmented} from '@/components';
 import {useMe, useServerNow} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
 import {BookingWriteActions} from '@/screens/booking/components/BookingWriteActions';
+import {InboxButton} from '@/screens/inbox/components/InboxButton';
 import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
 import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
 import {UnsentEdits} from './components/UnsentEdits';
 import {DayChooser} from './day/DayChooser';
+import {DayWorkouts} from './day/DayWorkouts';
 import {NeedsAction} from './day/NeedsAction';
 import {PatientDay} from './day/PatientDay';
 import {SpecialistDay} from './day/SpecialistDay';
 import {HoursView} from './hours/HoursView';
 import {TimeOffView} from './timeOff/TimeOffView';
 import {useMonth, useMonthsAhead} from './useMonth';
+import {useMonthPlans} from './useMonthPlans';
 
 const PATIENT_VIEWS = ['day', 'month'] as const;
 const SPECIALIST_VIEWS = [...PATIENT_VIEWS, 'hours', 'timeOff'] as const;
@@ -33,6 +37,7 @@ export function CalendarScreen({
   // The route holds both, so that other screens can open any day or view.
   const {date: day = today, view = 'day'} = route.params ?? {};
   const month = useMonth(day);
+  const plans = useMonthPlans(day);
   useMonthsAhead(today);
 
   const views = isSpecialist ? SPECIALIST_VIEWS : PATIENT_VIEWS;
@@ -40,6 +45,7 @@ export function CalendarScreen({
     day,
     today,
     month,
+    plans,
     onDayChange: (date: string) => navigation.setParams({date}),
   };
 
@@ -47,21 +53,22 @@ export function CalendarScreen({
     <Page
       title={t('title')}
       banner={<OfflineBanner />}
-      onRefresh={month.refetch}
+      onRefresh={() => Promise.all([month.refetch(), plans.refetch()])}
       actions={
         isSpecialist && (
-          <>
+          <View className="-mr-2 flex-row gap-1">
             <IconButton
               icon={Eye}
               label={t('preview')}
               onPress={() => navigation.navigate('SlotPreview')}
             />
+            <InboxButton />
             <IconButton
               icon={Settings}
               label={t('common:settings')}
               onPress={() => navigation.navigate('Settings')}
             />
-          </>
+          </View>
         )
       }>
       <Card padding="none" className="px-1.5 py-0.5">
@@ -90,6 +97,7 @@ export function CalendarScreen({
           ) : (
             <PatientDay {...shown} />
           )}
+          <DayWorkouts key={day} {...shown} />
         </>
       )}
       {view === 'hours' && <HoursView today={today} />}

@@ -12,12 +12,15 @@ export interface Month extends DiaryView {
 const NO_DIARY: DiaryView = {free: [], blocks: [], timeOff: []};
 
 /** The day's month, widened to whole weeks so that any week strip is covered. */
-export function rangeAround(day: string): {from: string; to: string} {
+export function datesAround(day: string): {from: string; to: string} {
   const lastDay = addDays(monthStart(day, 1), -1);
-  return {
-    from: instantAt(weekStart(monthStart(day))),
-    to: instantAt(addDays(weekStart(lastDay), 7)),
-  };
+  return {from: weekStart(monthStart(day)), to: addDays(weekStart(lastDay), 6)};
+}
+
+/** The same days as a half-open range of instants. */
+export function rangeAround(day: string): {from: string; to: string} {
+  const {from, to} = datesAround(day);
+  return {from: instantAt(from), to: instantAt(addDays(to, 1))};
 }
 
 /** The visits around a day and, for a specialist, the rest of the diary. */

@@ -1,26 +1,21 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Avatar,
-  Card,
-  EmptyState,
-  IconButton,
-  ListRow,
-  Page,
-  Text,
-} from '@/components';
+import {Avatar, Card, EmptyState, IconButton, Page, Text} from '@/components';
 import {useMe} from '@/hooks';
 import {useOpenTab, type ScreenProps} from '@/navigation/routes';
 import {BookingWriteActions} from '../booking/components/BookingWriteActions';
+import {UnreadChats} from '../chat/components/UnreadChats';
+import {InboxButton} from '../inbox/components/InboxButton';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {WaitingWrites} from '../sync/components/WaitingWrites';
+import {useMyPlans} from '../workouts/usePlans';
 import {AttentionCard} from './components/AttentionCard';
 import {LastVisitCard} from './components/LastVisitCard';
 import {NextVisitCard} from './components/NextVisitCard';
+import {TodaysWorkouts} from './components/TodaysWorkouts';
 import {useHomeVisits} from './useHomeVisits';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
@@ -28,9 +23,14 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {displayName} = useMe();
   const openTab = useOpenTab();
   const {upcoming, needAction, last, refresh} = useHomeVisits();
+  const plans = useMyPlans();
 
   return (
-    <Page title={t('tabs.Home')} banner={<OfflineBanner />} onRefresh={refresh}>
+    <Page
+      title={t('tabs.Home')}
+      banner={<OfflineBanner />}
+      actions={<InboxButton />}
+      onRefresh={() => Promise.all([refresh(), plans.refetch()])}>
       <Card
         padding="none"
         className="flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1.5">
@@ -71,14 +71,9 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           )
         }
       </QueryState>
+      <TodaysWorkouts plans={plans} />
+      <UnreadChats />
       {last && <LastVisitCard visit={last} />}
-      <Card padding="rows">
-        <ListRow
-          icon={Dumbbell}
-          label={t('workouts.title')}
-          detail={t('workouts.message')}
-        />
-      </Card>
     </Page>
   );
 }

@@ -1,3 +1,104 @@
-export function PlanScreen(): null {
-  return null;
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionBar, Card, Page} from '@/components';
+import {useMe} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {Section} from '../appointment/components/Section';
+import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {QueryState} from '../sync/components/QueryState';
+import {DownloadCard} from './components/DownloadCard';
+import {PlanItemRow} from './components/PlanItemRow';
+import {PlanSummary} from './components/PlanSummary';
+import {WeekTiles} from './components/WeekTiles';
+import {describeDay, describeWorkout, joinParts} from './describe';
+import {usePlan} from './usePlans';
+import {useStartButton} from './useStartButton';
+import {useToday} from './useToday';
+import {stageOf, workoutOn, type TrackedPlan} from './workoutDays';
+
+interface StartBarProps {
+  plan: TrackedPlan;
+  today: string;
+}
+
+function StartBar({plan, today}: StartBarProps): ReactElement | null {
+  const {t} = useTranslation(['workouts', 'common', 'sync']);
+  const start = useStartButton()(plan, today);
+  const day = workoutOn(plan, today, today);
+  if (!start) return null;
+  return (
+    <ActionBar
+      action={start}
+      title={t('common:today')}
+      detail={joinParts(
+        describeDay(day),
+        day.unsent && t('sync:status.waiting'),
+      )}
+    />
+  );
+}
+
+export function PlanScreen({
+  route,
+  navigation,
+}: ScreenProps<'Plan'>): ReactElement {
+  const {t} = useTranslation('workouts');
+  const isPatient = useMe().role === 'patient';
+  const query = usePlan(route.params.planId);
+  const today = useToday();
+  const [openItemId, setOpenItemId] = useState<string>();
+  const shown = query.currentData;
+  const stage = shown && stageOf(shown, today);
+
+  return (
+    <Page
+      title={t('plan.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner />}
+      onRefresh={query.refetch}
+      footer={
+        isPatient &&
+        shown &&
+        stage === 'running' && <StartBar plan={shown} today={today} />
+      }>
+      <QueryState query={query}>
+        {plan => (
+          <>
+            <Card>
+              <PlanSummary
+                plan={plan}
+                today={today}
+                detail={
+                  isPatient
+                    ? t('plan.from', {name: plan.specialistName})
+                    : t('plan.for', {name: plan.patientName})
+                }
+              />
+            </Card>
+            <WeekTiles key={plan.id} plan={plan} today={today} />
+            <Section
+              title={t('plan.exercises')}
+              note={describeWorkout(plan.items)}>
+              {plan.items.map(item => (
+                <PlanItemRow
+                  key={item.id}
+                  item={item}
+                  open={item.id === openItemId}
+                  onToggle={() =>
+                    setOpenItemId(item.id === openItemId ? undefined : item.id)
+                  }
+                />
+              ))}
+            </Section>
+            {isPatient && (
+              <DownloadCard
+                plan={plan}
+                ended={stage === 'finished' || stage === 'archived'}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
 }

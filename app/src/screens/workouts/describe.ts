@@ -2,6 +2,7 @@ import type {PlanItem, PlanSchedule} from '@physio/contract';
 import {WEEKDAYS} from '@/components';
 import {i18n} from '@/i18n';
 import {formatDateRange, formatDuration, formatWeekday} from '@/i18n/format';
+import type {WorkoutDay} from './workoutDays';
 
 export type Dose = Pick<PlanItem, 'sets' | 'restSec'> &
   Partial<Pick<PlanItem, 'reps' | 'holdSec'>>;
@@ -63,4 +64,9 @@ export function describeSchedule(
     describeWeekdays(plan.weekdays),
     formatDateRange(plan.startDate, plan.endDate),
   );
+}
+
+/** "Done", "2 of 3 done" or "Missed" */
+export function describeDay({state, completed, total}: WorkoutDay): string {
+  return i18n.t(`workouts:day.${state}`, {completed, total});
 }

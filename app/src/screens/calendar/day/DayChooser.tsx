@@ -1,3 +1,4 @@
+import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -16,12 +17,13 @@ interface Props extends ShownDay {
   span: 'day' | 'month';
 }
 
-/** A week or a month of days. Those with visits have a dot; time off is grey. */
+/** A week or a month of days. Those with visits have a dot, with workouts a hollow one; time off is grey. */
 export function DayChooser({
   span,
   day,
   today,
   month,
+  plans,
   onDayChange,
 }: Props): ReactElement {
   const {t} = useTranslation('calendar');
@@ -32,11 +34,15 @@ export function DayChooser({
   const visitCount = (date: string): number =>
     visitDays.filter(each => each === date).length;
   const isOff = (date: string): boolean => timeOffOn(date, timeOff).length > 0;
+  const workoutCount = (date: string): number =>
+    plans.currentData?.filter(plan => isPlanDay(plan, date)).length ?? 0;
 
   function describe(date: string): string {
     const count = visitCount(date);
+    const workouts = workoutCount(date);
     return [
       count > 0 && t('day.visits', {count}),
+      workouts > 0 && t('workouts.count', {count: workouts}),
       isOff(date) && t('timeOff.title'),
     ]
       .filter(Boolean)
@@ -49,6 +55,7 @@ export function DayChooser({
     value: day,
     onChange: onDayChange,
     isMarked: (date: string) => visitCount(date) > 0,
+    isAlsoMarked: (date: string) => workoutCount(date) > 0,
     isDimmed: isOff,
   };
   const pageOf = span === 'day' ? weekStart : monthStart;

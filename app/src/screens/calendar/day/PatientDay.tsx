@@ -1,3 +1,4 @@
+import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@/components';
@@ -10,9 +11,10 @@ import type {ShownDay} from './shownDay';
 import {CancelledVisits, VisitList} from './VisitList';
 
 export function PatientDay(shown: ShownDay): ReactElement {
-  const {day, month} = shown;
+  const {day, month, plans} = shown;
   const {t} = useTranslation('calendar');
   const openTab = useOpenTab();
+  const hasWorkout = plans.currentData?.some(plan => isPlanDay(plan, day));
   return (
     <QueryState query={month}>
       {({visits}) => {
@@ -27,7 +29,7 @@ export function PatientDay(shown: ShownDay): ReactElement {
                 className="gap-2">
                 <VisitList visits={standing} viewer="patient" />
               </Card>
-            ) : (
+            ) : hasWorkout ? null : (
               <EmptyDay
                 shown={shown}
                 title={t('day.noVisits')}

@@ -1,0 +1,86 @@
+import {isPlanDay} from '@physio/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, Button, Card, Text} from '@/components';
+import {useMe} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
+import {Section} from '@/screens/appointment/components/Section';
+import {DayBadges} from '@/screens/workouts/components/DayBadges';
+import {joinParts} from '@/screens/workouts/describe';
+import {workoutOn} from '@/screens/workouts/workoutDays';
+import {Disclosure} from '../components/Disclosure';
+import type {ShownDay} from './shownDay';
+
+const ROWS_AT_ONCE = 20;
+
+/** A specialist's are folded into one line, since there may be hundreds. */
+export function DayWorkouts({
+  day,
+  today,
+  plans,
+}: ShownDay): ReactElement | null {
+  const {t} = useTranslation(['calendar', 'workouts', 'common']);
+  const isPatient = useMe().role === 'patient';
+  const navigation = useAppNavigation();
+  const [rowCount, setRowCount] = useState(ROWS_AT_ONCE);
+
+  if (!plans.currentData)
+    return plans.error && plans.error.code !== 'unreachable' ? (
+      <Banner
+        tone="warning"
+        message={t('workouts.notLoaded')}
+        action={{label: t('common:retry'), onPress: () => void plans.refetch()}}
+      />
+    ) : null;
+
+  const due = plans.currentData
+    .filter(plan => isPlanDay(plan, day))
+    .map(plan => ({plan, workout: workoutOn(plan, day, today)}))
+    .sort((a, b) => a.plan.patientName.localeCompare(b.plan.patientName));
+  if (due.length === 0) return null;
+
+  const rows = due.slice(0, rowCount).map(({plan, workout}) => (
+    <Card
+      key={plan.id}
+      surface="well"
+      className="flex-row flex-wrap items-center gap-2"
+      onPress={() => navigation.navigate('Plan', {planId: plan.id})}>
+      <View className="min-w-32 flex-1">
+        <Text variant="strong">
+          {isPatient ? plan.title : plan.patientName}
+        </Text>
+        <Text variant="detail">
+          {isPatient
+            ? t('workouts:exercises', {count: plan.itemCount})
+            : plan.title}
+        </Text>
+      </View>
+      <DayBadges day={workout} />
+    </Card>
+  ));
+  const list = (
+    <View className="gap-2">
+      {rows}
+      {due.length > rowCount && (
+        <Button
+          variant="ghost"
+          label={t('workouts.more')}
+          onPress={() => setRowCount(rowCount + ROWS_AT_ONCE)}
+        />
+      )}
+    </View>
+  );
+  if (isPatient) return <Section title={t('workouts.title')}>{list}</Section>;
+
+  const done = due.filter(({workout}) => workout.state === 'done').length;
+  return (
+    <Disclosure
+      title={joinParts(
+        t('workouts.ofPatients', {count: due.length}),
+        day <= today && t('workouts.done', {count: done}),
+      )}>
+      {list}
+    </Disclosure>
+  );
+}

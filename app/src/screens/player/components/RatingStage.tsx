@@ -1,0 +1,114 @@
+import type {Plan} from '@physio/contract';
+import type {ReactElement} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, Button, Card, FormChipGroup, Text} from '@/components';
+import type {Option} from '@/components';
+import {useRefusal, useWrite} from '@/hooks';
+import {formatDate, formatNumber} from '@/i18n/format';
+import {useOneAtATime} from '../../appointment/useOneAtATime';
+import {isDone, type Session, type Step} from '../session';
+import type {Rating} from '../useRatingForm';
+import {Stage} from './Stage';
+
+function scale(from: number, to: number): Option<number>[] {
+  return Array.from({length: to - from + 1}, (_, step) => ({
+    value: from + step,
+    label: formatNumber(from + step),
+  }));
+}
+
+interface Props {
+  plan: Plan;
+  date: string;
+  session: Session;
+  form: UseFormReturn<Rating>;
+  onStep: (step: Step) => void;
+  onSaved: (sent: boolean) => void;
+}
+
+export function RatingStage({
+  plan,
+  date,
+  session,
+  form,
+  onStep,
+  onSaved,
+}: Props): ReactElement {
+  const {t} = useTranslation('workouts');
+  const write = useWrite();
+  const refusal = useRefusal(form);
+  const [saving, once] = useOneAtATime<'save'>();
+  const skipped = plan.items.filter((_, index) => !isDone(session, index));
+  const totalItems = plan.items.length;
+  const completedItems = totalItems - skipped.length;
+  const resumeAt = skipped[0] ? plan.items.indexOf(skipped[0]) : totalItems - 1;
+
+  const save = form.handleSubmit(async rating => {
+    const outcome = await write(
+      'logSession',
+      {body: {planId: plan.id, date, completedItems, totalItems, ...rating}},
+      {
+        summary: t('rating.summary', {
+          title: plan.title,
+          date: formatDate(date),
+        }),
+      },
+    );
+    if (outcome.status === 'refused') refusal.show(outcome.error);
+    else onSaved(outcome.status === 'done');
+  });
+
+  return (
+    <Stage
+      title={t('rating.title')}
+      footer={
+        <View className="gap-2">
+          {refusal.message && (
+            <Banner tone="danger" message={refusal.message} />
+          )}
+          <Button
+            label={t('rating.save')}
+            busy={saving !== undefined}
+            onPress={() => void once('save', save)}
+          />
+        </View>
+      }>
+      <Card className="gap-2">
+        <Text variant="strong">
+          {t('rating.count', {completed: completedItems, count: totalItems})}
+        </Text>
+        {skipped.length > 0 && (
+          <Text variant="detail">
+            {t('rating.skipped', {
+              titles: skipped.map(item => item.exercise.title).join(', '),
+            })}
+          </Text>
+        )}
+        <Button
+          variant="tinted"
+          label={t('rating.back')}
+          disabled={saving !== undefined}
+          onPress={() => onStep({type: 'goTo', index: resumeAt})}
+        />
+      </Card>
+      <Card className="gap-4">
+        <FormChipGroup
+          control={form.control}
+          name="pain"
+          label={t('rating.pain')}
+          hint={t('rating.painHint')}
+          options={scale(0, 10)}
+        />
+        <FormChipGroup
+          control={form.control}
+          name="difficulty"
+          label={t('rating.difficulty')}
+          hint={t('rating.difficultyHint')}
+          options={scale(1, 5)}
+        />
+      </Card>
+    </Stage>
+  );
+}
