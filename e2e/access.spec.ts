@@ -4,9 +4,10 @@ import type {Page} from '@playwright/test';
 import {mailDir} from '../server/src/platform/mail';
 import {picture} from '../server/test/support/files';
 import type {World} from '../server/test/support/world';
-import {button} from './support/finding';
 import {expect, test} from './support/fixtures';
 
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', {name, exact: true});
 const heading = (page: Page, name: string) =>
@@ -157,4 +158,31 @@ test('a server with no mail offers no link', async ({open, world}) => {
   } finally {
     world.ctx.sendMail = sendMail;
   }
+});
+
+test('a review written offline is sent once the connection is back', async ({
+  open,
+  people,
+  travelTo,
+}) => {
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const visit = await ana.bookAndPay(maya, '2027-01-11T10:00:00.000Z');
+  await travelTo('2027-01-11T12:00:00Z');
+  await maya.change(visit, {status: 'completed'});
+  const page = await open(ana);
+  await page.getByRole('tab', {name: 'Calendar'}).click();
+  await button(page, /Maya Okafor/).click();
+  await button(page, 'Leave a review').click();
+  await page.context().setOffline(true);
+  await page.getByRole('radio', {name: '5 stars'}).click();
+  await button(page, 'Send review').click();
+  await expect(page.getByRole('group', {name: /Maya Okafor/})).toContainText(
+    'Not sent yet',
+  );
+  await expect(button(page, 'Leave a review')).toBeHidden();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => maya.ok('listReviews', {params: {id: maya.id}}))
+    .toMatchObject({items: [{author: 'Ana', stars: 5}]});
 });

@@ -1,5 +1,5 @@
 import {press, sheet, tab} from './support/diary';
-import {button} from './support/finding';
+import {button} from './steps/finding';
 import {expect, test} from './support/fixtures';
 
 test('a service is priced with a decimal comma, edited, archived and restored', async ({

@@ -3,6 +3,7 @@ import {call} from '@/api/call';
 import type {Failure, Result} from '@/api/http/types';
 import {Observable} from '@/api/observable';
 import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
+import {downloads} from '@/api/videos/Downloads';
 import {i18n} from '@/i18n';
 import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
@@ -23,6 +24,9 @@ async function follow(identity: Identity): Promise<void> {
   // Unsent writes outlive an expired session, in case the same user returns.
   outbox.close();
   lateOutcome.set(null);
+  void downloads.giveTo(
+    identity.status === 'signedIn' ? identity.userId : null,
+  );
   if (identity.status !== 'signedIn') {
     viewer.set(identity);
     return giveCacheTo(null);

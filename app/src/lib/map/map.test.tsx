@@ -6,6 +6,7 @@ const mockCalls: unknown[] = [];
 
 jest.mock('../../../app.json', () => ({
   get mapboxToken() {
+    // The import above reads it before this file's constants exist.
     return mockSettings?.mapboxToken ?? 'pk.test';
   },
 }));
