@@ -33,7 +33,10 @@ test('a patient hears of a move but not of notes', async ({people}) => {
   await maya.change(visit, {notes: 'Private'});
   await maya.change(visit, {start: at('11 11:00')});
   await watch();
-  expect(heard).toEqual([['appointment:changed', {appointmentId: visit.id}]]);
+  expect(heard).toEqual([
+    ['appointment:changed', {appointmentId: visit.id}],
+    ['inbox:changed'],
+  ]);
 });
 
 test('a socket needs a token, and ends with it or with its session', async ({

@@ -1,9 +1,9 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useListAppointmentsQuery} from '@/api';
-import {useListMyPlansQuery} from '@/api/workouts/queries';
 import {useMe} from '@/hooks';
 import {useForegroundCount} from '@/hooks/useForegroundCount';
 import {askForPushAccess, reconcileReminders} from '@/store/reminders';
+import {useMyPlans} from '../workouts/usePlans';
 import {usePushAccess} from './usePushAccess';
 import {useToggles} from './useToggles';
 import {
@@ -15,36 +15,15 @@ import {
 /** Undefined until everything is known, so that a slow read cancels nothing. */
 function useReminderSources(): ReminderSources | undefined {
   const isPatient = useMe().role === 'patient';
-  const {pushEnabled, visitReminders, workoutReminders} =
-    useToggles().currentData ?? {};
+  const toggles = useToggles().currentData;
   // A patient's list is the one that Home reads anyway.
   const visits = useListAppointmentsQuery({
     view: 'upcoming',
     first: isPatient ? undefined : MAX_REMINDERS,
   }).currentData;
-  const plans = useListMyPlansQuery(undefined, {skip: !isPatient});
-  const myPlans = plans.currentData;
-  const awaitsPlans = isPatient && !myPlans && !plans.isError;
-
-  return useMemo(() => {
-    if (!visits || awaitsPlans || pushEnabled === undefined) return undefined;
-    return {
-      toggles: {
-        pushEnabled,
-        visitReminders: Boolean(visitReminders),
-        workoutReminders: Boolean(workoutReminders),
-      },
-      visits,
-      plans: myPlans ?? [],
-    };
-  }, [
-    visits,
-    myPlans,
-    awaitsPlans,
-    pushEnabled,
-    visitReminders,
-    workoutReminders,
-  ]);
+  const {currentData: plans, error} = useMyPlans();
+  if (!toggles || !visits || (isPatient && !plans && !error)) return undefined;
+  return {toggles, visits, plans: plans ?? []};
 }
 
 /**
@@ -56,10 +35,14 @@ export function useReminders(): void {
   const sources = useReminderSources();
   const access = usePushAccess();
   const foregrounds = useForegroundCount();
+  const reconciled = useRef('');
   const hasAsked = useRef(false);
 
   useEffect(() => {
-    if (!sources || !access) return;
+    // The sources are new objects on each render, so their content is compared.
+    const state = JSON.stringify([sources, access, foregrounds]);
+    if (!sources || !access || state === reconciled.current) return;
+    reconciled.current = state;
     void reconcileReminders(userId, now => wantedReminders(sources, now));
     if (access !== 'unasked' || hasAsked.current) return;
     hasAsked.current = wantedReminders(sources, Date.now()).length > 0;

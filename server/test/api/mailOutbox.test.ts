@@ -1,0 +1,95 @@
+import {expect} from 'vitest';
+import {
+  CLAIM_MS,
+  claimMail,
+  FIRST_MAIL_RETRY_MS,
+  sendDueMail,
+} from '../../src/notifications/mailOutbox';
+import {postOffice} from '../support/postOffice';
+import {at, test} from '../support/useWorld';
+
+const waiting = world => world.query('select from mail_outbox');
+
+test('the other party is mailed in their own zone, once, with no health details', async ({
+  people,
+  world,
+}) => {
+  const office = await postOffice(world);
+  const maya = await people.specialist({service: {priceMinor: 0}});
+  const ana = await people.patient({
+    name: '<b>Ana</b>',
+    timeZone: 'America/New_York',
+  });
+  const visit = await ana.book(maya, at('11 10:00'));
+  await maya.change(visit, {status: 'confirmed'});
+  await maya.change(visit, {start: at('11 15:00')});
+  await ana.change(visit, {status: 'cancelled'});
+  expect(office.calls, 'no request waits for mail').toBe(0);
+  await Promise.all([1, 2, 3].map(() => world.runDueWork()));
+
+  const mail = Object.fromEntries(office.mails.map(it => [it.subject, it]));
+  expect(office.mails).toHaveLength(4);
+  expect(mail).toMatchObject({
+    'New appointment request': {to: maya.email, html: false},
+    'Your appointment is confirmed': {to: ana.email},
+    'Your appointment has moved': {to: ana.email},
+    'Your appointment is cancelled': {to: maya.email},
+  });
+  expect(mail['New appointment request'].text).toMatch(/^<b>Ana<\/b>.*10:00/);
+  expect(mail['Your appointment has moved'].text).toMatch(
+    /11 January 2027 at 10:00.*at 05:00.*America\/New_York/s,
+  );
+  expect(JSON.stringify(office.mails)).not.toMatch(/knee|stairs|follow-up/i);
+});
+
+test('mail outlasts an outage and a crash, and never arrives out of date', async ({
+  people,
+  world,
+}) => {
+  const office = await postOffice(world);
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  const {ctx, clock} = world;
+  office.isDown = true;
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  const callsAfter = async (ms: number) => {
+    clock.advance(ms);
+    for (let turn = 0; turn < 3; turn++) await sendDueMail(ctx);
+    return office.calls;
+  };
+  expect(await callsAfter(0)).toBe(2);
+  expect(await callsAfter(FIRST_MAIL_RETRY_MS)).toBe(4);
+  expect(await callsAfter(FIRST_MAIL_RETRY_MS)).toBe(4);
+
+  await maya.change(visit, {status: 'cancelled'});
+  // A process claims the cancellation and dies.
+  await claimMail(ctx.db, clock.now());
+  office.isDown = false;
+  await callsAfter(FIRST_MAIL_RETRY_MS);
+  await callsAfter(CLAIM_MS);
+  expect(office.mails).toMatchObject([
+    {to: maya.email, subject: 'New appointment'},
+    {to: ana.email, subject: 'Your appointment is cancelled'},
+  ]);
+  expect(await waiting(world)).toEqual([]);
+});
+
+test('no mail waits for an unknown address, a user who said no, or a server without mail', async ({
+  people,
+  world,
+}) => {
+  const office = await postOffice(world);
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  office.unknown = maya.email;
+  await ana.bookAndPay(maya, at('11 10:00'));
+  expect(
+    await ana.ok('updateNotificationSettings', {body: {email: false}}),
+  ).toMatchObject({email: false, visitReminders: true, sendsMail: true});
+  await ana.bookAndPay(maya, at('11 11:00'));
+  await world.runDueWork();
+  expect(office).toMatchObject({calls: 2, mails: []});
+
+  world.ctx.sendMail = null;
+  await ana.bookAndPay(maya, at('11 12:00'));
+  expect(await waiting(world)).toEqual([]);
+  expect((await maya.ok('getNotificationSettings')).sendsMail).toBe(false);
+});
