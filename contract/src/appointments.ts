@@ -129,7 +129,8 @@ export const appointment = z.object({
   roomOpensAt: instantOut.nullable(),
   /** Always null for the patient. */
   notes: z.string().nullable(),
-  survey,
+  /** Null once the patient has deleted their account. */
+  survey: survey.nullable(),
   /** What the caller may do now. */
   actions: z.array(z.enum(APPOINTMENT_ACTIONS)),
   /** Whether money would go back if the caller cancelled now. */

@@ -1,3 +1,21 @@
-import type {Endpoint} from './endpoint';
+import type {z} from 'zod';
+import {passwordChange} from './accounts';
+import {APP_ROLES, type Endpoint} from './endpoint';
 
-export const erasureEndpoints = {} as const satisfies Record<string, Endpoint>;
+/** What other people see in place of a deleted user's name. */
+export const DELETED_NAME = 'Deleted account';
+
+export const deletionInput = passwordChange.pick({currentPassword: true});
+export type DeletionInput = z.output<typeof deletionInput>;
+
+export const erasureEndpoints = {
+  deleteAccount: {
+    method: 'POST',
+    path: '/me/deletion',
+    summary:
+      'Delete the account for good. It takes the password, unless the session has just begun with a sign-in link.',
+    access: APP_ROLES,
+    body: deletionInput,
+    status: 204,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -37,8 +37,9 @@ import {isPartyOf, readOwnVisit, SPECIALIST_ONLY} from './store';
 interface Details {
   patientName: string;
   specialistName: string;
+  specialistDeleted: boolean;
   timeZone: string;
-  survey: Omit<Survey, 'photoUrls'>;
+  survey: Omit<Survey, 'photoUrls'> | null;
   photoIds: string[];
   refundPending: boolean;
   reviewed: boolean;
@@ -52,6 +53,7 @@ function ownAppointments(
   const details: Record<keyof Details, RawBuilder<unknown>> = {
     patientName: sql`(select display_name from users where id = patient_id)`,
     specialistName: sql`(select display_name from users where id = specialist_id)`,
+    specialistDeleted: sql`(select deleted_at is not null from users where id = specialist_id)`,
     timeZone: sql`(select time_zone from specialist_profiles where user_id = specialist_id)`,
     survey: sql`(
       select json_build_object('bodyArea', body_area, 'onsetDate', onset_date,
@@ -81,7 +83,9 @@ function present(
   const visit = asOf(stored, now);
   const {startsAt, endsAt} = visit;
   const actions = allowedActions(visit, role, now).filter(
-    action => !(action === 'review' && visit.reviewed),
+    action =>
+      !(action === 'review' && (visit.reviewed || visit.specialistDeleted)) &&
+      !(action === 'book_again' && visit.specialistDeleted),
   );
   return {
     ...visit,
@@ -95,7 +99,7 @@ function present(
     roomId: roomIdOf(visit),
     roomOpensAt: roomOpensAt(visit, now)?.toISOString() ?? null,
     notes: role === 'specialist' ? visit.notes : null,
-    survey: {...visit.survey, photoUrls: visit.photoIds.map(mediaUrl)},
+    survey: visit.survey && {...visit.survey, photoUrls: visit.photoIds.map(mediaUrl)},
     actions,
     refundOnCancel:
       actions.includes('cancel') && refundsOnCancel(visit, role, now),

@@ -1,5 +1,5 @@
 import {LOCAL_RECEIPT, type Judgement} from '@physio/contract';
-import {cancelAndRefund, visitsAhead} from '../appointments/cancel';
+import {cancelFutureVisits} from '../appointments/cancelFuture';
 import {requireProfile} from '../diary/editDiary';
 import {transact} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -33,9 +33,7 @@ export async function setStanding(
       .where('userId', '=', specialistId)
       .execute();
     if (status === 'rejected') {
-      const visits = await visitsAhead(change, specialistId);
-      const future = visits.filter(visit => visit.startsAt > change.now);
-      await cancelAndRefund(change, future, 'specialist_removed', by);
+      await cancelFutureVisits(change, specialistId, 'specialist_removed', by);
     }
     if (by.role === 'admin') {
       if (status && status !== before.status) {

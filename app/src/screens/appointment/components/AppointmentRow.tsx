@@ -35,7 +35,7 @@ export function AppointmentRow({
   const {start, end, status, mode, survey, serviceName} = appointment;
   const formatWhen = showDate ? formatDateTimeRange : formatTimeRange;
   const facts = [
-    viewer === 'patient'
+    viewer === 'patient' || !survey
       ? serviceName
       : t('row.injury', {
           area: t(`common:bodyArea.${survey.bodyArea}`),

@@ -7,14 +7,20 @@ import {formatDateWithYear} from '@/i18n/format';
 import {Section} from './Section';
 
 interface Props {
-  survey: Survey;
+  survey: Survey | null;
   viewer: AppRole;
   /** The photos. */
   children: ReactNode;
 }
 
 export function SurveyCard({survey, viewer, children}: Props): ReactElement {
-  const {t} = useTranslation(['appointment', 'common']);
+  const {t} = useTranslation(['appointment', 'common', 'erasure']);
+  if (!survey)
+    return (
+      <Section title={t(`survey.${viewer}`)}>
+        <Text color="muted">{t('erasure:surveyErased')}</Text>
+      </Section>
+    );
   const answers = {
     bodyArea: t(`common:bodyArea.${survey.bodyArea}`),
     pain: t('common:field.outOf', {

@@ -26,7 +26,8 @@ export function SurveyPhotos({
   const queued = useQueuedPhotos(appointmentId);
   const sources = usePhotoSources();
   const editable = editing && actions.includes('edit_photos');
-  const stored = survey.photoUrls.length;
+  const photoUrls = survey?.photoUrls ?? [];
+  const stored = photoUrls.length;
   const refusal = queued.find(item => item.error)?.error;
 
   async function add(uri: string): Promise<void> {
@@ -37,7 +38,7 @@ export function SurveyPhotos({
   return (
     <>
       <PhotoRow>
-        {survey.photoUrls.map((url, index) => (
+        {photoUrls.map((url, index) => (
           <StoredPhoto
             key={url}
             appointment={appointment}

@@ -16,7 +16,11 @@ export function LastVisitCard({visit}: {visit: Appointment}): ReactElement {
       label={t('last.title')}
       title={visit.specialistName}
       lines={[t('last.line', {service: visit.serviceName, date})]}
-      lead={<Button variant="tinted" {...buttonFor('book_again', visit)} />}
+      lead={
+        visit.actions.includes('book_again') && (
+          <Button variant="tinted" {...buttonFor('book_again', visit)} />
+        )
+      }
     />
   );
 }

@@ -1,0 +1,53 @@
+import {endSessions} from '../accounts/sessions';
+import {cancelLapsed} from '../appointments/cancel';
+import {cancelFutureVisits} from '../appointments/cancelFuture';
+import {isPartyOf} from '../appointments/store';
+import {transactOnce} from '../platform/change';
+import type {Caller, Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
+import {rooms} from '../platform/live';
+import {diaryChanged} from '../scheduling/diaryChanges';
+import {ERASURE} from './tables';
+
+/** Everyone with whom the user has had an appointment. */
+async function contactsOf(db: Db, user: Caller): Promise<string[]> {
+  const rows = await db
+    .selectFrom('appointments')
+    .select(eb =>
+      eb.ref(user.role === 'patient' ? 'specialistId' : 'patientId').as('id'),
+    )
+    .distinct()
+    .where(isPartyOf(user))
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** One transaction, so an account is either whole or gone. */
+export async function deleteAccount(ctx: Context, user: Caller): Promise<void> {
+  await transactOnce(ctx, user, [], async change => {
+    const {trx, now} = change;
+    const contacts = await contactsOf(trx, user);
+    change.requireLocks(contacts);
+
+    await cancelLapsed(change, [user.id]);
+    await cancelFutureVisits(change, user.id, 'account_deleted', user);
+    await endSessions(change, user.id);
+
+    const {email} = await trx
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', user.id)
+      .executeTakeFirstOrThrow();
+    for (const fate of Object.values(ERASURE)) {
+      if (typeof fate === 'string') continue;
+      await fate({id: user.id, email, contacts, now}).execute(trx);
+    }
+    if (user.role === 'specialist') await diaryChanged(change, user.id);
+
+    // An empty list of rooms would mean every socket.
+    if (contacts.length === 0) return;
+    change.afterCommit('contact:deleted', () =>
+      ctx.live.to(contacts.map(rooms.user)).emit('contact:deleted'),
+    );
+  });
+}
