@@ -1,5 +1,5 @@
 import {agenda, offered, press, sheet, tab} from './support/diary';
-import {button, day, times} from './support/finding';
+import {button, day, times} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
 const THURSDAY = 'Thursday 7 January';

@@ -1,5 +1,5 @@
 import {fillTimes, offered, press, sheet, tab} from './support/diary';
-import {button, day, openProfile, times} from './support/finding';
+import {button, day, openProfile, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
 test("hours copied to other days become the patients' slots", async ({
