@@ -49,6 +49,13 @@ export const exerciseQuery = pageQuery.extend({bodyArea: bodyArea.optional()});
 export type ExerciseQuery = z.output<typeof exerciseQuery>;
 
 export const exerciseEndpoints = {
+  downloadClip: {
+    method: 'GET',
+    path: '/clips/:file',
+    summary: "A built-in exercise's clip or poster",
+    access: 'public',
+    params: z.object({file: z.string().regex(/^[a-z-]{1,60}\.(mp4|jpg)$/)}),
+  },
   listExercises: {
     method: 'GET',
     path: '/exercises',

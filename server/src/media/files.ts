@@ -16,14 +16,28 @@ export function mediaPath(place: Place, id: string): string {
   return path.join(mediaDir(place), id);
 }
 
+async function makeMediaDir(place: Place): Promise<void> {
+  await fs.mkdir(mediaDir(place), {recursive: true, mode: 0o700});
+}
+
 /** On disk before its row commits. Files never change once written. */
 export async function storeFile(
   place: Place,
   id: string,
   content: Buffer,
 ): Promise<void> {
-  await fs.mkdir(mediaDir(place), {recursive: true, mode: 0o700});
+  await makeMediaDir(place);
   await fs.writeFile(mediaPath(place, id), content, {mode: 0o600, flush: true});
+}
+
+/** The same for a file that is already on this disk. */
+export async function adoptFile(
+  place: Place,
+  id: string,
+  source: string,
+): Promise<void> {
+  await makeMediaDir(place);
+  await fs.rename(source, mediaPath(place, id));
 }
 
 export function removeFile(place: Place, id: string): Promise<void> {

@@ -1,36 +1,41 @@
+import fs from 'node:fs/promises';
 import multipart from '@fastify/multipart';
-import {limits} from '@physio/contract';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
-import type {Context} from '../platform/context';
-import {invalidInput, Refusal} from '../platform/errors';
+import {limits, MAX_VIDEO_BYTES, type Media} from '@physio/contract';
+import type {FastifyInstance} from 'fastify';
+import type {Caller, Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {RATE_LIMITS, spend} from '../platform/rateLimit';
 import {mediaDir} from './files';
 import {cleanImage} from './images';
-import {readableContentType, saveImage, type MediaGrant} from './uploads';
+import {
+  tooLarge,
+  withIncomingFile,
+  type IncomingFile,
+  type SizeLimit,
+} from './incoming';
+import {
+  readableContentType,
+  saveImage,
+  saveVideo,
+  type MediaGrant,
+} from './uploads';
+import {cleanVideo, startsLikeVideo} from './videos';
 
-/** Room for the multipart headers around the file. */
-const ENVELOPE_BYTES = 16 * 1024;
+const IMAGE_LIMIT: SizeLimit = {subject: 'An image', bytes: limits.imageBytes};
+const VIDEO_LIMIT: SizeLimit = {subject: 'A video', bytes: MAX_VIDEO_BYTES};
 
-const tooLarge = (): Refusal =>
-  new Refusal(
-    'too_large',
-    `An image may be at most ${limits.imageBytes / 1024 / 1024} MB`,
-  );
+const takesVideos = ({role}: Caller): boolean => role === 'specialist';
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  const declaredBytes = Number(request.headers['content-length']);
-  if (declaredBytes > limits.imageBytes + ENVELOPE_BYTES) throw tooLarge();
-  let content: Buffer | undefined;
-  try {
-    content = await (await request.file())?.toBuffer();
-  } catch (error) {
-    const {RequestFileTooLargeError} = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError) throw tooLarge();
-  }
-  if (!content)
-    throw invalidInput({file: 'Send one file as multipart/form-data'});
-  return content;
+/** The content decides what a file is, never its name or its declared type. */
+async function saveUpload(
+  ctx: Context,
+  owner: Caller,
+  {path, bytes, head}: IncomingFile,
+): Promise<Media> {
+  if (takesVideos(owner) && startsLikeVideo(head))
+    return saveVideo(ctx, owner, path, await cleanVideo(path));
+  if (bytes > IMAGE_LIMIT.bytes) throw tooLarge(IMAGE_LIMIT);
+  return saveImage(ctx, owner, await cleanImage(await fs.readFile(path)));
 }
 
 export async function mediaRoutes(
@@ -40,12 +45,15 @@ export async function mediaRoutes(
   grants: MediaGrant[],
 ): Promise<void> {
   await app.register(multipart, {
-    limits: {files: 1, fields: 5, fieldSize: 1024, fileSize: limits.imageBytes},
+    limits: {files: 1, fields: 5, fieldSize: 1024},
   });
 
   route('uploadMedia', async ({caller, request}) => {
     await spend(ctx, RATE_LIMITS.uploads, caller.id);
-    return saveImage(ctx, caller, await cleanImage(await readUpload(request)));
+    const limit = takesVideos(caller) ? VIDEO_LIMIT : IMAGE_LIMIT;
+    return withIncomingFile(ctx, request, limit, file =>
+      saveUpload(ctx, caller, file),
+    );
   });
 
   route('downloadMedia', async ({caller, params, reply}) => {

@@ -6,33 +6,65 @@ import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {mediaUrl, removeFile, storeFile} from './files';
+import {adoptFile, mediaUrl, removeFile, storeFile} from './files';
+import {deleteAbandoned} from './incoming';
 
 /** Long enough for a phone that went offline between upload and use. */
 const UNUSED_UPLOAD_MS = 7 * DAY_MS;
+/** For each owner. One more pushes out the oldest, which spares the disk. */
+const UNUSED_VIDEOS = 5;
 
 /** A condition on `media` under which this caller may download the file. */
 export type MediaGrant = (caller: Caller) => RawBuilder<boolean>;
+
+async function addUnused(
+  {trx, now}: Change,
+  owner: Caller,
+  contentType: string,
+): Promise<Media> {
+  const id = randomUUID();
+  await trx
+    .insertInto('media')
+    .values({
+      id,
+      ownerId: owner.id,
+      contentType,
+      createdAt: now,
+      discardAt: later(now, UNUSED_UPLOAD_MS),
+    })
+    .execute();
+  return {id, url: mediaUrl(id)};
+}
 
 export function saveImage(
   ctx: Context,
   owner: Caller,
   jpeg: Buffer,
 ): Promise<Media> {
-  return transactOnce(ctx, owner, [], async ({trx, now}) => {
-    const id = randomUUID();
-    await trx
-      .insertInto('media')
-      .values({
-        id,
-        ownerId: owner.id,
-        contentType: 'image/jpeg',
-        createdAt: now,
-        discardAt: later(now, UNUSED_UPLOAD_MS),
-      })
-      .execute();
-    await storeFile(ctx.config, id, jpeg);
-    return {id, url: mediaUrl(id)};
+  return transactOnce(ctx, owner, [], async change => {
+    const upload = await addUnused(change, owner, 'image/jpeg');
+    await storeFile(ctx.config, upload.id, jpeg);
+    return upload;
+  });
+}
+
+export function saveVideo(
+  ctx: Context,
+  owner: Caller,
+  path: string,
+  contentType: string,
+): Promise<Media> {
+  return transactOnce(ctx, owner, [], async change => {
+    await sql`
+      update media set discard_at = ${change.now} where id in (
+        select id from media
+        where owner_id = ${owner.id} and content_type like 'video/%'
+          and discard_at > ${change.now}
+        order by discard_at desc offset ${UNUSED_VIDEOS - 1})
+    `.execute(change.trx);
+    const upload = await addUnused(change, owner, contentType);
+    await adoptFile(ctx.config, upload.id, path);
+    return upload;
   });
 }
 
@@ -73,6 +105,7 @@ export async function holdFiles(trx: Db): Promise<void> {
 }
 
 export async function deleteDiscarded(ctx: Context): Promise<boolean> {
+  await deleteAbandoned(ctx);
   return ctx.db.transaction().execute(async trx => {
     await holdFiles(trx);
     const files = await trx

@@ -1,0 +1,154 @@
+import type {
+  Page,
+  Plan,
+  PlanQuery,
+  PlanSchedule,
+  PlanStatus,
+  ScheduleQuery,
+} from '@physio/contract';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
+import type {Caller, Context} from '../platform/context';
+import type {Db, Row, Tables} from '../platform/database/schema';
+import {found} from '../platform/errors';
+import {pageByTime, toPage} from '../platform/paging';
+import {dateOfDay} from '../scheduling/days';
+import {zoneNamed} from '../scheduling/zones';
+import {presentExercise} from './exercises';
+
+type PlanRow = Row<'workoutPlans'> &
+  Pick<
+    PlanSchedule,
+    'patientName' | 'specialistName' | 'itemCount' | 'completedByDate'
+  > & {timeZone: string};
+
+export function dateIn(timeZone: string, now: Date): string {
+  return dateOfDay(zoneNamed(timeZone).dayAt(now.getTime()));
+}
+
+/** A condition on `workout_plans`. */
+export function isPlanOf({id, role}: Caller): RawBuilder<boolean> {
+  return role === 'patient'
+    ? sql`patient_id = ${id}`
+    : sql`specialist_id = ${id}`;
+}
+
+/** With a range, only the plans that reach into it, and only its results. */
+export function plansOf(
+  db: Db,
+  caller: Caller,
+  range?: {from: string; to: string},
+): SelectQueryBuilder<Tables, 'workoutPlans', PlanRow> {
+  const ofUser = (column: string, idColumn: string): RawBuilder<string> =>
+    sql`(select ${sql.ref(column)} from users where id = ${sql.ref(idColumn)})`;
+  const inRange = range && sql`date between ${range.from} and ${range.to}`;
+  const query = db
+    .selectFrom('workoutPlans')
+    .selectAll()
+    .select([
+      ofUser('display_name', 'patient_id').as('patientName'),
+      ofUser('time_zone', 'patient_id').as('timeZone'),
+      ofUser('display_name', 'specialist_id').as('specialistName'),
+      sql<number>`(
+        select count(*) from plan_items where plan_id = workout_plans.id
+      )`.as('itemCount'),
+      sql<Record<string, number>>`(
+        select coalesce(json_object_agg(date, best), '{}') from (
+          select date, max(completed_items) as best from session_logs
+          where plan_id = workout_plans.id
+            and date between start_date and end_date and ${inRange ?? sql`true`}
+          group by date) days
+      )`.as('completedByDate'),
+    ])
+    .where(isPlanOf(caller));
+  return range
+    ? query
+        .where('endDate', '>=', range.from)
+        .where('startDate', '<=', range.to)
+    : query;
+}
+
+export function statusOn(
+  today: string,
+  plan: Pick<PlanRow, 'archivedOn' | 'endDate'>,
+): PlanStatus {
+  if (plan.archivedOn) return 'archived';
+  return today > plan.endDate ? 'finished' : 'active';
+}
+
+function present({timeZone, ...plan}: PlanRow, now: Date): PlanSchedule {
+  const status = statusOn(dateIn(timeZone, now), plan);
+  return {...plan, status, createdAt: plan.createdAt.toISOString()};
+}
+
+async function withItems(db: Db, plans: PlanSchedule[]): Promise<Plan[]> {
+  const rows = await db
+    .selectFrom('planItems')
+    .innerJoin('exercises', 'exercises.id', 'exerciseId')
+    .selectAll('exercises')
+    .select(['planItems.id as itemId', 'planId', 'position'])
+    .select(['sets', 'reps', 'holdSec', 'restSec'])
+    .where(sql<boolean>`plan_id = any(${plans.map(({id}) => id)}::uuid[])`)
+    .orderBy('position')
+    .execute();
+  return plans.map(plan => ({
+    ...plan,
+    items: rows
+      .filter(row => row.planId === plan.id)
+      .map(row => ({
+        id: row.itemId,
+        exerciseId: row.id,
+        order: row.position,
+        sets: row.sets,
+        reps: row.reps,
+        holdSec: row.holdSec,
+        restSec: row.restSec,
+        exercise: presentExercise(row),
+      })),
+  }));
+}
+
+export async function getPlan(
+  {db, clock}: Context,
+  caller: Caller,
+  id: string,
+): Promise<Plan> {
+  const row = await plansOf(db, caller).where('id', '=', id).executeTakeFirst();
+  const [plan] = await withItems(db, [
+    present(found(row, 'plan'), clock.now()),
+  ]);
+  return plan!;
+}
+
+async function newestFirst(
+  query: ReturnType<typeof plansOf>,
+  request: PlanQuery,
+  now: Date,
+): Promise<Page<PlanSchedule>> {
+  const page = pageByTime(query, request, ['createdAt', 'id'], 'desc');
+  return toPage(
+    await page.execute(),
+    request,
+    row => [row.createdAt, row.id],
+    row => present(row, now),
+  );
+}
+
+export async function listPlans(
+  {db, clock}: Context,
+  caller: Caller,
+  request: PlanQuery,
+): Promise<Page<Plan>> {
+  const {patientId} = request;
+  const own = plansOf(db, caller);
+  const query = patientId ? own.where('patientId', '=', patientId) : own;
+  const page = await newestFirst(query, request, clock.now());
+  return {...page, items: await withItems(db, page.items)};
+}
+
+export function listPlanSchedules(
+  {db, clock}: Context,
+  caller: Caller,
+  request: ScheduleQuery,
+): Promise<Page<PlanSchedule>> {
+  return newestFirst(plansOf(db, caller, request), request, clock.now());
+}

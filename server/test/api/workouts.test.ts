@@ -1,0 +1,219 @@
+import {randomUUID} from 'node:crypto';
+import {expect} from 'vitest';
+import {BUILT_IN_EXERCISES} from '../../src/workouts/catalogue';
+import {listenAs} from '../support/sockets';
+import {at, refusal, test as base} from '../support/useWorld';
+import {assignPlan, logFor, planFor} from '../support/workouts';
+
+const test = base.extend({
+  maya: ({people}, provide) => people.specialist().then(provide),
+  async ana({people, maya}, provide) {
+    const ana = await people.patient();
+    await ana.bookAndPay(maya, at('20 10:00'));
+    await provide(ana);
+  },
+});
+
+const log = (patient, plan, details = {}) =>
+  patient.ok('logSession', {body: logFor(plan, details)});
+const archive = (person, {id}) =>
+  person.call('archivePlan', {params: {id}, body: {status: 'archived'}});
+const detail = (specialist, {id}) =>
+  specialist.ok('getPatient', {params: {id}});
+
+async function everyPage(person, name, query = {}) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await person.ok(name, {query: {...query, cursor, limit: 2}});
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+test('the library is listed by body area, and its clips are public', async ({
+  world,
+  maya,
+}) => {
+  const all = await everyPage(maya, 'listExercises');
+  expect(new Set(all.map(({id}) => id)).size).toBe(BUILT_IN_EXERCISES.length);
+  const knee = await everyPage(maya, 'listExercises', {bodyArea: 'knee'});
+  expect(knee.map(({bodyArea}) => bodyArea)).toEqual(['knee', 'knee']);
+  const clip = await fetch(world.url + knee[0].videoUrl, {
+    headers: {range: 'bytes=4-7'},
+  });
+  expect([clip.status, await clip.text()]).toEqual([206, 'ftyp']);
+  expect((await fetch(`${world.url}/clips/no-such.mp4`)).status).toBe(404);
+});
+
+test('a plan and a log that are sent again are stored once, and both sides hear', async ({
+  ana,
+  maya,
+}) => {
+  const sockets = await Promise.all([listenAs(ana), listenAs(maya)]);
+  const thrice = (person, name, body) =>
+    Promise.all([1, 2, 3].map(() => person.ok(name, {body})));
+  const wanted = planFor(ana, {clientId: randomUUID()});
+  wanted.items.reverse();
+  const [plan] = await thrice(maya, 'createPlan', wanted);
+  await thrice(ana, 'logSession', logFor(plan));
+
+  expect((await ana.ok('listPlans')).items).toMatchObject([
+    {
+      status: 'active',
+      completedByDate: {'2027-01-06': 3},
+      items: wanted.items.map((item, order) => ({
+        ...item,
+        order,
+        holdSec: null,
+        exercise: {id: item.exerciseId},
+      })),
+    },
+  ]);
+  expect((await maya.ok('listSessionLogs')).items).toMatchObject([
+    {planId: plan.id, completedItems: 3, totalItems: 3, pain: 3},
+  ]);
+  expect((await ana.ok('listNotifications')).items).toContainEqual(
+    expect.objectContaining({kind: 'workout', refId: plan.id}),
+  );
+  for (const {heard, watch} of sockets) {
+    await watch();
+    expect(heard.filter(([name]) => name === 'workouts:changed')).toHaveLength(
+      2,
+    );
+  }
+});
+
+test('only a paid visit links a pair, and others see nothing', async ({
+  people,
+  ana,
+  maya,
+}) => {
+  const [tom, lena] = await Promise.all([
+    people.patient(),
+    people.specialist(),
+  ]);
+  await tom.book(maya, at('20 11:00'));
+  await ana.book(maya, at('21 11:00'));
+  await ana.bookAndPay(lena, at('22 10:00'));
+  const plan = await assignPlan(maya, ana);
+  await log(ana, plan);
+
+  const refused = await Promise.all([
+    maya.call('createPlan', {body: planFor(tom)}),
+    maya.call('getPatient', {params: {id: tom.id}}),
+    maya.call('listPatientSurveys', {params: {id: tom.id}}),
+    tom.call('getPlan', {params: {id: plan.id}}),
+    tom.call('logSession', {body: logFor(plan)}),
+    lena.call('getPlan', {params: {id: plan.id}}),
+    archive(lena, plan),
+    archive(ana, plan),
+  ]);
+  expect(refused.map(({status}) => status)).toEqual(refused.map(() => 404));
+  for (const name of ['listPlans', 'listSessionLogs'] as const) {
+    for (const other of [tom, lena])
+      expect(await everyPage(other, name, {patientId: ana.id})).toEqual([]);
+  }
+  expect(await detail(lena, ana)).toMatchObject({
+    adherence: {percent: null},
+    painTrend: [],
+  });
+  expect(await everyPage(maya, 'listPatients')).toMatchObject([{id: ana.id}]);
+  expect(
+    (await maya.ok('listPatientSurveys', {params: {id: ana.id}})).items,
+  ).toMatchObject([{start: at('20 10:00'), bodyArea: 'knee', pain: 6}]);
+});
+
+test('bad plans and logs name their field', async ({ana, maya}) => {
+  const [item] = planFor(ana).items;
+  const plan = await assignPlan(maya, ana);
+  const badPlans = [
+    ['endDate', {endDate: '2027-01-05'}],
+    ['endDate', {endDate: '2028-01-07'}],
+    ['startDate', {startDate: 'soon'}],
+    ['weekdays', {weekdays: []}],
+    ['weekdays', {weekdays: [1], endDate: '2027-01-10'}],
+    ['items', {items: []}],
+    ['items.0.reps', {items: [{...item, holdSec: 20}]}],
+    ['items.0.reps', {items: [{...item, reps: null}]}],
+    [
+      'items.1.exerciseId',
+      {items: [item, {...item, exerciseId: randomUUID()}]},
+    ],
+  ] as const;
+  for (const [field, details] of badPlans) {
+    const {body} = await maya.call('createPlan', {body: planFor(ana, details)});
+    expect(Object.keys(body.fields)).toEqual([field]);
+  }
+  const badLogs = {
+    date: '2027-01-08',
+    completedItems: 4,
+    pain: 11,
+    difficulty: 0,
+  };
+  for (const [field, value] of Object.entries(badLogs)) {
+    expect(
+      await ana.call('logSession', {body: logFor(plan, {[field]: value})}),
+    ).toMatchObject(
+      refusal(400, 'invalid_input', {fields: {[field]: expect.any(String)}}),
+    );
+  }
+});
+
+test("adherence and the plan's end follow the patient's calendar", async ({
+  world,
+  ana,
+  maya,
+}) => {
+  await ana.ok('updateMe', {body: {timeZone: 'America/Los_Angeles'}});
+  const plan = await assignPlan(maya, ana, {
+    startDate: '2026-12-28',
+    endDate: '2027-01-06',
+  });
+  await log(ana, plan, {date: '2026-12-31', pain: 7});
+  await log(ana, plan, {date: '2027-01-04', completedItems: 2, pain: 4});
+  await log(ana, plan, {date: '2027-01-04', completedItems: 1, pain: 5});
+  const standing = async () => {
+    const [{adherence, activePlans}] = await everyPage(maya, 'listPatients');
+    const {status} = await ana.ok('getPlan', {params: {id: plan.id}});
+    return [...Object.values(adherence), activePlans, status];
+  };
+
+  world.clock.set(at('07 07:59'));
+  expect(await standing()).toEqual([5, 18, 27, 1, 'active']);
+  world.clock.set(at('07 08:00'));
+  expect(await standing()).toEqual([2, 18, 11, 0, 'finished']);
+  world.clock.set(at('13 08:00'));
+  expect(await standing()).toEqual([0, 0, null, 0, 'finished']);
+  expect((await detail(maya, ana)).painTrend).toEqual([
+    {date: '2026-12-31', pain: 7},
+    {date: '2027-01-04', pain: 5},
+  ]);
+  const logs = await everyPage(maya, 'listSessionLogs', {planId: plan.id});
+  expect(logs.map(({pain}) => pain)).toEqual([5, 4, 7]);
+  const within = (from, to) => everyPage(maya, 'listPlanSchedules', {from, to});
+  const [january] = await within('2027-01-01', '2027-01-31');
+  expect(january.completedByDate).toEqual({'2027-01-04': 2});
+  expect(await within('2027-01-07', '2027-01-31')).toEqual([]);
+});
+
+test('an archived plan asks for nothing more, and still takes a late log', async ({
+  world,
+  ana,
+  maya,
+}) => {
+  const plan = await assignPlan(maya, ana);
+  world.clock.set(at('08 09:00'));
+  await archive(maya, plan);
+  world.clock.set(at('11 09:00'));
+  expect((await archive(maya, plan)).body).toMatchObject({
+    status: 'archived',
+    archivedOn: '2027-01-08',
+  });
+  await log(ana, plan, {date: '2027-01-07'});
+  expect(await detail(maya, ana)).toMatchObject({
+    activePlans: 0,
+    adherence: {completedItems: 3, scheduledItems: 6, percent: 50},
+  });
+});
