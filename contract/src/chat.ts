@@ -35,6 +35,7 @@ export const chatThread = z.object({
   id: idOut,
   patientId: idOut,
   specialistId: idOut,
+  otherUserId: idOut,
   /** Null once their account is deleted. The thread then takes no messages. */
   otherName: z.string().nullable(),
   otherPhotoUrl: z.string().nullable(),

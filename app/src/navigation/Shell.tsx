@@ -4,8 +4,8 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGetUnreadChatsQuery} from '@/api';
 import {TabBar} from '@/components';
+import {useChatWatch} from '@/hooks/useChatWatch';
 import {useReminderTaps} from '@/screens/inbox/useReminderTaps';
 import {useTheme} from '@/themes';
 import {linking} from './linking';
@@ -39,7 +39,7 @@ interface Props {
 /** One role's tabs, each with its own stack. */
 export function Shell({role, isNew}: Props): ReactElement {
   const {t} = useTranslation(['home', 'chat']);
-  const unread = useGetUnreadChatsQuery().currentData?.count ?? 0;
+  const unread = useChatWatch();
   const {scheme, colors} = useTheme();
   const {tabs, opensOn, afterOnboarding, pushed} = SHELLS[role];
   const reminderTaps = useReminderTaps();

@@ -8,6 +8,7 @@ import {STALE_TAGS} from '@/api/outbox/staleTags';
 import type {OutboxItem} from '@/api/outbox/types';
 import {cacheMessage} from './chat';
 import {cacheOwnerChanged, persistor, store} from './store';
+import {cacheSessionLog} from './workouts';
 
 export function refetch(tags: readonly Tag[]): void {
   store.dispatch(baseApi.util.invalidateTags([...tags]));
@@ -61,6 +62,8 @@ function cacheReply(item: OutboxItem): void {
       return cacheAppointment(item.reply);
     case 'sendMessage':
       return cacheMessage(item.reply);
+    case 'logSession':
+      return cacheSessionLog(item.reply);
     case 'updateMe':
       return cacheUser(item.reply);
     case 'putMyProfile':

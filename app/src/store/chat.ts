@@ -25,7 +25,7 @@ export function cacheMessage(message: ChatMessage): void {
   const {threadId} = message;
   changeConversation(threadId, known => withMessages(known, [message]));
   // Fetches a thread that was never opened here, so that it can be read offline.
-  store.dispatch(chatApi.util.prefetch('getConversation', threadId, {}));
+  void store.dispatch(chatApi.util.prefetch('getConversation', threadId, {}));
   store.dispatch(baseApi.util.invalidateTags(['Threads']));
 }
 

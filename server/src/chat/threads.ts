@@ -36,6 +36,7 @@ function threadsOf(db: Db, caller: Caller) {
     .where(own, '=', caller.id)
     .selectAll('pairs')
     .select([
+      'users.id as otherUserId',
       'users.displayName',
       'users.deletedAt',
       'specialistProfiles.photoUrl',
@@ -67,6 +68,7 @@ async function presenterFor(
     id: row.id,
     patientId: row.patientId,
     specialistId: row.specialistId,
+    otherUserId: row.otherUserId,
     otherName: row.deletedAt ? null : row.displayName,
     otherPhotoUrl: row.deletedAt ? null : row.photoUrl,
     lastMessageAt: row.lastMessageAt?.toISOString() ?? null,

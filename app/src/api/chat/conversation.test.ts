@@ -47,3 +47,12 @@ it('never takes a read receipt back', () => {
   const read = withThread(holding(2, 1), {otherReadSeq: 2});
   expect(caughtUp(read, holding(2, 1)).thread.otherReadSeq).toBe(2);
 });
+
+it('drops the words of an account that was deleted', () => {
+  const known = withMessages(holding(), [
+    {seq: 2, senderId: 'ana', text: 'Mine'},
+    {seq: 1, senderId: 'maya', text: 'Theirs'},
+  ] as ChatMessage[]);
+  const {messages} = withThread(known, {otherUserId: 'maya', otherName: null});
+  expect(messages.map(({text}) => text)).toEqual(['Mine', null]);
+});

@@ -45,7 +45,14 @@ export function withThread(
     readSeq: furthest('readSeq'),
     otherReadSeq: furthest('otherReadSeq'),
   };
-  return {thread, messages};
+  if (thread.otherName !== null) return {thread, messages};
+  // What a deleted account wrote is erased on the server, so it goes here too.
+  const erased = messages.map(it =>
+    it.senderId === thread.otherUserId
+      ? {...it, text: null, imageUrl: null}
+      : it,
+  );
+  return {thread, messages: erased};
 }
 
 /** Adds the newest messages. If they do not reach the known ones, those are paged in anew. */

@@ -12,7 +12,7 @@ import {
 import {io, type Socket} from 'socket.io-client';
 import {hasNetwork} from '@/lib/network';
 import {serverAddress} from '@/lib/serverAddress';
-import type {Tag} from '../baseApi';
+import {TAG_TYPES, type Tag} from '../baseApi';
 import {call} from '../call';
 import type {Result} from '../http/types';
 import {signedOut, tokenKeeper} from '../session/TokenKeeper';
@@ -65,6 +65,7 @@ export class LiveLink {
     socket.on('appointment:changed', event =>
       onStale(appointmentTags(event.appointmentId)),
     );
+    socket.on('contact:deleted', () => onStale([...TAG_TYPES]));
     socket.on('message:new', onMessage);
     socket.on('message:read', onReceipt);
     this.socket = socket;

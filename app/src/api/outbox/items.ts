@@ -80,7 +80,10 @@ export function filesOf({files = [], surveyPhotos = []}: OutboxItem): string[] {
 
 /** Its own screen shows how it ended well, so nobody has to dismiss it. */
 export function endsQuietly(item: OutboxItem): boolean {
-  return item.name === 'sendMessage' || Boolean(item.files?.length);
+  return (
+    ['sendMessage', 'logSession'].includes(item.name) ||
+    Boolean(item.files?.length)
+  );
 }
 
 /** Adds fields to a write's body, or to its query where it can have no body. */

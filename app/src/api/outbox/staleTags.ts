@@ -1,4 +1,3 @@
-import {ACCOUNT_STALE_TAGS} from '../account/cacheRules';
 import {INBOX_STALE_TAGS} from '../inbox/cacheRules';
 import {WORKOUT_STALE_TAGS} from '../workouts/cacheRules';
 import type {Tag} from '../baseApi';
@@ -11,7 +10,6 @@ const SURVEY: Tag[] = ['Appointment', 'AppointmentList'];
 
 /** What to read again after each write. A refusal, too, means that the screen was stale. */
 export const STALE_TAGS: Record<ItemName, Tag[]> = {
-  ...ACCOUNT_STALE_TAGS,
   ...INBOX_STALE_TAGS,
   ...WORKOUT_STALE_TAGS,
   updateMe: ['Account'],

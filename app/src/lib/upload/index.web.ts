@@ -6,27 +6,23 @@ import {
   type UploadReply,
 } from './types';
 
-export async function hasFile(uri: string): Promise<boolean> {
-  return uri.startsWith('data:');
-}
-
-// Decoded by hand, as the page's content policy forbids fetching a data: URL.
-function blobOf(dataUrl: string): Blob {
-  const [head = '', base64 = ''] = dataUrl.split(',');
-  const text = atob(base64);
-  const bytes = new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
-  return new Blob([bytes], {type: head.slice('data:'.length).split(';')[0]});
+/** A blob: URL ends with the page that made it. */
+export function hasFile(uri: string): Promise<boolean> {
+  return fetch(uri).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** With XMLHttpRequest, because fetch reports no progress. */
-export function uploadFile({
+export async function uploadFile({
   url,
   headers,
   file,
   onProgress,
 }: Upload): Promise<UploadReply> {
   const body = new FormData();
-  body.append(UPLOAD_FIELD, blobOf(file), UPLOAD_NAME);
+  body.append(UPLOAD_FIELD, await (await fetch(file)).blob(), UPLOAD_NAME);
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const giveUpLater = (): ReturnType<typeof setTimeout> =>

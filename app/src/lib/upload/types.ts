@@ -1,7 +1,7 @@
 export interface Upload {
   url: string;
   headers: Record<string, string>;
-  /** A file:// address on phones, and a data: URL in a browser. */
+  /** A file:// address on phones, and a data: or blob: URL in a browser. */
   file: string;
   /** From 0 to 1. */
   onProgress: (fraction: number) => void;

@@ -13,6 +13,8 @@ export function typedText(item: OutboxItem): string | null | undefined {
       return item.request.body.bio;
     case 'addBlock':
       return item.request.body.label;
+    case 'createExercise':
+      return item.request.body.instructions;
     default:
       return undefined;
   }

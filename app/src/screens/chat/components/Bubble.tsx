@@ -35,7 +35,7 @@ export function Bubble({
       className={classes(
         'mt-1.5 max-w-[80%] gap-1 rounded-2xl px-3 py-2',
         isOwn ? 'self-end rounded-br-md' : 'self-start rounded-bl-md',
-        filled ? 'bg-primary' : 'bg-card',
+        filled ? 'bg-primary' : 'border border-neutral-soft bg-card',
       )}>
       {photo}
       {text ? (

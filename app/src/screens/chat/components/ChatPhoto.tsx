@@ -12,7 +12,7 @@ interface Props {
   onReload?: () => unknown;
 }
 
-/** Of a fixed size, so that the thread stays still as pictures arrive. It opens large. */
+/** Of a fixed height, so that the thread stays still as pictures arrive. It opens large. */
 export function ChatPhoto({uri, onReload}: Props): ReactElement {
   const {t} = useTranslation('chat');
   const [open, setOpen] = useState(false);
@@ -22,10 +22,10 @@ export function ChatPhoto({uri, onReload}: Props): ReactElement {
       <Touchable
         aria-label={t(failed ? 'photo.reload' : 'photo.view')}
         aria-busy={!uri && !failed}
-        className="mt-1 h-40 w-52 items-center justify-center overflow-hidden rounded-xl bg-well"
+        className="mt-1 h-40 min-w-52 items-center justify-center overflow-hidden rounded-xl bg-well"
         onPress={() => (uri ? setOpen(true) : onReload?.())}>
         {uri ? (
-          <Image source={{uri}} className="h-full w-full" />
+          <Image source={{uri}} className="absolute h-full w-full" />
         ) : (
           <Icon icon={failed ? RotateCw : ImageIcon} color="muted" size={26} />
         )}

@@ -2,9 +2,10 @@ import type {ChatThread} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Count, Text, Touchable} from '@/components';
+import {Count, Text, Touchable} from '@/components';
 import {useMe} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
+import {SpecialistAvatar} from '../../specialist/components/SpecialistAvatar';
 import {formatLatest} from '../formatDay';
 import {useUnsent} from '../useUnsent';
 
@@ -42,7 +43,9 @@ export function ThreadRow({thread, brief = false}: Props): ReactElement {
       aria-label={spoken.filter(Boolean).join(', ')}
       className={`min-h-11 flex-row items-center gap-3 ${brief ? 'py-1' : 'py-2.5'}`}
       onPress={() => navigation.navigate('Thread', {threadId})}>
-      {!brief && <Avatar name={name} />}
+      {!brief && (
+        <SpecialistAvatar name={name} photoUrl={thread.otherPhotoUrl} />
+      )}
       <View className="min-w-0 flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="strong" numberOfLines={1} className="shrink">

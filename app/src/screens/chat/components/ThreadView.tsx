@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList, ScrollView, View} from 'react-native';
 import type {Conversation} from '@/api/chat/conversation';
 import {Banner, EmptyState, IconButton, usePageInset} from '@/components';
 import {KeyboardAvoidingView, useKeyboardVisible} from '@/components/keyboard';
@@ -47,11 +47,13 @@ export function ThreadView({conversation}: Props): ReactElement {
     <KeyboardAvoidingView automaticOffset behavior="padding" style={{flex: 1}}>
       <View className="flex-1">
         {rows.length === 0 ? (
-          <EmptyState
-            icon={MessageCircle}
-            title={t('thread.empty')}
-            message={thread.otherName ? t('thread.hint', {name}) : undefined}
-          />
+          <ScrollView>
+            <EmptyState
+              icon={MessageCircle}
+              title={t('thread.empty')}
+              message={thread.otherName ? t('thread.hint', {name}) : undefined}
+            />
+          </ScrollView>
         ) : (
           <FlatList
             ref={list}
