@@ -74,6 +74,7 @@ async function assemble(
   const route = createRouter(http, ctx, sessions.authenticate);
   platformRoutes(route, ctx);
   accountRoutes(route, ctx, sessions);
+  signInLinkRoutes(route, ctx, sessions);
   specialistRoutes(route, ctx);
   diaryRoutes(route, ctx);
   searchRoutes(route, ctx);
@@ -83,7 +84,6 @@ async function assemble(
   chatRoutes(route, ctx);
   notificationRoutes(route, ctx);
   erasureRoutes(route, ctx);
-  await signInLinkRoutes(http, route, ctx, sessions);
   await backOfficeRoutes(http, route, ctx);
   await roomRoutes(http, route, ctx);
   await mediaRoutes(http, route, ctx, [

@@ -1,16 +1,14 @@
-import type {FastifyInstance} from 'fastify';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {requestLink} from './linkRequests';
 import {previewLink, signInByLink} from './linkSignIn';
 import type {Sessions} from './sessions';
 
-export async function signInLinkRoutes(
-  _http: FastifyInstance,
+export function signInLinkRoutes(
   route: Route,
   ctx: Context,
   sessions: Sessions,
-): Promise<void> {
+): void {
   route('requestSignInLink', ({body, request}) =>
     requestLink(ctx, body.email, request.ip),
   );
