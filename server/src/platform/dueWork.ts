@@ -1,3 +1,4 @@
+import {setMaxListeners} from 'node:events';
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import type {Context} from './context';
 
@@ -22,6 +23,7 @@ export async function drain(
 export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
   const stop = new AbortController();
   const {signal} = stop;
+  setMaxListeners(jobs.length, signal);
   const loops = jobs.map(async job => {
     while (!signal.aborted) {
       await drain(ctx, job, signal).catch((err: unknown) =>
