@@ -10,33 +10,11 @@ import {DownloadCard} from './components/DownloadCard';
 import {PlanItemRow} from './components/PlanItemRow';
 import {PlanSummary} from './components/PlanSummary';
 import {WeekTiles} from './components/WeekTiles';
-import {describeDay, describeWorkout, joinParts} from './describe';
+import {describeWorkout} from './describe';
 import {usePlan} from './usePlans';
 import {useStartButton} from './useStartButton';
 import {useToday} from './useToday';
-import {stageOf, workoutOn, type TrackedPlan} from './workoutDays';
-
-interface StartBarProps {
-  plan: TrackedPlan;
-  today: string;
-}
-
-function StartBar({plan, today}: StartBarProps): ReactElement | null {
-  const {t} = useTranslation(['workouts', 'common', 'sync']);
-  const start = useStartButton()(plan, today);
-  const day = workoutOn(plan, today, today);
-  if (!start) return null;
-  return (
-    <ActionBar
-      action={start}
-      title={t('common:today')}
-      detail={joinParts(
-        describeDay(day),
-        day.unsent && t('sync:status.waiting'),
-      )}
-    />
-  );
-}
+import {stageOf} from './workoutDays';
 
 export function PlanScreen({
   route,
@@ -48,6 +26,8 @@ export function PlanScreen({
   const today = useToday();
   const [openItemId, setOpenItemId] = useState<string>();
   const shown = query.currentData;
+  const startButton = useStartButton();
+  const start = isPatient && shown && startButton(shown, today);
   const stage = shown && stageOf(shown, today);
 
   return (
@@ -56,11 +36,7 @@ export function PlanScreen({
       onBack={navigation.goBack}
       banner={<OfflineBanner />}
       onRefresh={query.refetch}
-      footer={
-        isPatient &&
-        shown &&
-        stage === 'running' && <StartBar plan={shown} today={today} />
-      }>
+      footer={start && <ActionBar action={start} />}>
       <QueryState query={query}>
         {plan => (
           <>

@@ -1,10 +1,16 @@
 import type {Plan} from '@physio/contract';
 import type {ReactElement} from 'react';
-import type {UseFormReturn} from 'react-hook-form';
+import {useFormState, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Button, Card, FormChipGroup, Text} from '@/components';
-import type {Option} from '@/components';
+import {
+  Banner,
+  Button,
+  Card,
+  FormChipGroup,
+  Text,
+  type Option,
+} from '@/components';
 import {useRefusal, useWrite} from '@/hooks';
 import {formatDate, formatNumber} from '@/i18n/format';
 import {useOneAtATime} from '../../appointment/useOneAtATime';
@@ -39,6 +45,12 @@ export function RatingStage({
   const {t} = useTranslation('workouts');
   const write = useWrite();
   const refusal = useRefusal(form);
+  const {errors} = useFormState({control: form.control});
+  // On a small screen, the question that was left out may be out of view.
+  const problem =
+    (errors.pain ?? errors.difficulty)
+      ? t('rating.incomplete')
+      : refusal.message;
   const [saving, once] = useOneAtATime<'save'>();
   const skipped = plan.items.filter((_, index) => !isDone(session, index));
   const totalItems = plan.items.length;
@@ -65,9 +77,7 @@ export function RatingStage({
       title={t('rating.title')}
       footer={
         <View className="gap-2">
-          {refusal.message && (
-            <Banner tone="danger" message={refusal.message} />
-          )}
+          {problem && <Banner tone="danger" message={problem} />}
           <Button
             label={t('rating.save')}
             busy={saving !== undefined}

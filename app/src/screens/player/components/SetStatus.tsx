@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Text} from '@/components';
 import {Ring} from '../../workouts/components/Ring';
-import {describeSet, joinParts} from '../../workouts/describe';
+import {describeSet} from '../../workouts/describe';
 import {isDone, type Session} from '../session';
 import {RING_SIZE, TimerRing} from './TimerRing';
 
@@ -21,14 +21,14 @@ export function SetStatus({item, session, onTimerEnd}: Props): ReactElement {
   const {index, timer} = session;
   const setsDone = session.setsDone[index] ?? 0;
   const done = isDone(session, index);
-  const set = t('player.set', {number: setsDone + 1, total: item.sets});
+  const place = {number: setsDone + 1, total: item.sets};
+  const set = t('player.set', place);
 
   function words(): [title: string, detail?: string] {
     if (done) return [t('player.exerciseDone')];
     if (!timer) return [describeSet(item), set];
     if (timer.kind === 'hold') return [t('player.holding'), set];
-    const next = joinParts(set, describeSet(item));
-    return [t('player.resting'), t('player.upNext', {set: next})];
+    return [t('player.resting'), t('player.upNext', place)];
   }
   const [title, detail] = words();
 

@@ -8,9 +8,9 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import Video from 'react-native-video';
 import {EmptyState, IconButton} from '@/components';
 import {useOffline} from '@/hooks';
+import {Video} from '@/lib/playback';
 import {useColors} from '@/themes';
 import {useClip} from '../useClip';
 
@@ -57,7 +57,7 @@ export function ExerciseClip({exercise}: Props): ReactElement {
           repeat
           source={source}
           muted={muted}
-          paused={paused || !focused}
+          paused={paused || !focused || !loaded}
           resizeMode="contain"
           // A silent loop must not stop the user's own music.
           disableFocus={muted}

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Text} from '@/components';
-import {formatDate} from '@/i18n/format';
-import {describeSchedule} from '../describe';
+import {formatDate, formatDateRange} from '@/i18n/format';
+import {describeWeekdays} from '../describe';
 import {stageOf, type TrackedPlan} from '../workoutDays';
 import {ProgressBar} from './ProgressBar';
 
@@ -20,7 +20,7 @@ export function PlanSummary({plan, today, detail}: Props): ReactElement {
   return (
     <View className="gap-2">
       <View className="gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="heading" className="max-w-full">
             {plan.title}
           </Text>
@@ -32,7 +32,10 @@ export function PlanSummary({plan, today, detail}: Props): ReactElement {
           )}
         </View>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}
-        <Text variant="detail">{describeSchedule(plan)}</Text>
+        <Text variant="detail">{describeWeekdays(plan.weekdays)}</Text>
+        <Text variant="detail">
+          {formatDateRange(plan.startDate, plan.endDate)}
+        </Text>
       </View>
       <ProgressBar
         label={t('plan.progress', {title: plan.title})}

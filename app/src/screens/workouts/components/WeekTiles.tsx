@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   addDays,
+  Badge,
   Card,
   clampDay,
   classes,
@@ -18,7 +19,7 @@ import {
 } from '@/components';
 import {Pager} from '@/components/days/Pager';
 import {toneSurfaces} from '@/components/tones';
-import {formatDateRange, formatLongDate, formatWeekday} from '@/i18n/format';
+import {formatDate, formatLongDate, formatWeekday} from '@/i18n/format';
 import {describeDay} from '../describe';
 import {workoutOn, type TrackedPlan} from '../workoutDays';
 import {DAY_TONES} from './DayBadges';
@@ -75,7 +76,7 @@ function Tile({plan, today, date}: Props & {date: string}): ReactElement {
 
 /** One week of a plan at a time, starting on the week nearest to today. */
 export function WeekTiles({plan, today}: Props): ReactElement {
-  const {t} = useTranslation(['workouts', 'common']);
+  const {t} = useTranslation(['workouts', 'common', 'sync']);
   const {startDate, endDate} = plan;
   const [first, setFirst] = useState(() =>
     weekStart(clampDay(today, startDate, plan.archivedOn ?? endDate)),
@@ -84,7 +85,7 @@ export function WeekTiles({plan, today}: Props): ReactElement {
   return (
     <Card role="group" aria-label={t('plan.week')} className="gap-2">
       <Pager
-        title={formatDateRange(first, last)}
+        title={t('plan.weekOf', {date: formatDate(first)})}
         previous={{
           label: t('common:days.previousWeek'),
           disabled: first <= startDate,
@@ -101,6 +102,13 @@ export function WeekTiles({plan, today}: Props): ReactElement {
           <Tile key={date} plan={plan} today={today} date={date} />
         ))}
       </View>
+      {plan.unsentDates?.some(date => date >= first && date <= last) && (
+        <Badge
+          tone="warning"
+          label={t('sync:status.waiting')}
+          className="self-start"
+        />
+      )}
     </Card>
   );
 }

@@ -1,0 +1,1 @@
+export {default as Video} from 'react-native-video';
