@@ -17,7 +17,7 @@ type LogFilter = Pick<SessionLogQuery, 'planId' | 'patientId'>;
 type DateRange = Pick<ScheduleQuery, 'from' | 'to'>;
 
 const SURVEYS_A_PAGE = 3;
-const LOGS_A_PAGE = 10;
+const LOGS_A_PAGE = 7;
 
 export const workoutsApi = baseApi.injectEndpoints({
   endpoints: build => ({

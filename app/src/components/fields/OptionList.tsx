@@ -1,11 +1,11 @@
-import Search from 'lucide-react-native/icons/search';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceRow} from '../choices/ChoiceRow';
 import type {Option, OptionValue} from '../choices/option';
+import {matchesWords} from '../matchesWords';
 import {Text} from '../Text';
-import {TextField} from './TextField';
+import {SearchField} from './SearchField';
 
 // Hundreds of rows would make the sheet slow to open, and nobody scrolls them.
 const MOST_ROWS = 30;
@@ -18,16 +18,6 @@ interface Props<Value extends OptionValue> {
   onChange: (value: Value) => void;
 }
 
-/** Ignores case, accents and the underscores in time zone names. */
-function simplify(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('_', ' ')
-    .trim()
-    .toLowerCase();
-}
-
 export function OptionList<Value extends OptionValue>({
   label,
   options,
@@ -37,9 +27,8 @@ export function OptionList<Value extends OptionValue>({
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const wanted = simplify(query);
   const matches = options.filter(option =>
-    simplify(`${option.label} ${option.detail ?? ''}`).includes(wanted),
+    matchesWords(`${option.label} ${option.detail ?? ''}`, query),
   );
   // The chosen option leads, so that the cut never hides it.
   const shown = searchable
@@ -52,15 +41,7 @@ export function OptionList<Value extends OptionValue>({
   return (
     <>
       {searchable && (
-        <TextField
-          hideLabel
-          label={t('search')}
-          placeholder={t('search')}
-          icon={Search}
-          autoCorrect={false}
-          value={query}
-          onChange={setQuery}
-        />
+        <SearchField label={t('search')} value={query} onChange={setQuery} />
       )}
       <View role="radiogroup" aria-label={label} className="gap-2">
         {shown.map(option => (

@@ -6,8 +6,22 @@ export function photoFolder(): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/photos`;
 }
 
-export async function newPhotoPath(): Promise<string> {
+export async function newPhotoPath(extension = 'jpg'): Promise<string> {
   const folder = photoFolder();
   if (!(await BlobUtil.fs.exists(folder))) await BlobUtil.fs.mkdir(folder);
-  return `${folder}/${uuid()}.jpg`;
+  return `${folder}/${uuid()}.${extension}`;
+}
+
+/** Moves a file that another library made into the folder. Returns its URI. */
+export async function keepFile(
+  uri: string,
+  extension?: string,
+): Promise<string> {
+  const path = await newPhotoPath(extension);
+  await BlobUtil.fs.mv(localPath(uri), path);
+  return `file://${path}`;
+}
+
+export function localPath(uri: string): string {
+  return decodeURI(uri.replace('file://', ''));
 }

@@ -1,6 +1,5 @@
-import BlobUtil from 'react-native-blob-util';
 import {Images, type Image} from 'react-native-nitro-image';
-import {newPhotoPath} from './folder';
+import {keepFile, localPath, newPhotoPath} from './folder';
 import {JPEG_QUALITY, uploadSize} from './size';
 import type {PhotoUri} from './types';
 
@@ -17,12 +16,7 @@ export async function keepPickedFile(
   uri: string,
   mimeType = '',
 ): Promise<PhotoUri> {
-  const source = decodeURI(uri.replace('file://', ''));
   // Decoding a JPEG again would lose its rotation tag on Android.
-  if (/^image\/jpe?g$/.test(mimeType)) {
-    const path = await newPhotoPath();
-    await BlobUtil.fs.mv(source, path);
-    return `file://${path}`;
-  }
-  return keepImage(await Images.loadFromFileAsync(source));
+  if (/^image\/jpe?g$/.test(mimeType)) return keepFile(uri);
+  return keepImage(await Images.loadFromFileAsync(localPath(uri)));
 }

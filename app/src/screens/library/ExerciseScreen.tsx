@@ -1,3 +1,91 @@
-export function ExerciseScreen(): null {
-  return null;
+import type {Exercise} from '@physio/contract';
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Badge,
+  Banner,
+  Card,
+  ErrorState,
+  ListRow,
+  Page,
+  Text,
+  useConfirm,
+} from '@/components';
+import {useMe, useWrite} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {announce} from '@/screens/calendar/announce';
+import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {ExerciseClip} from '@/screens/workouts/components/ExerciseClip';
+import {useExercise} from './useExercise';
+
+export function ExerciseScreen({
+  route,
+  navigation,
+}: ScreenProps<'Exercise'>): ReactElement {
+  const {t} = useTranslation(['plans', 'common', 'sync']);
+  const me = useMe();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const {query, exercise} = useExercise(route.params.exerciseId);
+
+  async function remove({id, title}: Exercise): Promise<void> {
+    const confirmed = await confirm({
+      title: t('remove.title'),
+      message: t('remove.message', {title}),
+      confirmLabel: t('common:remove'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    const summary = t('remove.summary', {title});
+    const outcome = await write('removeExercise', {params: {id}}, {summary});
+    if (announce(outcome, {done: t('remove.done')})) navigation.goBack();
+  }
+
+  return (
+    <Page
+      title={t('exercise.title')}
+      onBack={navigation.goBack}
+      banner={<OfflineBanner />}>
+      <QueryState query={query}>
+        {() =>
+          exercise ? (
+            <>
+              <Card className="gap-3">
+                <ExerciseClip exercise={exercise} />
+                <View className="items-start gap-1.5">
+                  <Text role="heading" aria-level={2} variant="heading">
+                    {exercise.title}
+                  </Text>
+                  <Badge label={t(`common:bodyArea.${exercise.bodyArea}`)} />
+                </View>
+                <Text selectable>{exercise.instructions}</Text>
+              </Card>
+              {exercise.ownerId === null && me.role === 'specialist' && (
+                <Banner message={t('exercise.unreviewed')} />
+              )}
+              {exercise.ownerId === me.id && (
+                <Card padding="rows">
+                  <ListRow
+                    danger
+                    icon={Trash}
+                    label={t('remove.action')}
+                    onPress={() => void remove(exercise)}
+                  />
+                </Card>
+              )}
+            </>
+          ) : (
+            <ErrorState
+              title={t('sync:gone')}
+              message={t('exercise.missing')}
+              onRetry={() => void query.refetch()}
+            />
+          )
+        }
+      </QueryState>
+    </Page>
+  );
 }

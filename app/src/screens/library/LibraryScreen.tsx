@@ -1,3 +1,65 @@
-export function LibraryScreen(): null {
-  return null;
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, IconButton, Page, PageList} from '@/components';
+import type {ScreenProps} from '@/navigation/routes';
+import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
+import {ExerciseRow} from './components/ExerciseRow';
+import {LibraryFilters} from './components/LibraryFilters';
+import {NoExercises} from './components/NoExercises';
+import {useLibrarySearch} from './useLibrarySearch';
+
+const EXERCISE_WRITES = ['createExercise', 'removeExercise'] as const;
+
+export function LibraryScreen({
+  navigation,
+}: ScreenProps<'Library'>): ReactElement {
+  const {t} = useTranslation('plans');
+  const search = useLibrarySearch();
+  return (
+    <Page
+      scroll={false}
+      title={t('library.title')}
+      banner={<OfflineBanner />}
+      actions={
+        <IconButton
+          icon={Plus}
+          label={t('library.add')}
+          onPress={() => navigation.navigate('ExerciseForm')}
+        />
+      }>
+      <PageList
+        data={search.matches}
+        onRefresh={search.query.refetch}
+        ListHeaderComponent={
+          <View className="gap-2">
+            <WaitingWrites names={EXERCISE_WRITES} />
+            <QueryState query={search.query}>
+              {() => (
+                <>
+                  <Card>
+                    <LibraryFilters {...search} />
+                  </Card>
+                  {search.matches.length === 0 && <NoExercises {...search} />}
+                </>
+              )}
+            </QueryState>
+          </View>
+        }
+        renderItem={({item}) => (
+          <ExerciseRow
+            exercise={item}
+            icon={ChevronRight}
+            onPress={() =>
+              navigation.navigate('Exercise', {exerciseId: item.id})
+            }
+          />
+        )}
+      />
+    </Page>
+  );
 }

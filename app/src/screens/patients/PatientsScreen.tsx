@@ -1,3 +1,89 @@
-export function PatientsScreen(): null {
-  return null;
+import {isLowAdherence, type LinkedPatient} from '@physio/contract';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useListPatientsQuery} from '@/api/workouts/queries';
+import {
+  Card,
+  EmptyState,
+  matchesWords,
+  Page,
+  PageList,
+  SearchField,
+  Text,
+} from '@/components';
+import type {ScreenProps} from '@/navigation/routes';
+import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
+import {PLAN_WRITES} from './components/PatientPlans';
+import {PatientRow} from './components/PatientRow';
+
+/** Those who fall behind come first, then those who have a plan. */
+function rank({adherence, activePlans}: LinkedPatient): number {
+  if (isLowAdherence(adherence)) return 0;
+  return activePlans > 0 ? 1 : 2;
+}
+
+export function PatientsScreen({
+  navigation,
+}: ScreenProps<'Patients'>): ReactElement {
+  const {t} = useTranslation('plans');
+  const query = useListPatientsQuery();
+  const [words, setWords] = useState('');
+  const matches = (query.currentData ?? [])
+    .filter(patient => matchesWords(patient.displayName, words))
+    .sort((a, b) => rank(a) - rank(b));
+
+  const search = (
+    <>
+      <Card className="gap-2">
+        <SearchField
+          label={t('patients.search')}
+          value={words}
+          onChange={setWords}
+        />
+        <Text variant="label">{t('patients.legend')}</Text>
+      </Card>
+      {matches.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t('patients.noMatches')}
+          action={{label: t('showAll'), onPress: () => setWords('')}}
+        />
+      )}
+    </>
+  );
+  const nobody = (
+    <EmptyState
+      icon={Users}
+      title={t('patients.empty.title')}
+      message={t('patients.empty.message')}
+    />
+  );
+
+  return (
+    <Page scroll={false} title={t('patients.title')} banner={<OfflineBanner />}>
+      <PageList
+        data={matches}
+        onRefresh={query.refetch}
+        ListHeaderComponent={
+          <View className="gap-2">
+            <WaitingWrites names={PLAN_WRITES} />
+            <QueryState query={query}>
+              {patients => (patients.length > 0 ? search : nobody)}
+            </QueryState>
+          </View>
+        }
+        renderItem={({item}) => (
+          <PatientRow
+            patient={item}
+            onPress={() => navigation.navigate('Patient', {patientId: item.id})}
+          />
+        )}
+      />
+    </Page>
+  );
 }

@@ -1,0 +1,98 @@
+import type {Plan} from '@physio/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useListPatientPlansQuery} from '@/api/workouts/queries';
+import {Button, Card, Text, useConfirm} from '@/components';
+import {useOutbox, useWrite} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
+import {Section} from '@/screens/appointment/components/Section';
+import {announce} from '@/screens/calendar/announce';
+import {Disclosure} from '@/screens/calendar/components/Disclosure';
+import {QueryState} from '@/screens/sync/components/QueryState';
+import {WriteCard} from '@/screens/sync/components/WriteCard';
+import {PlanSummary} from '@/screens/workouts/components/PlanSummary';
+
+export const PLAN_WRITES = ['createPlan', 'archivePlan'] as const;
+
+interface Props {
+  patientId: string;
+  today: string;
+}
+
+export function PatientPlans({patientId, today}: Props): ReactElement {
+  const {t} = useTranslation('plans');
+  const navigation = useAppNavigation();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const query = useListPatientPlansQuery(patientId);
+  const plans = query.currentData ?? [];
+  const active = plans.filter(plan => plan.status === 'active');
+  const earlier = plans.filter(plan => plan.status !== 'active');
+  const unsent = useOutbox({names: PLAN_WRITES}).filter(item =>
+    item.name === 'createPlan'
+      ? item.request.body.patientId === patientId
+      : plans.some(plan => plan.id === item.request.params.id),
+  );
+
+  async function archive({id, title}: Plan): Promise<void> {
+    const confirmed = await confirm({
+      title: t('archive.title'),
+      message: t('archive.message', {title}),
+      confirmLabel: t('archive.action'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    const outcome = await write(
+      'archivePlan',
+      {params: {id}, body: {status: 'archived'}},
+      {summary: t('archive.summary', {title})},
+    );
+    announce(outcome, {done: t('archive.done')});
+  }
+
+  const show = (plan: Plan): ReactElement => (
+    <View key={plan.id}>
+      <Card
+        surface="well"
+        onPress={() => navigation.navigate('Plan', {planId: plan.id})}>
+        <PlanSummary plan={plan} today={today} />
+      </Card>
+      {plan.status !== 'archived' && (
+        <Button
+          variant="ghost"
+          icon={Archive}
+          label={t('archive.action')}
+          aria-label={t('archive.summary', {title: plan.title})}
+          className="-mb-1.5 self-end"
+          onPress={() => void archive(plan)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      {unsent.map(item => (
+        <WriteCard key={item.clientId} item={item} />
+      ))}
+      <Section title={t('patient.plans')}>
+        <QueryState query={query}>
+          {() =>
+            active.length > 0 ? (
+              active.map(show)
+            ) : (
+              <Text variant="detail">{t('patient.noPlans')}</Text>
+            )
+          }
+        </QueryState>
+      </Section>
+      {earlier.length > 0 && (
+        <Disclosure title={t('patient.earlierPlans', {count: earlier.length})}>
+          {earlier.map(show)}
+        </Disclosure>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,175 @@
+import fs from 'node:fs/promises';
+import type {Page} from '@playwright/test';
+import {assignPlan, logFor, sample} from '../server/test/support/workouts';
+import {button} from './steps/finding';
+import {doWorkout, expectClipPlaying} from './steps/workout';
+import {press, sheet, tab} from './support/diary';
+import {expect, test} from './support/fixtures';
+
+const VISIT = '2027-01-20T10:00:00Z';
+
+const region = (page: Page, name: string) =>
+  page.getByRole('region', {name, exact: true});
+const field = (within, name: string) =>
+  within.getByRole('textbox', {name, exact: true});
+
+async function addExercise(page: Page, area: string, title: string) {
+  await press(page, 'Add an exercise');
+  const library = sheet(page, 'Add an exercise');
+  await library.getByRole('radio', {name: area, exact: true}).click();
+  await press(library, new RegExp(`^${title}`));
+  await expect(library).toBeHidden();
+  const item = page.getByRole('group', {name: title});
+  await field(item, 'Sets').fill('1');
+  await field(item, 'Rest (s)').fill('0');
+  return item;
+}
+
+async function chooseVideo(page: Page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, /^Choose (a|another) video$/);
+  await (await chooser).setFiles(file);
+}
+
+test('check 8: a plan from the builder is played, and the specialist sees 3/3 and pain 3', async ({
+  open,
+  people,
+}) => {
+  const [maya, ana] = await Promise.all([
+    people.specialist(),
+    people.patient(),
+  ]);
+  await ana.bookAndPay(maya, VISIT);
+  const page = await open(maya);
+  await tab(page, 'Patients').click();
+  const row = button(page, /^Ana Silva/);
+  await expect(row.getByRole('img', {name: 'Nothing scheduled'})).toHaveText(
+    '–',
+  );
+  await row.click();
+  await expect(region(page, 'Injury surveys')).toContainText('Twisted it');
+
+  await press(page, 'New plan');
+  await press(page, 'Assign plan');
+  await expect(page.getByText('Add at least one exercise')).toBeVisible();
+  await field(page, 'Title').fill('Knee strength');
+  await addExercise(page, 'Knee', 'Supported mini squat');
+  await addExercise(page, 'Knee', 'Seated knee extension');
+  const bridge = await addExercise(page, 'Hip', 'Bridge');
+  await bridge.getByRole('radio', {name: 'Hold'}).click();
+  await field(bridge, 'Hold (s)').fill('0');
+  await expect(bridge.getByRole('alert')).toContainText('from 1 to 600');
+  await field(bridge, 'Hold (s)').fill('1');
+  await press(page, 'Move Bridge up');
+  await press(page, 'Assign plan');
+  await expect(region(page, 'Plans')).toContainText('Knee strength');
+  expect((await ana.ok('listPlans')).items).toMatchObject([
+    {
+      startDate: '2027-01-06',
+      items: [
+        {
+          exercise: {title: 'Supported mini squat'},
+          sets: 1,
+          reps: 10,
+          holdSec: null,
+        },
+        {exercise: {title: 'Bridge'}, reps: null, holdSec: 1, restSec: 0},
+        {exercise: {title: 'Seated knee extension'}},
+      ],
+    },
+  ]);
+
+  await doWorkout(await open(ana), {pain: 3, difficulty: 2});
+  await expect(region(page, 'Session logs')).toContainText('3/3 done');
+  await expect(region(page, 'Session logs')).toContainText('Pain 3 of 10');
+  await expect(page.getByRole('img', {name: 'Adherence 100%'})).toBeVisible();
+});
+
+test('a patient who falls behind is flagged, and their plan is replaced offline', async ({
+  open,
+  people,
+}) => {
+  const [maya, ana] = await Promise.all([
+    people.specialist(),
+    people.patient(),
+  ]);
+  await ana.bookAndPay(maya, VISIT);
+  const plan = await assignPlan(maya, ana, {startDate: '2027-01-01'});
+  await ana.ok('logSession', {
+    body: logFor(plan, {date: '2027-01-02', pain: 4}),
+  });
+  await ana.ok('logSession', {
+    body: logFor(plan, {date: '2027-01-04', pain: 7}),
+  });
+  const page = await open(maya);
+  await tab(page, 'Patients').click();
+  await press(page, /^Ana Silva.*Below 50%.*Adherence 40%/);
+  await expect(region(page, 'Pain trend')).toContainText(
+    'From 4 on Sat 2 Jan to 7 on Mon 4 Jan',
+  );
+  await press(page, 'Archive Knee strength');
+  await press(sheet(page, 'Archive this plan?'), 'Archive');
+  await expect(button(page, '1 earlier plan')).toBeVisible();
+
+  await press(page, 'New plan');
+  await field(page, 'Title').fill('Gentler');
+  await addExercise(page, 'Knee', 'Supported mini squat');
+  await page.context().setOffline(true);
+  await press(page, 'Assign plan');
+  await expect(
+    page.getByRole('group', {name: 'Assign Gentler to Ana Silva'}),
+  ).toContainText('Not sent yet');
+  await page.context().setOffline(false);
+  await expect(region(page, 'Plans')).toContainText('Gentler');
+  expect((await ana.ok('listPlans')).items).toMatchObject([
+    {title: 'Gentler', status: 'active'},
+    {status: 'archived'},
+  ]);
+});
+
+test('an own video is uploaded after a failure, gets a thumbnail and plays', async ({
+  open,
+  people,
+}, testInfo) => {
+  const maya = await people.specialist();
+  const page = await open(maya);
+  await tab(page, 'Library').click();
+  await press(page, 'Add your own exercise');
+  await field(page, 'Title').fill('Wall slide');
+  await field(page, 'Instructions').fill('Slide down slowly.');
+  await press(page, /^Body area/);
+  await sheet(page, 'Body area').getByRole('radio', {name: 'Knee'}).click();
+  await press(page, 'Save exercise');
+  await expect(page.getByText('Add a video that shows')).toBeVisible();
+
+  const tooLarge = testInfo.outputPath('long.mp4');
+  await fs.writeFile(tooLarge, '');
+  await fs.truncate(tooLarge, 201 * 1024 * 1024);
+  await chooseVideo(page, tooLarge);
+  await expect(
+    page.getByText(/201.0 MB, and the limit is 200 MB/),
+  ).toBeVisible();
+  await fs.rm(tooLarge);
+  await chooseVideo(page, {
+    name: 'slide.mp4',
+    mimeType: 'video/mp4',
+    buffer: sample('located.mp4'),
+  });
+  await expect(page.getByLabel('A frame of the video')).toBeVisible();
+
+  await page.route('**/media?*', route => route.abort());
+  await press(page, 'Save exercise');
+  await press(page, 'Try again: New exercise: Wall slide');
+  await page.unroute('**/media?*');
+  await field(page, 'Search exercises').fill('knee wall');
+  await press(page, /^Wall slide.*Your own/);
+  await expectClipPlaying(page);
+  const {items} = await maya.ok('listExercises', {query: {bodyArea: 'knee'}});
+  expect(items.filter(({ownerId}) => ownerId)).toMatchObject([
+    {title: 'Wall slide', thumbnailUrl: expect.stringMatching(/^\/media\//)},
+  ]);
+
+  await press(page, 'Remove from library');
+  await press(sheet(page, 'Remove this exercise?'), 'Remove');
+  await expect(page.getByText('No exercise matches')).toBeVisible();
+});
