@@ -124,7 +124,7 @@ test('messages written offline arrive once and in order, and history catches up'
   await page.goto('about:blank');
   await page.context().setOffline(false);
   await page.goto(`${world.url}/app/`);
-  await openThread(page, /^Maya Okafor, Not sent: Offline two/);
+  await openThread(page, /^Maya Okafor.*Not sent: Offline two/);
   await expect(bubbles(page)).toContainText([
     'Offline two',
     'Offline one',
