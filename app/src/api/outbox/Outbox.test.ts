@@ -209,6 +209,20 @@ describe('waiting writes', () => {
     expect(await disk.getAllKeys()).toEqual([]);
   });
 
+  it('of an unknown format are left alone until sign-out', async () => {
+    await disk.setItem(
+      'ana/1',
+      JSON.stringify({format: 99, item: booking('A')}),
+    );
+    await disk.setItem('ana/2', '{cut short');
+    const {outbox, states} = await start('ana');
+    expect(states()).toEqual([]);
+    expect(await disk.getAllKeys()).toHaveLength(2);
+
+    await outbox.wipe();
+    expect(await disk.getAllKeys()).toEqual([]);
+  });
+
   it('leave no trace when their answer comes after sign-out', async () => {
     const {outbox, deliver, onSettled, states} = await start();
     deliver.mockImplementation(async () => {

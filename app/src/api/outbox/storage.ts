@@ -6,6 +6,19 @@ import type {OutboxItem} from './types';
 // One row an item, so that two browser tabs never overwrite each other's writes.
 const rows = createAsyncStorage('outbox');
 
+/** Raise it when an item changes shape, and convert the older ones in `itemIn`. */
+const FORMAT = 1;
+
+/** Undefined for a row that this version of the app cannot read. */
+function itemIn(text: string | null): OutboxItem | undefined {
+  try {
+    const row = JSON.parse(text ?? '') as {format: unknown; item: OutboxItem};
+    return row.format === FORMAT ? row.item : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 function keyOf(userId: string, item: OutboxItem): string {
   return `${userId}/${item.clientId}`;
 }
@@ -16,21 +29,28 @@ async function removeRow(key: string, item: OutboxItem): Promise<void> {
 }
 
 export function saveItem(userId: string, item: OutboxItem): Promise<void> {
-  return rows.setItem(keyOf(userId, item), JSON.stringify(item));
+  return rows.setItem(
+    keyOf(userId, item),
+    JSON.stringify({format: FORMAT, item}),
+  );
 }
 
 export function removeItem(userId: string, item: OutboxItem): Promise<void> {
   return removeRow(keyOf(userId, item), item);
 }
 
-/** Returns one user's items in order, and erases everyone else's. */
+/**
+ * Returns one user's items in order, and erases everyone else's. A row of an
+ * unknown format waits for a version that reads it, until sign-out.
+ */
 export async function keepOnly(userId: string | null): Promise<OutboxItem[]> {
   const kept: OutboxItem[] = [];
   const stored = await rows.getMany(await rows.getAllKeys());
   for (const [key, text] of Object.entries(stored)) {
-    if (text === null) continue;
-    const item = JSON.parse(text) as OutboxItem;
-    if (userId !== null && key === keyOf(userId, item)) kept.push(item);
+    const item = itemIn(text);
+    if (!item) {
+      if (userId === null) await rows.removeItem(key);
+    } else if (userId !== null && key === keyOf(userId, item)) kept.push(item);
     else await removeRow(key, item);
   }
   return kept.sort((a, b) => a.position - b.position);
