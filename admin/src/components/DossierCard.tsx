@@ -22,7 +22,8 @@ export function DossierCard({
   const facts = [
     ['email', dossier.email],
     ['npi', dossier.npi],
-    ['address', [dossier.address, dossier.city].filter(Boolean).join(' • ')],
+    ['address', dossier.address],
+    ['city', dossier.city],
     ['modes', dossier.modes.map(mode => t(`common:mode.${mode}`)).join(' • ')],
     ['joined', formatDateTime(dossier.createdAt)],
     ['bio', dossier.bio],

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 interface Props<Item> {
   query: {
+    data?: {pages: Page<Item>[]};
     currentData?: {pages: Page<Item>[]};
     error?: {message?: string};
     isFetching: boolean;
@@ -21,8 +22,10 @@ export function PagedList<Item extends {id: string | number}>({
   children,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation(['office', 'common']);
-  const {currentData, error, isFetching, hasNextPage} = query;
-  const items = currentData?.pages.flatMap(page => page.items) ?? [];
+  const {data, currentData, error, isFetching, hasNextPage} = query;
+  // The last results stay while a new search loads, and so does an open dialog.
+  const shown = isFetching ? data : currentData;
+  const items = shown?.pages.flatMap(page => page.items) ?? [];
   return (
     <>
       {items.map(item => (

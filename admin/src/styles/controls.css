@@ -11,6 +11,12 @@ select {
   font-size: 1rem;
 }
 
+/* Keeps the arrow off the rounded edge. */
+select {
+  padding-right: 4px;
+  border-right: 12px solid transparent;
+}
+
 button {
   color: var(--accent-text);
   background: var(--tint);
@@ -79,6 +85,7 @@ button:disabled {
 }
 
 .field-error {
+  margin-top: 4px;
   color: var(--danger);
   font-size: 0.875rem;
 }

@@ -24,10 +24,6 @@
   margin: 0;
 }
 
-html {
-  scrollbar-gutter: stable;
-}
-
 body {
   min-height: 100vh;
   background: var(--gradient);

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useGetPasswordStatusQuery} from '@/api/account/queries';
-import {Banner, Card, Page, Text} from '@/components';
+import {Banner, Page} from '@/components';
 import {useOffline} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {MailMeALink} from '../account/components/MailMeALink';
-import {QueryState} from '../sync/components/QueryState';
+import {ProofCards} from '../account/components/ProofCards';
 import {DeletionForm} from './components/DeletionForm';
 import {Effects} from './components/Effects';
 
@@ -13,7 +11,6 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const {t} = useTranslation('erasure');
-  const query = useGetPasswordStatusQuery();
   const offline = useOffline();
   return (
     <Page
@@ -21,31 +18,15 @@ export function DeleteAccountScreen({
       onBack={() => navigation.goBack()}
       banner={offline && <Banner tone="warning" message={t('offline')} />}>
       <Effects />
-      <QueryState query={query}>
-        {({hasPassword, provenByLink}) => (
-          <>
-            <Card className="gap-3">
-              {hasPassword || provenByLink ? (
-                <DeletionForm
-                  asksPassword={!provenByLink}
-                  disabled={offline}
-                  onRefused={() => void query.refetch()}
-                />
-              ) : (
-                <>
-                  <Text>{t('needsLink')}</Text>
-                  <MailMeALink />
-                </>
-              )}
-            </Card>
-            {hasPassword && !provenByLink && (
-              <Card>
-                <MailMeALink prompt={t('forgotten')} />
-              </Card>
-            )}
-          </>
+      <ProofCards noPassword={t('needsLink')}>
+        {(asksPassword, recheck) => (
+          <DeletionForm
+            asksPassword={asksPassword}
+            disabled={offline}
+            onRefused={recheck}
+          />
         )}
-      </QueryState>
+      </ProofCards>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {credentials, deletionInput} from '@physio/contract';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {call} from '@/api';
@@ -22,7 +22,6 @@ const withPassword = deletionInput.extend({
 interface Props {
   asksPassword: boolean;
   disabled: boolean;
-  /** A sign-in link's proof may have run out since the screen opened. */
   onRefused: () => void;
 }
 
@@ -39,6 +38,7 @@ export function DeletionForm({
     defaultValues: {currentPassword: ''},
   });
   const refusal = useRefusal(form);
+  const [busy, setBusy] = useState(false);
 
   const submit = form.handleSubmit(async body => {
     const agreed = await confirm({
@@ -49,9 +49,11 @@ export function DeletionForm({
       danger: true,
     });
     if (!agreed) return;
+    setBusy(true);
     // Never queued: it would store the password, and could strike days later.
     const {error} = await call('deleteAccount', {body});
     if (error) {
+      setBusy(false);
       refusal.show(error);
       return onRefused();
     }
@@ -77,7 +79,7 @@ export function DeletionForm({
         variant="danger"
         label={t('action')}
         disabled={disabled}
-        busy={form.formState.isSubmitting}
+        busy={busy}
         onPress={() => void submit()}
       />
     </>

@@ -1,0 +1,97 @@
+import type {Page} from '@playwright/test';
+import {uploadPicture} from '../server/test/support/files';
+import {completedVisit} from '../server/test/support/linkedPair';
+import {PROFILE} from '../server/test/support/people';
+import {button, openSearch, shownText} from './steps/finding';
+import {expect, PASSWORD, test} from './support/fixtures';
+
+async function signIn(office: Page, {email}) {
+  await office.getByLabel('E-mail address').fill(email);
+  await office.getByLabel('Password').fill(PASSWORD);
+  await button(office, 'Sign in').click();
+}
+
+const DESK = {viewport: {width: 1100, height: 800}};
+
+test('an admin verifies a specialist into Search, and hides a review from the rating', async ({
+  open,
+  people,
+  world,
+}) => {
+  const [admin, ana] = [await people.admin(), await people.patient()];
+  const bio = '<b>Knees</b> & <img src=x onerror=alert(1)>';
+  const maya = await people.specialist({verified: false, subscribed: false});
+  const profile = {...PROFILE, bio, photoId: (await uploadPicture(maya)).id};
+  await maya.ok('putMyProfile', {body: profile});
+  const office = await open(null, DESK);
+  await office.goto(`${world.url}/backoffice`);
+  await signIn(office, ana);
+  await expect(office.getByRole('alert')).toContainText(
+    "not an admin's account",
+  );
+  await signIn(office, admin);
+
+  const dossier = office.getByRole('article', {
+    name: 'Maya Okafor',
+    exact: true,
+  });
+  await expect(dossier).toContainText(bio);
+  await expect(dossier.getByRole('img')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+  await dossier.getByLabel('Subscription').selectOption('Active');
+  await expect(dossier.getByLabel('Subscription')).toHaveValue('active');
+  expect((await ana.ok('searchSpecialists')).items).toEqual([]);
+
+  await maya.ok('putMyProfile', {body: {...PROFILE, npi: '1234567893'}});
+  await button(office, 'Verify').click();
+  await expect(office.getByRole('alert')).toContainText(
+    'has changed since you looked',
+  );
+  await expect(dossier).toContainText('1234567893');
+  await button(office, 'Verify').click();
+  await expect(office.getByText('No one is waiting')).toBeVisible();
+
+  // The hours that pass also end the admin's access token.
+  for (const [start, stars, text] of [
+    ['12:00', 5, 'Kind'],
+    ['16:00', 1, 'Rude words'],
+  ]) {
+    const {id} = await completedVisit(world, ana, maya, {}, start);
+    await ana.ok('createReview', {body: {appointmentId: id, stars, text}});
+  }
+  const phone = await open(ana);
+  await openSearch(phone);
+  await expect(button(phone, /^Maya Okafor/)).toContainText('3.0 • 2 reviews');
+
+  await office.getByRole('radio', {name: 'Verified'}).check();
+  await dossier.getByRole('link', {name: '3.0 • 2 reviews'}).click();
+  const rude = office.getByRole('article').filter({hasText: 'Rude words'});
+  await rude.getByRole('button', {name: 'Hide'}).click();
+  await expect(rude.getByRole('button', {name: 'Restore'})).toBeVisible();
+  await button(phone, /^Maya Okafor/).click();
+  await expect(shownText(phone, '5.0 • 1 review')).toBeVisible();
+
+  const visit = await ana.bookAndPay(maya, '2027-01-11T10:00:00Z');
+  await office.getByRole('link', {name: 'Specialists'}).click();
+  await office.getByRole('radio', {name: 'All'}).check();
+  await office.getByRole('searchbox').fill('okafor');
+  await button(office, 'Reject').click();
+  const question = office.getByRole('dialog', {name: 'Reject Maya Okafor?'});
+  await expect(question).toContainText('cancelled and refunded');
+  await question.getByRole('button', {name: 'Reject'}).click();
+  await expect(dossier).toContainText('Rejected');
+  expect((await ana.appointment(visit)).paymentStatus).toBe('refunded');
+
+  await office.getByRole('link', {name: 'Record'}).click();
+  await office.reload();
+  await expect(office.getByRole('article').getByRole('heading')).toHaveText([
+    'Rejected Maya Okafor',
+    'Hid a review of Maya Okafor',
+    'Verified Maya Okafor',
+    'Activated the subscription of Maya Okafor',
+  ]);
+  await button(office, 'Sign out').click();
+  await expect(button(office, 'Sign in')).toBeVisible();
+});
