@@ -6,6 +6,8 @@ const untranspiled = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
+  '@sayem314',
   '@reduxjs',
   '@hookform',
   'react-native',
@@ -16,18 +18,36 @@ const untranspiled = [
   'standard-navigation',
 ];
 
-module.exports = {
+const shared = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/jest'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  id: 'physio-booking',
+  transform: {
+    // The first pattern replaces the preset's own.
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/jest/transform.js',
+    '\\.mjs$': '<rootDir>/jest/transform.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+};
+
+module.exports = {
+  projects: [
+    {...shared, displayName: 'ios'},
+    {
+      ...shared,
+      displayName: 'android',
+      // Resolves each module to its Android file, React Native's own too.
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: ['<rootDir>/jest/screens.test.tsx'],
+    },
+  ],
   // A cold Babel cache makes a file's first render slow.
   testTimeout: 30_000,
 };

@@ -66,9 +66,8 @@ test('the join button opens on time, and frames flow both ways through a rejoin 
   await travelTo('2027-01-11T09:45:00Z');
   const app = await open(ana, DEVICES);
   await press(app, 'Details');
-  await expect(
-    app.getByRole('button', {name: 'Video call opens Mon 11 Jan, 09:50'}),
-  ).toBeDisabled();
+  await press(app, 'Video call opens Mon 11 Jan, 09:50');
+  await expect(app.getByText('from 10 minutes before its start')).toBeVisible();
   world.clock.set('2027-01-11T09:50:00Z');
   await app.clock.fastForward('05:01');
 
@@ -121,12 +120,12 @@ test('the call page says what to do about a denied camera, no route and a closed
   });
   await patient.context().grantPermissions(['microphone']);
   await press(patient, 'Join without camera');
-  await openRoom(open, maya, visit, DEVICES);
+  const specialist = await openRoom(open, maya, visit, DEVICES);
   await expect(patient.getByText('Connecting to Maya Okafor')).toBeVisible();
+  await specialist.clock.fastForward('00:09');
   await patient.clock.fastForward('00:20');
-  await expect(patient.getByRole('alert')).toContainText(
-    'no STUN or TURN server',
-  );
+  for (const page of [patient, specialist])
+    await expect(page.getByRole('alert')).toContainText('no STUN or TURN');
 
   await maya.change(visit, {status: 'cancelled'});
   await press(patient, 'Try again');

@@ -22,7 +22,7 @@ export function CallView({state}: {state: CallState}): ReactElement {
           </View>
         )}
         {ownStream && own.camera && (
-          <View className="absolute bottom-2 right-2 aspect-[3/4] w-1/4 overflow-hidden rounded-xl bg-card">
+          <View className="absolute bottom-2 right-2 aspect-[3/4] w-1/4 max-w-32 overflow-hidden rounded-xl bg-card">
             <Picture own stream={ownStream} label={t('you')} />
           </View>
         )}

@@ -22,12 +22,10 @@ export class Handshake {
   private readonly greeter: ReturnType<typeof setInterval>;
 
   constructor(private readonly options: Options) {
-    const greet = (): void => {
-      if (!this.peer) options.send({kind: 'hello'});
-    };
-    this.greeter = setInterval(greet, HELLO_EVERY_MS);
+    this.greeter = setInterval(() => {
+      if (!this.peer) this.wait();
+    }, HELLO_EVERY_MS);
     this.wait();
-    greet();
   }
 
   hear(signal: RoomSignal, from: string): void {
@@ -54,9 +52,12 @@ export class Handshake {
     }
   }
 
-  /** A tab that was replaced may leave after its successor has arrived. */
   otherLeft(from: string): void {
-    if (this.peer?.options.from === from) this.wait();
+    // A tab that was replaced may leave after its successor has arrived.
+    if (this.peer?.options.from !== from) return;
+    // The other page gave up first. Both people need to hear why.
+    if (this.peer.isStuck) this.options.onFailed();
+    else this.wait();
   }
 
   close(): void {
@@ -73,6 +74,7 @@ export class Handshake {
   private wait(): void {
     this.hangUp();
     this.options.show({stage: 'waiting'});
+    this.options.send({kind: 'hello'});
   }
 
   private connect(from: string, attempt: number): Peer {
@@ -90,6 +92,7 @@ export class Handshake {
         send({kind: 'devices', ...devices()});
       },
       onInterrupted: () => show({stage: 'reconnecting'}),
+      onLost: () => this.wait(),
       onFailed,
     });
     return this.peer;

@@ -1,6 +1,7 @@
 import type {RoomSignal} from '@physio/contract';
 
 const PATIENCE_MS = 20_000;
+const SLOW_MS = 8000;
 
 export type Candidate = Extract<RoomSignal, {kind: 'candidate'}>;
 
@@ -13,6 +14,8 @@ interface Options {
   send(signal: RoomSignal): void;
   onConnected(stream: MediaStream): void;
   onInterrupted(): void;
+  /** It was connected, and is not coming back. */
+  onLost(): void;
   onFailed(): void;
 }
 
@@ -20,6 +23,8 @@ interface Options {
 export class Peer {
   private readonly connection: RTCPeerConnection;
   private readonly deadline: ReturnType<typeof setTimeout>;
+  private readonly startedAt = performance.now();
+  private hasConnected = false;
 
   constructor(readonly options: Options) {
     const {iceServers, stream, attempt, send} = options;
@@ -35,14 +40,20 @@ export class Peer {
     };
     connection.onconnectionstatechange = () => {
       const state = connection.connectionState;
-      if (state === 'failed') options.onFailed();
+      if (state === 'failed' && this.hasConnected) options.onLost();
+      else if (state === 'failed') options.onFailed();
       if (state === 'disconnected') options.onInterrupted();
       if (state !== 'connected') return;
+      this.hasConnected = true;
       clearTimeout(this.deadline);
       options.onConnected(received);
     };
     // With no candidates at all, a connection never reports that it failed.
     this.deadline = setTimeout(options.onFailed, PATIENCE_MS);
+  }
+
+  get isStuck(): boolean {
+    return !this.hasConnected && performance.now() - this.startedAt > SLOW_MS;
   }
 
   get takesCandidates(): boolean {

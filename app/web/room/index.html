@@ -11,7 +11,7 @@
   </head>
   <body>
     <noscript>The video call needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root" style="max-width: 56rem"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -48,11 +48,11 @@ export function AppointmentScreen({
     if (!visit || !layout) return undefined;
     if (layout.main) return buttonFor(layout.main, visit);
     if (!visit.roomOpensAt) return undefined;
+    // Not dimmed, so that the time is readable. A press gets the server's reason.
     return {
       ...buttonFor('join', visit),
       label: t('action.joinFrom', {when: formatStart(visit.roomOpensAt)}),
       variant: 'neutral',
-      disabled: true,
     };
   }
 
@@ -65,16 +65,16 @@ export function AppointmentScreen({
           ))}
           <StandingNotice appointment={appointment} viewer={viewer} />
           <VisitCard appointment={appointment} viewer={viewer}>
-            <ActionButtons
-              actions={layout?.others ?? []}
-              buttonFor={action => buttonFor(action, appointment)}
-            />
             <MessageButton
               otherUserId={
                 viewer === 'patient'
                   ? appointment.specialistId
                   : appointment.patientId
               }
+            />
+            <ActionButtons
+              actions={layout?.others ?? []}
+              buttonFor={action => buttonFor(action, appointment)}
             />
           </VisitCard>
           <SurveyCard survey={appointment.survey} viewer={viewer}>

@@ -38,6 +38,9 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
           practiceTimeNote(start, visit.practiceOffsetMin),
           t('next.line', {name, place}),
         ]}>
+        {visit.actions.includes('join') && (
+          <Button {...buttonFor('join', visit)} />
+        )}
         {visit.actions.includes('reschedule') && unsent.length === 0 && (
           <Button variant="tinted" {...buttonFor('reschedule', visit)} />
         )}
