@@ -60,7 +60,7 @@ test('check 11: a reminder pops up 24 hours before the visit and is in the inbox
   expect(await popUps(page)).toEqual([first]);
 
   await button(page, 'Inbox, 2 unread').click();
-  await expect(button(page, /^Reminder: 24 hours to go/)).toContainText(
+  await expect(button(page, /^Appointment reminder/)).toContainText(
     'Maya Okafor • Mon 11 Jan, 10:00',
   );
   await page.evaluate(() =>

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useListNotificationsInfiniteQuery} from '@/api/inbox/queries';
 import {
   dayOf,
@@ -86,7 +87,9 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
         open={showsReviews}
         title={t('reviews')}
         onClose={() => setShowsReviews(false)}>
-        <Reviews specialistId={me.id} />
+        <View className="-mx-3.5 -mt-3.5">
+          <Reviews specialistId={me.id} />
+        </View>
       </Sheet>
     </Page>
   );

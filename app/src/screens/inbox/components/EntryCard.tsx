@@ -59,7 +59,7 @@ export const EntryCard = memo(function EntryCard({
             start: start ? formatDateTime(start) : '',
           })}
         </Text>
-        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           <Text variant="caption">
             {dayOf(sentAt) === today
               ? t('sentToday', {time: formatTime(sentAt)})
