@@ -42,7 +42,7 @@ export class Downloads {
   async save(paths: readonly string[]): Promise<boolean> {
     const {owner} = this;
     if (!owner) return false;
-    const results = paths.map(path => {
+    const results = paths.map(async path => {
       if (this.videos.get()[path] !== undefined) return true;
       this.note(path, 0);
       return (this.queue = this.queue.then(() => this.saveOne(owner, path)));

@@ -1,7 +1,7 @@
-import type {PlanItem, PlanSchedule} from '@physio/contract';
+import type {PlanItem} from '@physio/contract';
 import {WEEKDAYS} from '@/components';
 import {i18n} from '@/i18n';
-import {formatDateRange, formatDuration, formatWeekday} from '@/i18n/format';
+import {formatDuration, formatWeekday} from '@/i18n/format';
 import type {WorkoutDay} from './workoutDays';
 
 export type Dose = Pick<PlanItem, 'sets' | 'restSec'> &
@@ -54,16 +54,6 @@ export function describeWeekdays(weekdays: readonly number[]): string {
   return days.length === WEEKDAYS.length
     ? i18n.t('workouts:everyDay')
     : days.map(day => formatWeekday(day, 'short')).join(', ');
-}
-
-/** "Mon, Wed, Fri • Mon 11 Jan – Fri 5 Feb" */
-export function describeSchedule(
-  plan: Pick<PlanSchedule, 'weekdays' | 'startDate' | 'endDate'>,
-): string {
-  return joinParts(
-    describeWeekdays(plan.weekdays),
-    formatDateRange(plan.startDate, plan.endDate),
-  );
 }
 
 /** "Done", "2 of 3 done" or "Missed" */
