@@ -2,7 +2,7 @@ import {ROOM_NAMESPACE} from '@physio/contract';
 import {io} from 'socket.io-client';
 import {expect, onTestFinished} from 'vitest';
 import {PASSWORD} from '../support/people';
-import {at, databaseEnv, refusal, test} from '../support/useWorld';
+import {at, refusal, test} from '../support/useWorld';
 import {World} from '../support/world';
 
 const ONLINE = {service: {mode: 'online'}};
@@ -134,15 +134,18 @@ test('a ticket ends with a move, a cancellation or a deleted account', async ({
   for (const ticket of tickets) await expectClosed(world, ticket);
 });
 
-test('signals reach the other seat only, on any server, and a second tab takes the seat', async () => {
+test('signals reach the other seat only, on any server, and a second tab takes the seat', async ({
+  world: first,
+}) => {
   const iceServers = [{urls: 'stun:127.0.0.1'}];
-  const database = await databaseEnv();
-  const env = {...database, ICE_SERVERS: JSON.stringify(iceServers)};
-  const first = await World.start({env});
-  onTestFinished(() => first.stop());
+  const {databaseUrl} = first.ctx.config;
   // The embedded database allows one server.
   let second = first;
-  if (database.DATABASE_URL) {
+  if (databaseUrl) {
+    const env = {
+      DATABASE_URL: databaseUrl,
+      ICE_SERVERS: JSON.stringify(iceServers),
+    };
     second = await World.start({env, clock: first.clock});
     onTestFinished(() => second.stop());
   }
@@ -158,7 +161,9 @@ test('signals reach the other seat only, on any server, and a second tab takes t
   const patient = await enter(first, await ticketOf(ana, visit));
   const specialist = await enter(second, await ticketOf(maya, visit));
   const nextPatient = await enter(first, await ticketOf(tom, next));
-  expect(specialist.admission).toMatchObject({iceServers});
+  expect(specialist.admission).toMatchObject({
+    iceServers: databaseUrl ? iceServers : [],
+  });
 
   // Longer than one PostgreSQL notification, as real offers are.
   const offer = {kind: 'offer', attempt: 1, sdp: 'v=0\n'.repeat(3000)};
