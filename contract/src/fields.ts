@@ -98,11 +98,18 @@ export const currency = z
 
 const LATITUDE = 'Enter a latitude from -90 to 90';
 const LONGITUDE = 'Enter a longitude from -180 to 180';
-export const latitude = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE);
+/** About 10 cm. Far smaller numbers would underflow in the distance formula. */
+const toMicrodegrees = (degrees: number): number => Number(degrees.toFixed(6));
+export const latitude = z
+  .number(LATITUDE)
+  .min(-90, LATITUDE)
+  .max(90, LATITUDE)
+  .overwrite(toMicrodegrees);
 export const longitude = z
   .number(LONGITUDE)
   .min(-180, LONGITUDE)
-  .max(180, LONGITUDE);
+  .max(180, LONGITUDE)
+  .overwrite(toMicrodegrees);
 
 /** For fields of replies, which the server need not check again. */
 export const instantOut = z.string().meta({format: 'date-time'});
@@ -110,7 +117,7 @@ export const dateOut = z.string().meta({format: 'date'});
 export const idOut = z.string().meta({format: 'uuid'});
 
 export const pageQuery = z.object({
-  cursor: z.string().max(300).optional(),
+  cursor: z.string().max(1000).optional(),
   limit: queryNumber(wholeNumber(1, limits.maxPageSize)).optional(),
 });
 

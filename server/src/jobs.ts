@@ -4,11 +4,13 @@ import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
 import {reconcileLedger} from './appointments/pay';
 import {deleteDiscarded} from './media/uploads';
+import {forgetOldReceipts} from './platform/change';
 import type {Config} from './platform/config';
 import {tidyEmbedded} from './platform/database/upkeep';
 import type {Job} from './platform/dueWork';
 import {forgetOldCounts} from './platform/rateLimit';
 import {NOTIFICATION_JOBS} from './reminders/jobs';
+import {forgetOldEnds} from './scheduling/diaryChanges';
 import {extendOpenings} from './scheduling/openings';
 
 const JOBS: Job[] = [
@@ -19,6 +21,8 @@ const JOBS: Job[] = [
   {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
   {name: 'idle sessions', everyMs: HOUR_MS, run: forgetIdleSessions},
   {name: 'expired sign-in links', everyMs: MINUTE_MS, run: forgetExpiredLinks},
+  {name: 'old receipts', everyMs: HOUR_MS, run: forgetOldReceipts},
+  {name: 'old visit ends', everyMs: HOUR_MS, run: forgetOldEnds},
   ...NOTIFICATION_JOBS,
 ];
 

@@ -67,6 +67,8 @@ async function linkMedia(
 async function stageSnapshot(site: Site, staging: string): Promise<void> {
   // Taken before the snapshot, so that every file it names is still there.
   await holdFiles(site.db);
+  // Linking many files is a long pause between two queries.
+  await sql`set local idle_in_transaction_session_timeout = 0`.execute(site.db);
   await fs.mkdir(path.join(staging, 'tables'));
   const manifest: Manifest = {
     format: 1,

@@ -8,8 +8,8 @@ import type {Db, Row} from '../platform/database/schema';
 export type LedgerEntry = Row<'ledgerEntries'>;
 
 /** An open entry is left to the request that made it for this long. */
-export const FIRST_RETRY_MS = 30_000;
-const LONGEST_RETRY_MS = HOUR_MS;
+const FIRST_RETRY_MS = 30_000;
+export const LONGEST_RETRY_MS = HOUR_MS;
 
 /** The one charge that is open or has succeeded, if there is one. */
 export function standingCharge(
@@ -32,6 +32,7 @@ export function openEntry(
     'appointmentId' | 'kind' | 'amountMinor' | 'currency'
   > &
     Partial<Pick<LedgerEntry, 'clientId' | 'token' | 'chargeReference'>>,
+  retryMs = FIRST_RETRY_MS,
 ): Promise<LedgerEntry> {
   return trx
     .insertInto('ledgerEntries')
@@ -39,7 +40,7 @@ export function openEntry(
       ...entry,
       status: 'open',
       createdAt: now,
-      dueAt: later(now, FIRST_RETRY_MS),
+      dueAt: later(now, retryMs),
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,4 +1,6 @@
+import {DAY_MS} from '@physio/contract';
 import {sql} from 'kysely';
+import {later} from './clock';
 import type {Caller, Context} from './context';
 import type {Db} from './database/schema';
 import {Refusal} from './errors';
@@ -120,9 +122,20 @@ export function transactOnce<Result>(
         userId: caller.id,
         clientId,
         fingerprint,
-        result: JSON.stringify(result ?? null),
+        result: JSON.stringify(result),
+        createdAt: change.now,
       })
       .execute();
     return result;
   });
+}
+
+/** Far longer than a session can lie idle, so longer than a write can wait. */
+const RECEIPT_LIFE_MS = 365 * DAY_MS;
+
+export async function forgetOldReceipts({db, clock}: Context): Promise<void> {
+  await db
+    .deleteFrom('writeReceipts')
+    .where('createdAt', '<', later(clock.now(), -RECEIPT_LIFE_MS))
+    .execute();
 }

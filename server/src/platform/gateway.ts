@@ -11,7 +11,10 @@ export interface GatewayRequest {
   currency: string;
 }
 
-/** A call throws when its outcome is unknown. It is then looked up later. */
+/**
+ * A call throws only when its outcome is unknown, and is then looked up later.
+ * A token that the gateway rejects is `declined`.
+ */
 export interface PaymentGateway {
   charge(request: GatewayRequest & {token: string}): Promise<GatewayOutcome>;
   refund(

@@ -3,7 +3,7 @@ import type {ClientEvents, Role, ServerEvents} from '@physio/contract';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Pool} from 'pg';
-import {Server} from 'socket.io';
+import {Server, type Socket} from 'socket.io';
 
 interface SocketData {
   user: {id: string; role: Role};
@@ -21,6 +21,17 @@ export const rooms = {
   session: (id: string): string => `session:${id}`,
   diary: (specialistId: string): string => `diary:${specialistId}`,
 };
+
+const FLOOD = {messages: 400, withinMs: 10_000};
+
+/** Keeps a client from sending events faster than they can be answered. */
+function closeOnFlood(connection: Socket['conn']): void {
+  let count = 0;
+  connection.on('message', () => {
+    if (count++ === 0) setTimeout(() => (count = 0), FLOOD.withinMs).unref();
+    if (count > FLOOD.messages) connection.close(true);
+  });
+}
 
 const RELISTEN_MS = 3500;
 
@@ -51,6 +62,7 @@ export function createLiveServer(
     serveClient: false,
     maxHttpBufferSize: 64 * 1024,
   });
+  live.engine.on('connection', closeOnFlood);
   if (sharedPool) {
     dropSocketsAfterGaps(live, sharedPool);
     live.adapter(

@@ -42,7 +42,11 @@ export function toPage<Row, Item>(
   };
 }
 
-const timeAndId = z.tuple([instant.or(calendarDate), id]);
+const timeAndId = z.tuple([
+  // PostgreSQL takes fewer offsets than ISO 8601 does.
+  instant.transform(time => new Date(time).toISOString()).or(calendarDate),
+  id,
+]);
 
 /**
  * Orders a query by a date or time column and then an id column, and takes the

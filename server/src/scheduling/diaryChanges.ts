@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {id, MAX_WATCHED_DIARIES} from '@physio/contract';
+import {DAY_MS, id, MAX_WATCHED_DIARIES} from '@physio/contract';
 import {z} from 'zod';
 import type {Change} from '../platform/change';
+import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import {rooms} from '../platform/live';
 import {writeOpenings} from './openings';
@@ -37,6 +38,14 @@ export async function rememberEnd(
     .insertInto('formerEnds')
     .values({specialistId, endsAt, ofVisit: of === 'visit'})
     .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** An end matters only on its own date. */
+export async function forgetOldEnds({db, clock}: Context): Promise<void> {
+  await db
+    .deleteFrom('formerEnds')
+    .where('endsAt', '<', later(clock.now(), -2 * DAY_MS))
     .execute();
 }
 

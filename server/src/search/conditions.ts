@@ -18,13 +18,13 @@ export const all = (conditions: (Sql | false)[]): Sql =>
 
 export const minuteOf = (time: number): number => Math.ceil(time / MINUTE_MS);
 
-/** The haversine formula. Null for a practice with no coordinates. */
+/** The haversine formula. Null with no place to visit, as it may be a home. */
 export function distanceKm({lat, lng}: SearchQuery): RawBuilder<number | null> {
   if (lat === undefined) return sql`null::float8`;
   const halfChord = sql`sqrt(
     sin(radians(profile.lat - ${lat}) / 2) ^ 2 + cos(radians(profile.lat))
     * cos(radians(${lat})) * sin(radians(profile.lng - ${lng}) / 2) ^ 2)`;
-  return sql`case when profile.lat is not null
+  return sql`case when profile.lat is not null and 'in_person' = any(modes)
     then ${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, ${halfChord})) end`;
 }
 

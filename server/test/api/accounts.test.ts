@@ -162,3 +162,20 @@ test.for([
     );
   },
 );
+
+test('odd parts of a request are ignored or understood', async ({ana}) => {
+  expect(
+    (
+      await ana.call('updateMe', {
+        query: {clientId: 'abc'},
+        body: {city: 'York'},
+      })
+    ).status,
+  ).toBe(200);
+  const cursor = Buffer.from(
+    JSON.stringify(['2027-01-01T00:00:00+23:00', ana.id]),
+  ).toString('base64url');
+  expect((await ana.call('listAppointments', {query: {cursor}})).status).toBe(
+    200,
+  );
+});

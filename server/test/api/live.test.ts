@@ -58,3 +58,10 @@ test('a socket needs a token, and ends with it or with its session', async ({
     .poll(() => expiring.socket.connected, {timeout: 10_000})
     .toBe(false);
 });
+
+test('a socket that floods the server is closed', async ({people}) => {
+  const {socket} = await listenAs(await people.patient());
+  for (let count = 0; count < 400; count++)
+    socket.emit('diary:watch', {specialistIds: []});
+  await expect.poll(() => socket.connected, {timeout: 10_000}).toBe(false);
+});

@@ -176,3 +176,26 @@ test('a card number is refused and never stored', async ({
   );
   expect(await world.query('select id from ledger_entries')).toEqual([]);
 });
+
+test('a declined refund is tried again under a new key', async ({
+  world,
+  ana,
+  hold,
+}) => {
+  await ana.pay(hold);
+  once(world, 'refund', async () => ({
+    status: 'declined',
+    reference: 'no funds',
+  }));
+  expect((await ana.change(hold, {status: 'cancelled'})).body).toMatchObject({
+    paymentStatus: 'paid',
+    refundPending: true,
+  });
+  await waitForDueWork(world, 60);
+  expect((await ana.appointment(hold)).paymentStatus).toBe('refunded');
+  expect(
+    await world.query(
+      `select status from ledger_entries where kind = 'refund' order by status`,
+    ),
+  ).toEqual([{status: 'failed'}, {status: 'succeeded'}]);
+});

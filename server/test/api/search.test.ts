@@ -237,3 +237,16 @@ test('every order reads the same a page at a time as in one go', async ({
     expect(paged).toEqual(await search(ana, query));
   }
 });
+
+test('distance gives away no online-only place, and survives any coordinate', async ({
+  people,
+  ana,
+}) => {
+  await people.specialist({profile: {lat: 5e-324, lng: 5e-324}});
+  await people.specialist({
+    profile: {lat: 0, lng: 0, modes: ['online']},
+    service: {mode: 'online'},
+  });
+  const results = await search(ana, {lat: 5e-324, lng: 0, sort: 'distance'});
+  expect(results.map(item => item.distanceKm)).toEqual([0, null]);
+});

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
@@ -51,7 +52,10 @@ test('a running embedded server moves to PostgreSQL and back with nothing lost',
     params: {id: visit.id},
     body: {mediaId: photo.id},
   });
-  await maya.change(visit, {notes: 'Ünïcode 🦵 "quoted"\n\\n \u2028 line'});
+  await maya.change(visit, {
+    clientId: randomUUID(),
+    notes: 'Ünïcode 🦵 "quoted"\n\\n \u2028 line',
+  });
   await maya.ok('addExtraHours', {
     body: {date: '2027-01-12', startTime: '22:00', endTime: '24:00'},
   });

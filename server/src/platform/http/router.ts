@@ -33,8 +33,15 @@ export type Route = <Name extends EndpointName>(
   handler: (input: Input<Endpoints[Name]>) => Promise<Output<Endpoints[Name]>>,
 ) => void;
 
-function receiptOf(name: string, request: FastifyRequest): Caller['receipt'] {
-  const {params, query, body} = request;
+function receiptOf(
+  name: EndpointName,
+  request: FastifyRequest,
+): Caller['receipt'] {
+  const endpoint: Endpoint = endpoints[name];
+  // A part with no schema has not been validated.
+  const query = endpoint.query && request.query;
+  const body = endpoint.body && request.body;
+  const {params} = request;
   const {clientId} = {...(query as object), ...(body as object)} as {
     clientId?: string;
   };

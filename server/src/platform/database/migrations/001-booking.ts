@@ -47,9 +47,11 @@ create table write_receipts (
   user_id uuid not null references users,
   client_id uuid not null,
   fingerprint text not null,
-  result jsonb not null,
+  result jsonb,
+  created_at timestamptz not null,
   primary key (user_id, client_id)
 );
+create index on write_receipts (created_at);
 
 create table specialist_profiles (
   user_id uuid primary key references users,
@@ -136,6 +138,7 @@ create table former_ends (
   of_visit boolean not null,
   primary key (specialist_id, ends_at, of_visit)
 );
+create index on former_ends (ends_at);
 
 -- Search's index of free time. It can be rebuilt from the other tables.
 create table openings (

@@ -30,6 +30,7 @@ export interface BookingTables {
     clientId: string;
     fingerprint: string;
     result: Json<unknown>;
+    createdAt: Date;
   };
   users: {
     id: Generated<string>;
