@@ -11,7 +11,10 @@ const TESTS = [
   '{e2e,bench}/**',
   'app/jest/**',
 ];
-const SOURCE = ['{admin,app,contract,server}/src/**/*.{ts,tsx}'];
+const SOURCE = [
+  'app/web/**/*.{ts,tsx}',
+  '{admin,app,contract,server}/src/**/*.{ts,tsx}',
+];
 
 /** Each may import only those after it, so that areas form no cycles. */
 const SERVER_AREAS = [

@@ -99,7 +99,10 @@ function present(
     roomId: roomIdOf(visit),
     roomOpensAt: roomOpensAt(visit, now)?.toISOString() ?? null,
     notes: role === 'specialist' ? visit.notes : null,
-    survey: visit.survey && {...visit.survey, photoUrls: visit.photoIds.map(mediaUrl)},
+    survey: visit.survey && {
+      ...visit.survey,
+      photoUrls: visit.photoIds.map(mediaUrl),
+    },
     actions,
     refundOnCancel:
       actions.includes('cancel') && refundsOnCancel(visit, role, now),

@@ -9,10 +9,7 @@ import {addAdmin, TestClock} from './world';
 
 const clock = new TestClock();
 clock.set(process.env.CLOCK);
-const app = await buildApp(
-  readConfig('demo', process.env, 'dist'),
-  clock,
-);
+const app = await buildApp(readConfig('demo', process.env, 'dist'), clock);
 const {ctx} = app;
 const {url} = await listen(app);
 const die = () => new Promise(() => process.kill(process.pid, 'SIGKILL'));

@@ -71,11 +71,7 @@ export class World {
       ...env,
     } as NodeJS.ProcessEnv;
     settings.DATA_DIR ??= await temporaryDir();
-    const config = readConfig(
-      mode as 'demo',
-      settings,
-      'dist',
-    );
+    const config = readConfig(mode as 'demo', settings, 'dist');
     const app = await buildApp(config, clock);
     const url = await app.http.listen({host: '127.0.0.1', port: 0});
     return new World(app, url, clock);
