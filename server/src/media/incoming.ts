@@ -19,6 +19,8 @@ export interface IncomingFile {
   bytes: number;
   /** Its first bytes. */
   head: Buffer;
+  /** What the sender says that it is. */
+  declaredType: string;
 }
 
 /** Room for the multipart headers around the file. */
@@ -49,7 +51,12 @@ async function receive(
     .file({limits: {fileSize: limit.bytes}})
     .catch(() => undefined);
   if (!part) throw noFile();
-  const incoming = {path: target, bytes: 0, head: Buffer.alloc(0)};
+  const incoming = {
+    path: target,
+    bytes: 0,
+    head: Buffer.alloc(0),
+    declaredType: part.mimetype,
+  };
   part.file.once('limit', () => part.file.destroy());
   async function* chunks(source: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
     try {

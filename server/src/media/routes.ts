@@ -26,13 +26,14 @@ const VIDEO_LIMIT: SizeLimit = {subject: 'A video', bytes: MAX_VIDEO_BYTES};
 
 const takesVideos = ({role}: Caller): boolean => role === 'specialist';
 
-/** The content decides what a file is, never its name or its declared type. */
 async function saveUpload(
   ctx: Context,
   owner: Caller,
-  {path, bytes, head}: IncomingFile,
+  {path, bytes, head, declaredType}: IncomingFile,
 ): Promise<Media> {
-  if (takesVideos(owner) && startsLikeVideo(head))
+  // The content is checked either way. A WebM file is told why it is no video.
+  const isVideo = startsLikeVideo(head) || declaredType.startsWith('video/');
+  if (isVideo && takesVideos(owner))
     return saveVideo(ctx, owner, path, await cleanVideo(path));
   if (bytes > IMAGE_LIMIT.bytes) throw tooLarge(IMAGE_LIMIT);
   return saveImage(ctx, owner, await cleanImage(await fs.readFile(path)));

@@ -73,6 +73,11 @@ test('what is not a whole video from a specialist is refused and not kept', asyn
   expect(replies).toMatchObject(
     replies.map(() => refusal(415, 'unsupported_media')),
   );
+  const webm = new FormData();
+  webm.set('file', new Blob(['\x1aE and so on'], {type: 'video/webm'}));
+  expect((await maya.call('uploadMedia', {body: webm})).body.message).toMatch(
+    /MP4 or QuickTime/,
+  );
   expect(await world.query('select id from media')).toEqual([]);
   expect(leftovers(world)).toEqual([]);
 });
@@ -81,17 +86,17 @@ test('a video over 200 MB, or one that breaks off, leaves nothing', async ({
   world,
   maya,
 }) => {
-  const send = (megabytes: number, headers = {}) =>
-    uploadPadded(world.url, maya.session.accessToken, megabytes, headers);
+  const send = (megabytes: number, promisedBytes?: number) =>
+    uploadPadded(world.url, maya.session.accessToken, megabytes, promisedBytes);
   const tooLarge = refusal(413, 'too_large', {
     message: 'A video may be at most 200 MB',
   });
   // The answer comes although the declared bytes never do.
-  const declared = {'content-length': 201 * 1024 * 1024};
+  const declared = 201 * 1024 * 1024;
   expect(await send(1, declared).reply).toMatchObject(tooLarge);
   expect(await send(201).reply).toMatchObject(tooLarge);
 
-  const stalled = send(1, {'content-length': 5_000_000});
+  const stalled = send(1, 5_000_000);
   await expect.poll(() => leftovers(world), {timeout: 20_000}).toHaveLength(1);
   stalled.request.destroy();
   await expect(stalled.reply).rejects.toThrow();

@@ -47,7 +47,8 @@ export function uploadPadded(
   url: string,
   token: string,
   megabytes: number,
-  headers = {},
+  /** Declares this length, and then stalls in the middle of the file. */
+  promisedBytes?: number,
 ) {
   const megabyte = Buffer.alloc(1024 * 1024);
   const padding = Buffer.from('....free');
@@ -59,7 +60,7 @@ export function uploadPadded(
       authorization: `Bearer ${token}`,
       connection: 'keep-alive',
       'content-type': 'multipart/form-data; boundary=edge-of-the-file',
-      ...headers,
+      ...(promisedBytes && {'content-length': promisedBytes}),
     },
   });
   Readable.from([
@@ -67,7 +68,7 @@ export function uploadPadded(
     sample('located.mp4'),
     padding,
     ...Array(megabytes).fill(megabyte),
-    '\r\n--edge-of-the-file--\r\n',
+    promisedBytes ? '' : '\r\n--edge-of-the-file--\r\n',
   ]).pipe(request);
   const reply = once(request, 'response').then(async ([response]) => {
     const body = await json(response);
