@@ -127,7 +127,7 @@ test('a patient who falls behind is flagged, and their plan is replaced offline'
   ]);
 });
 
-test('an own video is uploaded after a failure, gets a thumbnail and plays', async ({
+test('an own video is uploaded with progress after a failure, gets a thumbnail and plays', async ({
   open,
   people,
 }, testInfo) => {
@@ -157,10 +157,20 @@ test('an own video is uploaded after a failure, gets a thumbnail and plays', asy
   });
   await expect(page.getByLabel('A frame of the video')).toBeVisible();
 
-  await page.route('**/media?*', route => route.abort());
+  const uploads = '**/media?*';
+  await page.route(uploads, route => route.abort());
   await press(page, 'Save exercise');
-  await press(page, 'Try again: New exercise: Wall slide');
-  await page.unroute('**/media?*');
+  const retry = button(page, 'Try again: New exercise: Wall slide');
+  await expect(retry).toBeVisible();
+  // The first file goes through, and the second waits until progress shows.
+  await page.route(uploads, async route => {
+    const card = page.getByRole('group', {name: 'New exercise: Wall slide'});
+    await expect(card).toContainText(/Uploading: \d+%/);
+    await route.continue();
+  });
+  await page.route(uploads, route => route.continue(), {times: 1});
+  // The queue also tries again by itself, and may get there first.
+  await retry.click({timeout: 2000}).catch(() => undefined);
   await field(page, 'Search exercises').fill('knee wall');
   await press(page, /^Wall slide.*Your own/);
   await expectClipPlaying(page);

@@ -9,7 +9,7 @@ import {Observable} from '../observable';
 import type {QueuedFile} from '../outbox/types';
 import {signedOut, tokenKeeper} from '../session/TokenKeeper';
 
-/** From 0 to 1, by the clientId of each write whose files are going up now. */
+/** From 0 to 1 for the file that is going up now, by its write's clientId. */
 export const uploadProgress = new Observable<
   Record<string, number | undefined>
 >({});
@@ -47,10 +47,8 @@ export async function uploadFiles(
   const sender = tokenKeeper.identity.get();
   const ids: Record<string, string> = {};
   try {
-    for (const [index, file] of files.entries()) {
-      const media = await upload(file, fraction =>
-        report(writeId, (index + fraction) / files.length),
-      );
+    for (const file of files) {
+      const media = await upload(file, fraction => report(writeId, fraction));
       if (media.error) return media;
       // One user's write must never go on as the next user.
       if (tokenKeeper.identity.get() !== sender) return signedOut();

@@ -57,7 +57,8 @@ export function ExerciseFormScreen({
       'createExercise',
       {body},
       {summary: t('exercise.summary', {title: body.title})},
-      {videoId: video.uri, thumbnailId: video.thumbnailUri},
+      // The small file goes first, so that the progress ends with the video's.
+      {thumbnailId: video.thumbnailUri, videoId: video.uri},
     );
     if (!queued.current)
       return form.setError('root', {message: t('sync:notStored')});

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useListExercisesQuery} from '@/api/workouts/queries';
 import {
   Badge,
   Banner,
@@ -13,23 +14,24 @@ import {
   Text,
   useConfirm,
 } from '@/components';
-import {useMe, useWrite} from '@/hooks';
+import {useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
 import {announce} from '@/screens/calendar/announce';
 import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {ExerciseClip} from '@/screens/workouts/components/ExerciseClip';
-import {useExercise} from './useExercise';
 
 export function ExerciseScreen({
   route,
   navigation,
 }: ScreenProps<'Exercise'>): ReactElement {
   const {t} = useTranslation(['plans', 'common', 'sync']);
-  const me = useMe();
   const write = useWrite();
   const confirm = useConfirm();
-  const {query, exercise} = useExercise(route.params.exerciseId);
+  const query = useListExercisesQuery();
+  const exercise = query.currentData?.find(
+    ({id}) => id === route.params.exerciseId,
+  );
 
   async function remove({id, title}: Exercise): Promise<void> {
     const confirmed = await confirm({
@@ -63,10 +65,9 @@ export function ExerciseScreen({
                 </View>
                 <Text selectable>{exercise.instructions}</Text>
               </Card>
-              {exercise.ownerId === null && me.role === 'specialist' && (
+              {exercise.ownerId === null ? (
                 <Banner message={t('exercise.unreviewed')} />
-              )}
-              {exercise.ownerId === me.id && (
+              ) : (
                 <Card padding="rows">
                   <ListRow
                     danger

@@ -4,7 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useListPatientsQuery} from '@/api/workouts/queries';
+import {
+  useListExercisesQuery,
+  useListPatientsQuery,
+} from '@/api/workouts/queries';
 import {
   Card,
   EmptyState,
@@ -32,6 +35,8 @@ export function PatientsScreen({
 }: ScreenProps<'Patients'>): ReactElement {
   const {t} = useTranslation('plans');
   const query = useListPatientsQuery();
+  // Read ahead, so that a plan can be built if the connection then goes.
+  useListExercisesQuery();
   const [words, setWords] = useState('');
   const matches = (query.currentData ?? [])
     .filter(patient => matchesWords(patient.displayName, words))
