@@ -1,6 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import tailwind from 'tailwindcss';
 import {defineConfig} from 'vite';
+import {compression} from 'vite-plugin-compression2';
 import {rnw} from 'vite-plugin-rnw';
 
 function here(path: string): string {
@@ -10,7 +11,10 @@ function here(path: string): string {
 export default defineConfig({
   root: here('web'),
   base: '/app/',
-  plugins: [rnw({jsxImportSource: 'nativewind'})],
+  plugins: [
+    rnw({jsxImportSource: 'nativewind'}),
+    compression({include: /\.(js|css|ttf)$/}),
+  ],
   resolve: {alias: {'@': here('src')}},
   css: {postcss: {plugins: [tailwind(here('tailwind.config.ts'))]}},
   build: {

@@ -1,6 +1,6 @@
-import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../platform/context';
+import {serveBuild} from '../platform/http/builtFiles';
 import type {Route} from '../platform/http/router';
 import {listAdminActions} from './actions';
 import {listDossiers} from './dossiers';
@@ -11,12 +11,7 @@ export async function backOfficeRoutes(
   route: Route,
   ctx: Context,
 ): Promise<void> {
-  await http.register(fastifyStatic, {
-    root: ctx.config.backOfficeDir,
-    prefix: '/backoffice',
-    redirect: true,
-    decorateReply: false,
-  });
+  await serveBuild(http, '/backoffice', ctx.config.backOfficeDir);
 
   route('listDossiers', ({query}) => listDossiers(ctx, query));
   route('listModeratedReviews', ({query}) => listModeratedReviews(ctx, query));

@@ -11,6 +11,7 @@ import {
 import type {Clock} from '../clock';
 import type {Config} from '../config';
 import {notFound} from '../errors';
+import {serveBuild} from './builtFiles';
 import {replyWithError} from './errorReplies';
 
 const hidden = {schema: {hide: true}};
@@ -67,11 +68,9 @@ export async function createHttp(
     },
     transform: jsonSchemaTransform,
   });
-  await app.register(fastifyStatic, {
-    root: config.appDir,
-    prefix: '/app',
-    redirect: true,
-  });
+  // Gives `sendFile` to the routes of uploads and clips, which are not compressed.
+  await app.register(fastifyStatic, {serve: false});
+  await serveBuild(app, '/app', config.appDir);
   app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get('/openapi.json', hidden, () => app.swagger());
   return app;
