@@ -24,6 +24,7 @@ import {DeleteAccountScreen} from '@/screens/erasure/DeleteAccountScreen';
 import {HomeScreen} from '@/screens/home/HomeScreen';
 import {InboxScreen} from '@/screens/inbox/InboxScreen';
 import {NotificationSettingsScreen} from '@/screens/inbox/NotificationSettingsScreen';
+import {ReviewsScreen} from '@/screens/inbox/ReviewsScreen';
 import {ExerciseFormScreen} from '@/screens/library/ExerciseFormScreen';
 import {ExerciseScreen} from '@/screens/library/ExerciseScreen';
 import {LibraryScreen} from '@/screens/library/LibraryScreen';
@@ -74,6 +75,7 @@ export const SCREENS: {
   Exercise: ExerciseScreen,
   ExerciseForm: ExerciseFormScreen,
   Subscription: SubscriptionScreen,
+  Reviews: ReviewsScreen,
   Appearance: AppearanceScreen,
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
@@ -110,7 +112,6 @@ const SHARED = [
   'NotificationSettings',
   'Thread',
   'Plan',
-  'Exercise',
 ] as const;
 
 export const SHELLS: Record<AppRole, ShellPlan> = {
@@ -137,8 +138,10 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       'SlotPreview',
       'ServiceForm',
       'Subscription',
+      'Reviews',
       'Patient',
       'PlanBuilder',
+      'Exercise',
       'ExerciseForm',
     ],
   },

@@ -48,6 +48,8 @@ function parseIceServers(text: string): Config['iceServers'] {
   }
 }
 
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
@@ -73,7 +75,16 @@ const settings = z.object({
     .optional(),
   PAYMENT_GATEWAY: z.string().optional(),
   RATE_LIMIT: z.enum(['on', 'off'], 'must be on or off').default('on'),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      list =>
+        list
+          .split(',')
+          .every(entry => addressOrRange.safeParse(entry.trim()).success),
+      'must be IP addresses or ranges, with commas',
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(
       ['info', 'warn', 'error', 'silent'],

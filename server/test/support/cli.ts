@@ -1,14 +1,18 @@
 import {execFile} from 'node:child_process';
 import path from 'node:path';
 
-const CLI = path.join(import.meta.dirname, '../../src/cli.ts');
+export const CLI_ARGUMENTS = [
+  '--import',
+  'tsx',
+  path.join(import.meta.dirname, '../../src/cli.ts'),
+];
 
 /** Runs `physio-booking` to its end. */
 export function runCli(env: object, ...args: string[]) {
   return new Promise<{failed: boolean; output: string}>(resolve =>
     execFile(
       process.execPath,
-      ['--import', 'tsx', CLI, ...args],
+      [...CLI_ARGUMENTS, ...args],
       {env: {...process.env, ...env}},
       (error, stdout, stderr) =>
         resolve({failed: error !== null, output: stdout + stderr}),

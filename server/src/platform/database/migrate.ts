@@ -1,5 +1,6 @@
 import {Migrator, sql, type Migration} from 'kysely';
 import {OperatorError} from '../errors';
+import {DatabaseUnavailable} from './driver';
 import booking from './migrations/001-booking';
 import signInLinks from './migrations/002-sign-in-links';
 import backOffice from './migrations/003-back-office';
@@ -35,6 +36,7 @@ export async function migrate(db: Db, upTo?: string): Promise<void> {
   const {error} = await (upTo
     ? migrator.migrateTo(upTo)
     : migrator.migrateToLatest());
+  if (error instanceof DatabaseUnavailable) throw error;
   if (error) {
     const reason = error instanceof Error ? error.message : String(error);
     throw new OperatorError(`The database could not be prepared: ${reason}`);

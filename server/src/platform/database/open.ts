@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import pg from 'pg';
 import type {Config} from '../config';
+import {OperatorError} from '../errors';
 import {createDb, typeParsers} from './driver';
 import type {Db} from './schema';
 
@@ -33,7 +34,12 @@ export async function openDatabase({
   dataDir,
   databaseUrl,
 }: Pick<Config, 'dataDir' | 'databaseUrl'>): Promise<Database> {
-  await fs.mkdir(dataDir, {recursive: true, mode: 0o700});
+  await fs
+    .mkdir(dataDir, {recursive: true, mode: 0o700})
+    .then(() => fs.access(dataDir, fs.constants.W_OK))
+    .catch((error: Error) => {
+      throw new OperatorError(`DATA_DIR cannot be written: ${error.message}`);
+    });
   if (databaseUrl) {
     const sharedPool = connect(databaseUrl);
     const db = createDb(sharedPool);
