@@ -101,7 +101,6 @@ export async function getPatient(
   const standingOf = await standings(ctx, specialist, [person]);
   const latestPain = await ctx.db
     .selectFrom('sessionLogs')
-    .innerJoin('workoutPlans', 'workoutPlans.id', 'planId')
     .select(eb => ['date', eb.fn.max('pain').as('pain')])
     .where('patientId', '=', id)
     .where('specialistId', '=', specialist.id)

@@ -25,7 +25,7 @@ export function dateIn(timeZone: string, now: Date): string {
   return dateOfDay(zoneNamed(timeZone).dayAt(now.getTime()));
 }
 
-/** A condition on `workout_plans`. */
+/** A condition on `workout_plans` or `session_logs`. */
 export function isPlanOf({id, role}: Caller): RawBuilder<boolean> {
   return role === 'patient'
     ? sql`patient_id = ${id}`

@@ -20,16 +20,12 @@ import {isPlanOf} from './planViews';
 function logsOf(
   db: Db,
   caller: Caller,
-): SelectQueryBuilder<
-  Tables,
-  'sessionLogs' | 'workoutPlans',
-  SessionLog & {arrival: number}
-> {
+): SelectQueryBuilder<Tables, 'sessionLogs', SessionLog & {arrival: number}> {
+  const title = sql<string>`(select title from workout_plans where id = plan_id)`;
   return db
     .selectFrom('sessionLogs')
-    .innerJoin('workoutPlans', 'workoutPlans.id', 'planId')
-    .selectAll('sessionLogs')
-    .select('title as planTitle')
+    .selectAll()
+    .select(title.as('planTitle'))
     .where(isPlanOf(caller));
 }
 
@@ -46,7 +42,7 @@ export async function logSession(
       throw invalidInput({date: 'This day has not come yet'});
     const saved = await change.trx
       .insertInto('sessionLogs')
-      .values(log)
+      .values({...log, patientId: patient.id, specialistId: plan.specialistId})
       .returning('id')
       .executeTakeFirstOrThrow();
     await notify(change, {

@@ -295,6 +295,6 @@ create table reviews (
   hidden boolean not null default false,
   created_at timestamptz not null
 );
-create index on reviews (specialist_id, created_at, id) where not hidden;
+create index on reviews (specialist_id, created_at, id) include (stars, hidden);
 create index on reviews (patient_id);
 `;

@@ -27,6 +27,7 @@ create table workout_plans (
 );
 create index on workout_plans (patient_id, end_date);
 create index on workout_plans (specialist_id, end_date);
+create index on workout_plans (specialist_id, created_at, id);
 
 create table plan_items (
   id uuid primary key default gen_random_uuid(),
@@ -46,6 +47,9 @@ create table session_logs (
   id uuid primary key default gen_random_uuid(),
   arrival bigserial,
   plan_id uuid not null references workout_plans on delete cascade,
+  -- The plan's parties, so that a person's latest logs come from one index.
+  patient_id uuid not null,
+  specialist_id uuid not null,
   client_id uuid not null,
   date date not null,
   completed_items integer not null check (completed_items >= 0),
@@ -55,4 +59,6 @@ create table session_logs (
   unique (plan_id, client_id)
 );
 create index on session_logs (plan_id, date) include (completed_items);
+create index on session_logs (patient_id, date, arrival);
+create index on session_logs (specialist_id, date, arrival);
 `;

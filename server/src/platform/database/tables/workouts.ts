@@ -39,6 +39,8 @@ export interface WorkoutTables {
     /** Orders the logs of one day. */
     arrival: Generated<number>;
     planId: string;
+    patientId: string;
+    specialistId: string;
     clientId: string;
     date: string;
     completedItems: number;
