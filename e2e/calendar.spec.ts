@@ -20,7 +20,7 @@ test('part of a free stretch is blocked with a private label, and freed again', 
 
   await day(page, 'Wednesday 6 January').click();
   await press(page, 'Next visit: Thu 7 Jan');
-  await press(page, 'Free 10:00–13:00. Block this time');
+  await press(page, 'Free until 13:00, from 10:00. Block this time');
   const block = sheet(page, 'Block time');
   await block.getByRole('radio', {name: '45 min'}).click();
   await block.getByRole('textbox', {name: /^Label/}).fill('Mr Dale, by phone');
@@ -32,7 +32,7 @@ test('part of a free stretch is blocked with a private label, and freed again', 
 
   await press(page, 'Remove the block on Thu 7 Jan, 10:00–10:45');
   await press(sheet(page, 'Remove this block?'), 'Remove');
-  await expect(button(page, 'Free 10:00–13:00')).toBeVisible();
+  await expect(button(page, 'Free until 13:00, from 10:00')).toBeVisible();
 });
 
 test('a sick day cancels and refunds its visits, and leads the patient back to the picker', async ({
@@ -88,7 +88,12 @@ test('time off over a visit can be called off, or saved with the visit kept', as
   expect((await maya.ok('listTimeOff')).items).toEqual([]);
 
   await press(page, 'Save time off');
+  await expect(question).toBeVisible();
+  await ana.bookAndPay(maya, '2027-01-11T09:00:00Z');
   await press(question, 'Save and keep the visit');
+  await expect(
+    page.getByText('1 more visit was booked meanwhile').first(),
+  ).toBeVisible();
   const remove = button(page, 'Remove the time off on Mon 11 Jan – Wed 13 Jan');
   await expect(remove).toBeVisible();
   expect(await ana.appointment(visit)).toMatchObject({status: 'confirmed'});
@@ -124,6 +129,23 @@ test('requests and unmarked visits are answered from the top of the day', async 
   await press(waiting, 'Confirm: Ana Silva, Fri 8 Jan, 10:00');
   await expect(waiting.getByText('1 request', {exact: true})).toBeVisible();
   expect(await ana.appointment(request)).toMatchObject({status: 'confirmed'});
+
+  await press(agenda(page), /^Ana Silva/);
+  await press(page, /^Ana Silva.*Follow-up visit • 1/);
+  await expect(button(page, 'New plan')).toBeVisible();
+});
+
+test('a specialist whose subscription lapses is told so on the day', async ({
+  open,
+  people,
+}) => {
+  const maya = await people.specialist();
+  const page = await open(maya);
+  await expect(agenda(page)).toContainText('Free until 17:00');
+  await expect(button(page, 'See why')).toBeHidden();
+  await people.judge(maya, {subscription: 'past_due'});
+  await press(page, 'See why');
+  await expect(page.getByText('You have no active subscription')).toBeVisible();
 });
 
 for (const role of ['patient', 'specialist']) {

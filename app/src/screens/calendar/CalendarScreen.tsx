@@ -17,6 +17,7 @@ import {DayWorkouts} from './day/DayWorkouts';
 import {NeedsAction} from './day/NeedsAction';
 import {PatientDay} from './day/PatientDay';
 import {SpecialistDay} from './day/SpecialistDay';
+import {UnbookableBanner} from './day/UnbookableBanner';
 import {HoursView} from './hours/HoursView';
 import {TimeOffView} from './timeOff/TimeOffView';
 import {useMonth, useMonthsAhead} from './useMonth';
@@ -88,7 +89,12 @@ export function CalendarScreen({
           actions={item => <BookingWriteActions item={item} />}
         />
       )}
-      {isSpecialist && view === 'day' && <NeedsAction />}
+      {isSpecialist && view === 'day' && (
+        <>
+          <UnbookableBanner />
+          <NeedsAction />
+        </>
+      )}
       {(view === 'day' || view === 'month') && (
         <>
           <DayChooser span={view} {...shown} />

@@ -2,6 +2,7 @@ import type {ApiError, Appointment, DiaryEdit} from '@physio/contract';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
+import {showToast} from '@/components';
 import {announce, type Announcement} from './announce';
 import {
   VisitsAffectedSheet,
@@ -34,6 +35,14 @@ function visitsToAskAbout(
     : undefined;
 }
 
+/** How many of the visits that a saved edit covers were booked while the question was open. */
+function countUnseen(outcome: Outcome<unknown>, seen: Appointment[]): number {
+  if (outcome.status !== 'done') return 0;
+  const reply = outcome.reply as {affectedVisitIds?: string[]} | undefined;
+  const covered = reply?.affectedVisitIds ?? [];
+  return covered.filter(id => !seen.some(visit => visit.id === id)).length;
+}
+
 /** Saves an edit of the diary. If it covers visits, asks first whether to keep or cancel them. */
 export function useDiaryEdit(): DiaryEditor {
   const {t} = useTranslation('calendar');
@@ -64,6 +73,7 @@ export function useDiaryEdit(): DiaryEditor {
     let outcome = await send({overVisits: 'ask'});
     let {done} = announcement;
     let changed = false;
+    let unseen = 0;
     for (let visits; (visits = visitsToAskAbout(outcome)); changed = true) {
       const choice = await ask({visits, changed});
       if (!choice) return false;
@@ -74,8 +84,12 @@ export function useDiaryEdit(): DiaryEditor {
         done: announcement.done,
         count: visits.length,
       });
+      unseen = choice === 'keep' ? countUnseen(outcome, visits) : 0;
     }
-    return announce(outcome, {...announcement, done});
+    if (unseen === 0) return announce(outcome, {...announcement, done});
+    const late = {done: announcement.done, count: unseen};
+    showToast(t('affected.keptUnseen', late), 'warning');
+    return true;
   }
 
   return {

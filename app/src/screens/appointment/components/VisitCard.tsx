@@ -1,17 +1,17 @@
 import type {Appointment, AppRole} from '@physio/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Divider, ListRow, Text} from '@/components';
-import {formatDuration, formatPrice} from '@/i18n/format';
+import {formatPrice} from '@/i18n/format';
 import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
 import {PracticeMap} from '../../specialist/components/PracticeMap';
 import {formatSpan} from '../formatSpan';
-import {otherPartyName, paymentStandingOf} from '../standing';
+import {paymentStandingOf} from '../standing';
+import {OtherPartyRow} from './OtherPartyRow';
 import {StatusBadge} from './StatusBadge';
 
 interface Props {
@@ -50,7 +50,7 @@ export function VisitCard({
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {start, end, mode, address, serviceName, durationMin} = appointment;
+  const {start, end, mode, address} = appointment;
   const practiceNote = practiceTimeNote(start, appointment.practiceOffsetMin);
   const inPerson = mode === 'in_person';
   return (
@@ -66,11 +66,7 @@ export function VisitCard({
       </View>
       <Divider />
       <View>
-        <ListRow
-          icon={UserRound}
-          label={otherPartyName(appointment, viewer)}
-          detail={`${serviceName} • ${formatDuration(durationMin)}`}
-        />
+        <OtherPartyRow appointment={appointment} viewer={viewer} />
         <ListRow
           icon={inPerson ? MapPin : Video}
           label={t(`mode.${mode}`)}

@@ -6,11 +6,12 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {FormTimeField, TimeField} from '@/components';
 import {END_OF_DAY, START_OF_DAY} from '../wallClock';
 
-const HALF_ROW = 'min-w-28 flex-1';
+/** Wide enough for "12:30 PM". With large text, each field gets a line of its own. */
+const FIELD_WIDTH = 112;
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -27,24 +28,28 @@ export function WindowFields<Values extends FieldValues, Output>({
   const {t} = useTranslation('calendar');
   const {field, fieldState} = useController({control, name: endName});
   const endsAtMidnight = field.value === END_OF_DAY;
+  const {fontScale} = useWindowDimensions();
+  const half = {flex: 1, minWidth: FIELD_WIDTH * Math.min(fontScale, 2)};
   return (
     <View className="flex-row flex-wrap gap-2">
-      <FormTimeField
-        control={control}
-        name={startName}
-        label={t('form.from')}
-        className={HALF_ROW}
-      />
-      <TimeField
-        label={t('form.until')}
-        className={HALF_ROW}
-        value={endsAtMidnight ? START_OF_DAY : field.value}
-        hint={endsAtMidnight ? t('form.endOfDay') : undefined}
-        error={fieldState.error?.message}
-        onChange={time =>
-          field.onChange(time === START_OF_DAY ? END_OF_DAY : time)
-        }
-      />
+      <View style={half}>
+        <FormTimeField
+          control={control}
+          name={startName}
+          label={t('form.from')}
+        />
+      </View>
+      <View style={half}>
+        <TimeField
+          label={t('form.until')}
+          value={endsAtMidnight ? START_OF_DAY : field.value}
+          hint={endsAtMidnight ? t('form.endOfDay') : undefined}
+          error={fieldState.error?.message}
+          onChange={time =>
+            field.onChange(time === START_OF_DAY ? END_OF_DAY : time)
+          }
+        />
+      </View>
     </View>
   );
 }

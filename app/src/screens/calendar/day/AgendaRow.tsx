@@ -7,7 +7,7 @@ import {Icon, Text, Touchable} from '@/components';
 import {formatTime} from '@/i18n/format';
 import {deviceUses24HourClock} from '@/lib/locale';
 import {formatStartTime} from '@/screens/picker/practiceClock';
-import {formatEndTime, formatWindow, timeOn} from '../wallClock';
+import {formatEndTime, timeOn} from '../wallClock';
 import type {AgendaEntry} from './agenda';
 import {BlockRow} from './BlockRow';
 import {VisitList} from './VisitList';
@@ -25,7 +25,7 @@ export function AgendaRow({day, entry, onBlock}: Props): ReactElement {
   const {t} = useTranslation('calendar');
   const {fontScale} = useWindowDimensions();
   const {start, end} = entry;
-  const times = {startTime: timeOn(day, start), endTime: timeOn(day, end)};
+  const until = formatEndTime(timeOn(day, end));
 
   return (
     <View className="flex-row flex-wrap">
@@ -44,11 +44,14 @@ export function AgendaRow({day, entry, onBlock}: Props): ReactElement {
         {entry.kind === 'block' && <BlockRow block={entry.block} />}
         {entry.kind === 'free' && (
           <Touchable
-            aria-label={t('day.blockFree', {window: formatWindow(times)})}
+            aria-label={t('day.blockFree', {
+              start: formatStartTime(start),
+              end: until,
+            })}
             className="min-h-11 flex-row items-center gap-2 rounded-2xl border border-dashed border-line px-3.5 py-2"
             onPress={() => onBlock({start, end})}>
             <Text variant="detail" className="flex-1">
-              {t('day.freeUntil', {time: formatEndTime(times.endTime)})}
+              {t('day.freeUntil', {time: until})}
             </Text>
             <Icon icon={Plus} color="muted" size={18} />
           </Touchable>

@@ -10,14 +10,16 @@ import {
   monthStart,
   weekStart,
 } from '@/components';
-import {isCancelled, timeOffOn} from './agenda';
+import {useMe} from '@/hooks';
+import {agendaFor, isCancelled, timeOffOn} from './agenda';
+import {DotLegend} from './DotLegend';
 import type {ShownDay} from './shownDay';
 
 interface Props extends ShownDay {
   span: 'day' | 'month';
 }
 
-/** A week or a month of days. Those with visits have a dot, with workouts a hollow one; time off is grey. */
+/** A week or a month of days. Those with visits have a dot, with workouts a hollow one; days off are grey. */
 export function DayChooser({
   span,
   day,
@@ -34,6 +36,12 @@ export function DayChooser({
   const visitCount = (date: string): number =>
     visitDays.filter(each => each === date).length;
   const isOff = (date: string): boolean => timeOffOn(date, timeOff).length > 0;
+  const diary = useMe().role === 'specialist' ? month.currentData : undefined;
+  const isClosed = (date: string): boolean =>
+    diary !== undefined &&
+    date > today &&
+    visitCount(date) === 0 &&
+    agendaFor(date, {...diary, visits: []}, 0).length === 0;
   const workoutCount = (date: string): number =>
     plans.currentData?.filter(plan => isPlanDay(plan, date)).length ?? 0;
 
@@ -43,7 +51,7 @@ export function DayChooser({
     return [
       count > 0 && t('day.visits', {count}),
       workouts > 0 && t('workouts.count', {count: workouts}),
-      isOff(date) && t('timeOff.title'),
+      isOff(date) ? t('timeOff.title') : isClosed(date) && t('hours.closed'),
     ]
       .filter(Boolean)
       .join(', ');
@@ -56,7 +64,7 @@ export function DayChooser({
     onChange: onDayChange,
     isMarked: (date: string) => visitCount(date) > 0,
     isAlsoMarked: (date: string) => workoutCount(date) > 0,
-    isDimmed: isOff,
+    isDimmed: (date: string) => isOff(date) || isClosed(date),
   };
   const pageOf = span === 'day' ? weekStart : monthStart;
 
@@ -73,6 +81,7 @@ export function DayChooser({
           }
         />
       )}
+      {span === 'month' && <DotLegend />}
       {pageOf(day) !== pageOf(today) && (
         <Button
           variant="ghost"

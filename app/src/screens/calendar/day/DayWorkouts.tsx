@@ -1,8 +1,8 @@
 import {isPlanDay} from '@physio/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Button, Card, Text} from '@/components';
+import {Banner, Card, Text} from '@/components';
 import {useMe} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {Section} from '@/screens/appointment/components/Section';
@@ -10,9 +10,8 @@ import {DayBadges} from '@/screens/workouts/components/DayBadges';
 import {joinParts} from '@/screens/workouts/describe';
 import {workoutOn} from '@/screens/workouts/workoutDays';
 import {Disclosure} from '../components/Disclosure';
+import {GrowingList} from '../components/GrowingList';
 import type {ShownDay} from './shownDay';
-
-const ROWS_AT_ONCE = 20;
 
 /** A specialist's are folded into one line, since there may be hundreds. */
 export function DayWorkouts({
@@ -23,7 +22,6 @@ export function DayWorkouts({
   const {t} = useTranslation(['calendar', 'workouts', 'common']);
   const isPatient = useMe().role === 'patient';
   const navigation = useAppNavigation();
-  const [rowCount, setRowCount] = useState(ROWS_AT_ONCE);
 
   if (!plans.currentData)
     return plans.error && plans.error.code !== 'unreachable' ? (
@@ -40,7 +38,7 @@ export function DayWorkouts({
     .sort((a, b) => a.plan.patientName.localeCompare(b.plan.patientName));
   if (due.length === 0) return null;
 
-  const rows = due.slice(0, rowCount).map(({plan, workout}) => (
+  const row = ({plan, workout}: (typeof due)[number]): ReactElement => (
     <Card
       key={plan.id}
       surface="well"
@@ -58,17 +56,10 @@ export function DayWorkouts({
       </View>
       <DayBadges day={workout} />
     </Card>
-  ));
+  );
   const list = (
     <View className="gap-2">
-      {rows}
-      {due.length > rowCount && (
-        <Button
-          variant="ghost"
-          label={t('workouts.more')}
-          onPress={() => setRowCount(rowCount + ROWS_AT_ONCE)}
-        />
-      )}
+      <GrowingList items={due} renderItem={row} />
     </View>
   );
   if (isPatient) return <Section title={t('workouts.title')}>{list}</Section>;

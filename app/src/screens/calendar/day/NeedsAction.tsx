@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useListAppointmentsQuery} from '@/api';
 import {Button, Card, Text} from '@/components';
 import {useRefetchAtChange} from '@/hooks';
+import {GrowingList} from '../components/GrowingList';
 import {NeedsActionRow} from './NeedsActionRow';
 
 /** More would push the day itself off the screen. */
@@ -51,11 +52,13 @@ export function NeedsAction(): ReactElement | null {
           />
         )}
       </View>
-      {[...requests, ...toMark]
-        .slice(0, expanded ? undefined : ROWS_AT_FIRST)
-        .map(visit => (
-          <NeedsActionRow key={visit.id} visit={visit} />
-        ))}
+      <GrowingList
+        items={[...requests, ...toMark].slice(
+          0,
+          expanded ? undefined : ROWS_AT_FIRST,
+        )}
+        renderItem={visit => <NeedsActionRow key={visit.id} visit={visit} />}
+      />
     </Card>
   );
 }

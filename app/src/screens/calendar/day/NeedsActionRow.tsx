@@ -27,16 +27,16 @@ export function NeedsActionRow({visit}: {visit: Appointment}): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-1.5 border-t border-neutral-soft pt-1">
       <Touchable
-        className="min-h-12 min-w-28 flex-1 justify-center"
+        className="min-h-12 flex-auto justify-center"
         onPress={() =>
           navigation.navigate('Appointment', {appointmentId: visit.id})
         }>
-        <Text numberOfLines={1}>{visit.patientName}</Text>
+        <Text>{visit.patientName}</Text>
         <Text variant="label">{when}</Text>
       </Touchable>
       {unsent && <Badge tone="warning" label={t('appointment:row.waiting')} />}
       {!unsent && answers && (
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row items-center gap-1.5 py-0.5">
           {visit.actions.includes(answers.no) && (
             <IconButton
               variant="well"

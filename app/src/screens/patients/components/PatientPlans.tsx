@@ -10,6 +10,7 @@ import {useAppNavigation} from '@/navigation/routes';
 import {Section} from '@/screens/appointment/components/Section';
 import {announce} from '@/screens/calendar/announce';
 import {Disclosure} from '@/screens/calendar/components/Disclosure';
+import {GrowingList} from '@/screens/calendar/components/GrowingList';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {WriteCard} from '@/screens/sync/components/WriteCard';
 import {PlanSummary} from '@/screens/workouts/components/PlanSummary';
@@ -90,7 +91,7 @@ export function PatientPlans({patientId, today}: Props): ReactElement {
       </Section>
       {earlier.length > 0 && (
         <Disclosure title={t('patient.earlierPlans', {count: earlier.length})}>
-          {earlier.map(show)}
+          <GrowingList items={earlier} renderItem={show} />
         </Disclosure>
       )}
     </>
