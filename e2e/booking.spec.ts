@@ -92,6 +92,7 @@ test('check 4: a visit paid with a test card is confirmed, and stands in both ca
   await pickMonday(page);
   await button(page, 'Book and pay').click();
   await expect(shown(page, 'Choose a body area')).toBeVisible();
+  await expect(shown(page, /^Choose your pain/)).toBeVisible();
   await fillSurvey(page);
   await button(page, 'Book and pay').dblclick();
 
@@ -166,7 +167,7 @@ test('a declined card keeps the hold, which is resumed from Home', async ({
   await button(page, /^Test card that is declined/).click();
   await button(page, 'Pay £48').click();
   await expect(page.getByRole('alert')).toContainText('Card declined');
-  await expect(page.getByRole('timer')).toHaveText(/^Held for 9:/);
+  await expect(page.getByRole('timer')).toHaveText(/^9:\d\d left to pay/);
 
   await button(page, 'Back').click();
   await button(page, 'Pay now').click();

@@ -4,7 +4,7 @@ import {Field, type FieldProps} from './Field';
 import {Slider} from './Slider';
 
 export interface SliderFieldProps extends FieldProps {
-  value: number;
+  value: number | undefined;
   onChange: (value: number) => void;
   min?: number;
   max?: number;
@@ -24,7 +24,10 @@ export function SliderField({
   ...field
 }: SliderFieldProps): ReactElement {
   const {t} = useTranslation();
-  const valueText = describe?.(value) ?? t('field.outOf', {value, max});
+  const valueText =
+    value === undefined
+      ? t('field.unset')
+      : (describe?.(value) ?? t('field.outOf', {value, max}));
   return (
     <Field label={t('field.withValue', {label, value: valueText})} {...field}>
       <Slider {...{label, value, valueText, onChange, min, max, step}} />

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {changeSurveyDraft, useSurveyDraft} from '@/hooks/useSurveyDraft';
 
-const BLANK = {onsetDate: '', pain: 5, description: ''};
+const BLANK = {onsetDate: '', description: ''};
 
 interface Options {
   today: string;
@@ -29,8 +29,9 @@ export function useSurveyForm({
     .min(1, t('survey.onsetMissing'))
     .pipe(surveyInput.shape.onsetDate)
     .refine(date => date <= today, t('survey.onsetFuture'));
+  const pain = z.number(t('survey.painMissing')).pipe(surveyInput.shape.pain);
   const form = useForm<SurveyInput>({
-    resolver: zodResolver(surveyInput.extend({onsetDate})),
+    resolver: zodResolver(surveyInput.extend({onsetDate, pain})),
     defaultValues: {...BLANK, ...(drafted ?? prefill)},
   });
 

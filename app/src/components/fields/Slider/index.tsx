@@ -18,14 +18,16 @@ export function Slider({
       tapToSeek
       accessibilityLabel={label}
       accessibilityValue={{text: valueText}}
-      value={value}
+      value={value ?? min}
       onValueChange={onChange}
+      // A touch that moves nothing chooses the value under the thumb.
+      onSlidingComplete={onChange}
       minimumValue={min}
       maximumValue={max}
       step={step}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.line}
-      thumbTintColor={colors.primary}
+      thumbTintColor={value === undefined ? colors.muted : colors.primary}
       style={{height: 44}}
     />
   );

@@ -12,15 +12,19 @@ export function Slider({
   max,
   step,
 }: SliderProps): ReactElement {
-  const filled = (100 * (value - min)) / (max - min);
+  const shown = value ?? min;
+  const filled = (100 * (shown - min)) / (max - min);
   return (
     <input
       type="range"
-      className="slider"
+      className={value === undefined ? 'slider slider-unset' : 'slider'}
       aria-label={label}
       aria-valuetext={valueText}
-      {...{value, min, max, step}}
+      value={shown}
+      {...{min, max, step}}
       onChange={event => onChange(event.target.valueAsNumber)}
+      // A press that moves nothing chooses the value under the thumb.
+      onClick={event => onChange(event.currentTarget.valueAsNumber)}
       style={{
         backgroundImage: `linear-gradient(to right, var(--accent) ${filled}%, var(--line) 0)`,
       }}

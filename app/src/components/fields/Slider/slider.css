@@ -5,6 +5,11 @@
   border-radius: 22px;
   background: center / 100% 6px no-repeat;
   cursor: pointer;
+  --thumb: var(--primary);
+}
+
+.slider-unset {
+  --thumb: var(--muted);
 }
 
 /* A browser drops a whole rule that names another browser's thumb. */
@@ -13,7 +18,7 @@
   width: 24px;
   height: 24px;
   border-radius: 50%;
-  background: var(--primary);
+  background: var(--thumb);
 }
 
 .slider::-moz-range-thumb {
@@ -21,5 +26,5 @@
   height: 24px;
   border: 0;
   border-radius: 50%;
-  background: var(--primary);
+  background: var(--thumb);
 }

@@ -1,6 +1,7 @@
 export interface SliderProps {
   label: string;
-  value: number;
+  /** Undefined until one is chosen. The thumb then waits, greyed, at the start. */
+  value: number | undefined;
   valueText: string;
   onChange: (value: number) => void;
   min: number;

@@ -106,7 +106,11 @@ export function BookingForm({
         title={t('survey.title')}
         note={t(prefill ? 'again.prefilled' : 'survey.private')}>
         <SurveyFields control={form.control} today={today} />
-        <DraftPhotos />
+        <DraftPhotos
+          hint={
+            prefill?.photoUrls.length ? t('survey.photosNotCopied') : undefined
+          }
+        />
       </Section>
       {start !== undefined && (
         <TermsCard

@@ -12,14 +12,18 @@ import {PhotoButtons} from '../../appointment/components/PhotoButtons';
 import {PhotoRow} from '../../appointment/components/PhotoRow';
 import {PhotoTile} from '../../appointment/components/PhotoTile';
 
+interface Props {
+  hint?: string;
+}
+
 /** Photos that stay on the device until the slot is held. */
-export function DraftPhotos(): ReactElement | null {
+export function DraftPhotos({hint}: Props): ReactElement | null {
   const {t} = useTranslation('booking');
   const {photos} = useSurveyDraft();
   const sources = usePhotoSources();
   if (photos.length === 0 && !sources.camera && !sources.gallery) return null;
   return (
-    <Field label={t('survey.photos', {max: limits.surveyPhotos})}>
+    <Field label={t('survey.photos', {max: limits.surveyPhotos})} hint={hint}>
       <PhotoRow>
         {photos.map((uri, index) => (
           <PhotoTile
