@@ -238,8 +238,8 @@ test('a profile offers each service its own times, and pages its reviews', async
   await expect(times(page)).toHaveText(['09:00', '12:00']);
   await expect(button(page, 'Continue')).toBeHidden();
 
-  await expect(page.getByRole('listitem')).toHaveCount(20);
+  await expect(page.getByRole('article')).toHaveCount(20);
   await button(page, 'Show more reviews').click();
-  await expect(page.getByRole('listitem')).toHaveCount(21);
+  await expect(page.getByRole('article')).toHaveCount(21);
   await expect(button(page, 'Show more reviews')).toBeHidden();
 });

@@ -50,6 +50,7 @@ export type Routes = TabRoutes & {
   Exercise: {exerciseId: string};
   ExerciseForm: undefined;
   Subscription: undefined;
+  Reviews: undefined;
   Appearance: undefined;
   Password: undefined;
   DeleteAccount: undefined;

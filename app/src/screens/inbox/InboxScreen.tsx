@@ -1,9 +1,8 @@
 import {MINUTE_MS, type InboxEntry} from '@physio/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useListNotificationsInfiniteQuery} from '@/api/inbox/queries';
 import {
   dayOf,
@@ -12,12 +11,10 @@ import {
   LoadingState,
   Page,
   PageList,
-  Sheet,
 } from '@/components';
-import {useMe, useServerNow} from '@/hooks';
+import {useServerNow} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
 import {uniqueItems} from '../search/uniqueItems';
-import {Reviews} from '../specialist/components/Reviews';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {EntryCard} from './components/EntryCard';
@@ -27,17 +24,14 @@ import {openSubject} from './openSubject';
 
 export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   const {t} = useTranslation('inbox');
-  const me = useMe();
   const today = dayOf(useServerNow(MINUTE_MS));
   const query = useListNotificationsInfiniteQuery();
   const entries = uniqueItems(query.currentData?.pages);
-  const [showsReviews, setShowsReviews] = useState(false);
 
   const open = useCallback(
     (entry: InboxEntry) => {
       if (!entry.readAt) void markRead({id: entry.id});
-      if (entry.kind === 'review') setShowsReviews(true);
-      else openSubject(navigation, entry);
+      openSubject(navigation, entry);
     },
     [navigation],
   );
@@ -83,14 +77,6 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
         }}
         onRefresh={query.refetch}
       />
-      <Sheet
-        open={showsReviews}
-        title={t('reviews')}
-        onClose={() => setShowsReviews(false)}>
-        <View className="-mx-3.5 -mt-3.5">
-          <Reviews specialistId={me.id} />
-        </View>
-      </Sheet>
     </Page>
   );
 }

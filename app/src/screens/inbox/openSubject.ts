@@ -3,7 +3,6 @@ import type {NavigationProp} from '@react-navigation/native';
 import type {Subject} from '@/lib/push/types';
 import type {Routes} from '@/navigation/routes';
 
-/** A review has no screen, so the inbox shows it itself. */
 export function openSubject(
   navigation: Pick<NavigationProp<Routes>, 'navigate'>,
   {kind, refId, event, fromId}: Subject & Partial<InboxEntry>,
@@ -12,5 +11,6 @@ export function openSubject(
     navigation.navigate('Patient', {patientId: fromId});
   else if (kind === 'workout') navigation.navigate('Plan', {planId: refId});
   else if (kind === 'chat') navigation.navigate('Thread', {threadId: refId});
+  else if (kind === 'review') navigation.navigate('Reviews');
   else navigation.navigate('Appointment', {appointmentId: refId});
 }

@@ -12,7 +12,7 @@ import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {AboutCard} from './components/AboutCard';
 import {ContinueBar} from './components/ContinueBar';
-import {Reviews} from './components/Reviews';
+import {ReviewList} from './components/ReviewList';
 import {ServiceChoice} from './components/ServiceChoice';
 import {SpecialistSummary} from './components/SpecialistSummary';
 
@@ -48,6 +48,7 @@ export function SpecialistScreen({
 
   return (
     <Page
+      scroll={false}
       title={t('specialist.title')}
       onBack={navigation.goBack}
       banner={<OfflineBanner message={t('picker.offline')} />}
@@ -72,7 +73,7 @@ export function SpecialistScreen({
       ) : (
         <QueryState query={query}>
           {specialist => (
-            <>
+            <ReviewList specialistId={specialistId}>
               <Card>
                 <SpecialistSummary
                   specialist={specialist}
@@ -99,8 +100,7 @@ export function SpecialistScreen({
                 notBookable
               )}
               <AboutCard specialist={specialist} />
-              <Reviews specialistId={specialistId} />
-            </>
+            </ReviewList>
           )}
         </QueryState>
       )}

@@ -20,7 +20,7 @@ export function ServiceChoice({
   const [open, setOpen] = useState(false);
   return (
     <Card className="flex-row flex-wrap items-center gap-2">
-      <View className="min-w-36 flex-1">
+      <View className="shrink grow">
         <Text variant="strong">{value.name}</Text>
         <Text variant="detail">{describeService(value)}</Text>
       </View>

@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Divider, Text} from '@/components';
+import {Card, Text} from '@/components';
 import {formatDateWithYear} from '@/i18n/format';
 import {useColors} from '@/themes';
 
@@ -13,16 +13,15 @@ interface Props {
   review: Review;
 }
 
-export const ReviewRow = memo(function ReviewRow({
+export const ReviewCard = memo(function ReviewCard({
   review,
 }: Props): ReactElement {
   const {t} = useTranslation('search');
   const colors = useColors();
   const {author, stars, text, createdAt} = review;
   return (
-    <View role="listitem" className="gap-1">
-      <Divider />
-      <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
+    <Card role="article" className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View
           accessible
           role="img"
@@ -45,6 +44,6 @@ export const ReviewRow = memo(function ReviewRow({
         </Text>
       </View>
       {text ? <Text>{text}</Text> : null}
-    </View>
+    </Card>
   );
 });
