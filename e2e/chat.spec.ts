@@ -47,7 +47,7 @@ test('check 10: a message arrives live, and is marked read once it is opened', a
   const {ana, maya, params} = await linkedPair(people);
   const [patient, specialist] = [await open(ana), await open(maya)];
   await specialist.getByRole('tab', {name: 'Chat'}).click();
-  await expect(button(specialist, 'Ana Silva, No messages yet')).toBeVisible();
+  await expect(button(specialist, 'Ana Silva No messages yet')).toBeVisible();
   await openThread(patient, /^Maya Okafor/);
 
   await write(patient, 'My <b>knee</b> is swollen');
@@ -55,7 +55,7 @@ test('check 10: a message arrives live, and is marked read once it is opened', a
     specialist.getByRole('tab', {name: 'Chat, 1 unread'}),
   ).toBeVisible();
   await expect(bubble(patient, 'swollen')).toContainText('• Sent');
-  await button(specialist, /^Ana Silva, 1 unread, My <b>knee/).click();
+  await button(specialist, /^Ana Silva.*My <b>knee.*1 unread/).click();
   await expect(bubbles(specialist)).toContainText([
     'My <b>knee</b> is swollen',
   ]);
@@ -98,7 +98,7 @@ test('messages written offline arrive once and in order, and history catches up'
   const page = await open(ana);
   const unread = page.getByRole('group', {name: 'Unread chats'});
   await unread
-    .getByRole('button', {name: 'Maya Okafor, 1 unread, Note 45.'})
+    .getByRole('button', {name: 'Maya Okafor Note 45. 1 unread'})
     .click();
   await expect(bubbles(page).first()).toContainText('Note 45.');
   await expect.poll(async () => (await ana.ok('getUnreadChats')).count).toBe(0);

@@ -102,6 +102,7 @@ test('check 9: a downloaded workout is done offline, and its log arrives once', 
 
   await page.reload();
   await expect(todaysWorkout(page)).toContainText('DoneNot sent yet');
+  await expect(page.getByText('Not sent yet')).toHaveCount(1);
   expect(await logs()).toEqual([]);
   await page.context().setOffline(false);
   await expect(todaysWorkout(page)).toContainText(/Done$/);

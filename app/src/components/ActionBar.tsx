@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button, type ButtonProps} from './Button';
+import {FLOAT_SHADOW} from './page/insets';
 import {Text} from './Text';
 
 interface Props {
@@ -13,7 +14,9 @@ interface Props {
 /** The screen's main action, for Page's `footer`. */
 export function ActionBar({title, detail, action}: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-neutral-soft bg-card p-1.5">
+    <View
+      className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-neutral-soft bg-card p-1.5"
+      style={{boxShadow: FLOAT_SHADOW}}>
       {title !== undefined && (
         <View aria-live="polite" className="min-w-32 flex-[100] pl-3.5">
           <Text variant="strong">{title}</Text>

@@ -9,14 +9,20 @@ interface Props {
   value: number;
   /** For the corner of an icon. */
   small?: boolean;
+  /** What it counts, where the control around it does not say. */
+  label?: string;
 }
 
-/** A filled circle with a number. The control around it says what it counts. */
-export function Count({value, small = false}: Props): ReactElement | null {
+/** A filled circle with a number. */
+export function Count({
+  value,
+  small = false,
+  label,
+}: Props): ReactElement | null {
   if (value === 0) return null;
   return (
     <View
-      aria-hidden
+      {...(label ? {role: 'img', 'aria-label': label} : {'aria-hidden': true})}
       className={classes(
         'items-center justify-center rounded-full bg-primary',
         small ? 'min-h-[18px] min-w-[18px] px-1' : 'min-h-6 min-w-6 px-1.5',

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {createContext, useContext, type ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import {classes} from './classes';
 
@@ -52,6 +52,9 @@ const variants = {
   tiny: {size: 'text-[11px] leading-[14px]', weight: 'regular', color: 'muted'},
 } satisfies Record<string, {size: string; weight: Weight; color: TextColor}>;
 
+/** How far the phone's text setting may enlarge the texts inside. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: TextColor;
@@ -66,8 +69,10 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const preset = variants[variant];
+  const scaleLimit = useContext(TextScaleLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={scaleLimit}
       className={classes(
         preset.size,
         weights[weight ?? preset.weight],

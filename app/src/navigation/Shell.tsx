@@ -1,9 +1,14 @@
 import type {AppRole} from '@physio/contract';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {TabBar} from '@/components';
 import {useChatWatch} from '@/hooks/useChatWatch';
 import {useReminderTaps} from '@/screens/inbox/useReminderTaps';
@@ -17,16 +22,21 @@ const Stack = createNativeStackNavigator();
 const NO_HEADER = {headerShown: false};
 
 function TabStack({names}: {names: (keyof Routes)[]}): ReactElement {
+  // In a browser, the keyboard would still reach a tab that lies behind.
+  const look = useIsFocused() ? 'flex-1' : 'flex-1 web:invisible';
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      {names.map(name => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={SCREENS[name] as ComponentType}
-        />
-      ))}
-    </Stack.Navigator>
+    <View className={look}>
+      {' '}
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        {names.map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={SCREENS[name] as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </View>
   );
 }
 

@@ -21,7 +21,7 @@ export function ChoiceTile({
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       className={classes(
-        'min-h-11 items-center justify-center rounded-[14px] px-1 py-1.5',
+        'min-h-11 items-center justify-center rounded-[14px] px-1.5 py-1.5',
         selected ? 'bg-primary' : 'bg-well',
         className,
       )}

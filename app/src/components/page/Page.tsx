@@ -2,6 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAwareScrollView, KeyboardStickyView} from '../keyboard';
+import {TextScaleLimit} from '../Text';
 import {Backdrop} from './Backdrop';
 import {
   CARD_GAP,
@@ -16,6 +17,8 @@ import {usePullToRefresh, type Refresh} from './usePullToRefresh';
 
 // Leaves a focused field's hint or error in view above the keyboard.
 const FIELD_CLEARANCE = 48;
+// The banner and the footer do not scroll, so they must leave room for what does.
+const PINNED_TEXT_SCALE = 1.4;
 
 interface Props extends PageHeaderProps {
   /** Stays under the title while the content scrolls. */
@@ -52,7 +55,7 @@ export function Page({
         <PageHeader {...header} />
         {/* The gap and the empty view leave no space while the banner renders nothing. */}
         <View className="gap-2 px-3">
-          {banner}
+          <TextScaleLimit value={PINNED_TEXT_SCALE}>{banner}</TextScaleLimit>
           <View />
         </View>
         <PageInsetContext value={inset}>
@@ -88,7 +91,9 @@ export function Page({
               onLayout={event =>
                 setFooterHeight(event.nativeEvent.layout.height)
               }>
-              {footer}
+              <TextScaleLimit value={PINNED_TEXT_SCALE}>
+                {footer}
+              </TextScaleLimit>
             </View>
           </KeyboardStickyView>
         ) : null}

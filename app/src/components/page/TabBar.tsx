@@ -10,7 +10,12 @@ import {Count} from '../Count';
 import {useKeyboardVisible} from '../keyboard';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {FLOAT_MARGIN, TAB_BAR_HEIGHT, useFloatOffset} from './insets';
+import {
+  FLOAT_MARGIN,
+  FLOAT_SHADOW,
+  TAB_BAR_HEIGHT,
+  useFloatOffset,
+} from './insets';
 
 const SPRING = {damping: 14, stiffness: 320, mass: 0.6};
 
@@ -47,9 +52,6 @@ function Tab({
         style={{alignItems: 'center', gap: 2, transform: [{scale}]}}>
         <View aria-hidden>
           {icon?.({focused, color: colors[color], size: 22})}
-          <View className="absolute -top-1.5 left-3 w-12 flex-row">
-            <Count small value={Number(badge ?? 0)} />
-          </View>
         </View>
         <Text
           variant="tiny"
@@ -59,6 +61,9 @@ function Tab({
           maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
+        <View className="absolute -top-1.5 left-1/2 flex-row">
+          <Count small value={Number(badge ?? 0)} />
+        </View>
       </Animated.View>
     </Touchable>
   );
@@ -84,6 +89,7 @@ export function TabBar({
         left: FLOAT_MARGIN,
         right: FLOAT_MARGIN,
         height: TAB_BAR_HEIGHT,
+        boxShadow: FLOAT_SHADOW,
       }}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;

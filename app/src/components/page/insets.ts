@@ -8,6 +8,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 export const TAB_BAR_HEIGHT = 60;
 export const FLOAT_MARGIN = 15;
+/** Sets a floating bar apart from the cards that scroll under it. */
+export const FLOAT_SHADOW = '0 2px 14px rgba(0, 0, 0, 0.18)';
 export const PAGE_MARGIN = 12;
 export const CARD_GAP = 8;
 

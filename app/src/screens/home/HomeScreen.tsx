@@ -2,6 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {OutboxItem} from '@/api';
 import {Avatar, Card, EmptyState, IconButton, Page, Text} from '@/components';
 import {useMe} from '@/hooks';
 import {useOpenTab, type ScreenProps} from '@/navigation/routes';
@@ -17,6 +18,10 @@ import {LastVisitCard} from './components/LastVisitCard';
 import {NextVisitCard} from './components/NextVisitCard';
 import {TodaysWorkouts} from './components/TodaysWorkouts';
 import {useHomeVisits} from './useHomeVisits';
+
+// The workout's own card says that its log waits.
+const isUnsentLog = ({name, status}: OutboxItem): boolean =>
+  name === 'logSession' && status === 'waiting';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {t} = useTranslation(['home', 'common']);
@@ -49,7 +54,10 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </Card>
-      <WaitingWrites actions={item => <BookingWriteActions item={item} />} />
+      <WaitingWrites
+        except={isUnsentLog}
+        actions={item => <BookingWriteActions item={item} />}
+      />
       {needAction.map((visit, index) => (
         <AttentionCard key={visit.id} visit={visit} first={index === 0} />
       ))}

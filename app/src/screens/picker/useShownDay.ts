@@ -16,13 +16,14 @@ interface ShownDay {
 
 const exactly = (day: string): DayAim => ({day, from: day, to: day});
 
-/** Opens on the first free day, and seeks one again when `filterKey` changes. */
+/** Opens on `wanted` if it is free, or else on the first free day, and seeks one again when `filterKey` changes. */
 export function useShownDay(
   {today, lastDay, isLoaded, query}: LoadedDays,
   days: SlotDays,
   filterKey: string,
+  wanted = today,
 ): ShownDay {
-  const [aim, setAim] = useState({day: today, from: today, to: lastDay});
+  const [aim, setAim] = useState({day: wanted, from: today, to: lastDay});
   const [aimedFor, setAimedFor] = useState(filterKey);
   const day = clampDay(landingDay(days, aim), today, lastDay);
 

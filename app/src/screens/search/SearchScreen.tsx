@@ -56,9 +56,11 @@ export function SearchScreen(): ReactElement {
       banner={
         <>
           <OfflineBanner
-            message={t(
-              search.isStandIn ? 'results.earlier' : 'results.offline',
-            )}
+            message={
+              search.results.length > 0
+                ? t(search.isStandIn ? 'results.earlier' : 'results.offline')
+                : undefined
+            }
           />
           {locationNotice !== null && sheet !== 'filters' && (
             <Banner message={locationNotice} />

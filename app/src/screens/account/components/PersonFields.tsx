@@ -28,7 +28,8 @@ export function PersonFields({
             label={t('field.birthYear')}
             hint={t('field.birthYearHint')}
             inputMode="numeric"
-            autoComplete="birthdate-year"
+            // The web's name, which React Native maps for both phones but leaves out of its types.
+            autoComplete={'bday-year' as 'birthdate-year'}
           />
           <FormTextField
             control={control}

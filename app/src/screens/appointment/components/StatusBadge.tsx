@@ -7,21 +7,10 @@ import {standingOf, toneOf} from '../standing';
 interface Props {
   appointment: Appointment;
   viewer: AppRole;
-  className?: string;
 }
 
-export function StatusBadge({
-  appointment,
-  viewer,
-  className,
-}: Props): ReactElement {
+export function StatusBadge({appointment, viewer}: Props): ReactElement {
   const {t} = useTranslation('appointment');
   const standing = standingOf(appointment, viewer);
-  return (
-    <Badge
-      label={t(`standing.${standing}`)}
-      tone={toneOf(standing)}
-      className={className}
-    />
-  );
+  return <Badge label={t(`standing.${standing}`)} tone={toneOf(standing)} />;
 }

@@ -37,10 +37,9 @@ export function ThreadRow({thread, brief = false}: Props): ReactElement {
   }
 
   const preview = previewOf();
-  const spoken = [name, count > 0 && t('unread', {count}), preview, when];
+  const unread = <Count value={count} label={t('unread', {count})} />;
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
       className={`min-h-11 flex-row items-center gap-3 ${brief ? 'py-1' : 'py-2.5'}`}
       onPress={() => navigation.navigate('Thread', {threadId})}>
       {!brief && (
@@ -61,10 +60,10 @@ export function ThreadRow({thread, brief = false}: Props): ReactElement {
             className="flex-1">
             {preview}
           </Text>
-          {!brief && <Count value={count} />}
+          {!brief && unread}
         </View>
       </View>
-      {brief && <Count value={count} />}
+      {brief && unread}
     </Touchable>
   );
 }

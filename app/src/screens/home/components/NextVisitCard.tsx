@@ -34,6 +34,7 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
         visit={visit}
         label={t('next.title')}
         title={formatStart(start)}
+        badge={<StatusBadge appointment={visit} viewer="patient" />}
         lines={[
           practiceTimeNote(start, visit.practiceOffsetMin),
           t('next.line', {name, place}),
@@ -44,7 +45,6 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
         {visit.actions.includes('reschedule') && unsent.length === 0 && (
           <Button variant="tinted" {...buttonFor('reschedule', visit)} />
         )}
-        <StatusBadge appointment={visit} viewer="patient" className="ml-auto" />
       </VisitSummary>
       {following && (
         <Card padding="rows">

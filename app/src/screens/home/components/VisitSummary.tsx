@@ -10,6 +10,7 @@ interface Props {
   label: string;
   title: string;
   lines: (string | undefined)[];
+  badge?: ReactNode;
   /** Stands before the Details button. */
   lead?: ReactNode;
   /** Stands after it. */
@@ -22,6 +23,7 @@ export function VisitSummary({
   label,
   title,
   lines,
+  badge,
   lead,
   children,
 }: Props): ReactElement {
@@ -30,7 +32,10 @@ export function VisitSummary({
   return (
     <Card role="group" aria-label={label} className="gap-3">
       <View className="gap-0.5">
-        <Text variant="label">{label}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label">{label}</Text>
+          {badge}
+        </View>
         <Text variant="heading">{title}</Text>
         {lines.filter(Boolean).map(line => (
           <Text key={line} variant="detail">

@@ -37,6 +37,7 @@ export const SlotPicker = memo(function SlotPicker({
     loaded,
     days,
     describeTimes(times),
+    source.moving && dayOf(source.moving.start),
   );
 
   useEffect(() => {
