@@ -10,3 +10,8 @@ export {
 export function useKeyboardVisible(): boolean {
   return useKeyboardState(state => state.isVisible);
 }
+
+/** How much of the screen the keyboard covers. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState(state => (state.isVisible ? state.height : 0));
+}

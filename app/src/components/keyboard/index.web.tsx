@@ -43,3 +43,7 @@ export function KeyboardAwareScrollView(
 export function useKeyboardVisible(): boolean {
   return false;
 }
+
+export function useKeyboardHeight(): number {
+  return 0;
+}

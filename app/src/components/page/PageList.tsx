@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
+import {useKeyboardHeight} from '../keyboard';
 import {CARD_GAP, usePageInset} from './insets';
 import {usePullToRefresh, type Refresh} from './usePullToRefresh';
 
@@ -15,7 +16,10 @@ export function PageList<Item>({
   onRefresh,
   ...list
 }: Props<Item>): ReactElement {
-  const paddingBottom = usePageInset();
+  const paddingBottom = Math.max(
+    usePageInset(),
+    useKeyboardHeight() + CARD_GAP,
+  );
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <FlatList
