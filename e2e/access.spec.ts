@@ -1,9 +1,6 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import type {Page} from '@playwright/test';
-import {mailDir} from '../server/src/platform/mail';
 import {picture} from '../server/test/support/files';
-import type {World} from '../server/test/support/world';
+import {mailedLink} from './steps/link';
 import {expect, test} from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -14,24 +11,6 @@ const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name, exact: true});
 const photos = (page: Page) =>
   page.locator('[style*="data:image/jpeg"]').filter({visible: true});
-
-/** Asks for a link on Welcome, and takes it from the demo's mail folder. */
-async function mailedLink(page: Page, world: World, email: string) {
-  await field(page, 'E-mail').fill(email);
-  await button(page, 'E-mail me a sign-in link').click();
-  await expect(page.getByText('Check your inbox')).toBeVisible();
-  const folder = mailDir(world.ctx.config);
-  let link = '';
-  await expect(async () => {
-    const mails = await Promise.all(
-      (await fs.readdir(folder)).map(name =>
-        fs.readFile(path.join(folder, name), 'utf8'),
-      ),
-    );
-    [link] = /http\S+/.exec(mails.find(mail => mail.includes(email)));
-  }).toPass({intervals: [50]});
-  return link;
-}
 
 test('a forgotten password is replaced through a link, which works once', async ({
   open,

@@ -1,0 +1,24 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import {expect, type Page} from '@playwright/test';
+import {mailDir} from '../../server/src/platform/mail';
+import type {World} from '../../server/test/support/world';
+import {button} from './finding';
+
+/** Asks for a link on Welcome, and takes it from the demo's mail folder. */
+export async function mailedLink(page: Page, world: World, email: string) {
+  await page.getByRole('textbox', {name: 'E-mail', exact: true}).fill(email);
+  await button(page, 'E-mail me a sign-in link').click();
+  await expect(page.getByText('Check your inbox')).toBeVisible();
+  const folder = mailDir(world.ctx.config);
+  let link = '';
+  await expect(async () => {
+    const mails = await Promise.all(
+      (await fs.readdir(folder)).map(name =>
+        fs.readFile(path.join(folder, name), 'utf8'),
+      ),
+    );
+    [link] = /http\S+/.exec(mails.find(mail => mail.includes(email)));
+  }).toPass({intervals: [50]});
+  return link;
+}
