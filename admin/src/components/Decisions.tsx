@@ -51,20 +51,22 @@ export function Decisions({
           ))}
         </select>
       </label>
-      {status !== 'rejected' && (
-        <RejectButton
-          name={name}
-          disabled={isLoading}
-          onConfirm={() =>
-            decide({status: 'rejected'}, t('specialists.rejected', {name}))
-          }
-        />
-      )}
-      {status !== 'verified' && (
-        <button className="filled" disabled={isLoading} onClick={verify}>
-          {t('specialists.verify')}
-        </button>
-      )}
+      <div className="row">
+        {status !== 'rejected' && (
+          <RejectButton
+            name={name}
+            disabled={isLoading}
+            onConfirm={() =>
+              decide({status: 'rejected'}, t('specialists.rejected', {name}))
+            }
+          />
+        )}
+        {status !== 'verified' && (
+          <button className="filled" disabled={isLoading} onClick={verify}>
+            {t('specialists.verify')}
+          </button>
+        )}
+      </div>
     </div>
   );
 }

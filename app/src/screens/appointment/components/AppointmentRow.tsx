@@ -33,6 +33,7 @@ export function AppointmentRow({
 }: Props): ReactElement {
   const {t} = useTranslation(['appointment', 'common']);
   const {start, end, status, mode, survey, serviceName} = appointment;
+  const isSettled = status !== 'requested' && status !== 'confirmed';
   const formatWhen = showDate ? formatDateTimeRange : formatTimeRange;
   const facts = [
     viewer === 'patient' || !survey
@@ -45,7 +46,7 @@ export function AppointmentRow({
   ];
 
   return (
-    <Card surface={status === 'cancelled' ? 'well' : 'tint'} padding="none">
+    <Card surface={isSettled ? 'well' : 'tint'} padding="none">
       <Touchable
         className="min-h-14 flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3.5 py-2.5"
         onPress={onPress}>

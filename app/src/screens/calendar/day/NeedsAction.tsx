@@ -32,8 +32,8 @@ export function NeedsAction(): ReactElement | null {
       aria-label={t('attention.title')}
       padding="none"
       className="gap-1 px-3.5 py-2">
-      <View className="min-h-9 flex-row flex-wrap items-center">
-        <View className="min-w-36 flex-1">
+      <View className="min-h-9 flex-row flex-wrap items-center justify-end">
+        <View className="flex-auto">
           <Text role="heading" aria-level={2} variant="strong">
             {t('attention.title')}
           </Text>

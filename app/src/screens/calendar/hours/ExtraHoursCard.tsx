@@ -7,6 +7,7 @@ import {useWrite} from '@/hooks';
 import {formatDate} from '@/i18n/format';
 import {Section} from '@/screens/appointment/components/Section';
 import {QueryState} from '@/screens/sync/components/QueryState';
+import {GrowingList} from '../components/GrowingList';
 import {RemovableRow} from '../components/RemovableRow';
 import {useDiaryEdit} from '../useDiaryEdit';
 import {useSheetFor} from '../useSheetFor';
@@ -30,20 +31,25 @@ export function ExtraHoursCard({today}: {today: string}): ReactElement {
   return (
     <Section title={t('extra.title')} note={t('extra.note')}>
       <QueryState query={query}>
-        {entries =>
-          entries.map(entry => {
-            const summary = t('extra.remove', {when: formatDatedWindow(entry)});
-            return (
-              <RemovableRow
-                key={entry.id}
-                title={formatDate(entry.date)}
-                detail={formatWindow(entry)}
-                removeLabel={summary}
-                onRemove={() => remove(entry.id, summary)}
-              />
-            );
-          })
-        }
+        {entries => (
+          <GrowingList
+            items={entries}
+            renderItem={entry => {
+              const summary = t('extra.remove', {
+                when: formatDatedWindow(entry),
+              });
+              return (
+                <RemovableRow
+                  key={entry.id}
+                  title={formatDate(entry.date)}
+                  detail={formatWindow(entry)}
+                  removeLabel={summary}
+                  onRemove={() => remove(entry.id, summary)}
+                />
+              );
+            }}
+          />
+        )}
       </QueryState>
       <Button
         variant="tinted"

@@ -7,6 +7,7 @@ import {Button, EmptyState, type ButtonProps} from '@/components';
 import {Section} from '@/screens/appointment/components/Section';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {ClockNote} from '../components/ClockNote';
+import {GrowingList} from '../components/GrowingList';
 import {useSheetFor} from '../useSheetFor';
 import {TimeOffRow} from './TimeOffRow';
 import {TimeOffSheet} from './TimeOffSheet';
@@ -36,9 +37,12 @@ export function TimeOffView({today}: {today: string}): ReactElement {
             />
           ) : (
             <Section title={t('timeOff.title')} note={t('timeOff.note')}>
-              {entries.map(entry => (
-                <TimeOffRow key={entry.id} timeOff={entry} />
-              ))}
+              <GrowingList
+                items={entries}
+                renderItem={entry => (
+                  <TimeOffRow key={entry.id} timeOff={entry} />
+                )}
+              />
               <Button {...add} />
             </Section>
           )

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, ListRow} from '@/components';
 import {useOneAtATime} from '@/screens/appointment/useOneAtATime';
 import {Disclosure} from '@/screens/calendar/components/Disclosure';
+import {GrowingList} from '@/screens/calendar/components/GrowingList';
 import {describeService} from '@/screens/specialist/describeService';
 import {useSetArchived} from '../useSetArchived';
 
@@ -18,24 +19,27 @@ export function ArchivedServices({
   if (services.length === 0) return null;
   return (
     <Disclosure title={t('archived', {count: services.length})}>
-      {services.map(service => (
-        <ListRow
-          key={service.id}
-          label={service.name}
-          detail={describeService(service)}
-          trailing={
-            <Button
-              variant="tinted"
-              label={t('restore.action')}
-              aria-label={t('restore.summary', {name: service.name})}
-              busy={restoring === service.id}
-              onPress={() =>
-                void start(service.id, () => setArchived(service, false))
-              }
-            />
-          }
-        />
-      ))}
+      <GrowingList
+        items={services}
+        renderItem={service => (
+          <ListRow
+            key={service.id}
+            label={service.name}
+            detail={describeService(service)}
+            trailing={
+              <Button
+                variant="tinted"
+                label={t('restore.action')}
+                aria-label={t('restore.summary', {name: service.name})}
+                busy={restoring === service.id}
+                onPress={() =>
+                  void start(service.id, () => setArchived(service, false))
+                }
+              />
+            }
+          />
+        )}
+      />
     </Disclosure>
   );
 }
