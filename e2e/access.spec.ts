@@ -1,12 +1,11 @@
 import type {Page} from '@playwright/test';
 import {picture} from '../server/test/support/files';
+import {field} from './steps/controls';
 import {mailedLink} from './steps/link';
 import {expect, test} from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name, exact: true});
 const photos = (page: Page) =>

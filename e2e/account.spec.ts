@@ -1,12 +1,11 @@
 import type {Page} from '@playwright/test';
+import {field} from './steps/controls';
 import {expect, PASSWORD, test} from './support/fixtures';
 
 const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
 
 const button = (page: Page, name: string) =>
   page.getByRole('button', {name, exact: true});
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 const nextVisit = (page: Page) =>
   page.getByRole('group', {name: 'Next appointment'});
 

@@ -1,4 +1,5 @@
-import {MONDAY_AT_TEN, shown} from './steps/booking';
+import {MONDAY_AT_TEN} from './steps/booking';
+import {shown} from './steps/controls';
 import {button} from './steps/finding';
 import {expect, SURVEY, test} from './support/fixtures';
 

@@ -7,8 +7,8 @@ import {
   openMondayVisit,
   payWith,
   pickMonday,
-  shown,
 } from './steps/booking';
+import {shown} from './steps/controls';
 import {button, time, times} from './steps/finding';
 import {expect, hours, SURVEY, test} from './support/fixtures';
 

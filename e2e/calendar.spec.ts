@@ -1,4 +1,5 @@
-import {agenda, offered, press, sheet, tab} from './support/diary';
+import {press, sheet, tab} from './steps/controls';
+import {agenda, offered} from './steps/diary';
 import {button, day, times} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 

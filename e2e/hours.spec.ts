@@ -1,4 +1,5 @@
-import {fillTimes, offered, press, sheet, tab} from './support/diary';
+import {press, sheet, tab} from './steps/controls';
+import {fillTimes, offered} from './steps/diary';
 import {button, day, openProfile, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 

@@ -1,17 +1,15 @@
 import fs from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {assignPlan, logFor, sample} from '../server/test/support/workouts';
+import {field, press, sheet, tab} from './steps/controls';
 import {button} from './steps/finding';
 import {doWorkout, expectClipPlaying} from './steps/workout';
-import {press, sheet, tab} from './support/diary';
 import {expect, test} from './support/fixtures';
 
 const VISIT = '2027-01-20T10:00:00Z';
 
 const region = (page: Page, name: string) =>
   page.getByRole('region', {name, exact: true});
-const field = (within, name: string) =>
-  within.getByRole('textbox', {name, exact: true});
 
 async function addExercise(page: Page, area: string, title: string) {
   await press(page, 'Add an exercise');

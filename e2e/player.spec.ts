@@ -4,7 +4,8 @@ import {BUILT_IN_EXERCISES} from '../server/src/workouts/catalogue';
 import {formWith} from '../server/test/support/files';
 import type {People} from '../server/test/support/people';
 import {assignPlan} from '../server/test/support/workouts';
-import {MONDAY_AT_TEN, shown} from './steps/booking';
+import {MONDAY_AT_TEN} from './steps/booking';
+import {shown} from './steps/controls';
 import {button, day} from './steps/finding';
 import {
   doWorkout,

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {press} from './steps/controls';
 import {launchOptions} from './support/chromium';
 import {expect, test} from './support/fixtures';
 
@@ -16,9 +17,6 @@ test.use({
 
 const START = '2027-01-11T10:00:00.000Z';
 const DEVICES = {permissions: ['camera', 'microphone']};
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 async function onlineVisit(people) {
   const maya = await people.specialist({service: {mode: 'online'}});

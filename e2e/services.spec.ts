@@ -1,4 +1,4 @@
-import {press, sheet, tab} from './support/diary';
+import {press, sheet, tab} from './steps/controls';
 import {button} from './steps/finding';
 import {expect, test} from './support/fixtures';
 

@@ -3,12 +3,6 @@ import {button, day, openProfile, time} from './finding';
 
 export const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
 
-/** A whole text, on the screen in front. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page
-    .getByText(text, {exact: true})
-    .and(page.locator(':not([aria-hidden="true"] *):visible'));
-
 export const description = (page: Page) =>
   page.getByRole('textbox', {name: 'What happened?'});
 

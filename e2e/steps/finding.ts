@@ -29,7 +29,3 @@ export async function saveSuitableTimes(page: Page, choices: string[]) {
   await sheet.getByRole('button', {name: 'Save'}).click();
   await sheet.waitFor({state: 'hidden'});
 }
-
-/** Text on the screen in front. Screens behind it stay in the page. */
-export const shownText = (page: Page, text: string) =>
-  page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));

@@ -3,9 +3,9 @@ import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Patient} from '../../server/test/support/people';
 import type {World} from '../../server/test/support/world';
 import {fillSurvey, payWith} from '../steps/booking';
+import {press, sheet, tab} from '../steps/controls';
 import {button, openProfile, times} from '../steps/finding';
 import {mailedLink} from '../steps/link';
-import {press, sheet, tab} from '../support/diary';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect} from './inspect';
 

@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Client} from '../../server/test/support/client';
+import {field, press, sheet, tab} from '../steps/controls';
 import {button, day} from '../steps/finding';
-import {agenda, press, sheet, tab} from '../support/diary';
+import {agenda} from '../steps/diary';
 import {launchOptions} from '../support/chromium';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect, settle} from './inspect';
@@ -17,9 +18,6 @@ test.use({
     ],
   },
 });
-
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 
 const look = async (page: Page, name: string) => {
   await expect(page.getByRole('progressbar', {name: /^Loading/})).toHaveCount(

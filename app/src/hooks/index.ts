@@ -1,3 +1,4 @@
+export {announce, type Announcement} from './announce';
 export type {QueryResult} from './queryResult';
 export {useAppointment} from './useAppointment';
 export {useAppSelector} from './useAppSelector';
@@ -6,6 +7,7 @@ export {useImage} from './useImage';
 export {useConfirmDiscard, useLeaveGuard} from './useLeaveGuard';
 export {useMe} from './useMe';
 export {useOffline} from './useOffline';
+export {useOneAtATime} from './useOneAtATime';
 export {useOutbox, type OutboxFilter} from './useOutbox';
 export {useRefetchAtChange} from './useRefetchAtChange';
 export {useRefusal} from './useRefusal';

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceRow, Page, showToast} from '@/components';
+import {ChoiceRow, Page, Section, showToast} from '@/components';
 import {useObservable} from '@/hooks/useObservable';
 import type {ScreenProps} from '@/navigation/routes';
 import {changeLook, look, type Look} from '@/store/appearance';
 import {ACCENTS, THEME_MODES} from '@/themes';
-import {Section} from '../appointment/components/Section';
 import {AccentSwatch} from './components/AccentSwatch';
 
 export function AppearanceScreen({

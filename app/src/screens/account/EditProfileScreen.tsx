@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Page} from '@/components';
-import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
+import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {announce} from '../calendar/announce';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {PersonFields} from './components/PersonFields';
 import {SaveBar} from './components/SaveBar';

@@ -1,10 +1,10 @@
 import type {Appointment, AppointmentAction} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '@/components';
+import {useOneAtATime} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {joinRoom} from '../room/joinRoom';
 import {addToCalendar} from './addToCalendar';
-import {useOneAtATime} from './useOneAtATime';
 import {useStatusChange} from './useStatusChange';
 
 /** The actions that need no form. */

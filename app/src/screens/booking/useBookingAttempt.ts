@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow, useGetFeaturesQuery, type Outcome} from '@/api';
 import {useConfirm} from '@/components';
+import {useOneAtATime} from '@/hooks';
 import {formatPrice} from '@/i18n/format';
-import {useOneAtATime} from '../appointment/useOneAtATime';
 import {isWithinCancelDeadline} from '../picker/cancelDeadline';
 import {
   lostTimeOf,

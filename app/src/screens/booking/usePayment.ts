@@ -1,8 +1,7 @@
 import {useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import type {Failure} from '@/api';
-import {payForAppointment} from '@/hooks';
-import {useOneAtATime} from '../appointment/useOneAtATime';
+import {payForAppointment, useOneAtATime} from '@/hooks';
 
 /** After these, nobody knows yet whether the card was charged. */
 const UNANSWERED: readonly Failure['code'][] = [

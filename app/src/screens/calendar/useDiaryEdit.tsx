@@ -3,7 +3,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
 import {showToast} from '@/components';
-import {announce, type Announcement} from './announce';
+import {announce, type Announcement} from '@/hooks';
 import {
   VisitsAffectedSheet,
   type VisitsChoice,

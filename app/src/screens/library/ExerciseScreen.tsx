@@ -14,9 +14,8 @@ import {
   Text,
   useConfirm,
 } from '@/components';
-import {useWrite} from '@/hooks';
+import {announce, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {announce} from '@/screens/calendar/announce';
 import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {ExerciseClip} from '@/screens/workouts/components/ExerciseClip';

@@ -2,11 +2,16 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Banner, FormTextField, Page, showToast} from '@/components';
-import {useLeaveGuard, useRefusal, useWrite} from '@/hooks';
+import {
+  ActionBar,
+  Banner,
+  FormTextField,
+  Page,
+  Section,
+  showToast,
+} from '@/components';
+import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {Section} from '@/screens/appointment/components/Section';
-import {announce} from '@/screens/calendar/announce';
 import {usePatient} from '@/screens/patients/usePatient';
 import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
 import {ItemList} from './components/ItemList';

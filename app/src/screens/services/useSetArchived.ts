@@ -1,7 +1,6 @@
 import type {Service} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
-import {useWrite} from '@/hooks';
-import {announce} from '@/screens/calendar/announce';
+import {announce, useWrite} from '@/hooks';
 
 /** Archives or restores a service. True unless it was refused. */
 export function useSetArchived(): (

@@ -1,9 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Card, Page} from '@/components';
+import {ActionBar, Card, Page, Section} from '@/components';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {Section} from '../appointment/components/Section';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {DownloadCard} from './components/DownloadCard';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {call, useGetFeaturesQuery, type Failure} from '@/api';
 import {Banner, Button, Text} from '@/components';
-import {useOneAtATime} from '../../appointment/useOneAtATime';
+import {useOneAtATime} from '@/hooks';
 
 interface Props {
   prompt?: string;

@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetHistoryQuery} from '@/api';
-import {Text} from '@/components';
+import {Section, Text} from '@/components';
 import {formatStart} from '../../picker/practiceClock';
 import {QueryState} from '../../sync/components/QueryState';
 import {otherPartyName} from '../standing';
-import {Section} from './Section';
 
 interface Props {
   appointment: Appointment;

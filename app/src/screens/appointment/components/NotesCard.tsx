@@ -5,9 +5,8 @@ import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Badge, Button, FormTextField, Text} from '@/components';
+import {Badge, Button, FormTextField, Section, Text} from '@/components';
 import {useOutbox, useWrite} from '@/hooks';
-import {Section} from './Section';
 import {WriteSheet} from './WriteSheet';
 
 const notesForm = z.object({notes: appointmentChange.shape.notes.unwrap()});

@@ -2,9 +2,8 @@ import {painScore, type AppRole, type Survey} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Field, Text} from '@/components';
+import {Card, Field, Section, Text} from '@/components';
 import {formatDateWithYear} from '@/i18n/format';
-import {Section} from './Section';
 
 interface Props {
   survey: Survey | null;

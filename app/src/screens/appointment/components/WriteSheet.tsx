@@ -2,9 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import type {Outcome} from '@/api';
 import {Banner, Button, Sheet} from '@/components';
-import {useConfirmDiscard, useRefusal} from '@/hooks';
-import {announce} from '../../calendar/announce';
-import {useOneAtATime} from '../useOneAtATime';
+import {announce, useConfirmDiscard, useOneAtATime, useRefusal} from '@/hooks';
 
 interface Props<Values extends FieldValues> {
   open: boolean;

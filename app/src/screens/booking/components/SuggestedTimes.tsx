@@ -2,9 +2,8 @@ import type {Rebooking} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ChoiceRow, Text} from '@/components';
+import {Button, ChoiceRow, Section, Text} from '@/components';
 import type {QueryResult} from '@/hooks';
-import {Section} from '../../appointment/components/Section';
 import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
 import {QueryState} from '../../sync/components/QueryState';
 

@@ -6,10 +6,9 @@ import {
 } from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Text} from '@/components';
+import {Banner, Section, Text} from '@/components';
 import {useServerNow} from '@/hooks';
 import {formatPrice} from '@/i18n/format';
-import {Section} from '../../appointment/components/Section';
 import {isWithinCancelDeadline} from '../../picker/cancelDeadline';
 import {cancellationTerms} from '../terms';
 

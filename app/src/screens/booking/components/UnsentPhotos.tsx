@@ -1,7 +1,7 @@
 import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Section} from '../../appointment/components/Section';
+import {Section} from '@/components';
 import {SurveyPhotos} from '../../appointment/components/SurveyPhotos';
 import {useQueuedPhotos} from '../../appointment/useQueuedPhotos';
 

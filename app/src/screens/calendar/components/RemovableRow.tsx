@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, IconButton, Text, useConfirm} from '@/components';
-import {useOneAtATime} from '@/screens/appointment/useOneAtATime';
+import {useOneAtATime} from '@/hooks';
 
 interface Props {
   title: string;

@@ -1,9 +1,8 @@
 import type {Block} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWrite} from '@/hooks';
+import {announce, useWrite} from '@/hooks';
 import {formatDateTimeRange, formatTimeRange} from '@/i18n/format';
-import {announce} from '../announce';
 import {RemovableRow} from '../components/RemovableRow';
 
 export function BlockRow({block}: {block: Block}): ReactElement {

@@ -2,15 +2,19 @@ import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Card, Text} from '@/components';
+import {
+  Banner,
+  Card,
+  Disclosure,
+  GrowingList,
+  Section,
+  Text,
+} from '@/components';
 import {useMe} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {Section} from '@/screens/appointment/components/Section';
 import {DayBadges} from '@/screens/workouts/components/DayBadges';
 import {joinParts} from '@/screens/workouts/describe';
 import {workoutOn} from '@/screens/workouts/workoutDays';
-import {Disclosure} from '../components/Disclosure';
-import {GrowingList} from '../components/GrowingList';
 import type {ShownDay} from './shownDay';
 
 /** A specialist's are folded into one line, since there may be hundreds. */

@@ -2,9 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListAppointmentsQuery} from '@/api';
-import {Button, Card, Text} from '@/components';
+import {Button, Card, GrowingList, Text} from '@/components';
 import {useRefetchAtChange} from '@/hooks';
-import {GrowingList} from '../components/GrowingList';
 import {NeedsActionRow} from './NeedsActionRow';
 
 /** More would push the day itself off the screen. */

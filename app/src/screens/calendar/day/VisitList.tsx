@@ -1,9 +1,9 @@
 import type {Appointment, AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Disclosure} from '@/components';
 import {useAppNavigation} from '@/navigation/routes';
 import {AppointmentRow} from '@/screens/appointment/components/AppointmentRow';
-import {Disclosure} from '../components/Disclosure';
 import {isCancelled} from './agenda';
 import {useHasUnsentChange} from './useHasUnsentChange';
 

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery} from '@/api';
-import {SelectField} from '@/components';
-import {useWrite} from '@/hooks';
+import {Section, SelectField} from '@/components';
+import {announce, useWrite} from '@/hooks';
 import {formatDuration} from '@/i18n/format';
-import {Section} from '@/screens/appointment/components/Section';
 import {QueryState} from '@/screens/sync/components/QueryState';
-import {announce} from '../announce';
 
 const USUAL_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
 

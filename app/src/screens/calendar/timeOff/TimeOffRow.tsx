@@ -1,8 +1,7 @@
 import {DAY_MS, type TimeOff} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWrite} from '@/hooks';
-import {announce} from '../announce';
+import {announce, useWrite} from '@/hooks';
 import {RemovableRow} from '../components/RemovableRow';
 import {formatDates} from './formatDates';
 

@@ -3,11 +3,15 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListTimeOffQuery} from '@/api';
-import {Button, EmptyState, type ButtonProps} from '@/components';
-import {Section} from '@/screens/appointment/components/Section';
+import {
+  Button,
+  EmptyState,
+  GrowingList,
+  Section,
+  type ButtonProps,
+} from '@/components';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {ClockNote} from '../components/ClockNote';
-import {GrowingList} from '../components/GrowingList';
 import {useSheetFor} from '../useSheetFor';
 import {TimeOffRow} from './TimeOffRow';
 import {TimeOffSheet} from './TimeOffSheet';

@@ -1,9 +1,8 @@
 import type {Page} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Button, Text} from '@/components';
+import {Button, Section, Text} from '@/components';
 import type {QueryResult} from '@/hooks';
-import {Section} from '@/screens/appointment/components/Section';
 import {QueryState} from '@/screens/sync/components/QueryState';
 
 interface PagedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {

@@ -3,9 +3,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {Text} from '@/components';
+import {Section, Text} from '@/components';
 import {formatDate, formatNumber} from '@/i18n/format';
-import {Section} from '@/screens/appointment/components/Section';
 import {useColors} from '@/themes';
 
 const HEIGHT = 180;

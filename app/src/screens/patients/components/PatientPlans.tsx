@@ -4,13 +4,17 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListPatientPlansQuery} from '@/api/workouts/queries';
-import {Button, Card, Text, useConfirm} from '@/components';
-import {useOutbox, useWrite} from '@/hooks';
+import {
+  Button,
+  Card,
+  Disclosure,
+  GrowingList,
+  Section,
+  Text,
+  useConfirm,
+} from '@/components';
+import {announce, useOutbox, useWrite} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {Section} from '@/screens/appointment/components/Section';
-import {announce} from '@/screens/calendar/announce';
-import {Disclosure} from '@/screens/calendar/components/Disclosure';
-import {GrowingList} from '@/screens/calendar/components/GrowingList';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {WriteCard} from '@/screens/sync/components/WriteCard';
 import {PlanSummary} from '@/screens/workouts/components/PlanSummary';

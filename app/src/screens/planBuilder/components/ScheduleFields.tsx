@@ -3,9 +3,13 @@ import type {ReactElement} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {FormDateField, FormMultiChipGroup, WEEKDAYS} from '@/components';
+import {
+  FormDateField,
+  FormMultiChipGroup,
+  Section,
+  WEEKDAYS,
+} from '@/components';
 import {formatWeekday} from '@/i18n/format';
-import {Section} from '@/screens/appointment/components/Section';
 import type {PlanValues} from '../planForm';
 
 interface Props {

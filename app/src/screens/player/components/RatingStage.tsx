@@ -11,9 +11,8 @@ import {
   Text,
   type Option,
 } from '@/components';
-import {useRefusal, useWrite} from '@/hooks';
+import {useOneAtATime, useRefusal, useWrite} from '@/hooks';
 import {formatDate, formatNumber} from '@/i18n/format';
-import {useOneAtATime} from '../../appointment/useOneAtATime';
 import {isDone, type Session, type Step} from '../session';
 import type {Rating} from '../useRatingForm';
 import {Stage} from './Stage';

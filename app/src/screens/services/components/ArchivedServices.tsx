@@ -1,10 +1,8 @@
 import type {Service} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ListRow} from '@/components';
-import {useOneAtATime} from '@/screens/appointment/useOneAtATime';
-import {Disclosure} from '@/screens/calendar/components/Disclosure';
-import {GrowingList} from '@/screens/calendar/components/GrowingList';
+import {Button, Disclosure, GrowingList, ListRow} from '@/components';
+import {useOneAtATime} from '@/hooks';
 import {describeService} from '@/screens/specialist/describeService';
 import {useSetArchived} from '../useSetArchived';
 

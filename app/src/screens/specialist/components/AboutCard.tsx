@@ -2,8 +2,7 @@ import type {SpecialistDetail} from '@physio/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, Text} from '@/components';
-import {Section} from '../../appointment/components/Section';
+import {ListRow, Section, Text} from '@/components';
 import {PracticeMap} from './PracticeMap';
 
 interface Props {

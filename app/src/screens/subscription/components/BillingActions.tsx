@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ACCOUNT_TAGS, diaryTags} from '@/api/tags';
 import {Button, Card, showToast, Text} from '@/components';
+import {useOneAtATime} from '@/hooks';
 import type {Billing} from '@/lib/billing';
 import {refetch} from '@/store/cache';
-import {useOneAtATime} from '../../appointment/useOneAtATime';
 import {billing} from '../billing';
 
 type Action = keyof Billing;

@@ -3,9 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {downloads} from '@/api/videos/Downloads';
-import {Banner, Button, showToast} from '@/components';
+import {Banner, Button, Section, showToast} from '@/components';
 import {useObservable} from '@/hooks/useObservable';
-import {Section} from '../../appointment/components/Section';
 import {ProgressBar} from './ProgressBar';
 
 interface Props {

@@ -1,16 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
-export const tab = (page: Page, name: string) =>
-  page.getByRole('tab', {name, exact: true});
-
-export const sheet = (page: Page, name: string) =>
-  page.getByRole('dialog', {name});
-
 export const agenda = (page: Page) =>
   page.getByRole('region', {name: /^Agenda for/});
-
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', {name, exact: true}).click();
 
 export async function fillTimes(within: Locator, from: string, until: string) {
   await within.getByLabel('From').fill(from);

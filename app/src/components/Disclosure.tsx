@@ -2,7 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {Card, Icon, Text, Touchable} from '@/components';
+import {Card} from './Card';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 interface Props {
   title: string;

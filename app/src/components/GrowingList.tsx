@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components';
+import {Button} from './Button';
 
 const ROWS_AT_ONCE = 20;
 

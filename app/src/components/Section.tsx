@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Card, Text} from '@/components';
+import {Card} from './Card';
+import {Text} from './Text';
 
 interface Props {
   title: string;
