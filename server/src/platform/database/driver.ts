@@ -68,7 +68,7 @@ function adapt(client: pg.PoolClient): PostgresPoolClient {
   return {
     // Kysely's other signature is for cursors, which nothing here uses.
     query: query as unknown as PostgresPoolClient['query'],
-    release: () => client.release(),
+    release: discard => client.release(discard),
   };
 }
 
