@@ -57,6 +57,9 @@ test('a move to within 24 hours warns first, and offline it reads "Not sent yet"
   const visit = await patient.bookAndPay(maya, MONDAY);
   const page = await open(patient);
   await button(page, 'Reschedule').click();
+  await expect(day(page, 'Monday 11 January')).toBeChecked();
+  await button(page, 'Previous week').click();
+  await day(page, 'Wednesday 6 January').click();
   await time(page, '15:00').click();
   await page.context().setOffline(true);
   await button(page, /^Move$/).click();
