@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
@@ -26,13 +26,28 @@ function renderNews({
 
 const config: ToastConfig = {news: renderNews};
 
+// A change of user leaves a moment with no Toaster, and news of it must wait.
+let isMounted = false;
+let waiting: (() => void) | undefined;
+
 export function Toaster(): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    isMounted = true;
+    waiting?.();
+    waiting = undefined;
+    return () => {
+      isMounted = false;
+    };
+  }, []);
   // With no type, the library parks its own toast off screen, wider than a small phone.
   return <Toast type="news" config={config} topOffset={insets.top + 12} />;
 }
 
 export function showToast(message: string, tone: Tone = 'success'): void {
-  Toast.show({type: 'news', text1: message, props: {tone}});
+  const show = (): void =>
+    Toast.show({type: 'news', text1: message, props: {tone}});
+  if (isMounted) show();
+  else waiting = show;
   AccessibilityInfo.announceForAccessibility(message);
 }
