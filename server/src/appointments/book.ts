@@ -67,8 +67,8 @@ export async function book(
     const start = new Date(input.start);
     const paymentMethod = paymentMethodFor(ctx, priceMinor);
     const isHold = paymentMethod === 'online';
-    await cancelLapsed(change, [patientId, specialistId]);
     await claimTime(change, {specialistId, patientId, start, durationMin});
+    await cancelLapsed(change, [patientId, specialistId]);
     await requireRoomForRequest(change, patientId, isHold);
 
     const visit = await trx

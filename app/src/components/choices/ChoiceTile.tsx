@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {classes} from '../classes';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import type {ChoiceProps} from './option';
 
-interface Props extends ChoiceProps {
+interface Props extends Omit<ChoiceProps, 'label'> {
+  label: ReactNode;
   detail?: string;
 }
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatLongDate, formatWeekday} from '@/i18n/format';
@@ -30,36 +30,39 @@ interface Props extends DayChoice {
   showWeekday?: boolean;
 }
 
-export function DayButton({
+interface FaceProps {
+  day: string;
+  name: string;
+  showWeekday: boolean;
+  selected: boolean;
+  disabled: boolean;
+  dimmed: boolean;
+  isToday: boolean;
+  marked: boolean;
+  alsoMarked: boolean;
+  onChange: (day: string) => void;
+}
+
+/** Takes plain values, so that choosing a day redraws only two of them. */
+const DayFace = memo(function DayFace({
   day,
-  showWeekday = false,
-  value,
+  name,
+  showWeekday,
+  selected,
+  disabled,
+  dimmed,
+  isToday,
+  marked,
+  alsoMarked,
   onChange,
-  min,
-  max,
-  today = dayOf(),
-  isMarked,
-  isAlsoMarked,
-  isDimmed,
-  describe,
-}: Props): ReactElement {
-  const {t} = useTranslation();
-  const selected = day === value;
-  const disabled = clampDay(day, min, max) !== day;
-  const dimmed = disabled || isDimmed?.(day) === true;
+}: FaceProps): ReactElement {
   const color = dimmed ? 'muted' : 'ink';
   const surface = dimmed ? 'bg-transparent' : 'bg-well';
-  const name = [
-    formatLongDate(day),
-    day === today && t('today'),
-    describe?.(day),
-  ];
-
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={name.filter(Boolean).join(', ')}
+      aria-label={name}
       disabled={disabled}
       onPress={() => onChange(day)}
       className="w-full items-center gap-[3px] rounded-2xl">
@@ -76,7 +79,7 @@ export function DayButton({
         className={classes(
           'h-[38px] w-[38px] items-center justify-center rounded-full border-2',
           selected ? 'bg-primary' : surface,
-          day === today && !selected ? 'border-accent' : 'border-transparent',
+          isToday && !selected ? 'border-accent' : 'border-transparent',
         )}>
         <Text
           color={selected ? 'onFill' : color}
@@ -86,11 +89,47 @@ export function DayButton({
         </Text>
       </View>
       <View className="h-1.5 flex-row gap-[3px]">
-        {isMarked?.(day) && <View className="w-1.5 rounded-full bg-accent" />}
-        {isAlsoMarked?.(day) && (
+        {marked && <View className="w-1.5 rounded-full bg-accent" />}
+        {alsoMarked && (
           <View className="w-1.5 rounded-full border border-success" />
         )}
       </View>
     </Touchable>
+  );
+});
+
+export function DayButton({
+  day,
+  showWeekday = false,
+  value,
+  onChange,
+  min,
+  max,
+  today = dayOf(),
+  isMarked,
+  isAlsoMarked,
+  isDimmed,
+  describe,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const disabled = clampDay(day, min, max) !== day;
+  const name = [
+    formatLongDate(day),
+    day === today && t('today'),
+    describe?.(day),
+  ];
+  return (
+    <DayFace
+      day={day}
+      name={name.filter(Boolean).join(', ')}
+      showWeekday={showWeekday}
+      selected={day === value}
+      disabled={disabled}
+      dimmed={disabled || isDimmed?.(day) === true}
+      isToday={day === today}
+      marked={isMarked?.(day) === true}
+      alsoMarked={isAlsoMarked?.(day) === true}
+      onChange={onChange}
+    />
   );
 }

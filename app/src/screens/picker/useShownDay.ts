@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {addDays, clampDay, weekOf, weekStart} from '@/components';
 import {firstFreeDay, landingDay, type DayAim, type SlotDays} from './slotDays';
 import type {LoadedDays} from './useSlotDays';
@@ -25,6 +25,7 @@ export function useShownDay(
 ): ShownDay {
   const [aim, setAim] = useState({day: wanted, from: today, to: lastDay});
   const [aimedFor, setAimedFor] = useState(filterKey);
+  const show = useCallback((chosen: string) => setAim(exactly(chosen)), []);
   const day = clampDay(landingDay(days, aim), today, lastDay);
 
   if (aimedFor !== filterKey) {
@@ -40,7 +41,7 @@ export function useShownDay(
     day,
     isPending,
     needsMore: isPending || !weekOf(day).every(isLoaded),
-    show: chosen => setAim(exactly(chosen)),
+    show,
     showWeekOf: chosen => {
       const from = weekStart(chosen);
       setAim({day: chosen, from, to: addDays(from, 6)});

@@ -20,6 +20,9 @@ interface Props extends SlotSource {
   onVanish?: (start: string) => void;
 }
 
+// One element for good, so that a change of day does not redraw it.
+const SUITABLE_TIMES = <SuitableTimesSetting />;
+
 /** A week of days and one day's free times. Give it a `key` for each service. */
 export const SlotPicker = memo(function SlotPicker({
   value,
@@ -107,7 +110,7 @@ export const SlotPicker = memo(function SlotPicker({
           </>
         )}
       </QueryState>
-      {isPatient && <SuitableTimesSetting />}
+      {isPatient && SUITABLE_TIMES}
     </Card>
   );
 });

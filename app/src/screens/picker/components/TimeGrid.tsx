@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Text} from '@/components';
 import {formatStartTime, offsetAt, practiceTime} from '../practiceClock';
 import type {Slot} from '../slotDays';
-import {TimeTile} from './TimeTile';
+import {DayTimes, TimeTile} from './TimeTile';
 
 // "14:30" fits four to a row; "10:15 AM" and "Thu 09:00" need a third of it.
 const SHORT_LABEL_CHARS = 5;
@@ -53,29 +53,34 @@ export function TimeGrid({
       {tiles.some(tile => tile.detail !== undefined) && (
         <Text variant="caption">{t('picker.twoClocks')}</Text>
       )}
-      {parts.map(part => (
-        <View key={part} className="gap-1.5">
-          <Text variant="label">{t(`dayPart.${part}`)}</Text>
-          <View
-            role="radiogroup"
-            aria-label={t(`dayPart.${part}`)}
-            className="-m-1 flex-row flex-wrap">
-            {tiles
-              .filter(tile => tile.part === part)
-              .map(({start, place, label, detail}) => (
-                <TimeTile
-                  key={place}
-                  place={place}
-                  time={label}
-                  practiceTime={detail}
-                  wide={isWide}
-                  selected={start === value}
-                  onPress={choose}
-                />
-              ))}
+      <DayTimes value={tiles.map(tile => tile.label)}>
+        {parts.map(part => (
+          <View key={part} className="gap-1.5">
+            <Text variant="label">{t(`dayPart.${part}`)}</Text>
+            <View
+              role="radiogroup"
+              aria-label={t(`dayPart.${part}`)}
+              className="-m-1 flex-row flex-wrap">
+              {tiles
+                .filter(tile => tile.part === part)
+                .map(({start, place, label, detail}) => (
+                  <TimeTile
+                    key={place}
+                    place={place}
+                    clocks={
+                      detail === undefined
+                        ? undefined
+                        : {time: label, practiceTime: detail}
+                    }
+                    wide={isWide}
+                    selected={start === value}
+                    onPress={choose}
+                  />
+                ))}
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </DayTimes>
     </View>
   );
 }

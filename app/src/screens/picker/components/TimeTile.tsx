@@ -1,13 +1,20 @@
-import {memo, type ReactElement} from 'react';
+import {createContext, memo, useContext, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {ChoiceTile, classes} from '@/components';
 import {i18n} from '@/i18n';
 
+/** The day's times, by place. A change of day then rewrites only the digits. */
+export const DayTimes = createContext<readonly string[]>([]);
+
+function TimeAt({place}: {place: number}): string | undefined {
+  return useContext(DayTimes)[place];
+}
+
 interface Props {
-  /** Its place in the day. Days that share a time then share its props too. */
+  /** Its place in the day. */
   place: number;
-  time: string;
-  practiceTime: string | undefined;
+  /** Given when the practice's clock differs from the device's. */
+  clocks: {time: string; practiceTime: string} | undefined;
   wide: boolean;
   selected: boolean;
   onPress: (place: number) => void;
@@ -15,8 +22,7 @@ interface Props {
 
 export const TimeTile = memo(function TimeTile({
   place,
-  time,
-  practiceTime,
+  clocks,
   wide,
   selected,
   onPress,
@@ -24,11 +30,9 @@ export const TimeTile = memo(function TimeTile({
   return (
     <View className={classes('p-1', wide ? 'min-w-[33.3%]' : 'min-w-[25%]')}>
       <ChoiceTile
-        label={time}
-        detail={practiceTime}
-        aria-label={
-          practiceTime && i18n.t('search:clock.both', {time, practiceTime})
-        }
+        label={<TimeAt place={place} />}
+        detail={clocks?.practiceTime}
+        aria-label={clocks && i18n.t('search:clock.both', clocks)}
         selected={selected}
         onPress={() => onPress(place)}
       />
