@@ -5,7 +5,7 @@ import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
-import {found} from '../platform/errors';
+import {found, Refusal} from '../platform/errors';
 import {adoptFile, mediaUrl, removeFile, storeFile} from './files';
 import {deleteAbandoned} from './incoming';
 
@@ -48,6 +48,21 @@ export function saveImage(
   });
 }
 
+/** Anyone can register as a specialist, and videos would soon fill the disk. */
+async function requireVerified(db: Db, specialist: Caller): Promise<void> {
+  const profile = await db
+    .selectFrom('specialistProfiles')
+    .select('status')
+    .where('userId', '=', specialist.id)
+    .executeTakeFirst();
+  if (profile?.status !== 'verified') {
+    throw new Refusal(
+      'action_not_allowed',
+      'You can add videos once your profile is verified',
+    );
+  }
+}
+
 export function saveVideo(
   ctx: Context,
   owner: Caller,
@@ -55,6 +70,7 @@ export function saveVideo(
   contentType: string,
 ): Promise<Media> {
   return transactOnce(ctx, owner, [], async change => {
+    await requireVerified(change.trx, owner);
     await sql`
       update media set discard_at = ${change.now} where id in (
         select id from media

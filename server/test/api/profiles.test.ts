@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {expect} from 'vitest';
 import {mediaPath} from '../../src/media/files';
 import {uploadPicture} from '../support/files';
+import {uploadVideo} from '../support/linkedPair';
 import {PROFILE} from '../support/people';
 import {test} from '../support/useWorld';
 
@@ -54,4 +55,14 @@ test('patients get no address or position of someone who only works online', asy
   expect(await view()).toMatchObject(place);
   await save(maya, {modes: ['online']});
   expect(await view()).toMatchObject({address: null, lat: null, lng: null});
+});
+
+test('a specialist stores no video before being verified', async ({
+  world,
+  people,
+}) => {
+  const pending = await people.specialist({verified: false});
+  await expect(uploadVideo(world, pending)).rejects.toThrow(
+    'once your profile is verified',
+  );
 });
