@@ -11,19 +11,17 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
-import {accountApi} from '@/api/account/queries';
 import {Banner, Button, Card, Text} from '@/components';
-import {useAppSelector, useRefusal} from '@/hooks';
+import {useRefusal} from '@/hooks';
 import {passToPhoneApp} from '@/lib/signInLink';
 import {leaveLink, signInByLink} from '@/store/signInLink';
 import {NewcomerFields} from './NewcomerFields';
+import {SignOutWarning} from './SignOutWarning';
 
 interface Values {
   role: AppRole | null;
   displayName: string;
 }
-
-const selectMe = accountApi.endpoints.getMe.select();
 
 /** Only its button spends the link, so a scanner that runs scripts cannot. */
 export function LinkForm({
@@ -32,7 +30,6 @@ export function LinkForm({
   isNew,
 }: LinkPreview & {token: string}): ReactElement {
   const {t} = useTranslation(['account', 'common']);
-  const current = useAppSelector(selectMe).data?.email;
   const form = useForm<Values, unknown, Omit<LinkSignIn, 'token'>>({
     resolver: zodResolver(
       z
@@ -80,9 +77,7 @@ export function LinkForm({
           onNameDone={() => void submit()}
         />
       )}
-      {current !== undefined && current !== email && (
-        <Banner tone="warning" message={t('link.replaces', {email: current})} />
-      )}
+      <SignOutWarning entering={email} />
       {refusal.message && <Banner tone="danger" message={refusal.message} />}
       <Button
         label={t(`welcome.submit.${isNew ? 'signUp' : 'signIn'}`)}
