@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 import {createWriteStream} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -21,6 +21,8 @@ export interface IncomingFile {
   head: Buffer;
   /** What the sender says that it is. */
   declaredType: string;
+  /** Of the bytes as they were sent. */
+  digest: string;
 }
 
 /** Room for the multipart headers around the file. */
@@ -57,6 +59,7 @@ async function receive(
     head: Buffer.alloc(0),
     declaredType: part.mimetype,
   };
+  const hash = createHash('sha256');
   part.file.once('limit', () => part.file.destroy());
   async function* chunks(source: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
     try {
@@ -64,6 +67,7 @@ async function receive(
         if (incoming.bytes < HEAD_BYTES)
           incoming.head = Buffer.concat([incoming.head, chunk]);
         incoming.bytes += chunk.length;
+        hash.update(chunk);
         yield chunk;
       }
     } catch {
@@ -73,7 +77,7 @@ async function receive(
   }
   await pipeline(chunks(part.file), createWriteStream(target, {mode: 0o600}));
   if (part.file.truncated) throw tooLarge(limit);
-  return incoming;
+  return {...incoming, digest: hash.digest('base64url')};
 }
 
 /** Streams the upload to disk. Unless `use` moves the file, it is deleted. */

@@ -26,6 +26,15 @@ const VIDEO_LIMIT: SizeLimit = {subject: 'A video', bytes: MAX_VIDEO_BYTES};
 
 const takesVideos = ({role}: Caller): boolean => role === 'specialist';
 
+/** The file is part of the request, so a clientId cannot stand for two files. */
+function senderOf({digest}: IncomingFile, caller: Caller): Caller {
+  const {receipt} = caller;
+  return {
+    ...caller,
+    receipt: receipt && {...receipt, fingerprint: receipt.fingerprint + digest},
+  };
+}
+
 async function saveUpload(
   ctx: Context,
   owner: Caller,
@@ -53,7 +62,7 @@ export async function mediaRoutes(
     await spend(ctx, RATE_LIMITS.uploads, caller.id);
     const limit = takesVideos(caller) ? VIDEO_LIMIT : IMAGE_LIMIT;
     return withIncomingFile(ctx, request, limit, file =>
-      saveUpload(ctx, caller, file),
+      saveUpload(ctx, senderOf(file, caller), file),
     );
   });
 

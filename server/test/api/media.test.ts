@@ -71,13 +71,19 @@ test('a request with no file names the field', async ({ana}) => {
   }
 });
 
-test('an upload sent again is stored once', async ({ana}) => {
+test('an upload sent again is stored once, and its clientId fits no other file', async ({
+  ana,
+}) => {
   const parts = {
     query: {clientId: randomUUID()},
     body: formWith(await picture().png().toBuffer()),
   };
   expect(await ana.ok('uploadMedia', parts)).toEqual(
     await ana.ok('uploadMedia', parts),
+  );
+  const body = formWith(await picture(50, 70).png().toBuffer());
+  expect(await ana.call('uploadMedia', {...parts, body})).toMatchObject(
+    refusal(409, 'client_id_reused'),
   );
 });
 
