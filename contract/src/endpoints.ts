@@ -1,5 +1,5 @@
 import {accountEndpoints} from './accounts';
-import {appointmentEndpoints} from './appointments';
+import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
 import {chatEndpoints} from './chat';
 import {diaryEndpoints} from './diary';

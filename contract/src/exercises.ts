@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {bodyArea} from './appointments';
 import type {Endpoint} from './endpoint';
 import {
   byId,
@@ -12,6 +11,7 @@ import {
   text,
 } from './fields';
 import {limits} from './limits';
+import {bodyArea} from './surveys';
 
 export const exerciseLimits = {
   instructionChars: 1000,

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './appointmentInputs';
 export * from './appointments';
 export * from './backOffice';
 export * from './chat';
@@ -21,4 +22,5 @@ export * from './signInLinks';
 export * from './slots';
 export * from './specialists';
 export * from './suitableTimes';
+export * from './surveys';
 export * from './workouts';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {survey} from './appointments';
 import type {Endpoint} from './endpoint';
 import {byId, dateOut, idOut, instantOut, pageOf, pageQuery} from './fields';
+import {survey} from './surveys';
 
 export const PAIN_TREND_POINTS = 30;
 

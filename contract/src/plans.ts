@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {painScore} from './appointments';
 import {exercise} from './exercises';
 import {
   calendarDate,
@@ -14,6 +13,7 @@ import {
   wholeNumber,
 } from './fields';
 import {DAY_MS, limits} from './limits';
+import {painScore} from './surveys';
 
 export const planLimits = {
   items: 20,
