@@ -39,6 +39,10 @@ export const newPassword = password.min(
 
 export const displayName = line(limits.nameChars).min(1, 'Enter your name');
 
+export const birthYear = z
+  .number('Enter the year that you were born, such as 1975')
+  .pipe(wholeNumber(1900, 2099));
+
 export const user = z.object({
   id: idOut,
   role: z.enum(ROLES),
@@ -90,10 +94,7 @@ export type Credentials = z.output<typeof credentials>;
 export const userChange = z.object({
   clientId: clientId.optional(),
   displayName: displayName.optional(),
-  birthYear: z
-    .number('Enter the year that you were born, such as 1975')
-    .pipe(wholeNumber(1900, 2099))
-    .optional(),
+  birthYear: birthYear.optional(),
   city: clearable(line(limits.nameChars)),
   timeZone: timeZone.optional(),
   pushEnabled: z.boolean().optional(),

@@ -1,6 +1,8 @@
 import {z} from 'zod';
-import {email, registration, session} from './accounts';
-import type {Endpoint} from './endpoint';
+import {birthYear, email, registration, session} from './accounts';
+import {APP_ROLES, type Endpoint} from './endpoint';
+import {line} from './fields';
+import {limits} from './limits';
 
 export const SIGN_IN_LINK_MIN = 15;
 
@@ -23,10 +25,29 @@ export const linkRequest = z.object({email});
 /** What someone with no account gives, besides the link. */
 export const newcomer = registration.pick({role: true, displayName: true});
 
-const linkSignIn = newcomer.partial().extend({token});
+/** What an account's maker knows, and someone who only reads its mail does not. */
+export const makerAnswers = z.object({
+  /** A specialist whom the patient has booked, or a patient of the specialist. */
+  contactName: line(limits.nameChars).min(1, 'Enter their full name'),
+  /** For a patient's account. */
+  birthYear: birthYear.optional(),
+});
+export type MakerAnswers = z.output<typeof makerAnswers>;
+
+const linkSignIn = newcomer.partial().extend({
+  token,
+  answers: makerAnswers.optional(),
+  /** In place of `answers`: someone else made the account, so it loses the address. */
+  startAfresh: z.boolean().optional(),
+});
 export type LinkSignIn = z.output<typeof linkSignIn>;
 
-const linkPreview = z.object({email: z.string(), isNew: z.boolean()});
+const linkPreview = z.object({
+  email: z.string(),
+  isNew: z.boolean(),
+  /** The account's role, if the link opens it only together with `answers`. */
+  questionsFor: z.enum(APP_ROLES).nullable(),
+});
 export type LinkPreview = z.output<typeof linkPreview>;
 
 const linkSession = session.extend({
@@ -57,7 +78,7 @@ export const signInLinkEndpoints = {
     method: 'POST',
     path: '/auth/link/session',
     summary:
-      'Spend a link. An address with no account needs a role and a name too.',
+      'Spend a link. An address with no account needs a role and a name too. An unconfirmed account with appointments needs answers, or startAfresh with a role and a name.',
     access: 'public',
     body: linkSignIn,
     reply: linkSession,

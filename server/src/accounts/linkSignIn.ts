@@ -9,6 +9,7 @@ import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import {invalidInput, Refusal} from '../platform/errors';
 import {digest, endSessions, type Sessions} from './sessions';
+import {checkAnswers, findGuardedAccount, setAside} from './unconfirmed';
 
 /** How long a link's session can set a password without the current one. */
 const PROOF_MS = 30 * MINUTE_MS;
@@ -29,7 +30,8 @@ export async function previewLink(
     .where('role', 'is distinct from', 'admin')
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(deadLink);
-  return {email, isNew: userId === null};
+  const guarded = await findGuardedAccount(db, email);
+  return {email, isNew: userId === null, questionsFor: guarded?.role ?? null};
 }
 
 /** The address's other links end with it. */
@@ -93,8 +95,20 @@ export async function signInByLink(
   input: LinkSignIn,
 ): Promise<LinkSession> {
   const {email} = await previewLink(ctx, input.token);
+  const {answers, startAfresh} = input;
+  // Outside the change, whose rollback would take back a wrong guess's count.
+  const answered = answers && (await findGuardedAccount(ctx.db, email));
+  if (answered) await checkAnswers(ctx, answered, answers);
   const {userId, password} = await transact(ctx, [], async change => {
     await spendLink(change, email, input.token);
+    const guarded = await findGuardedAccount(change.trx, email);
+    if (guarded && guarded.id !== answered?.id) {
+      if (!startAfresh)
+        throw invalidInput({
+          answers: 'Open the link again, and answer its questions',
+        });
+      await setAside(change, guarded);
+    }
     return claimAccount(change, email, input);
   });
   const provenUntil = later(ctx.clock.now(), PROOF_MS);

@@ -1,4 +1,4 @@
-import type {NotificationEvent} from '@physio/contract';
+import type {NotificationEvent, Role} from '@physio/contract';
 import type {Mail} from '../platform/mail';
 
 /** Mail is read by others too, so it names no service, specialty or injury. */
@@ -6,13 +6,18 @@ export interface BookingNews {
   event: NotificationEvent<'booking'>;
   email: string;
   timeZone: string;
-  fromName: string;
+  /** Null until the address is confirmed, since it may be a stranger's. */
+  fromName: string | null;
+  fromRole: Role;
   startsAt: Date;
   formerStart: Date | null;
 }
 
 interface Words {
+  /** Starts a sentence. */
   name: string;
+  /** The same person within a sentence. */
+  whom: string;
   start: string;
   former: string;
 }
@@ -33,8 +38,8 @@ const LETTERS: Record<
   ],
   confirmed: [
     'Your appointment is confirmed',
-    ({name, start}) =>
-      `Your appointment with ${name} on ${start} is confirmed.`,
+    ({whom, start}) =>
+      `Your appointment with ${whom} on ${start} is confirmed.`,
   ],
   moved: [
     'Your appointment has moved',
@@ -48,8 +53,8 @@ const LETTERS: Record<
   ],
   cancelled: [
     'Your appointment is cancelled',
-    ({name, start}) =>
-      `Your appointment with ${name} on ${start} is cancelled.`,
+    ({whom, start}) =>
+      `Your appointment with ${whom} on ${start} is cancelled.`,
   ],
   declined: [
     'Your request was declined',
@@ -63,13 +68,13 @@ const LETTERS: Record<
   ],
   payment_expired: [
     'Your booking was not completed',
-    ({name, start}) =>
-      `The time to pay for your appointment with ${name} on ${start} ran out, so it is not booked.`,
+    ({whom, start}) =>
+      `The time to pay for your appointment with ${whom} on ${start} ran out, so it is not booked.`,
   ],
 };
 
 export function bookingMail(news: BookingNews, appUrl: string): Mail {
-  const {email, timeZone, fromName, startsAt, formerStart} = news;
+  const {email, timeZone, fromName, fromRole, startsAt, formerStart} = news;
   const clock = new Intl.DateTimeFormat('en-GB', {
     dateStyle: 'full',
     timeStyle: 'short',
@@ -78,7 +83,8 @@ export function bookingMail(news: BookingNews, appUrl: string): Mail {
   const [subject, body] = LETTERS[news.event];
   const paragraphs = [
     body({
-      name: fromName,
+      name: fromName ?? `A ${fromRole}`,
+      whom: fromName ?? `a ${fromRole}`,
       start: clock.format(startsAt),
       former: clock.format(formerStart ?? startsAt),
     }),

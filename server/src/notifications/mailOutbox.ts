@@ -44,9 +44,14 @@ function readNews(
       .innerJoin('users as other', 'other.id', 'entry.fromId')
       .select(['event', 'startsAt', 'formerStart'])
       .select(['reader.email', 'reader.timeZone'])
-      .select('other.displayName as fromName')
+      .select('other.role as fromRole')
+      .select(
+        sql<string | null>`case when reader.email_verified_at is not null
+          then other.display_name end`.as('fromName'),
+      )
       .where('entry.id', '=', notificationId)
-      .where('reader.deletedAt', 'is', null)
+      // An account that is deleted or set aside has no address.
+      .where('reader.email', 'like', '%@%')
       .where('sentAt', '>', later(now, -GIVE_UP_MS))
       // A retried "confirmed" must not arrive after the visit's "cancelled".
       .$if(attempts > 1, query =>

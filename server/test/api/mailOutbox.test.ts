@@ -10,7 +10,7 @@ import {at, test} from '../support/useWorld';
 
 const waiting = world => world.query('select from mail_outbox');
 
-test('the other party is mailed in their own zone, once, with no health details', async ({
+test('the other party is mailed in their own zone, once, with no health details, and with a name only at a confirmed address', async ({
   people,
   world,
 }) => {
@@ -20,6 +20,9 @@ test('the other party is mailed in their own zone, once, with no health details'
     name: '<b>Ana</b>',
     timeZone: 'America/New_York',
   });
+  await world.query(
+    `update users set email_verified_at = created_at where id = '${maya.id}'`,
+  );
   const visit = await ana.book(maya, at('11 10:00'));
   await maya.change(visit, {status: 'confirmed'});
   await maya.change(visit, {start: at('11 15:00')});
@@ -37,9 +40,11 @@ test('the other party is mailed in their own zone, once, with no health details'
   });
   expect(mail['New appointment request'].text).toMatch(/^<b>Ana<\/b>.*10:00/);
   expect(mail['Your appointment has moved'].text).toMatch(
-    /11 January 2027 at 10:00.*at 05:00.*America\/New_York/s,
+    /^A specialist.*11 January 2027 at 10:00.*at 05:00.*America\/New_York/s,
   );
-  expect(JSON.stringify(office.mails)).not.toMatch(/knee|stairs|follow-up/i);
+  expect(JSON.stringify(office.mails)).not.toMatch(
+    /knee|stairs|follow-up|okafor/i,
+  );
 });
 
 test('mail outlasts an outage and a crash, and never arrives out of date', async ({

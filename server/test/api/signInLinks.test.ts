@@ -1,10 +1,10 @@
-import {MINUTE_MS, tokenInLink} from '@physio/contract';
+import {DAY_MS, MINUTE_MS, tokenInLink} from '@physio/contract';
 import {expect, onTestFinished, vi} from 'vitest';
 import {Client} from '../support/client';
 import {PASSWORD} from '../support/people';
 import {postOffice} from '../support/postOffice';
 import {listenAs} from '../support/sockets';
-import {test as base, refusal} from '../support/useWorld';
+import {at, test as base, refusal} from '../support/useWorld';
 
 const DEAD = refusal(401, 'wrong_credentials');
 const NEW_PASSWORD = 'a brand new password';
@@ -52,6 +52,7 @@ test('a link is stored hashed, survives being fetched, and works once within 15 
   expect(await links.visitor.ok('previewSignInLink', {body: {token}})).toEqual({
     email,
     isNew: false,
+    questionsFor: null,
   });
   world.clock.advance(15 * MINUTE_MS - 1);
   const tries = await Promise.all([1, 2, 3].map(() => links.spend(token)));
@@ -154,6 +155,107 @@ test("the owner's first link shuts out whoever registered the address, and later
   await owner.ok('getMe');
   expect((await login(links.visitor, email, NEW_PASSWORD)).status).toBe(200);
   await spared.watch();
+});
+
+test('a mailbox alone does not open an unconfirmed account with visits, but what its patient knows does', async ({
+  links,
+  people,
+  world,
+}) => {
+  const maya = await people.specialist({name: 'Dr. Maya Okáfor-Lind'});
+  const ana = await people.patient();
+  const visit = await ana.book(maya, at('20 10:00'));
+  const token = await links.tokenFor(ana.email);
+  expect(
+    await links.visitor.ok('previewSignInLink', {body: {token}}),
+  ).toMatchObject({questionsFor: 'patient'});
+  for (const more of [
+    {},
+    {role: 'patient', displayName: 'Ana'},
+    {startAfresh: true},
+  ])
+    expect((await links.spend(token, more)).status).toBe(400);
+
+  world.ctx.config.rateLimit = true;
+  onTestFinished(() => void (world.ctx.config.rateLimit = false));
+  const right = {contactName: 'maya okafor', birthYear: 1980};
+  for (const wrong of [
+    {birthYear: 1981},
+    {birthYear: undefined},
+    {contactName: 'Ana Silva'},
+    {contactName: 'Maya Maya'},
+    {contactName: 'Tom Reyes Maya Okafor'},
+  ])
+    expect(
+      await links.spend(token, {answers: {...right, ...wrong}}),
+    ).toMatchObject(refusal(403, 'forbidden'));
+  expect(await links.spend(token, {answers: right})).toMatchObject(
+    refusal(409, 'limit_reached'),
+  );
+  await ana.appointment(visit);
+
+  world.clock.advance(30 * DAY_MS);
+  const {body} = await links.spend(await links.tokenFor(ana.email), {
+    answers: right,
+  });
+  expect(body).toMatchObject({password: 'dropped', user: {id: ana.id}});
+  expect((await links.signIn(ana.email)).id).toBe(ana.id);
+});
+
+test('a specialist names a patient who was treated or booked first, not one who booked just now', async ({
+  links,
+  people,
+  world,
+}) => {
+  const [maya, noor] = [await people.specialist(), await people.specialist()];
+  const ana = await people.patient();
+  const tom = await people.patient({name: 'Tom Reyes'});
+  const stranger = await people.patient({name: 'Eve Moss'});
+  await ana.bookAndPay(noor, at('20 09:00'));
+  await ana.bookAndPay(maya, at('20 10:00'));
+  world.clock.advance(MINUTE_MS);
+  const treated = await tom.bookAndPay(maya, at('11 10:00'));
+  await stranger.bookAndPay(maya, at('12 10:00'));
+  world.clock.advance(Date.parse(treated.end) - world.clock.now().getTime());
+  await maya.change(treated, {status: 'completed'});
+
+  const answer = async ({email}, contactName: string) =>
+    (await links.spend(await links.tokenFor(email), {answers: {contactName}}))
+      .status;
+  expect(await answer(maya, 'Eve Moss')).toBe(403);
+  expect(await answer(maya, 'Tom Reyes')).toBe(200);
+  expect(await answer(noor, 'Ana Silva')).toBe(200);
+});
+
+test("an address's owner can start afresh, which shuts out whoever used it and shows nothing of theirs", async ({
+  links,
+  people,
+  world,
+}) => {
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  const visit = await ana.bookAndPay(maya, at('20 10:00'));
+  async function startAfresh({email, id}) {
+    const owner = new Client(world.url);
+    const newcomer = {startAfresh: true, role: 'patient', displayName: 'Owner'};
+    const token = await links.tokenFor(email);
+    owner.session = (await links.spend(token, newcomer)).body;
+    expect(owner.session.user).toMatchObject({email, displayName: 'Owner'});
+    expect(owner.id).not.toBe(id);
+    expect((await owner.ok('listAppointments')).items).toEqual([]);
+    expect(await login(links.visitor, email, PASSWORD)).toMatchObject(DEAD);
+  }
+
+  await startAfresh(ana);
+  expect((await ana.call('getMe')).status).toBe(401);
+  expect((await maya.appointment(visit)).status).toBe('confirmed');
+  await startAfresh(maya);
+  const tom = await people.patient();
+  expect(await tom.tryToBook(maya, at('21 10:00'))).toMatchObject(
+    refusal(409, 'not_bookable'),
+  );
+  await world.runDueWork();
+  expect(links.mails, 'the two links alone').toHaveLength(2);
+  expect(await world.query('select from mail_outbox')).toEqual([]);
 });
 
 test('a new password needs the current one or a fresh link, and ends the other sessions', async ({

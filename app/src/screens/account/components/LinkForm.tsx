@@ -6,7 +6,7 @@ import {
   type LinkSignIn,
 } from '@physio/contract';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,6 +15,7 @@ import {Banner, Button, Card, Text} from '@/components';
 import {useRefusal} from '@/hooks';
 import {passToPhoneApp} from '@/lib/signInLink';
 import {leaveLink, signInByLink} from '@/store/signInLink';
+import {LinkAnswersForm} from './LinkAnswersForm';
 import {NewcomerFields} from './NewcomerFields';
 import {SignOutWarning} from './SignOutWarning';
 
@@ -27,9 +28,12 @@ interface Values {
 export function LinkForm({
   token,
   email,
-  isNew,
+  isNew: hasNoAccount,
+  questionsFor,
 }: LinkPreview & {token: string}): ReactElement {
   const {t} = useTranslation(['account', 'common']);
+  const [startAfresh, setStartAfresh] = useState(false);
+  const isNew = hasNoAccount || startAfresh;
   const form = useForm<Values, unknown, Omit<LinkSignIn, 'token'>>({
     resolver: zodResolver(
       z
@@ -40,7 +44,7 @@ export function LinkForm({
   });
   const refusal = useRefusal(form);
   const submit = form.handleSubmit(async details => {
-    const failure = await signInByLink({...details, token});
+    const failure = await signInByLink({...details, token, startAfresh});
     if (failure) refusal.show(failure);
   });
 
@@ -71,6 +75,7 @@ export function LinkForm({
           </Text>
         </>
       )}
+      {startAfresh && <Banner tone="warning" message={t('link.afresh')} />}
       {isNew && (
         <NewcomerFields
           control={form.control}
@@ -78,12 +83,27 @@ export function LinkForm({
         />
       )}
       <SignOutWarning entering={email} />
-      {refusal.message && <Banner tone="danger" message={refusal.message} />}
-      <Button
-        label={t(`welcome.submit.${isNew ? 'signUp' : 'signIn'}`)}
-        busy={form.formState.isSubmitting}
-        onPress={() => void submit()}
-      />
+      {questionsFor && !startAfresh ? (
+        <LinkAnswersForm token={token} role={questionsFor} />
+      ) : (
+        <>
+          {refusal.message && (
+            <Banner tone="danger" message={refusal.message} />
+          )}
+          <Button
+            label={t(`welcome.submit.${isNew ? 'signUp' : 'signIn'}`)}
+            busy={form.formState.isSubmitting}
+            onPress={() => void submit()}
+          />
+        </>
+      )}
+      {questionsFor && (
+        <Button
+          variant="neutral"
+          label={t(startAfresh ? 'link.mine' : 'link.notMine')}
+          onPress={() => setStartAfresh(!startAfresh)}
+        />
+      )}
       <Button variant="ghost" label={t('common:cancel')} onPress={leaveLink} />
     </Card>
   );

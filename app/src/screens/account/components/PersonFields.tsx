@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, FormTextField} from '@/components';
 import {useMe} from '@/hooks';
 import type {PersonForm} from '../usePersonForm';
+import {BirthYearField} from './BirthYearField';
 
 export function PersonFields({
   form: {control},
@@ -22,15 +23,7 @@ export function PersonFields({
       />
       {role === 'patient' && (
         <>
-          <FormTextField
-            control={control}
-            name="birthYear"
-            label={t('field.birthYear')}
-            hint={t('field.birthYearHint')}
-            inputMode="numeric"
-            // The web's name, which React Native maps for both phones but leaves out of its types.
-            autoComplete={'bday-year' as 'birthdate-year'}
-          />
+          <BirthYearField control={control} />
           <FormTextField
             control={control}
             name="city"
