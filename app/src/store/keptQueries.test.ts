@@ -17,6 +17,12 @@ it('keeps a result whose refetch failed, without the failure', () => {
   });
 });
 
+it('drops a result that the server has since erased or withheld', () => {
+  const error = {code: 'not_found'};
+  const erased = {...entry('listPatientSurveys'), status: 'rejected', error};
+  expect(keptKeys({erased})).toEqual([]);
+});
+
 it('keeps the five latest searches', () => {
   const ages = [6, 1, 5, 2, 4, 3, 7];
   const searches = ages.map(age => [

@@ -2,6 +2,7 @@ import {DAY_MS} from '@physio/contract';
 import {QueryStatus} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
 import {shortened, type Conversation} from '@/api/chat/conversation';
+import {isGone} from '@/api/http/replies';
 import {INBOX_KEPT_RESULTS} from '@/api/inbox/cacheRules';
 import {WORKOUT_KEPT_RESULTS} from '@/api/workouts/cacheRules';
 
@@ -51,7 +52,9 @@ export function keptQueries(queries: Queries): Queries {
   const oldest = Date.now() - KEPT_MS;
   const newestFirst = Object.entries(queries)
     .flatMap(([key, entry]) =>
-      entry?.data ? [{key, entry, at: entry.fulfilledTimeStamp ?? 0}] : [],
+      entry?.data && !isGone(entry.error)
+        ? [{key, entry, at: entry.fulfilledTimeStamp ?? 0}]
+        : [],
     )
     .filter(({at}) => at > oldest)
     .sort((a, b) => b.at - a.at);

@@ -50,3 +50,8 @@ export function readReply<Data>(
     });
   return unreachable();
 }
+
+/** The server says that this is not, or no longer, the user's to see. */
+export function isGone(error: {code?: string} | undefined): boolean {
+  return error?.code === 'not_found' || error?.code === 'forbidden';
+}
