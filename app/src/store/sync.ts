@@ -17,7 +17,7 @@ const PROBE_MS = 5000;
 export const lateOutcome = new Observable<OutboxItem | null>(null);
 
 export const outbox = new Outbox({
-  deliver: item => deliver(item, liveLink),
+  deliver: (item, isWanted) => deliver(item, liveLink, isWanted),
   onSettled(item, late) {
     cacheOutcome(item);
     if (late) lateOutcome.set(item);

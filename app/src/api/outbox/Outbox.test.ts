@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {hasNetwork} from '@/lib/network';
 import {discardPhoto} from '@/lib/photos/store';
+import {uploadFiles} from '../media/uploadFiles';
+import {deliver as realDeliver} from './deliver';
 import {photoItem, withFields, writeItem} from './items';
 import {Outbox} from './Outbox';
 import {MOST_SERVER_ERRORS} from './verdict';
@@ -8,6 +10,8 @@ import {MOST_SERVER_ERRORS} from './verdict';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
+jest.mock('../call', () => ({}));
+jest.mock('../media/uploadFiles', () => ({uploadFiles: jest.fn()}));
 jest.mock('@/lib/network', () => ({hasNetwork: jest.fn()}));
 jest.mock('@/lib/photos/store', () => ({
   discardPhoto: jest.fn(async () => {}),
@@ -295,6 +299,47 @@ describe('photos', () => {
 
     expect(states()).toEqual([]);
     expect(discardPhoto).not.toHaveBeenCalled();
+  });
+
+  it('are not sent on once withdrawn during their upload', async () => {
+    const {outbox, deliver, onSettled} = await start();
+    const live = {ask: jest.fn(async () => VISIT)};
+    const message = writeItem(
+      'sendMessage',
+      {params: {id: 'thread-1'}, body: {}},
+      {summary: 'A'},
+      {mediaId: 'knee.jpg'},
+    );
+    deliver.mockImplementation((item, isWanted) =>
+      realDeliver(item, live, isWanted),
+    );
+    jest.mocked(uploadFiles).mockImplementation(async () => {
+      await outbox.remove(message.clientId);
+      return {data: {mediaId: 'media-1'}};
+    });
+    await outbox.add(message);
+    await pass(60_000);
+
+    expect(uploadFiles).toHaveBeenCalledTimes(1);
+    expect(live.ask).not.toHaveBeenCalled();
+    expect(onSettled).not.toHaveBeenCalled();
+  });
+
+  it('keep their place before a later save of the same thing', async () => {
+    const {outbox, deliver} = await start();
+    const save = (summary: string, photoId?: string) =>
+      writeItem('putMyProfile', {body: {}}, {summary}, {photoId});
+    await outbox.send(save('First', 'me.jpg'), watching);
+    await outbox.send(save('Second'), watching);
+
+    const arrived: string[] = [];
+    deliver.mockImplementation(async ({summary, files}) => {
+      if (files.length) await new Promise(done => setTimeout(done, 5000));
+      arrived.push(summary);
+      return VISIT;
+    });
+    await pass(60_000);
+    expect(arrived).toEqual(['First', 'Second']);
   });
 
   it('never hold up another write', async () => {

@@ -2,14 +2,25 @@ import {i18n} from '@/i18n';
 import {hasNetwork} from '@/lib/network';
 import type {Result} from '../http/types';
 import {Observable} from '../observable';
-import {endsQuietly, followUps, freshProgress, withFields} from './items';
+import {
+  endsQuietly,
+  followUps,
+  freshProgress,
+  kindOf,
+  withFields,
+  type Kind,
+} from './items';
 import {Lane, type Step} from './Lane';
 import {keepOnly, removeItem, saveItem} from './storage';
 import type {OutboxItem, Outcome} from './types';
 import {afterAttempt} from './verdict';
 
 interface Ports {
-  deliver: (item: OutboxItem) => Promise<Result<unknown>>;
+  /** Null if it stopped short because the item was withdrawn. */
+  deliver: (
+    item: OutboxItem,
+    isWanted: () => boolean,
+  ) => Promise<Result<unknown> | null>;
   /** The server did or refused the item. `late`: its screen no longer waits. */
   onSettled: (item: OutboxItem, late: boolean) => void;
 }
@@ -18,13 +29,6 @@ interface Caller {
   resolve: (outcome: Outcome<unknown>) => void;
   /** Whether the caller will show a refusal. If not, the item stays to show it. */
   showsRefusal: () => boolean;
-}
-
-type Kind = 'write' | 'upload' | 'message';
-
-function kindOf(item: OutboxItem): Kind {
-  if (item.name === 'sendMessage') return 'message';
-  return item.files?.length ? 'upload' : 'write';
 }
 
 // The item lives on in memory, and repeating a stored one later changes nothing.
@@ -96,7 +100,11 @@ export class Outbox {
   async add(item: OutboxItem): Promise<boolean> {
     const {owner} = this;
     if (!owner) return false;
-    const queued = {...item, ...freshProgress(this.items.get())};
+    // Otherwise an earlier save with a photo would arrive last, and undo this one.
+    const followsUpload = this.waiting('upload').some(
+      ({name}) => name === item.name,
+    );
+    const queued = {...item, ...freshProgress(this.items.get()), followsUpload};
     try {
       await saveItem(owner.userId, queued);
     } catch {
@@ -104,7 +112,7 @@ export class Outbox {
     }
     if (this.owner !== owner) return false;
     this.show(queued);
-    this.lanes[kindOf(item)].wake();
+    this.lanes[kindOf(queued)].wake();
     return true;
   }
 
@@ -136,9 +144,11 @@ export class Outbox {
     // Stored before the attempt, because the app may be killed during it.
     if (hadNetwork && !item.mayHaveArrived)
       await this.update({...item, mayHaveArrived: true});
-    if (this.owner !== owner || !this.find(item.clientId)) return 'advanced';
-    const result = await this.ports.deliver(item);
-    if (this.owner !== owner) return 'advanced';
+    const isWanted = (): boolean =>
+      this.owner === owner && this.find(item.clientId) !== undefined;
+    if (!isWanted()) return 'advanced';
+    const result = await this.ports.deliver(item, isWanted);
+    if (!result || this.owner !== owner) return 'advanced';
     const after = afterAttempt(item, result, hadNetwork);
     if (after.status !== 'waiting') {
       await this.settle(after);

@@ -9,9 +9,12 @@ import type {OutboxItem} from './types';
 export async function deliver(
   item: OutboxItem,
   live: LiveLink,
-): Promise<Result<unknown>> {
+  isWanted: () => boolean,
+): Promise<Result<unknown> | null> {
   const {clientId, files = []} = item;
   const mediaIds = await uploadFiles(clientId, files);
+  // An upload takes long enough to be withdrawn, and alone it shows to no one.
+  if (!isWanted()) return null;
   if (mediaIds.error) return mediaIds;
   const write = withFields(item, {...mediaIds.data, clientId});
   const overHttp = (): Promise<Result<never>> =>

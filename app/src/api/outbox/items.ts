@@ -73,6 +73,14 @@ export function followUps(item: OutboxItem): OutboxItem[] {
   );
 }
 
+export type Kind = 'write' | 'upload' | 'message';
+
+/** Items of one kind go out in order. */
+export function kindOf(item: OutboxItem): Kind {
+  if (item.name === 'sendMessage') return 'message';
+  return item.files?.length || item.followsUpload ? 'upload' : 'write';
+}
+
 /** The files on this device that the item still needs. */
 export function filesOf({files = [], surveyPhotos = []}: OutboxItem): string[] {
   return [...files.map(file => file.uri), ...surveyPhotos];

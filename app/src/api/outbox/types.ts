@@ -61,6 +61,8 @@ interface Progress<Data> extends WriteNote {
   appointmentId?: string;
   /** Uploaded before the write is sent, and deleted when the item goes. */
   files?: QueuedFile[];
+  /** It must not overtake an earlier write of its name that has files. */
+  followsUpload?: boolean;
   status: 'waiting' | 'refused' | 'done';
   /** An attempt went out and got no clear answer. */
   mayHaveArrived: boolean;
