@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+import {STALL_MS} from '@/lib/transfers';
 import {Downloads} from './Downloads';
 
 // The phone's own video store runs here, on a disk of paths and sizes.
@@ -94,6 +95,21 @@ it.each([
     uri: `https://clinic.test${UPLOAD}`,
     headers: {Authorization: 'Bearer token'},
   });
+});
+
+it('goes on to the next video when one stalls', async () => {
+  jest.useFakeTimers();
+  const downloads = await startAs('ana');
+  let cancel;
+  const stalled = new Promise((_, reject) => (cancel = reject));
+  serve();
+  jest.mocked(BlobUtil.config).mockReturnValueOnce({
+    fetch: () => ({progress: () => Object.assign(stalled, {cancel})}),
+  } as never);
+  void downloads.save([UPLOAD, CLIP]);
+  await jest.advanceTimersByTimeAsync(STALL_MS);
+  expect(downloads.videos.get()).toEqual({[CLIP]: 'saved'});
+  jest.useRealTimers();
 });
 
 it("erases a killed download's remains and another user's videos", async () => {

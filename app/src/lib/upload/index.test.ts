@@ -1,5 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import {hasFile, uploadFile} from '.';
+import {STALL_MS} from '../transfers';
 
 jest.mock('react-native-blob-util', () => ({
   config: jest.fn().mockReturnThis(),
@@ -36,4 +37,22 @@ it('streams the file as the multipart field, and returns a refusal too', async (
     {Authorization: 'Bearer t', 'Content-Type': 'multipart/form-data'},
     [expect.objectContaining({name: 'file', data: 'wrapped:/photos/knee.jpg'})],
   );
+});
+
+it('gives up once it stalls, however long it has been going', async () => {
+  jest.useFakeTimers();
+  const cancel = jest.fn();
+  const sending = new Promise((_, reject) =>
+    cancel.mockImplementation(() => reject(new Error('canceled'))),
+  );
+  const uploadProgress = jest.fn(() => Object.assign(sending, {cancel}));
+  jest.mocked(BlobUtil.fetch).mockReturnValue({uploadProgress} as never);
+  const reply = uploadFile({url: '', headers: {}, file: '', onProgress() {}});
+
+  jest.advanceTimersByTime(STALL_MS - 1);
+  uploadProgress.mock.calls[0][1](25, 100);
+  jest.advanceTimersByTime(STALL_MS - 1);
+  expect(cancel).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(1);
+  await expect(reply).rejects.toThrow('canceled');
 });

@@ -1,8 +1,8 @@
 import BlobUtil from 'react-native-blob-util';
+import {STALL_MS, watchTransfer} from '../transfers';
 import {
   UPLOAD_FIELD,
   UPLOAD_NAME,
-  UPLOAD_TIMEOUT_MS,
   type Upload,
   type UploadReply,
 } from './types';
@@ -27,17 +27,24 @@ export async function uploadFile({
   file,
   onProgress,
 }: Upload): Promise<UploadReply> {
-  const reply = await BlobUtil.config({timeout: UPLOAD_TIMEOUT_MS})
-    .fetch('POST', url, {...headers, 'Content-Type': 'multipart/form-data'}, [
-      {
-        name: UPLOAD_FIELD,
-        filename: UPLOAD_NAME,
-        type: typeOf(file),
-        data: BlobUtil.wrap(pathOf(file)),
-      },
-    ])
-    .uploadProgress({interval: 250}, (sent, total) =>
-      onProgress(total > 0 ? sent / total : 0),
-    );
+  const reply = await watchTransfer(
+    report =>
+      BlobUtil.config({timeout: STALL_MS})
+        .fetch(
+          'POST',
+          url,
+          {...headers, 'Content-Type': 'multipart/form-data'},
+          [
+            {
+              name: UPLOAD_FIELD,
+              filename: UPLOAD_NAME,
+              type: typeOf(file),
+              data: BlobUtil.wrap(pathOf(file)),
+            },
+          ],
+        )
+        .uploadProgress({interval: 250}, report),
+    onProgress,
+  );
   return {status: reply.info().status, text: String(await reply.text())};
 }

@@ -1,7 +1,7 @@
+import {STALL_MS} from '../transfers';
 import {
   UPLOAD_FIELD,
   UPLOAD_NAME,
-  UPLOAD_TIMEOUT_MS,
   type Upload,
   type UploadReply,
 } from './types';
@@ -26,7 +26,7 @@ export async function uploadFile({
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const giveUpLater = (): ReturnType<typeof setTimeout> =>
-      setTimeout(() => request.abort(), UPLOAD_TIMEOUT_MS);
+      setTimeout(() => request.abort(), STALL_MS);
     let timer = giveUpLater();
     request.upload.onprogress = ({loaded, total}) => {
       clearTimeout(timer);

@@ -15,5 +15,3 @@ export interface UploadReply {
 export const UPLOAD_FIELD = 'file';
 /** The server reads the type from the content, and keeps no name. */
 export const UPLOAD_NAME = 'upload';
-/** With no progress for this long, the upload has failed. */
-export const UPLOAD_TIMEOUT_MS = 90_000;

@@ -9,6 +9,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as uuid} from 'uuid';
+import {watchTransfer} from '../transfers';
 import {assertWholeVideo, OK, type VideoStore} from './types';
 
 // Among the documents, because the system empties caches when it likes.
@@ -39,11 +40,13 @@ export const videoStore: VideoStore = {
     await mkdir(FOLDER, {NSURLIsExcludedFromBackupKey: true});
     const aside = `${FOLDER}/${uuid()}${PARTIAL}`;
     try {
-      const reply = await BlobUtil.config({path: aside})
-        .fetch('GET', url, headers)
-        .progress({interval: 200}, (received, total) => {
-          if (total > 0) onProgress(received / total);
-        });
+      const reply = await watchTransfer(
+        report =>
+          BlobUtil.config({path: aside})
+            .fetch('GET', url, headers)
+            .progress({interval: 200}, report),
+        onProgress,
+      );
       const info = reply.info();
       if (info.status !== OK)
         return {status: info.status, body: String(await reply.text())};
