@@ -1,12 +1,14 @@
+import {Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {keepFile} from '../photos/folder';
+import {keepFile, localPath} from '../photos/folder';
 import {discardPhoto} from '../photos/store';
 import {THUMBNAIL_EDGE_PX, type VideoPicker} from './types';
 
-async function thumbnailOf(url: string): Promise<string> {
+async function thumbnailOf(uri: string): Promise<string> {
   const {path} = await createThumbnail({
-    url,
+    // iOS reads a file:// address as a path, and Android a path as a web address.
+    url: Platform.OS === 'ios' ? localPath(uri) : uri,
     format: 'jpeg',
     maxWidth: THUMBNAIL_EDGE_PX,
     maxHeight: THUMBNAIL_EDGE_PX,
