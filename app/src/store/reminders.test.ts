@@ -163,5 +163,10 @@ describe('on android only', () => {
     await app.reconcile([VISIT]);
     expect(app.native.createTriggerNotification).toHaveBeenCalledTimes(4);
     expect(await new Promise(app.push.onTap)).toMatchObject({refId: VISIT.id});
+
+    const nextUser = jest.fn();
+    app.push.onTap(nextUser);
+    await app.reconcile([]);
+    expect(nextUser).not.toHaveBeenCalled();
   });
 });

@@ -19,6 +19,8 @@ const CHANNEL = 'reminders';
 const ASKED = 'asked';
 const storage = createAsyncStorage('push');
 const taps = new Taps();
+// On iOS the tap that launched the app comes as an event.
+let knowsLaunch = Platform.OS !== 'android';
 
 function reportTap(notification: Notification | undefined): void {
   if (notification?.data) taps.report(notification.data as Subject);
@@ -108,11 +110,12 @@ export const push: Push = {
       : Linking.openSettings(),
 
   onTap(listener) {
-    // On iOS the tap that launched the app comes as an event.
-    if (Platform.OS === 'android')
+    // Android gives the same tap again whenever it is asked, to the next user too.
+    if (!knowsLaunch)
       void notifee
         .getInitialNotification()
         .then(initial => reportTap(initial?.notification));
+    knowsLaunch = true;
     return taps.listen(listener);
   },
 };
