@@ -1,13 +1,18 @@
 import type {Page} from '@playwright/test';
 import {picture} from '../server/test/support/files';
-import {field} from './steps/controls';
+import {
+  button,
+  card,
+  chooseFile,
+  field,
+  heading,
+  press,
+  tab,
+} from './steps/controls';
+import {expectCached, stored} from './steps/device';
 import {mailedLink} from './steps/link';
 import {expect, test} from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-const heading = (page: Page, name: string) =>
-  page.getByRole('heading', {name, exact: true});
 const photos = (page: Page) =>
   page.locator('[style*="data:image/jpeg"]').filter({visible: true});
 
@@ -18,34 +23,36 @@ test('a forgotten password is replaced through a link, which works once', async 
 }) => {
   const ana = await people.patient();
   const page = await open();
-  await button(page, 'E-mail me a sign-in link').click();
+  await press(page, 'E-mail me a sign-in link');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   const link = await mailedLink(page, world, ana.email);
 
   await page.goto(link);
-  await expect(button(page, 'Open in the phone app')).toBeVisible();
+  await expect(
+    button(page, 'Open in the phone app', {exact: true}),
+  ).toBeVisible();
   expect(page.url()).not.toContain('token');
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
   await expect(
     page.getByText('Your old password no longer works'),
   ).toBeVisible();
   await field(page, 'New password').fill('my new password');
-  await button(page, 'Save password').click();
+  await press(page, 'Save password');
   await expect(heading(page, 'Home')).toBeVisible();
 
   await page.goto(link);
   await expect(page.getByText('This link no longer works')).toBeVisible();
-  await button(page, 'Continue').click();
-  await button(page, 'Settings').click();
-  await button(page, 'Password').click();
+  await press(page, 'Continue');
+  await press(page, 'Settings');
+  await press(page, 'Password');
   await field(page, 'Current password').fill('a wrong guess');
   await field(page, 'New password').fill('my newest password');
-  await button(page, 'Save password').click();
+  await press(page, 'Save password');
   await expect(
     page.getByText('This is not your current password'),
   ).toBeVisible();
   await field(page, 'Current password').fill('my new password');
-  await button(page, 'Save password').click();
+  await press(page, 'Save password');
   await expect(heading(page, 'Settings')).toBeVisible();
   await ana.ok('login', {
     body: {email: ana.email, password: 'my newest password'},
@@ -63,25 +70,25 @@ test('a new specialist joins by link where someone else was signed in, and adds 
   await expect(heading(page, 'Home')).toBeVisible();
   await page.goto(link);
   await expect(page.getByText(`This signs out ${ana.email}`)).toBeVisible();
-  await button(page, 'Create account').click();
+  await press(page, 'Create account');
   await expect(page.getByText('Choose patient or specialist')).toBeVisible();
   await page.getByRole('radio', {name: /Specialist/}).click();
   await field(page, 'Full name').fill('Maya Okafor');
-  await button(page, 'Create account').click();
+  await press(page, 'Create account');
 
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose/).click();
   const buffer = await picture(900, 600).jpeg().toBuffer();
-  await (
-    await chooser
-  ).setFiles({name: 'me.jpg', mimeType: 'image/jpeg', buffer});
+  await chooseFile(page, /^Choose/, {
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await expect(photos(page)).toHaveCount(1);
-  await button(page, /^Specialty/).click();
+  await press(page, /^Specialty/);
   await page.getByRole('radio', {name: 'Osteopath'}).click();
   await field(page, 'Practice address').fill('12 Park Row');
   await field(page, 'City').fill('Leeds');
-  await button(page, 'Continue').click();
-  await button(page, 'Check my profile').click();
+  await press(page, 'Continue');
+  await press(page, 'Check my profile');
   await expect(photos(page)).toHaveCount(1);
 
   const [{userId}] = await world.query(
@@ -92,11 +99,11 @@ test('a new specialist joins by link where someone else was signed in, and adds 
     {status: 'verified', subscription: 'active'},
   );
   const patient = await open(ana);
-  await patient.getByRole('tab', {name: 'Search'}).click();
+  await tab(patient, 'Search').click();
   await expect(photos(patient)).toHaveCount(1);
 
-  await button(page, 'Remove photo').click();
-  await button(page, 'Save').click();
+  await press(page, 'Remove photo');
+  await press(page, 'Save');
   await expect
     .poll(() => world.query('select photo_url from specialist_profiles'))
     .toEqual([{photoUrl: null}]);
@@ -107,19 +114,19 @@ test('the colour and brightness outlive a restart and a sign-out', async ({
   people,
 }) => {
   const page = await open(await people.patient());
-  await button(page, 'Settings').click();
-  await button(page, 'Appearance').click();
+  await press(page, 'Settings');
+  await press(page, 'Appearance');
   await page.getByRole('radio', {name: 'Green'}).click();
   await page.getByRole('radio', {name: 'Dark'}).click();
-  await button(page, 'Back').click();
-  await button(page, 'Sign out').click();
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => stored(page)).toMatch(/green.*dark/);
+  await press(page, 'Back');
+  await press(page, 'Sign out');
+  await expect(button(page, 'Sign in', {exact: true})).toBeVisible();
 
   await page.reload();
-  await expect(button(page, 'E-mail me a sign-in link')).toHaveCSS(
-    'background-color',
-    'rgb(46, 64, 52)',
-  );
+  await expect(
+    button(page, 'E-mail me a sign-in link', {exact: true}),
+  ).toHaveCSS('background-color', 'rgb(46, 64, 52)');
 });
 
 test('a server with no mail offers no link', async ({open, world}) => {
@@ -127,12 +134,12 @@ test('a server with no mail offers no link', async ({open, world}) => {
   world.ctx.sendMail = null;
   try {
     const page = await open();
-    const features = page.waitForResponse('**/features');
-    await page.reload();
-    await features;
-    await page.getByRole('tab', {name: 'I am new'}).click();
-    await expect(button(page, 'Create account')).toBeVisible();
-    await expect(button(page, 'E-mail me a sign-in link')).toBeHidden();
+    await expectCached(page, 'getFeatures');
+    await tab(page, 'I am new').click();
+    await expect(button(page, 'Create account', {exact: true})).toBeVisible();
+    await expect(
+      button(page, 'E-mail me a sign-in link', {exact: true}),
+    ).toBeHidden();
   } finally {
     world.ctx.sendMail = sendMail;
   }
@@ -148,16 +155,14 @@ test('a review written offline is sent once the connection is back', async ({
   await travelTo('2027-01-11T12:00:00Z');
   await maya.change(visit, {status: 'completed'});
   const page = await open(ana);
-  await page.getByRole('tab', {name: 'Calendar'}).click();
-  await button(page, /Maya Okafor/).click();
-  await button(page, 'Leave a review').click();
+  await tab(page, 'Calendar').click();
+  await press(page, /Maya Okafor/);
+  await press(page, 'Leave a review');
   await page.context().setOffline(true);
   await page.getByRole('radio', {name: '5 stars'}).click();
-  await button(page, 'Send review').click();
-  await expect(page.getByRole('group', {name: /Maya Okafor/})).toContainText(
-    'Not sent yet',
-  );
-  await expect(button(page, 'Leave a review')).toBeHidden();
+  await press(page, 'Send review');
+  await expect(card(page, /Maya Okafor/)).toContainText('Not sent yet');
+  await expect(button(page, 'Leave a review', {exact: true})).toBeHidden();
 
   await page.context().setOffline(false);
   await expect

@@ -1,50 +1,34 @@
 import type {Page} from '@playwright/test';
-import {field} from './steps/controls';
+import {MONDAY_AT_TEN} from './steps/booking';
+import {button, card, field, heading, press, tab} from './steps/controls';
+import {cutOffServer, expectCached, stored} from './steps/device';
 import {expect, PASSWORD, test} from './support/fixtures';
 
-const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
-const nextVisit = (page: Page) =>
-  page.getByRole('group', {name: 'Next appointment'});
+const nextVisit = (page: Page) => card(page, 'Next appointment');
 
 async function signUp(page: Page, role: RegExp, name: string, email: string) {
-  await page.getByRole('tab', {name: 'I am new'}).click();
+  await tab(page, 'I am new').click();
   await page.getByRole('radio', {name: role}).click();
   await field(page, 'Full name').fill(name);
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Create account').click();
+  await press(page, 'Create account');
 }
 
 async function signIn(page: Page, email: string, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
-}
-
-/** Everything that the app keeps on the device. */
-async function stored(page: Page) {
-  return JSON.stringify(await page.context().storageState({indexedDB: true}));
-}
-
-/** The app still loads, as it does on a phone, but no call gets through. */
-async function cutOffServer(page: Page) {
-  await page.route(
-    url => !url.pathname.startsWith('/app/'),
-    route => route.abort(),
-  );
+  await press(page, 'Sign in');
 }
 
 async function renameOffline(page: Page, name: string) {
-  await button(page, 'Settings').click();
-  await button(page, 'Personal details').click();
+  await press(page, 'Settings');
+  await press(page, 'Personal details');
   await field(page, 'Full name').fill(name);
-  await button(page, 'Save').click();
-  await expect(
-    page.getByRole('group', {name: 'Save your personal details'}),
-  ).toContainText('Not sent yet');
+  await press(page, 'Save');
+  await expect(card(page, 'Save your personal details')).toContainText(
+    'Not sent yet',
+  );
 }
 
 test('check 1: a new patient sees the empty prompts and no appointments', async ({
@@ -53,13 +37,13 @@ test('check 1: a new patient sees the empty prompts and no appointments', async 
   const page = await open();
   await signUp(page, /Patient/, 'Ana Silva', ' Ana@Example.test ');
   await field(page, 'Year of birth').fill('1975');
-  await button(page, 'Continue').click();
+  await press(page, 'Continue');
 
-  await expect(page.getByRole('heading', {name: 'Home'})).toBeVisible();
+  await expect(heading(page, 'Home')).toBeVisible();
   await expect(page.getByText('No appointments')).toBeVisible();
   await expect(page.getByText('No workouts yet')).toBeVisible();
   await expect(nextVisit(page)).toBeHidden();
-  await button(page, 'Find a specialist').click();
+  await press(page, 'Find a specialist');
   await expect(
     page.getByRole('tab', {name: 'Search', selected: true}),
   ).toBeVisible();
@@ -71,21 +55,21 @@ test('a specialist signs up, describes the practice and lands on Services', asyn
 }) => {
   const page = await open(null, {timezoneId: 'Europe/Lisbon'});
   await signUp(page, /Specialist/, 'Maya Okafor', 'maya@example.test');
-  await page.getByRole('button', {name: /^Specialty/}).click();
+  await button(page, /^Specialty/).click();
   await page.getByRole('radio', {name: 'Osteopath'}).click();
-  await button(page, 'Continue').click();
+  await press(page, 'Continue');
   await expect(
     page.getByText('Visits in person need an address'),
   ).toBeVisible();
 
   await field(page, 'Practice address').fill('Marienplatz 8');
   await field(page, 'City').fill('München');
-  await page.getByRole('button', {name: 'Time zone: Europe/Lisbon'}).click();
+  await button(page, 'Time zone: Europe/Lisbon').click();
   await field(page, 'Search').fill('munich');
   await page.getByRole('radio', {name: /Europe\/Berlin/}).click();
   await field(page, 'Latitude').fill('48,137');
   await field(page, 'Longitude').fill(' 11.576');
-  await button(page, 'Continue').click();
+  await press(page, 'Continue');
 
   await expect(
     page.getByRole('tab', {name: 'Services', selected: true}),
@@ -108,7 +92,7 @@ test('a refused sign-in says why and keeps what was typed', async ({
   await expect(field(page, 'E-mail')).toHaveValue(email);
 
   await signIn(page, email.toUpperCase());
-  await expect(page.getByRole('heading', {name: 'Home'})).toBeVisible();
+  await expect(heading(page, 'Home')).toBeVisible();
 });
 
 test('an expired token is renewed once, even if the first reply is lost', async ({
@@ -160,7 +144,9 @@ test('a cold start with the server unreachable reads the cache, and catches up l
   const visit = await ana.bookAndPay(maya, MONDAY_AT_TEN);
   const page = await open(ana);
   await expect(nextVisit(page)).toBeVisible();
-  await expect.poll(() => stored(page)).toContain(visit.id);
+  await expectCached(page, 'listAppointments({"view":"upcoming"', visit.id);
+  await expectCached(page, 'listAppointments({"view":"needs_action"');
+  await expectCached(page, 'listAppointments({"first"');
 
   await cutOffServer(page);
   await travelTo('2027-01-07T09:00:00Z');
@@ -168,7 +154,7 @@ test('a cold start with the server unreachable reads the cache, and catches up l
   await expect(
     page.getByText('You are offline. This may be out of date.'),
   ).toBeVisible();
-  await button(page, 'Details').click();
+  await press(page, 'Details');
   await expect(page.getByText('Twisted it on the stairs.')).toBeVisible();
   await page.goBack();
   await renameOffline(page, 'Ana Costa');
@@ -202,10 +188,10 @@ test('signing out asks about unsent writes, ends the session and wipes the devic
     (await world.query('select 1 from sessions')).length;
   const before = await sessions();
 
-  await button(page, 'Sign out').click();
-  await button(page, 'Sign out anyway').click();
+  await press(page, 'Sign out');
+  await press(page, 'Sign out anyway');
 
-  await expect(button(otherTab, 'Sign in')).toBeVisible();
+  await expect(button(otherTab, 'Sign in', {exact: true})).toBeVisible();
   await expect.poll(sessions).toBe(before - 1);
   await expect
     .poll(() => stored(page))
@@ -223,17 +209,17 @@ test('a change of zone asks about the visits that it leaves outside the hours', 
   const [ana, maya] = [await people.patient(), await people.specialist()];
   const visit = await ana.bookAndPay(maya, MONDAY_AT_TEN);
   const page = await open(maya);
-  await button(page, 'Settings').click();
-  await button(page, 'Practice profile').click();
-  await page.getByRole('button', {name: /^Time zone/}).click();
+  await press(page, 'Settings');
+  await press(page, 'Practice profile');
+  await button(page, /^Time zone/).click();
   await field(page, 'Search').fill('new york');
   await page.getByRole('radio', {name: /America\/New York/}).click();
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save').click();
-  await button(page, 'Save and keep the visit').click();
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save');
+  await press(page, 'Save and keep the visit');
 
-  await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+  await expect(heading(page, 'Settings')).toBeVisible();
   expect((await maya.ok('getMyProfile')).timeZone).toBe('America/New_York');
   expect((await ana.appointment(visit)).status).toBe('confirmed');
 });

@@ -1,13 +1,17 @@
 import {MONDAY_AT_TEN} from './steps/booking';
-import {shown} from './steps/controls';
-import {button} from './steps/finding';
+import {
+  button,
+  expectToast,
+  heading,
+  region,
+  sheet,
+  shown,
+} from './steps/controls';
+import {stored} from './steps/device';
 import {expect, SURVEY, test} from './support/fixtures';
 
-const question = page => page.getByRole('dialog');
-const answer = (page, name) =>
-  question(page).getByRole('button', {name}).click();
-const history = page =>
-  page.getByRole('region', {name: 'History'}).getByRole('listitem');
+const answer = (page, name) => button(sheet(page), name).click();
+const history = page => region(page, 'History').getByRole('listitem');
 
 /** A paid visit on Monday at ten, open on its patient's phone at the given time. */
 async function paidVisitAt(time: string, {people, open, travelTo}) {
@@ -30,7 +34,7 @@ test('check 5: cancelling 30 hours ahead refunds the payment and frees the slot'
     travelTo,
   });
   await button(page, 'Cancel visit').click();
-  await expect(question(page)).toContainText('You get £48 back in full');
+  await expect(sheet(page)).toContainText('You get £48 back in full');
   await answer(page, 'Cancel visit');
 
   await expect(shown(page, 'Cancelled')).toBeVisible();
@@ -53,7 +57,7 @@ test('check 6: cancelling 10 hours ahead refunds nothing, and says so first', as
     travelTo,
   });
   await button(page, 'Cancel visit').click();
-  await expect(question(page)).toContainText('£48 will not be refunded');
+  await expect(sheet(page)).toContainText('£48 will not be refunded');
   await answer(page, 'Cancel without refund');
 
   await expect(shown(page, 'Not refunded • £48')).toBeVisible();
@@ -75,11 +79,11 @@ test('a refund deadline that passes during the question is asked about again', a
     travelTo,
   });
   await button(page, 'Cancel visit').click();
-  await expect(question(page)).toContainText('back in full');
+  await expect(sheet(page)).toContainText('back in full');
   await travelTo('2027-01-10T10:01:00Z');
   await answer(page, 'Cancel visit');
 
-  await expect(question(page)).toContainText('deadline has just passed');
+  await expect(sheet(page)).toContainText('deadline has just passed');
   await answer(page, 'Keep visit');
   await expect(button(page, 'Reschedule')).toBeHidden();
   expect((await ana.appointment(visit)).status).toBe('confirmed');
@@ -102,6 +106,7 @@ test("a cancellation with no network can be withdrawn, and the specialist's lead
   await expect(shown(page, 'Confirmed')).toBeVisible();
   await button(page, /^Withdraw/).click();
   await answer(page, 'Withdraw');
+  await expect.poll(() => stored(page)).not.toContain('changeAppointment');
   await page.context().setOffline(false);
 
   await maya.change(visit, {status: 'cancelled'});
@@ -110,7 +115,7 @@ test("a cancellation with no network can be withdrawn, and the specialist's lead
   ).toBeVisible();
   expect((await ana.appointment(visit)).cancelReason).toBe('by_specialist');
   await button(page, 'Pick another time').click();
-  await expect(page.getByRole('heading', {name: 'Specialist'})).toBeVisible();
+  await expect(heading(page, 'Specialist')).toBeVisible();
 });
 
 test('check 7: a completed visit is reviewed once, and the rating follows', async ({
@@ -129,10 +134,11 @@ test('check 7: a completed visit is reviewed once, and the rating follows', asyn
   await expect(shown(page, 'Choose from 1 to 5 stars')).toBeVisible();
   await page.getByRole('radio', {name: '4 stars'}).click();
   await page.getByRole('textbox', {name: /^How was it/}).fill('Very thorough.');
-  await button(page, 'Send review').click();
+  await expectToast(page, 'Thank you for your review', () =>
+    button(page, 'Send review').click(),
+  );
 
-  await expect(shown(page, 'Thank you for your review')).toBeVisible();
-  await expect(question(page)).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
   await expect(button(page, 'Book again')).toBeVisible();
   await expect(button(page, 'Leave a review')).toBeHidden();
   const second = await ana.call('createReview', {
@@ -167,9 +173,7 @@ test("the specialist confirms, marks and takes notes, and the patient's screen f
   await button(specialist, 'Close').click();
   await button(specialist, 'Keep editing').click();
   await button(specialist, 'Save notes').click();
-  await expect(
-    specialist.getByRole('region', {name: 'Private notes'}),
-  ).toContainText('Meniscus?');
+  await expect(region(specialist, 'Private notes')).toContainText('Meniscus?');
 
   await button(specialist, 'Mark no-show').click();
   await answer(specialist, 'Mark no-show');

@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 import {uploadPicture} from '../server/test/support/files';
 import {completedVisit} from '../server/test/support/linkedPair';
 import {PROFILE} from '../server/test/support/people';
-import {shown} from './steps/controls';
-import {button, openSearch} from './steps/finding';
+import {button, mentioned, sheet} from './steps/controls';
+import {openSearch} from './steps/finding';
 import {expect, PASSWORD, test} from './support/fixtures';
 
 async function signIn(office: Page, {email}) {
@@ -69,21 +69,23 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
   await office.getByRole('radio', {name: 'Verified'}).check();
   await dossier.getByRole('link', {name: '3.0 • 2 reviews'}).click();
   const rude = office.getByRole('article').filter({hasText: 'Rude words'});
-  await rude.getByRole('button', {name: 'Hide'}).click();
-  await expect(rude.getByRole('button', {name: 'Restore'})).toBeVisible();
+  await button(rude, 'Hide').click();
+  await expect(button(rude, 'Restore')).toBeVisible();
   await button(phone, /^Maya Okafor/).click();
-  await expect(shown(phone, '5.0 • 1 review', {exact: false})).toBeVisible();
+  await expect(mentioned(phone, '5.0 • 1 review')).toBeVisible();
 
   const visit = await ana.bookAndPay(maya, '2027-01-11T10:00:00Z');
   await office.getByRole('link', {name: 'Specialists'}).click();
   await office.getByRole('radio', {name: 'All'}).check();
   await office.getByRole('searchbox').fill('okafor');
   await button(office, 'Reject').click();
-  const question = office.getByRole('dialog', {name: 'Reject Maya Okafor?'});
+  const question = sheet(office, 'Reject Maya Okafor?');
   await expect(question).toContainText('cancelled and refunded');
-  await question.getByRole('button', {name: 'Reject'}).click();
+  await button(question, 'Reject').click();
   await expect(dossier).toContainText('Rejected');
-  expect((await ana.appointment(visit)).paymentStatus).toBe('refunded');
+  await expect
+    .poll(() => ana.appointment(visit))
+    .toMatchObject({paymentStatus: 'refunded'});
 
   await office.getByRole('link', {name: 'Record'}).click();
   await office.reload();

@@ -8,8 +8,8 @@ import {
   payWith,
   pickMonday,
 } from './steps/booking';
-import {shown} from './steps/controls';
-import {button, time, times} from './steps/finding';
+import {button, card, chooseFile, region, sheet, shown} from './steps/controls';
+import {time, times} from './steps/finding';
 import {expect, hours, SURVEY, test} from './support/fixtures';
 
 const rules = hours([1], '09:00', '13:00');
@@ -17,22 +17,21 @@ const FREE = {priceMinor: 0};
 const APPROVED = '4242 4242 4242 4242';
 
 const visitsOf = async person => (await person.ok('listAppointments')).items;
-const dialog = (page, name) => page.getByRole('dialog', {name});
 
 async function readyToBook(open, patient) {
   const page = await open(patient);
+  await expect(shown(page, 'No appointments')).toBeVisible();
   await pickMonday(page);
   await fillSurvey(page);
   return page;
 }
 
-async function choosePhoto(page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a photo').click();
-  await (
-    await chooser
-  ).setFiles({name: 'a.png', mimeType: 'image/png', buffer});
-}
+const choosePhoto = (page, buffer: Buffer) =>
+  chooseFile(page, 'Choose a photo', {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 
 const picture = (background: string) =>
   sharp({create: {width: 2400, height: 1800, channels: 3, background}})
@@ -66,9 +65,9 @@ test('check 3: of two patients who book at the same moment, one is confirmed and
 
   await payWith(winner, APPROVED);
   await expect(shown(winner, 'Confirmed')).toBeVisible();
-  const sheet = dialog(loser, 'Slot just taken');
-  await expect(sheet.getByRole('radio')).toHaveCount(3);
-  await sheet.getByRole('button', {name: /^Book/}).click();
+  const offer = sheet(loser, 'Slot just taken');
+  await expect(offer.getByRole('radio')).toHaveCount(3);
+  await button(offer, /^Book/).click();
   await expect(loser.getByRole('timer')).toBeVisible();
 
   const visits = await visitsOf(maya);
@@ -144,7 +143,7 @@ test('the survey outlives a trip back to all times, and a new price is asked abo
     body: {priceMinor: 5500},
   });
   await button(page, 'Book and pay').click();
-  await expect(dialog(page, 'The price has changed')).toContainText(
+  await expect(sheet(page, 'The price has changed')).toContainText(
     'now costs £55, not £48',
   );
   expect(await visitsOf(ana)).toEqual([]);
@@ -158,12 +157,13 @@ test('a declined card keeps the hold, which is resumed from Home', async ({
   travelTo,
 }) => {
   const [ana, maya] = [await people.patient(), await people.specialist()];
-  await ana.book(maya, MONDAY_AT_TEN);
-  await travelTo('2027-01-06T09:05:10Z');
+  const visit = await ana.book(maya, MONDAY_AT_TEN);
+  const underTenMinutesLeft = Date.parse(visit.holdExpiresAt) - 599_000;
+  await travelTo(new Date(underTenMinutesLeft).toISOString());
   const page = await open(ana);
   await button(page, 'Pay now').click();
   // The phone's own clock is an hour slow.
-  await page.clock.setSystemTime('2027-01-06T08:05:10Z');
+  await page.clock.setSystemTime(underTenMinutesLeft - 3_600_000);
   await button(page, /^Test card that is declined/).click();
   await button(page, 'Pay £48').click();
   await expect(page.getByRole('alert')).toContainText('Card declined');
@@ -241,7 +241,7 @@ test('with no gateway, a visit within 24 hours is warned about and never reads p
   await pickMonday(page);
   await fillSurvey(page);
   await button(page, 'Book visit').click();
-  await expect(dialog(page, 'Book within 24 hours?')).toBeVisible();
+  await expect(sheet(page, 'Book within 24 hours?')).toBeVisible();
   await button(page, 'Book anyway').click();
   await expect(shown(page, 'Request sent')).toBeVisible();
 
@@ -259,8 +259,8 @@ test('a booking sent with the network cut waits, and arrives exactly once', asyn
   const page = await readyToBook(open, await people.patient());
   await page.context().setOffline(true);
   await button(page, 'Book and pay').click();
-  const card = page.getByRole('group', {name: /^Follow-up visit with Maya/});
-  await expect(card).toContainText('Not sent yet');
+  const queued = card(page, /^Follow-up visit with Maya/);
+  await expect(queued).toContainText('Not sent yet');
   await expect(shown(page, 'No appointments')).toBeVisible();
   expect(await visitsOf(maya)).toEqual([]);
 
@@ -271,7 +271,7 @@ test('a booking sent with the network cut waits, and arrives exactly once', asyn
     {times: 1},
   );
   await page.context().setOffline(false);
-  await expect(card).toContainText('Awaiting payment');
+  await expect(queued).toContainText('Awaiting payment');
   await button(page, 'Go to payment').click();
   await payWith(page, APPROVED);
   await expect(shown(page, 'You are booked')).toBeVisible();
@@ -324,13 +324,13 @@ test('a failed upload costs no slot, and the specialist sees the photos after a 
   await button(page, 'Book visit').click();
   await expect(shown(page, 'Request sent')).toBeVisible();
   await button(page, 'Retry photo 2').click();
-  await expect(page.getByRole('region', {name: 'Photos'})).toBeHidden();
+  await expect(region(page, 'Photos')).toBeHidden();
 
   const diary = await open(maya);
   await button(diary, /^Ana Silva/).click();
   await expect(button(diary, /^View photo/)).toHaveCount(2);
   await button(diary, 'View photo 2').click();
-  await expect(dialog(diary, 'Photo 2').locator('img')).toHaveJSProperty(
+  await expect(sheet(diary, 'Photo 2').locator('img')).toHaveJSProperty(
     'naturalWidth',
     1600,
   );
@@ -338,7 +338,7 @@ test('a failed upload costs no slot, and the specialist sees the photos after a 
 
   await button(page, 'View visit').click();
   await button(page, 'Remove photo 1').click();
-  await dialog(page, 'Remove this photo?')
+  await sheet(page, 'Remove this photo?')
     .getByRole('button', {name: 'Remove'})
     .click();
   await expect(button(diary, /^View photo/)).toHaveCount(1);

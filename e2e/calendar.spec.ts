@@ -1,6 +1,16 @@
-import {press, sheet, tab} from './steps/controls';
+import {
+  button,
+  card,
+  expectToast,
+  heading,
+  press,
+  region,
+  sheet,
+  tab,
+} from './steps/controls';
+import {expectCached} from './steps/device';
 import {agenda, offered} from './steps/diary';
-import {button, day, times} from './steps/finding';
+import {day, times} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
 const THURSDAY = 'Thursday 7 January';
@@ -91,10 +101,9 @@ test('time off over a visit can be called off, or saved with the visit kept', as
   await press(page, 'Save time off');
   await expect(question).toBeVisible();
   await ana.bookAndPay(maya, '2027-01-11T09:00:00Z');
-  await press(question, 'Save and keep the visit');
-  await expect(
-    page.getByText('1 more visit was booked meanwhile').first(),
-  ).toBeVisible();
+  await expectToast(page, '1 more visit was booked meanwhile', () =>
+    press(question, 'Save and keep the visit'),
+  );
   const remove = button(page, 'Remove the time off on Mon 11 Jan – Wed 13 Jan');
   await expect(remove).toBeVisible();
   expect(await ana.appointment(visit)).toMatchObject({status: 'confirmed'});
@@ -120,7 +129,7 @@ test('requests and unmarked visits are answered from the top of the day', async 
   await ana.book(maya, '2027-01-11T10:00:00Z');
   await travelTo('2027-01-06T14:00:00Z');
   const page = await open(maya);
-  const waiting = page.getByRole('region', {name: 'Waiting for you'});
+  const waiting = region(page, 'Waiting for you');
   await expect(waiting).toContainText('2 requests • 1 to mark');
   await expect(button(page, /^Mark completed/)).toBeHidden();
 
@@ -143,6 +152,7 @@ test('a specialist whose subscription lapses is told so on the day', async ({
   const maya = await people.specialist();
   const page = await open(maya);
   await expect(agenda(page)).toContainText('Free until 17:00');
+  await expectCached(page, 'getBookability');
   await expect(button(page, 'See why')).toBeHidden();
   await people.judge(maya, {subscription: 'past_due'});
   await press(page, 'See why');
@@ -171,9 +181,7 @@ for (const role of ['patient', 'specialist']) {
     await press(page, 'Next visit: Tue 16 Feb');
     await expect(day(page, 'Tuesday 16 February, 1 visit')).toBeChecked();
     await press(agenda(page), other);
-    await expect(
-      page.getByRole('heading', {name: 'Appointment'}),
-    ).toBeVisible();
+    await expect(heading(page, 'Appointment')).toBeVisible();
     await expect(page.getByText('Twisted it on the stairs.')).toBeVisible();
   });
 }
@@ -188,7 +196,7 @@ test('a day off taken offline asks about a visit that was booked meanwhile', asy
   await expect(agenda(page)).toContainText('Free until 17:00');
   await page.context().setOffline(true);
   await press(page, 'Take day off');
-  const queued = page.getByRole('group', {name: 'Time off, Thu 7 Jan'});
+  const queued = card(page, 'Time off, Thu 7 Jan');
   await expect(queued).toContainText('Not sent yet');
   await expect(agenda(page)).not.toContainText('Time off');
 

@@ -3,6 +3,8 @@ import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {storeConversation} from '../server/src/demo/chat';
 import {picture} from '../server/test/support/files';
+import {button, card, chooseFile, press, sheet, tab} from './steps/controls';
+import {cutOffServer, expectCached} from './steps/device';
 import {expect, test} from './support/fixtures';
 
 async function linkedPair(people) {
@@ -14,21 +16,18 @@ async function linkedPair(people) {
   return {ana, maya, params, say};
 }
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
 /** Newest first. */
-const bubbles = (page: Page) =>
-  page.getByRole('group', {name: /^(Your message|Message from)/});
+const bubbles = (page: Page) => card(page, /^(Your message|Message from)/);
 const bubble = (page: Page, hasText: string) => bubbles(page).filter({hasText});
 
 async function openThread(page: Page, name: RegExp) {
-  await page.getByRole('tab', {name: 'Chat'}).click();
-  await button(page, name).click();
+  await tab(page, /^Chat/).click();
+  await press(page, name);
 }
 
 async function write(page: Page, text: string) {
   await page.getByRole('textbox', {name: 'Message'}).fill(text);
-  await button(page, 'Send').click();
+  await press(page, 'Send');
 }
 
 const showWindow = (page: Page, state: 'visible' | 'hidden') =>
@@ -46,16 +45,16 @@ test('check 10: a message arrives live, and is marked read once it is opened', a
 }) => {
   const {ana, maya, params} = await linkedPair(people);
   const [patient, specialist] = [await open(ana), await open(maya)];
-  await specialist.getByRole('tab', {name: 'Chat'}).click();
-  await expect(button(specialist, 'Ana Silva No messages yet')).toBeVisible();
+  await tab(specialist, 'Chat').click();
+  await expect(
+    button(specialist, 'Ana Silva No messages yet', {exact: true}),
+  ).toBeVisible();
   await openThread(patient, /^Maya Okafor/);
 
   await write(patient, 'My <b>knee</b> is swollen');
-  await expect(
-    specialist.getByRole('tab', {name: 'Chat, 1 unread'}),
-  ).toBeVisible();
+  await expect(tab(specialist, 'Chat, 1 unread')).toBeVisible();
   await expect(bubble(patient, 'swollen')).toContainText('• Sent');
-  await button(specialist, /^Ana Silva.*My <b>knee.*1 unread/).click();
+  await press(specialist, /^Ana Silva.*My <b>knee.*1 unread/);
   await expect(bubbles(specialist)).toContainText([
     'My <b>knee</b> is swollen',
   ]);
@@ -64,26 +63,26 @@ test('check 10: a message arrives live, and is marked read once it is opened', a
   // An open thread in a window that is hidden has not been read.
   await showWindow(specialist, 'hidden');
   await patient.getByRole('textbox', {name: 'Message'}).fill('Like this');
-  await button(patient, 'Add a photo').click();
-  const chooser = patient.waitForEvent('filechooser');
-  await button(patient, 'Choose a photo').click();
+  await press(patient, 'Add a photo');
   const buffer = await picture(2400, 1800).png().toBuffer();
-  await (
-    await chooser
-  ).setFiles({name: 'a.png', mimeType: 'image/png', buffer});
+  await chooseFile(patient, 'Choose a photo', {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer,
+  });
   await expect(patient.getByText('Photo to send')).toBeVisible();
-  await button(patient, 'Send').click();
+  await press(patient, 'Send');
   await expect(bubble(specialist, 'Like this').locator('img')).toBeAttached();
   const {unreadCount, lastMessage} = await maya.ok('getThread', {params});
   expect(unreadCount).toBe(1);
   await showWindow(specialist, 'visible');
   await expect(bubble(patient, 'Like this')).toContainText('• Read');
 
-  await button(specialist, 'View the photo').click();
-  await expect(specialist.getByRole('dialog', {name: 'Photo'})).toBeVisible();
+  await press(specialist, 'View the photo');
+  await expect(sheet(specialist, 'Photo')).toBeVisible();
   const id = lastMessage.imageUrl.split('/').at(-1);
-  const stored = await maya.ok('downloadMedia', {params: {id}});
-  expect((await sharp(stored).metadata()).width).toBe(1600);
+  const photo = await maya.ok('downloadMedia', {params: {id}});
+  expect((await sharp(photo).metadata()).width).toBe(1600);
 });
 
 test('messages written offline arrive once and in order, and history catches up', async ({
@@ -96,12 +95,12 @@ test('messages written offline arrive once and in order, and history catches up'
   const pair = {patientId: ana.id, specialistId: maya.id};
   await storeConversation(world.ctx.db, pair, world.clock.now(), notes);
   const page = await open(ana);
-  const unread = page.getByRole('group', {name: 'Unread chats'});
-  await unread
-    .getByRole('button', {name: 'Maya Okafor Note 45. 1 unread'})
-    .click();
+  const unread = card(page, 'Unread chats');
+  await button(unread, 'Maya Okafor Note 45. 1 unread').click();
   await expect(bubbles(page).first()).toContainText('Note 45.');
   await expect.poll(async () => (await ana.ok('getUnreadChats')).count).toBe(0);
+  await expectCached(page, 'getConversation', 'Note 45.');
+  await expectCached(page, 'listThreads', 'Note 45.');
 
   await page.context().setOffline(true);
   world.ctx.live.disconnectSockets(true);
@@ -109,14 +108,11 @@ test('messages written offline arrive once and in order, and history catches up'
   await say(maya, 'Missed two');
   await write(page, 'Offline one');
   await write(page, 'Offline two');
-  await expect(button(page, 'Send again')).toHaveCount(2);
-  await button(page, 'Send again').first().click();
+  await expect(button(page, 'Send again', {exact: true})).toHaveCount(2);
+  await button(page, 'Send again', {exact: true}).first().click();
 
   // History and the queue outlive a restart with no server in reach.
-  await page.route(
-    url => !url.pathname.startsWith('/app'),
-    route => route.abort(),
-  );
+  await cutOffServer(page);
   let hasServer = false;
   await page.routeWebSocket(/socket\.io/, socket =>
     hasServer ? void socket.connectToServer() : socket.close(),
@@ -152,6 +148,6 @@ test('messages written offline arrive once and in order, and history catches up'
     await bubbles(page).last().scrollIntoViewIfNeeded();
     await expect(bubbles(page).last()).toContainText('Note 1.', {timeout: 300});
   }).toPass();
-  await button(page, 'Go to the latest message').click();
+  await press(page, 'Go to the latest message');
   await expect(bubble(page, 'Offline two')).toBeInViewport();
 });

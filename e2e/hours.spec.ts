@@ -1,6 +1,6 @@
-import {press, sheet, tab} from './steps/controls';
+import {button, card, press, sheet, tab} from './steps/controls';
 import {fillTimes, offered} from './steps/diary';
-import {button, day, openProfile, times} from './steps/finding';
+import {day, openProfile, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
 test("hours copied to other days become the patients' slots", async ({
@@ -21,11 +21,7 @@ test("hours copied to other days become the patients' slots", async ({
 
   await fillTimes(monday, '09:00', '11:00');
   await press(monday, 'Add hours');
-  await fillTimes(
-    monday.getByRole('group', {name: 'Hours 2'}),
-    '22:00',
-    '00:00',
-  );
+  await fillTimes(card(monday, 'Hours 2'), '22:00', '00:00');
   await monday.getByRole('checkbox', {name: 'Thursday'}).click();
   await monday.getByRole('checkbox', {name: 'Friday'}).click();
   await press(monday, 'Close');
@@ -56,7 +52,9 @@ test("extra hours and the buffer are set on the practice's clock from abroad", a
   await press(page, 'Buffer between visits: None');
   await page.getByRole('radio', {name: '15 min'}).click();
   await expect(button(page, 'Buffer between visits: 15 min')).toBeVisible();
-  expect(await offered(ana, maya, '2027-01-11')).toEqual(['10:15', '11:15']);
+  await expect
+    .poll(() => offered(ana, maya, '2027-01-11'))
+    .toEqual(['10:15', '11:15']);
 
   await press(page, 'Add extra hours');
   const extra = sheet(page, 'Extra hours');

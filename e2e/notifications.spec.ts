@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {MONDAY_AT_TEN} from './steps/booking';
-import {button} from './steps/finding';
+import {button, card, heading, shown} from './steps/controls';
 import {expect, test} from './support/fixtures';
 
 /**
@@ -29,8 +29,6 @@ async function answerPrompt(page: Page, answer: NotificationPermission) {
 }
 
 const permission = (page: Page) => page.evaluate(() => Notification.permission);
-const heading = (page: Page, name: string) =>
-  page.getByRole('heading', {name, exact: true});
 
 /** What has popped up once the page's timers have had their turn. */
 async function popUps(page: Page) {
@@ -48,6 +46,7 @@ test('check 11: a reminder pops up 24 hours before the visit and is in the inbox
   const [ana, maya] = [await people.patient(), await people.specialist()];
   const page = await open(ana, {permissions: ['notifications']});
   await answerPrompt(page, 'granted');
+  await expect(shown(page, 'No appointments')).toBeVisible();
   expect(await permission(page), 'with nothing to remind of').toBe('default');
   const visit = await ana.bookAndPay(maya, MONDAY_AT_TEN);
   await expect(button(page, 'Inbox, 1 unread')).toBeVisible();
@@ -71,9 +70,9 @@ test('check 11: a reminder pops up 24 hours before the visit and is in the inbox
   await maya.change(visit, {start: '2027-01-12T14:00:00Z'});
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await expect(
-    page.getByRole('group', {name: 'Next appointment'}),
-  ).toContainText('Tue 12 Jan, 14:00');
+  await expect(card(page, 'Next appointment')).toContainText(
+    'Tue 12 Jan, 14:00',
+  );
   await travelTo('2027-01-11T09:00:00Z');
   expect(await popUps(page)).toEqual([first]);
   await travelTo('2027-01-11T14:00:00Z');

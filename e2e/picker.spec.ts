@@ -1,7 +1,7 @@
 import {fillSurvey} from './steps/booking';
-import {shown} from './steps/controls';
+import {button, mentioned, tab} from './steps/controls';
+import {expectLive} from './steps/device';
 import {
-  button,
   day,
   openProfile,
   saveSuitableTimes,
@@ -39,9 +39,11 @@ test('check 2: Monday 09:00–12:00 offers 09:00, 10:00 and 11:00 on the next Mo
 test('days switch with no request, and the weeks page on to day 60', async ({
   people,
   open,
+  world,
 }) => {
   await people.specialist({rules: hours([0, 3, 5], '09:00', '14:00')});
   const page = await open(await people.patient());
+  await expectLive(world);
   const requests = countSlotRequests(page);
   await openProfile(page);
   await expect(times(page)).toHaveText(['12:00', '13:00']);
@@ -145,14 +147,13 @@ test('a patient in New York sees both clocks in the picker, the confirmation and
   await fillSurvey(page);
   await button(page, 'Book visit').click();
 
-  const says = (text: string) => shown(page, text, {exact: false});
-  await expect(says('Request sent')).toBeVisible();
-  await expect(says('Mon 11 Jan, 06:00')).toBeVisible();
-  await expect(says('11:00 at the practice')).toBeVisible();
+  await expect(mentioned(page, 'Request sent')).toBeVisible();
+  await expect(mentioned(page, 'Mon 11 Jan, 06:00')).toBeVisible();
+  await expect(mentioned(page, '11:00 at the practice')).toBeVisible();
   await button(page, 'View visit').click();
   await expect(button(page, 'Cancel visit')).toBeVisible();
-  await expect(says('06:00–07:00')).toBeVisible();
-  await expect(says('11:00 at the practice')).toBeVisible();
+  await expect(mentioned(page, '06:00–07:00')).toBeVisible();
+  await expect(mentioned(page, '11:00 at the practice')).toBeVisible();
 });
 
 test('the two runs of a repeated hour are told apart', async ({
@@ -182,25 +183,29 @@ test('the preview says why patients see no times, and follows each fix', async (
     subscribed: false,
   });
   const page = await open(maya);
-  const says = (text: string) => shown(page, text, {exact: false});
   await button(page, /^Preview/).click();
-  await expect(says('Your profile is not verified')).toBeVisible();
-  await expect(says('You have no active subscription')).toBeVisible();
+  await expect(mentioned(page, 'Your profile is not verified')).toBeVisible();
+  await expect(
+    mentioned(page, 'You have no active subscription'),
+  ).toBeVisible();
   await button(page, 'Set my hours').click();
-  await expect(page.getByRole('tab', {name: 'Hours'})).toHaveAttribute(
-    'aria-selected',
-    'true',
-  );
+  await expect(tab(page, 'Hours')).toHaveAttribute('aria-selected', 'true');
 
   await button(page, /^Preview/).click();
   await maya.ok('putAvailability', {
     body: {rules: hours([1], '09:00', '09:45')},
   });
-  await expect(says('This service is longer than your hours')).toBeVisible();
+  await expect(
+    mentioned(page, 'This service is longer than your hours'),
+  ).toBeVisible();
   await maya.ok('putAvailability', {body: {rules: MONDAY_MORNINGS}});
-  await expect(says('Patients cannot see these times yet')).toBeVisible();
+  await expect(
+    mentioned(page, 'Patients cannot see these times yet'),
+  ).toBeVisible();
   await people.judge(maya, {status: 'verified', subscription: 'active'});
-  await expect(says('These are the times that patients see')).toBeVisible();
+  await expect(
+    mentioned(page, 'These are the times that patients see'),
+  ).toBeVisible();
   await expect(times(page)).toHaveText(['09:00', '10:00', '11:00']);
 });
 

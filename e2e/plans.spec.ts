@@ -1,15 +1,20 @@
 import fs from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {assignPlan, logFor, sample} from '../server/test/support/workouts';
-import {field, press, sheet, tab} from './steps/controls';
-import {button} from './steps/finding';
+import {
+  button,
+  card,
+  chooseFile,
+  field,
+  press,
+  region,
+  sheet,
+  tab,
+} from './steps/controls';
 import {doWorkout, expectClipPlaying} from './steps/workout';
 import {expect, test} from './support/fixtures';
 
 const VISIT = '2027-01-20T10:00:00Z';
-
-const region = (page: Page, name: string) =>
-  page.getByRole('region', {name, exact: true});
 
 async function addExercise(page: Page, area: string, title: string) {
   await press(page, 'Add an exercise');
@@ -23,11 +28,8 @@ async function addExercise(page: Page, area: string, title: string) {
   return item;
 }
 
-async function chooseVideo(page: Page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, /^Choose (a|another) video$/);
-  await (await chooser).setFiles(file);
-}
+const chooseVideo = (page: Page, file) =>
+  chooseFile(page, /^Choose (a|another) video$/, file);
 
 test('check 8: a plan from the builder is played, and the specialist sees 3/3 and pain 3', async ({
   open,
@@ -114,9 +116,9 @@ test('a patient who falls behind is flagged, and their plan is replaced offline'
   await addExercise(page, 'Knee', 'Supported mini squat');
   await page.context().setOffline(true);
   await press(page, 'Assign plan');
-  await expect(
-    page.getByRole('group', {name: 'Assign Gentler to Ana Silva'}),
-  ).toContainText('Not sent yet');
+  await expect(card(page, 'Assign Gentler to Ana Silva')).toContainText(
+    'Not sent yet',
+  );
   await page.context().setOffline(false);
   await expect(region(page, 'Plans')).toContainText('Gentler');
   expect((await ana.ok('listPlans')).items).toMatchObject([
@@ -162,8 +164,8 @@ test('an own video is uploaded with progress after a failure, gets a thumbnail a
   await expect(retry).toBeVisible();
   // The first file goes through, and the second waits until progress shows.
   await page.route(uploads, async route => {
-    const card = page.getByRole('group', {name: 'New exercise: Wall slide'});
-    await expect(card).toContainText(/Uploading: \d+%/);
+    const upload = card(page, 'New exercise: Wall slide');
+    await expect(upload).toContainText(/Uploading: \d+%/);
     await route.continue();
   });
   await page.route(uploads, route => route.continue(), {times: 1});

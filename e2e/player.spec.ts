@@ -5,8 +5,9 @@ import {formWith} from '../server/test/support/files';
 import type {People} from '../server/test/support/people';
 import {assignPlan} from '../server/test/support/workouts';
 import {MONDAY_AT_TEN} from './steps/booking';
-import {shown} from './steps/controls';
-import {button, day} from './steps/finding';
+import {button, card, heading, shown, tab} from './steps/controls';
+import {expectCached} from './steps/device';
+import {day} from './steps/finding';
 import {
   doWorkout,
   expectClipPlaying,
@@ -17,9 +18,7 @@ import {expect, test} from './support/fixtures';
 
 const [CHIN_TUCK, SIDE_BEND, PENDULUM] = BUILT_IN_EXERCISES;
 
-const todaysWorkout = (page: Page) =>
-  page.getByRole('group', {name: "Today's workout"});
-const heading = (page: Page, name: string) => page.getByRole('heading', {name});
+const todaysWorkout = (page: Page) => card(page, "Today's workout");
 const savedVideos = (page: Page) =>
   page.evaluate(
     async () =>
@@ -79,15 +78,11 @@ test('check 9: a downloaded workout is done offline, and its log arrives once', 
   await page.unrouteAll();
   await button(page, 'Download videos').click();
   await expect(shown(page, 'The videos are on this device.')).toBeVisible();
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({indexedDB: true})),
-    )
-    .toContain(plan.items[0].id);
+  await expectCached(page, 'listMyPlans', plan.items[0].id);
 
   await airplaneMode(page);
   await page.reload();
-  await page.getByRole('tab', {name: 'Calendar'}).click();
+  await tab(page, 'Calendar').click();
   await expect(day(page, 'Thursday 7 January, 1 workout')).toBeVisible();
   await button(page, /^Knee strength.*To do/).click();
   await button(page, /^Start workout/).click();
@@ -105,6 +100,7 @@ test('check 9: a downloaded workout is done offline, and its log arrives once', 
   await expect(todaysWorkout(page)).toContainText('DoneNot sent yet');
   await expect(page.getByText('Not sent yet')).toHaveCount(1);
   expect(await logs()).toEqual([]);
+  await page.unrouteAll({behavior: 'wait'});
   await page.context().setOffline(false);
   await expect(todaysWorkout(page)).toContainText(/Done$/);
   expect(await logs()).toMatchObject([
@@ -139,7 +135,7 @@ test('check 9: a log whose reply was lost is not saved twice', async ({
 
   await doWorkout(page);
   await expect(todaysWorkout(page)).toContainText('Not sent yet');
-  expect(await logs()).toHaveLength(1);
+  await expect.poll(logs).toHaveLength(1);
   losesReplies = false;
   await page.reload();
   await expect.poll(() => attempts).toBeGreaterThan(1);
@@ -161,7 +157,7 @@ test('timers follow the clock, leaving asks first, and a skipped exercise does n
     ],
   });
   const page = await open(ana);
-  await page.getByRole('tab', {name: 'Workouts'}).click();
+  await tab(page, 'Workouts').click();
   await button(page, /^Start workout/).click();
 
   await travelTo('2027-01-06T09:02:00Z');
@@ -174,6 +170,7 @@ test('timers follow the clock, leaving asks first, and a skipped exercise does n
   await button(page, 'Keep going').click();
   await button(page, 'Skip rest').click();
   await button(page, 'Start hold').click();
+  await expect(page.getByRole('timer', {name: 'Hold'})).toBeVisible();
   await travelTo('2027-01-06T09:14:00Z');
 
   await expect(heading(page, 'Neck side bend')).toBeVisible();

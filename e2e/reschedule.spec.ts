@@ -1,7 +1,8 @@
-import {button, day, time, times} from './steps/finding';
+import {MONDAY_AT_TEN} from './steps/booking';
+import {button, card, expectToast, press, sheet} from './steps/controls';
+import {day, time, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
-const MONDAY = '2027-01-11T10:00:00.000Z';
 const rules = hours([1], '09:00', '13:00');
 
 test('a patient who loses the race keeps the old time, then takes a near one', async ({
@@ -11,7 +12,7 @@ test('a patient who loses the race keeps the old time, then takes a near one', a
   const maya = await people.specialist({rules, service: {priceMinor: 0}});
   const patient = await people.patient();
   const rival = await people.patient({name: 'Tom Reyes'});
-  const visit = await patient.book(maya, MONDAY);
+  const visit = await patient.book(maya, MONDAY_AT_TEN);
   await maya.change(visit, {status: 'confirmed'});
   await maya.ok('updateService', {
     params: {id: maya.service.id},
@@ -29,18 +30,19 @@ test('a patient who loses the race keeps the old time, then takes a near one', a
     }
     await route.continue();
   });
-  await button(page, /^Move$/).click();
-  const sheet = page.getByRole('dialog', {name: 'Slot just taken'});
-  await expect(sheet).toContainText('The visit keeps its current time');
-  await expect(sheet.getByRole('radio').first()).toContainText('1 h earlier');
-  await expect(sheet).not.toContainText('Mon 11 Jan, 10:00');
+  await press(page, 'Move');
+  const offer = sheet(page, 'Slot just taken');
+  await expect(offer).toContainText('The visit keeps its current time');
+  await expect(offer.getByRole('radio').first()).toContainText('1 h earlier');
+  await expect(offer).not.toContainText('Mon 11 Jan, 10:00');
   expect(await patient.appointment(visit)).toMatchObject({
-    start: MONDAY,
+    start: MONDAY_AT_TEN,
     status: 'confirmed',
   });
 
-  await sheet.getByRole('button', {name: 'Move to 11:00'}).click();
-  await expect(page.getByText('Moved to Mon 11 Jan, 11:00')).toBeVisible();
+  await expectToast(page, 'Moved to Mon 11 Jan, 11:00', () =>
+    press(offer, 'Move to 11:00'),
+  );
   expect(await patient.appointment(visit)).toMatchObject({
     start: '2027-01-11T11:00:00.000Z',
     durationMin: 60,
@@ -54,7 +56,7 @@ test('a move to within 24 hours warns first, and offline it reads "Not sent yet"
 }) => {
   const maya = await people.specialist();
   const patient = await people.patient();
-  const visit = await patient.bookAndPay(maya, MONDAY);
+  const visit = await patient.bookAndPay(maya, MONDAY_AT_TEN);
   const page = await open(patient);
   await button(page, 'Reschedule').click();
   await expect(day(page, 'Monday 11 January')).toBeChecked();
@@ -62,16 +64,14 @@ test('a move to within 24 hours warns first, and offline it reads "Not sent yet"
   await day(page, 'Wednesday 6 January').click();
   await time(page, '15:00').click();
   await page.context().setOffline(true);
-  await button(page, /^Move$/).click();
-  const question = page.getByRole('dialog', {name: 'Move to within 24 hours?'});
+  await press(page, 'Move');
+  const question = sheet(page, 'Move to within 24 hours?');
   await expect(question).toContainText('cancelling it is not refunded');
-  await question.getByRole('button', {name: 'Move the visit'}).click();
+  await button(question, 'Move the visit').click();
 
-  await expect(
-    page.getByRole('group', {name: /^Move the visit/}),
-  ).toContainText('Not sent yet');
+  await expect(card(page, /^Move the visit/)).toContainText('Not sent yet');
   await expect(page.getByText('Now Mon 11 Jan, 10:00')).toBeVisible();
-  expect((await patient.appointment(visit)).start).toBe(MONDAY);
+  expect((await patient.appointment(visit)).start).toBe(MONDAY_AT_TEN);
 
   await page.context().setOffline(false);
   await expect(page.getByText('Now Wed 6 Jan, 15:00')).toBeVisible();
@@ -90,8 +90,9 @@ test('a specialist moves a visit, and it stays confirmed', async ({
   await expect(page.getByText('may cancel it with a refund')).toBeVisible();
   await day(page, 'Thursday 7 January').click();
   await time(page, '09:00').click();
-  await button(page, /^Move$/).click();
-  await expect(page.getByText('Moved to Thu 7 Jan, 09:00')).toBeVisible();
+  await expectToast(page, 'Moved to Thu 7 Jan, 09:00', () =>
+    press(page, 'Move'),
+  );
   expect(await patient.appointment(visit)).toMatchObject({
     start: '2027-01-07T09:00:00.000Z',
     status: 'confirmed',

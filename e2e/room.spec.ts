@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {press} from './steps/controls';
+import {expectToast, press} from './steps/controls';
 import {launchOptions} from './support/chromium';
 import {expect, test} from './support/fixtures';
 
@@ -64,8 +64,9 @@ test('the join button opens on time, and frames flow both ways through a rejoin 
   await travelTo('2027-01-11T09:45:00Z');
   const app = await open(ana, DEVICES);
   await press(app, 'Details');
-  await press(app, 'Video call opens Mon 11 Jan, 09:50');
-  await expect(app.getByText('from 10 minutes before its start')).toBeVisible();
+  await expectToast(app, 'from 10 minutes before its start', () =>
+    press(app, 'Video call opens Mon 11 Jan, 09:50'),
+  );
   world.clock.set('2027-01-11T09:50:00Z');
   await app.clock.fastForward('05:01');
 
@@ -120,6 +121,7 @@ test('the call page says what to do about a denied camera, no route and a closed
   await press(patient, 'Join without camera');
   const specialist = await openRoom(open, maya, visit, DEVICES);
   await expect(patient.getByText('Connecting to Maya Okafor')).toBeVisible();
+  await expect(specialist.getByText('Connecting to Ana Silva')).toBeVisible();
   await specialist.clock.fastForward('00:09');
   await patient.clock.fastForward('00:20');
   for (const page of [patient, specialist])

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {button, openSearch, saveSuitableTimes} from './steps/finding';
+import {button, card, heading, sheet} from './steps/controls';
+import {openSearch, saveSuitableTimes} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
 const LEEDS = {lat: 53.8, lng: -1.55};
@@ -15,13 +16,13 @@ async function filter(page: Page, choose: () => Promise<unknown>) {
   await button(page, /^Filters/).click();
   await choose();
   await button(page, 'Show specialists').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(sheet(page)).toBeHidden();
 }
 
 async function sortBy(page: Page, name: string) {
   await button(page, /^Sort by/).click();
   await page.getByRole('radio', {name}).click();
-  await expect(page.getByRole('dialog', {name: 'Sort by'})).toBeHidden();
+  await expect(sheet(page, 'Sort by')).toBeHidden();
 }
 
 test('check 12: a pending specialist does not appear in Search', async ({
@@ -40,7 +41,7 @@ test('check 12: a pending specialist does not appear in Search', async ({
   await people.judge(pending, {status: 'verified'});
   await page.reload();
   await openSearch(page);
-  await expect(page.getByRole('group', {name: 'Paul Ending'})).toBeVisible();
+  await expect(card(page, 'Paul Ending')).toBeVisible();
 });
 
 test('filters and sorts narrow the list, and an empty one says what to loosen', async ({
@@ -128,13 +129,15 @@ test('suitable times reorder Search, are remembered, and a time leads straight t
 
   await saveSuitableTimes(page, ['Friday', 'Evening']);
   await expectResults(page, ['Eve.*Fri 8 Jan, 17:00']);
-  expect((await patient.ok('getMe')).suitableTimes).toEqual({
-    weekdays: [5],
-    dayParts: ['evening'],
-  });
+  await expect
+    .poll(async () => (await patient.ok('getMe')).suitableTimes)
+    .toEqual({
+      weekdays: [5],
+      dayParts: ['evening'],
+    });
 
   await button(page, 'Book Fri 8 Jan, 17:00 with Eve Late').click();
-  await expect(page.getByRole('heading', {name: 'Booking'})).toBeVisible();
+  await expect(heading(page, 'Booking')).toBeVisible();
   await expect(page.getByText('Fri 8 Jan, 17:00–18:00').first()).toBeVisible();
 });
 

@@ -1,5 +1,4 @@
-import {press, sheet, tab} from './steps/controls';
-import {button} from './steps/finding';
+import {button, expectToast, press, sheet, tab} from './steps/controls';
 import {expect, test} from './support/fixtures';
 
 test('a service is priced with a decimal comma, edited, archived and restored', async ({
@@ -10,7 +9,7 @@ test('a service is priced with a decimal comma, edited, archived and restored', 
     service: {currency: 'EUR'},
     profile: {modes: ['in_person']},
   });
-  const stored = async () =>
+  const saved = async () =>
     (await maya.ok('listMyServices')).items.find(
       ({name}) => name === 'Sports massage',
     );
@@ -30,7 +29,7 @@ test('a service is priced with a decimal comma, edited, archived and restored', 
   await press(page, 'Save service');
   const row = button(page, /^Sports massage/);
   await expect(row).toContainText('45 min • In person • €45.50');
-  expect(await stored()).toMatchObject({priceMinor: 4550, currency: 'EUR'});
+  expect(await saved()).toMatchObject({priceMinor: 4550, currency: 'EUR'});
 
   await row.click();
   await expect(price).toHaveValue('45.50');
@@ -45,10 +44,10 @@ test('a service is priced with a decimal comma, edited, archived and restored', 
   await press(sheet(page, 'Archive this service?'), 'Archive');
   await press(page, '1 archived service');
   await expect(row).toBeHidden();
-  expect(await stored()).toMatchObject({archived: true});
+  expect(await saved()).toMatchObject({archived: true});
   await press(page, 'Restore Sports massage');
   await expect(row).toBeVisible();
-  expect(await stored()).toMatchObject({archived: false, priceMinor: 5000});
+  expect(await saved()).toMatchObject({archived: false, priceMinor: 5000});
 });
 
 test('a new specialist is led through each step to being bookable', async ({
@@ -66,10 +65,9 @@ test('a new specialist is led through each step to being bookable', async ({
 
   await press(page, 'See my subscription');
   await expect(page.getByText('Not subscribed')).toBeVisible();
-  await press(page, 'Restore purchase');
-  await expect(
-    page.getByText('No active subscription was found.'),
-  ).toBeVisible();
+  await expectToast(page, 'No active subscription was found.', () =>
+    press(page, 'Restore purchase'),
+  );
   await press(page, 'Subscribe');
   await expect(page.getByText('Active', {exact: true})).toBeVisible();
   await press(page, 'Back');

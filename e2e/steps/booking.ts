@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {button, day, openProfile, time} from './finding';
+import {button} from './controls';
+import {day, openProfile, time} from './finding';
 
 export const MONDAY_AT_TEN = '2027-01-11T10:00:00.000Z';
 

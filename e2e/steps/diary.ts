@@ -1,7 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
+import {region} from './controls';
 
-export const agenda = (page: Page) =>
-  page.getByRole('region', {name: /^Agenda for/});
+export const agenda = (page: Page) => region(page, /^Agenda for/);
 
 export async function fillTimes(within: Locator, from: string, until: string) {
   await within.getByLabel('From').fill(from);

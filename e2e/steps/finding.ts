@@ -1,7 +1,5 @@
 import type {Page} from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name});
+import {button, sheet, tab} from './controls';
 
 export const day = (page: Page, name: string) =>
   page.getByRole('radio', {name: new RegExp(`^${name}`)});
@@ -14,7 +12,7 @@ export const time = (page: Page, name: string) =>
   page.getByRole('radio', {name, exact: true});
 
 export async function openSearch(page: Page) {
-  await page.getByRole('tab', {name: 'Search'}).click();
+  await tab(page, 'Search').click();
 }
 
 export async function openProfile(page: Page, name = 'Maya Okafor') {
@@ -24,8 +22,9 @@ export async function openProfile(page: Page, name = 'Maya Okafor') {
 
 export async function saveSuitableTimes(page: Page, choices: string[]) {
   await button(page, /^Times that suit me/).click();
-  const sheet = page.getByRole('dialog', {name: 'Times that suit me'});
-  for (const name of choices) await sheet.getByRole('checkbox', {name}).click();
-  await sheet.getByRole('button', {name: 'Save'}).click();
-  await sheet.waitFor({state: 'hidden'});
+  const editor = sheet(page, 'Times that suit me');
+  for (const name of choices)
+    await editor.getByRole('checkbox', {name}).click();
+  await button(editor, 'Save').click();
+  await editor.waitFor({state: 'hidden'});
 }

@@ -3,11 +3,11 @@ import path from 'node:path';
 import {expect, type Page} from '@playwright/test';
 import {mailDir} from '../../server/src/platform/mail';
 import type {World} from '../../server/test/support/world';
-import {button} from './finding';
+import {button, field} from './controls';
 
 /** Asks for a link on Welcome, and takes it from the demo's mail folder. */
 export async function mailedLink(page: Page, world: World, email: string) {
-  await page.getByRole('textbox', {name: 'E-mail', exact: true}).fill(email);
+  await field(page, 'E-mail').fill(email);
   await button(page, 'E-mail me a sign-in link').click();
   await expect(page.getByText('Check your inbox')).toBeVisible();
   const folder = mailDir(world.ctx.config);

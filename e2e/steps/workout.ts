@@ -1,9 +1,9 @@
 import {expect, type Page} from '@playwright/test';
-import {button} from './finding';
+import {button, card, heading} from './controls';
 
 /** The clip on screen has to move, not only to load. */
 export async function expectClipPlaying(page: Page) {
-  const clip = page.getByRole('group', {name: /^Video of/}).locator('video');
+  const clip = card(page, /^Video of/).locator('video');
   const position = () =>
     clip.evaluate((video: HTMLVideoElement) => video.currentTime);
   await expect.poll(position).toBeGreaterThan(0);
@@ -13,7 +13,7 @@ export async function expectClipPlaying(page: Page) {
 
 /** In the player: does every set that is left, and skips the rests. */
 export async function finishExercises(page: Page) {
-  const rating = page.getByRole('heading', {name: 'How did it go?'});
+  const rating = heading(page, 'How did it go?');
   const step = button(page, /^(Set done|Start hold|Skip rest)$/);
   for (;;) {
     await expect(step.or(rating)).toBeVisible({timeout: 60_000});

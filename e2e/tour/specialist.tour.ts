@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Client} from '../../server/test/support/client';
-import {field, press, sheet, tab} from '../steps/controls';
-import {button, day} from '../steps/finding';
+import {button, field, press, sheet, tab} from '../steps/controls';
 import {agenda} from '../steps/diary';
+import {day} from '../steps/finding';
 import {launchOptions} from '../support/chromium';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect, settle} from './inspect';
