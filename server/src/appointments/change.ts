@@ -1,11 +1,11 @@
-import {MINUTE_MS, type AppointmentChange} from '@physio/contract';
+import type {AppointmentChange} from '@physio/contract';
 import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import {Refusal} from '../platform/errors';
 import {diaryChanged, rememberEnd} from '../scheduling/diaryChanges';
 import {cancel, cancelLapsed} from './cancel';
-import {claimTime, requireRoomForRequest} from './claimTime';
+import {requireFreeToMove, requireRoomForRequest} from './claimTime';
 import {
   refundsOnCancel,
   requireAllowed,
@@ -38,14 +38,7 @@ async function move(
   const {specialistId, patientId, startsAt: leaving} = visit;
   if (start.getTime() === leaving.getTime()) return;
   const lengthMs = visit.endsAt.getTime() - leaving.getTime();
-  const durationMin = lengthMs / MINUTE_MS;
-  await claimTime(change, {
-    specialistId,
-    patientId,
-    start,
-    durationMin,
-    leaving,
-  });
+  await requireFreeToMove(change, visit, start);
   // Payment confirms any time; a specialist's word was for the old one.
   const asksAgain =
     by.role === 'patient' &&

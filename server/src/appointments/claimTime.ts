@@ -1,5 +1,5 @@
-import {limits} from '@physio/contract';
-import {sql} from 'kysely';
+import {limits, MINUTE_MS} from '@physio/contract';
+import {sql, type AliasedRawBuilder} from 'kysely';
 import type {Change} from '../platform/change';
 import {Refusal} from '../platform/errors';
 import {toIsoMinutes} from '../scheduling/days';
@@ -9,11 +9,14 @@ import {
   patientRange,
   patientVisits,
 } from '../scheduling/diaryStore';
+import type {Diary, Visit} from '../scheduling/slots';
 import {
   judgeStart,
   nearestSlots,
   withoutVisitAt,
+  type FormerEnd,
 } from '../scheduling/startCheck';
+import type {AppointmentRow} from './lifecycle';
 
 const REFUSALS = {
   slot_taken: 'Slot just taken',
@@ -22,29 +25,45 @@ const REFUSALS = {
 };
 
 interface Claim {
-  specialistId: string;
-  patientId: string;
   start: Date;
   durationMin: number;
   /** The start of the visit that is moving. */
   leaving?: Date;
 }
 
-/** The double-booking check. It holds because both parties are locked. */
-export async function claimTime(
-  {trx, now}: Change,
-  {specialistId, patientId, start, durationMin, leaving}: Claim,
-): Promise<void> {
-  const {diaryVersion, ownVisits, formerEnds} = await trx
-    .selectFrom('specialistProfiles')
-    .select([
-      'diaryVersion',
-      patientVisits(patientId, patientRange(now)).as('ownVisits'),
-      formerEndsBefore(specialistId, start).as('formerEnds'),
-    ])
-    .where('userId', '=', specialistId)
-    .executeTakeFirstOrThrow();
-  const whole = await currentDiary(trx, {specialistId, diaryVersion}, now);
+/** `from` and `to` are the patient's range. */
+export interface ClaimQuery {
+  patientId: string;
+  start: Date;
+  from: Date;
+  to: Date;
+}
+
+interface ClaimFacts {
+  ownVisits: Visit[];
+  formerEnds: FormerEnd[];
+}
+
+/** Columns for a query of profiles: what the check needs beside the diary. */
+export function claimFacts(
+  given: ClaimQuery,
+): [
+  AliasedRawBuilder<Visit[], 'ownVisits'>,
+  AliasedRawBuilder<FormerEnd[], 'formerEnds'>,
+] {
+  return [
+    patientVisits(given.patientId, given).as('ownVisits'),
+    formerEndsBefore(given.start).as('formerEnds'),
+  ];
+}
+
+/** The double-booking check. A pass holds only while both parties are locked. */
+export function requireFree(
+  whole: Diary,
+  {ownVisits, formerEnds}: ClaimFacts,
+  {start, durationMin, leaving}: Claim,
+  now: Date,
+): void {
   const left = leaving?.getTime();
   const diary = {...whole, visits: withoutVisitAt(whole.visits, left)};
   const request = {
@@ -67,6 +86,22 @@ export async function claimTime(
       alternatives: toIsoMinutes(nearestSlots(diary, request, wanted, left)),
     });
   }
+}
+
+export async function requireFreeToMove(
+  {trx, now}: Change,
+  {specialistId, patientId, startsAt, endsAt}: AppointmentRow,
+  start: Date,
+): Promise<void> {
+  const facts = await trx
+    .selectFrom('specialistProfiles')
+    .select(['userId as specialistId', 'diaryVersion'])
+    .select(claimFacts({patientId, start, ...patientRange(now)}))
+    .where('userId', '=', specialistId)
+    .executeTakeFirstOrThrow();
+  const durationMin = (endsAt.getTime() - startsAt.getTime()) / MINUTE_MS;
+  const claim = {start, durationMin, leaving: startsAt};
+  requireFree(await currentDiary(trx, facts, now), facts, claim, now);
 }
 
 /** Stops a patient from keeping many times without committing to them. */

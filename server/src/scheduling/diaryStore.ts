@@ -110,6 +110,19 @@ const cache = new LRUCache<string, {diary: VersionedDiary; loadedAt: number}>({
     20 + diary.visits.length + diary.blocks.length + diary.extraHours.length,
 });
 
+/** The diaries from now on, read from the database and kept for later requests. */
+export async function reloadDiaries(
+  db: Db,
+  specialistIds: string[],
+  now: Date,
+): Promise<VersionedDiary[]> {
+  const loadedAt = now.getTime();
+  const range = {start: loadedAt, end: loadedAt + DIARY_REACH_MS};
+  const diaries = await loadDiaries(db, specialistIds, range);
+  for (const diary of diaries) cache.set(diary.specialistId, {diary, loadedAt});
+  return diaries;
+}
+
 export interface DiaryKey {
   specialistId: string;
   diaryVersion: string;
@@ -139,9 +152,7 @@ export async function currentDiaries(
   const ids = keys.map(key => key.specialistId);
   const missing = ids.filter(id => !diaries.has(id));
   if (missing.length > 0) {
-    const range = {start: time, end: time + DIARY_REACH_MS};
-    for (const diary of await loadDiaries(db, missing, range)) {
-      cache.set(diary.specialistId, {diary, loadedAt: time});
+    for (const diary of await reloadDiaries(db, missing, now)) {
       diaries.set(diary.specialistId, diary);
     }
   }
@@ -170,13 +181,11 @@ export async function readDiary(
   return currentDiary(db, key, now);
 }
 
-/** Those from which this start could have been stepped. */
-export function formerEndsBefore(
-  specialistId: string,
-  start: Date,
-): RawBuilder<FormerEnd[]> {
+/** For a query of profiles: those from which this start could have been stepped. */
+export function formerEndsBefore(start: Date): RawBuilder<FormerEnd[]> {
+  const margin = sql.lit(`${MARGIN_MS} ms`);
   return listOf(sql`
     select ${ms('ends_at')} as at, of_visit as "ofVisit" from former_ends
-    where specialist_id = ${specialistId}
-      and ends_at between ${later(start, -MARGIN_MS)} and ${start}`);
+    where specialist_id = specialist_profiles.user_id
+      and ends_at between ${start}::timestamptz - interval ${margin} and ${start}`);
 }

@@ -4,7 +4,7 @@ import {transact} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
-import {DIARY_REACH_MS, loadDiaries} from './diaryStore';
+import {DIARY_REACH_MS, reloadDiaries} from './diaryStore';
 import {steppedStarts} from './slots';
 import type {Span} from './spans';
 
@@ -83,7 +83,7 @@ export async function writeOpenings(
     .where(sql<boolean>`bookable and not archived`)
     .execute();
   const range = {start: now.getTime(), end: now.getTime() + DIARY_REACH_MS};
-  const diaries = await loadDiaries(db, specialistIds, range);
+  const diaries = await reloadDiaries(db, specialistIds, now);
   const indexed = services.map(service => {
     const diary = diaries.find(
       one => one.specialistId === service.specialistId,

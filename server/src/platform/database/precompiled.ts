@@ -9,7 +9,7 @@ class Placeholder {
  * For the busiest queries, where building the SQL costs as much as running it.
  * `build` runs once, on placeholders, so it may only pass its values along.
  */
-export function precompiled<Values extends Record<string, unknown>, Row>(
+export function precompiled<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
   let query: CompiledQuery<Row> | undefined;
@@ -21,7 +21,9 @@ export function precompiled<Values extends Record<string, unknown>, Row>(
       ) as Values,
     ).compile();
     const parameters = query.parameters.map(parameter =>
-      parameter instanceof Placeholder ? values[parameter.name] : parameter,
+      parameter instanceof Placeholder
+        ? values[parameter.name as keyof Values]
+        : parameter,
     );
     return (await db.executeQuery<Row>({...query, parameters})).rows;
   };
