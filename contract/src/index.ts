@@ -12,6 +12,7 @@ export * from './fields';
 export * from './limits';
 export * from './live';
 export * from './media';
+export * from './names';
 export * from './notifications';
 export * from './reviews';
 export * from './rooms';

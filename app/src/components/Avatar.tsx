@@ -1,3 +1,4 @@
+import {initialsOf} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {Image, View} from 'react-native';
 import {Text} from './Text';
@@ -15,14 +16,6 @@ interface Props {
   size?: keyof typeof sizes;
 }
 
-function initials(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(word => Array.from(word)[0]);
-  return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
-}
-
 export function Avatar({name, uri, size = 'regular'}: Props): ReactElement {
   const {box, text} = sizes[size];
   return (
@@ -34,7 +27,7 @@ export function Avatar({name, uri, size = 'regular'}: Props): ReactElement {
         weight="medium"
         color="accentText"
         allowFontScaling={false}>
-        {initials(name)}
+        {initialsOf(name)}
       </Text>
       {uri ? <Image source={{uri}} className="absolute h-full w-full" /> : null}
     </View>

@@ -1,4 +1,9 @@
-import type {Page, Review, ReviewInput} from '@physio/contract';
+import {
+  firstNameOf,
+  type Page,
+  type Review,
+  type ReviewInput,
+} from '@physio/contract';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {withOwnVisit} from '../appointments/change';
 import {requireAllowed} from '../appointments/lifecycle';
@@ -27,7 +32,7 @@ export function presentReview({
   text,
   createdAt,
 }: AuthoredReview): Review {
-  const author = authorName?.split(' ')[0] ?? null;
+  const author = authorName && firstNameOf(authorName);
   return {id, author, stars, text, createdAt: createdAt.toISOString()};
 }
 
