@@ -29,7 +29,7 @@ export function DateTimeInput({
         onChange={event => onChange(event.target.value)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        className="h-11 w-full min-w-0 bg-transparent pl-3 pr-2 font-rubik text-[16px] text-ink"
+        className="h-11 min-w-0 flex-auto bg-transparent pl-3 pr-2 font-rubik text-[16px] text-ink"
         style={{colorScheme: scheme}}
       />
     </View>

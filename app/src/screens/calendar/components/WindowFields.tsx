@@ -12,6 +12,8 @@ import {END_OF_DAY, START_OF_DAY} from '../wallClock';
 
 /** Wide enough for "12:30 PM". With large text, each field gets a line of its own. */
 const FIELD_WIDTH = 112;
+/** A browser reports no font scale, but knows how wide its own input is. */
+const FITS_CONTENT = 'web:min-w-min';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -29,17 +31,17 @@ export function WindowFields<Values extends FieldValues, Output>({
   const {field, fieldState} = useController({control, name: endName});
   const endsAtMidnight = field.value === END_OF_DAY;
   const {fontScale} = useWindowDimensions();
-  const half = {flex: 1, minWidth: FIELD_WIDTH * Math.min(fontScale, 2)};
+  const half = {flexGrow: 1, flexBasis: FIELD_WIDTH * Math.min(fontScale, 2)};
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View style={half}>
+      <View style={half} className={FITS_CONTENT}>
         <FormTimeField
           control={control}
           name={startName}
           label={t('form.from')}
         />
       </View>
-      <View style={half}>
+      <View style={half} className={FITS_CONTENT}>
         <TimeField
           label={t('form.until')}
           value={endsAtMidnight ? START_OF_DAY : field.value}
