@@ -20,7 +20,7 @@ import {SpecialistDay} from './day/SpecialistDay';
 import {UnbookableBanner} from './day/UnbookableBanner';
 import {HoursView} from './hours/HoursView';
 import {TimeOffView} from './timeOff/TimeOffView';
-import {useMonth, useMonthsAhead} from './useMonth';
+import {useMonth} from './useMonth';
 import {useMonthPlans} from './useMonthPlans';
 
 const PATIENT_VIEWS = ['day', 'month'] as const;
@@ -39,7 +39,6 @@ export function CalendarScreen({
   const {date: day = today, view = 'day'} = route.params ?? {};
   const month = useMonth(day);
   const plans = useMonthPlans(day);
-  useMonthsAhead(today);
 
   const views = isSpecialist ? SPECIALIST_VIEWS : PATIENT_VIEWS;
   const shown = {
