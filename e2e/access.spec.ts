@@ -21,7 +21,8 @@ test('a forgotten password is replaced through a link, which works once', async 
   people,
   world,
 }) => {
-  const ana = await people.patient();
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  await ana.book(maya, '2027-01-11T10:00:00.000Z');
   const page = await open();
   await press(page, 'E-mail me a sign-in link');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
@@ -32,6 +33,11 @@ test('a forgotten password is replaced through a link, which works once', async 
     button(page, 'Open in the phone app', {exact: true}),
   ).toBeVisible();
   expect(page.url()).not.toContain('token');
+  await press(page, 'I did not make this account');
+  await expect(page.getByText('You get a new, empty account')).toBeVisible();
+  await press(page, 'It is my account after all');
+  await field(page, "Your specialist's full name").fill('Maya Okafor');
+  await field(page, 'Year of birth').fill('1980');
   await press(page, 'Sign in');
   await expect(
     page.getByText('Your old password no longer works'),
