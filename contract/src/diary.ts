@@ -124,7 +124,6 @@ const removal = {
   access,
   params: byId,
   query: diaryEdit,
-  status: 204,
 } as const;
 
 export const diaryEndpoints = {
@@ -164,6 +163,7 @@ export const diaryEndpoints = {
     ...removal,
     path: '/me/time-off/:id',
     summary: 'Remove time off',
+    status: 204,
   },
   addBlock: {
     method: 'POST',
@@ -174,7 +174,12 @@ export const diaryEndpoints = {
     reply: block.extend(editOutcome),
     status: 201,
   },
-  removeBlock: {...removal, path: '/me/blocks/:id', summary: 'Remove a block'},
+  removeBlock: {
+    ...removal,
+    path: '/me/blocks/:id',
+    summary: 'Remove a block',
+    status: 204,
+  },
   listExtraHours: {
     method: 'GET',
     path: '/me/extra-hours',
@@ -196,6 +201,7 @@ export const diaryEndpoints = {
     ...removal,
     path: '/me/extra-hours/:id',
     summary: 'Remove extra hours',
+    reply: z.object(editOutcome),
   },
   getDiary: {
     method: 'GET',

@@ -88,13 +88,14 @@ export function addExtraHours(
   });
 }
 
-export async function removeExtraHours(
+/** Returns the ids of the visits that only these hours covered. */
+export function removeExtraHours(
   ctx: Context,
   specialist: Caller,
   id: string,
   edit: DiaryEdit,
-): Promise<void> {
-  await changeOffer(ctx, specialist, change =>
+): Promise<string[]> {
+  return changeOffer(ctx, specialist, change =>
     reshapeHours(change, specialist, edit, async () => {
       const removed = await change.trx
         .deleteFrom('extraHours')

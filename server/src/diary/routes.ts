@@ -37,9 +37,9 @@ export function diaryRoutes(route: Route, ctx: Context): void {
     listExtraHours(ctx, caller.id, query),
   );
   route('addExtraHours', ({caller, body}) => addExtraHours(ctx, caller, body));
-  route('removeExtraHours', ({caller, params, query}) =>
-    removeExtraHours(ctx, caller, params.id, query),
-  );
+  route('removeExtraHours', async ({caller, params, query}) => ({
+    affectedVisitIds: await removeExtraHours(ctx, caller, params.id, query),
+  }));
   route('getDiary', ({caller, query}) => viewDiary(ctx, caller.id, query));
   route('getBookability', async ({caller, query}) => ({
     obstacles: await findObstacles(ctx, caller.id, query.serviceId),

@@ -92,6 +92,21 @@ test('removing extra hours asks about the visits within them', async ({
   expect((await ana.appointment(visit)).paymentStatus).toBe('refunded');
 });
 
+test('removing extra hours names the visits that it keeps, also when sent again', async ({
+  ana,
+  maya,
+}) => {
+  const {id} = await maya.ok('addExtraHours', {
+    body: {date: '2027-01-11', startTime: '18:00', endTime: '19:00'},
+  });
+  const visit = await ana.bookAndPay(maya, at('11 18:00'));
+  const query = {overVisits: 'keep', clientId: randomUUID()};
+  const remove = () => maya.ok('removeExtraHours', {params: {id}, query});
+  expect(await remove()).toEqual({affectedVisitIds: [visit.id]});
+  expect(await remove()).toEqual({affectedVisitIds: [visit.id]});
+  expect((await ana.appointment(visit)).status).toBe('confirmed');
+});
+
 test('an edit that is sent again is saved once, and can be removed', async ({
   ana,
   maya,
