@@ -6,8 +6,8 @@ import v8 from 'node:v8';
 import {program} from 'commander';
 import {buildApp} from './app';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from './demo/seed';
+import {adminCredentials} from './operations/admins';
 import {operate} from './operations/control';
-import {adminCredentials} from './operations/createAdmin';
 import {restore} from './operations/restore';
 import {readConfig, type Config, type ServerMode} from './platform/config';
 import {DatabaseUnavailable} from './platform/database/driver';
@@ -59,19 +59,47 @@ program
     console.log(`Listening at ${await run('production')}`);
   });
 
+function passwordCommand(
+  name: string,
+  operation: 'createAdmin' | 'resetAdminPassword',
+  description: string,
+): void {
+  program
+    .command(name)
+    .description(description)
+    .argument('<email>', 'the address that the admin signs in with')
+    .option('--password-stdin', 'read the password instead of generating one')
+    .action(async (email: string, {passwordStdin}: {passwordStdin?: true}) => {
+      const admin = adminCredentials(
+        email,
+        passwordStdin && (await text(process.stdin)),
+      );
+      await operate(configFor('production'), operation, admin);
+      console.log(`${admin.email} can now sign in at /backoffice/`);
+      if (!passwordStdin)
+        console.log(`Password, shown once: ${admin.password}`);
+    });
+}
+
+passwordCommand(
+  'create-admin',
+  'createAdmin',
+  'add an account for the back office, even while serving',
+);
+passwordCommand(
+  'reset-admin',
+  'resetAdminPassword',
+  'give an admin a new password, and sign them out',
+);
+
 program
-  .command('create-admin')
-  .description('add an account for the back office, even while serving')
+  .command('remove-admin')
+  .description("close an admin's account, and sign them out")
   .argument('<email>', 'the address that the admin signs in with')
-  .option('--password-stdin', 'read the password instead of generating one')
-  .action(async (email: string, {passwordStdin}: {passwordStdin?: true}) => {
-    const admin = adminCredentials(
-      email,
-      passwordStdin && (await text(process.stdin)),
-    );
-    await operate(configFor('production'), 'createAdmin', admin);
-    console.log(`${admin.email} can now sign in at /backoffice/`);
-    if (!passwordStdin) console.log(`Password, shown once: ${admin.password}`);
+  .action(async (address: string) => {
+    const {email} = adminCredentials(address);
+    await operate(configFor('production'), 'removeAdmin', email);
+    console.log(`${email} is no longer an admin`);
   });
 
 program

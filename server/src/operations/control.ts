@@ -9,11 +9,16 @@ import type {Config} from '../platform/config';
 import type {Context} from '../platform/context';
 import {openDatabase} from '../platform/database/open';
 import {DatabaseInUse, OperatorError} from '../platform/errors';
+import {createAdmin, removeAdmin, resetAdminPassword} from './admins';
 import {backUp, type Site} from './backup';
-import {createAdmin} from './createAdmin';
 
 /** Commands that need the database, and may run beside a server. */
-const OPERATIONS = {backup: backUp, createAdmin};
+const OPERATIONS = {
+  backup: backUp,
+  createAdmin,
+  resetAdminPassword,
+  removeAdmin,
+};
 
 type Name = keyof typeof OPERATIONS;
 type Argument<N extends Name> = Parameters<(typeof OPERATIONS)[N]>[1];

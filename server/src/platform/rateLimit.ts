@@ -57,7 +57,7 @@ export async function spend(
 }
 
 export async function forgive(
-  {db}: Context,
+  {db}: Pick<Context, 'db'>,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {adminCredentials} from './createAdmin';
+import {adminCredentials} from './admins';
 
 test('a piped password loses its line ending and nothing else', () => {
   expect(adminCredentials('Ada@Clinic.test', ' a pass phrase \r\n')).toEqual({
