@@ -4,6 +4,7 @@ import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
 import {reconcileLedger} from './appointments/pay';
 import {deleteDiscarded} from './media/uploads';
+import {forgetOldEntries} from './notifications/inbox';
 import {forgetOldReceipts} from './platform/change';
 import type {Config} from './platform/config';
 import {tidyEmbedded} from './platform/database/upkeep';
@@ -23,6 +24,7 @@ const JOBS: Job[] = [
   {name: 'expired sign-in links', everyMs: MINUTE_MS, run: forgetExpiredLinks},
   {name: 'old receipts', everyMs: HOUR_MS, run: forgetOldReceipts},
   {name: 'old visit ends', everyMs: HOUR_MS, run: forgetOldEnds},
+  {name: 'old inbox entries', everyMs: HOUR_MS, run: forgetOldEntries},
   ...NOTIFICATION_JOBS,
 ];
 

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   MAX_UNREAD_COUNT,
   type InboxEntry,
   type InboxReading,
@@ -6,6 +7,7 @@ import {
 } from '@physio/contract';
 import {z} from 'zod';
 import {transact} from '../platform/change';
+import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import {found} from '../platform/errors';
 import {
@@ -15,6 +17,8 @@ import {
   type PageRequest,
 } from '../platform/paging';
 import {inboxChanged} from './notify';
+
+const KEPT_MS = 365 * DAY_MS;
 
 export async function listInbox(
   {db}: Context,
@@ -89,4 +93,11 @@ export function markRead(
     }
     inboxChanged(change, caller.id);
   });
+}
+
+export async function forgetOldEntries({db, clock}: Context): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('sentAt', '<', later(clock.now(), -KEPT_MS))
+    .execute();
 }

@@ -183,3 +183,16 @@ test("a workout reminder comes at 18:00 on the patient's clock, once on each pla
     {dueAt: null},
   ]);
 });
+
+test('an entry leaves the inbox after a year', async ({people, world}) => {
+  const [maya, ana] = [await people.specialist(FREE), await people.patient()];
+  const visit = await ana.book(maya, at('11 10:00'));
+  world.clock.set(at('08 09:00'));
+  await ana.change(visit, {status: 'cancelled'});
+  expect(await inbox(maya)).toHaveLength(2);
+
+  world.clock.set('2028-01-07T09:00:00Z');
+  await world.runDueWork();
+  maya.session = await maya.signIn();
+  expect(await inbox(maya)).toMatchObject([{sentAt: at('08 09:00')}]);
+});

@@ -15,6 +15,7 @@ create table notifications (
   read_at timestamptz
 );
 create index on notifications (user_id, seq);
+create index on notifications (sent_at);
 create index on notifications (user_id, ref_id) where read_at is null;
 create unique index one_unread_entry_per_thread on notifications (user_id, ref_id)
   where read_at is null and kind = 'chat';
