@@ -46,7 +46,7 @@ test(
       // Past every hold and the longest wait between two tries of a refund.
       await cluster.advance(6 * 3_600_000);
       await cluster.runDueWork();
-      await traffic.expectPromisesKept();
+      await traffic.model.expectPromisesKept();
       await expectSoundBooks(cluster);
     }
     await cluster.advance(25 * 3_600_000);

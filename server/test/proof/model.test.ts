@@ -27,7 +27,7 @@ test(
         }),
       );
       await traffic.jumpClock();
-      await traffic.expectPromisesKept();
+      await traffic.model.expectPromisesKept();
       await expectSoundBooks(cluster, roundStart);
       slotsTried += await traffic.expectOffersHonoured();
     }
