@@ -11,7 +11,7 @@ import {stored} from './steps/device';
 import {expect, SURVEY, test} from './support/fixtures';
 
 const answer = (page, name) => button(sheet(page), name).click();
-const history = page => region(page, 'History').getByRole('listitem');
+const history = page => region(page, 'History').getByRole('article');
 
 /** A paid visit on Monday at ten, open on its patient's phone at the given time. */
 async function paidVisitAt(time: string, {people, open, travelTo}) {

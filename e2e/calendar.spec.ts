@@ -134,7 +134,13 @@ test('requests and unmarked visits are answered from the top of the day', async 
   await expect(button(page, /^Mark completed/)).toBeHidden();
 
   await press(waiting, 'Show all 3');
-  await press(waiting, 'Mark completed: Ana Silva, Wed 6 Jan, 12:00');
+  const all = sheet(page, 'Waiting for you');
+  await expectToast(page, 'Marked as completed', () =>
+    press(all, 'Mark completed: Ana Silva, Wed 6 Jan, 12:00'),
+  );
+  await expect(button(all, /^Ana Silva/)).toHaveText([/8 Jan/, /11 Jan/]);
+  await press(all, 'Close');
+  await expect(all).toBeHidden();
   await expect(agenda(page)).toContainText('Completed');
   await press(waiting, 'Confirm: Ana Silva, Fri 8 Jan, 10:00');
   await expect(waiting.getByText('1 request', {exact: true})).toBeVisible();

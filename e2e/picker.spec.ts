@@ -1,5 +1,5 @@
 import {fillSurvey} from './steps/booking';
-import {button, mentioned, tab} from './steps/controls';
+import {button, expectScrollsTo, mentioned, tab} from './steps/controls';
 import {expectLive} from './steps/device';
 import {
   day,
@@ -242,8 +242,5 @@ test('a profile offers each service its own times, and pages its reviews', async
   await expect(times(page)).toHaveText(['09:00', '12:00']);
   await expect(button(page, 'Continue')).toBeHidden();
 
-  await expect(page.getByRole('article')).toHaveCount(20);
-  await button(page, 'Show more reviews').click();
-  await expect(page.getByRole('article')).toHaveCount(21);
-  await expect(button(page, 'Show more reviews')).toBeHidden();
+  await expectScrollsTo(page.getByRole('article'), 21);
 });

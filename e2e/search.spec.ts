@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {button, card, heading, sheet} from './steps/controls';
+import {button, card, expectScrollsTo, heading, sheet} from './steps/controls';
 import {openSearch, saveSuitableTimes} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
@@ -150,10 +150,7 @@ test('Search pages through everyone once, and keeps its results offline', async 
   const page = await open(await people.patient());
   await openSearch(page);
   const results = page.getByRole('group');
-  await expect(async () => {
-    await results.last().scrollIntoViewIfNeeded();
-    expect(await results.count()).toBe(names.length);
-  }).toPass({intervals: [100]});
+  await expectScrollsTo(results, names.length);
 
   await page.context().setOffline(true);
   await expect(

@@ -4,7 +4,12 @@ import {
   appointmentQuery,
   bookingInput,
 } from './appointmentInputs';
-import {appointment, appointmentEvent, rebooking} from './appointments';
+import {
+  appointment,
+  appointmentEvent,
+  appointmentPage,
+  rebooking,
+} from './appointments';
 import {APP_ROLES, type Endpoint} from './endpoint';
 import {byId, clientId, id, pageOf, pageQuery} from './fields';
 
@@ -24,7 +29,7 @@ export const appointmentEndpoints = {
     summary: "The caller's own appointments, by start",
     access: APP_ROLES,
     query: appointmentQuery,
-    reply: pageOf(appointment),
+    reply: appointmentPage,
   },
   getAppointment: {
     method: 'GET',

@@ -41,8 +41,8 @@ export const appointmentQuery = pageQuery.extend({
   /**
    * `upcoming`: requested or confirmed, and not over. `past`: started and not
    * cancelled, newest first. `needs_action`: for a specialist, requests to
-   * answer and visits to mark; for a patient, unpaid holds and future visits
-   * that the other side cancelled and that have no replacement yet.
+   * answer and then visits to mark; for a patient, unpaid holds and future
+   * visits that the other side cancelled and that have no replacement yet.
    */
   view: z.enum(['upcoming', 'past', 'needs_action']).optional(),
 });

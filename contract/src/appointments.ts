@@ -93,6 +93,14 @@ export const appointment = z.object({
 });
 export type Appointment = z.output<typeof appointment>;
 
+export const appointmentPage = z.object({
+  items: z.array(appointment),
+  nextCursor: z.string().nullable(),
+  /** With a specialist's `needs_action`: how many there are on all pages. */
+  waiting: z.object({requests: z.number(), toMark: z.number()}).optional(),
+});
+export type AppointmentPage = z.output<typeof appointmentPage>;
+
 export const appointmentEvent = z.object({
   kind: z.enum([
     'booked',

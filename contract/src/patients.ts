@@ -1,6 +1,15 @@
 import {z} from 'zod';
 import type {Endpoint} from './endpoint';
-import {byId, dateOut, idOut, instantOut, pageOf, pageQuery} from './fields';
+import {
+  byId,
+  dateOut,
+  idOut,
+  instantOut,
+  line,
+  pageOf,
+  pageQuery,
+} from './fields';
+import {limits} from './limits';
 import {survey} from './surveys';
 
 export const PAIN_TREND_POINTS = 30;
@@ -35,13 +44,20 @@ export const visitSurvey = survey.omit({photoUrls: true}).extend({
 });
 export type VisitSurvey = z.output<typeof visitSurvey>;
 
+export const patientQuery = pageQuery.extend({
+  /** Words that the name must all hold. Case and accents do not count. */
+  search: line(limits.nameChars).optional(),
+});
+export type PatientQuery = z.output<typeof patientQuery>;
+
 export const patientEndpoints = {
   listPatients: {
     method: 'GET',
     path: '/patients',
-    summary: "The caller's linked patients with their adherence, by name",
+    summary:
+      "The caller's linked patients by name: first those who fall behind, then those with a plan",
     access: ['specialist'],
-    query: pageQuery,
+    query: patientQuery,
     reply: pageOf(linkedPatient),
   },
   getPatient: {

@@ -111,7 +111,17 @@ export const planInput = z
   });
 export type PlanInput = z.output<typeof planInput>;
 
-export const planQuery = pageQuery.extend({patientId: id.optional()});
+const patientPageQuery = pageQuery.extend({patientId: id.optional()});
+
+export const planQuery = patientPageQuery
+  .extend({
+    /** `ended`: finished or archived. */
+    stage: z.enum(['active', 'ended']).optional(),
+  })
+  .refine(({stage, patientId}) => !stage || patientId, {
+    path: ['patientId'],
+    error: 'Give a patient with stage',
+  });
 export type PlanQuery = z.output<typeof planQuery>;
 
 /** Both dates are included. */
@@ -155,5 +165,5 @@ export const sessionLogInput = z
   });
 export type SessionLogInput = z.output<typeof sessionLogInput>;
 
-export const sessionLogQuery = planQuery.extend({planId: id.optional()});
+export const sessionLogQuery = patientPageQuery.extend({planId: id.optional()});
 export type SessionLogQuery = z.output<typeof sessionLogQuery>;

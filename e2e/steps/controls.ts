@@ -60,10 +60,9 @@ export async function expectToast(
   const seen = await page.evaluateHandle(() => {
     const texts = new Set<string>();
     new MutationObserver(() => {
-      const toast = document.querySelector<HTMLElement>(
-        '[data-testid=toastAnimatedContainer]',
-      );
-      if (toast) texts.add(toast.innerText);
+      document
+        .querySelectorAll<HTMLElement>('[data-testid=toastAnimatedContainer]')
+        .forEach(toast => texts.add(toast.innerText));
     }).observe(document.body, {
       subtree: true,
       childList: true,
@@ -75,4 +74,12 @@ export async function expectToast(
   await expect
     .poll(() => seen.evaluate(texts => [...texts].join('\n')))
     .toContain(text);
+}
+
+/** Scrolls a list that pages until it holds that many rows. */
+export async function expectScrollsTo(rows: Locator, count: number) {
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    expect(await rows.count()).toBe(count);
+  }).toPass({intervals: [100]});
 }

@@ -1,8 +1,9 @@
 export {useGetFeaturesQuery, useGetMyProfileQuery} from './account/queries';
 export {
-  useGetHistoryQuery,
+  useGetHistoryInfiniteQuery,
   useGetRebookingQuery,
   useListAppointmentsQuery,
+  useListWaitingVisitsInfiniteQuery,
 } from './appointments/queries';
 export {call} from './call';
 export {

@@ -1,5 +1,5 @@
 export {announce, type Announcement} from './announce';
-export type {QueryResult} from './queryResult';
+export type {PagedQuery, QueryResult} from './queryResult';
 export {useAppointment} from './useAppointment';
 export {useAppSelector} from './useAppSelector';
 export {useDiaryWatch} from './useDiaryWatch';
@@ -9,6 +9,7 @@ export {useMe} from './useMe';
 export {useOffline} from './useOffline';
 export {useOneAtATime} from './useOneAtATime';
 export {useOutbox, type OutboxFilter} from './useOutbox';
+export {usePagedRows} from './usePagedRows';
 export {useRefetchAtChange} from './useRefetchAtChange';
 export {useRefusal} from './useRefusal';
 export {useServerNow} from './useServerNow';

@@ -1,3 +1,4 @@
+import type {Page} from '@physio/contract';
 import type {SerializedError} from '@reduxjs/toolkit';
 import type {Failure} from '@/api';
 
@@ -9,4 +10,10 @@ export interface QueryResult<Data> {
   error?: Failure | SerializedError;
   isFetching: boolean;
   refetch: () => unknown;
+}
+
+export interface PagedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
 }

@@ -38,13 +38,17 @@ export function cacheAppointment(value: Appointment): void {
     store.getState(),
     'listAppointments',
   );
+  const replaceIn = (visits: Appointment[]): void => {
+    const index = visits.findIndex(visit => visit.id === value.id);
+    if (index >= 0) visits[index] = value;
+  };
   for (const filter of lists)
-    store.dispatch(
-      util.updateQueryData('listAppointments', filter, visits => {
-        const index = visits.findIndex(visit => visit.id === value.id);
-        if (index >= 0) visits[index] = value;
-      }),
-    );
+    store.dispatch(util.updateQueryData('listAppointments', filter, replaceIn));
+  store.dispatch(
+    util.updateQueryData('listWaitingVisits', undefined, ({pages}) =>
+      pages.forEach(page => replaceIn(page.items)),
+    ),
+  );
   store.dispatch(
     util.upsertQueryEntries([
       {endpointName: 'getAppointment', arg: value.id, value},

@@ -23,6 +23,7 @@ const KEPT_RESULTS: Record<string, number> = {
   getBookability: 3,
   ...WORKOUT_KEPT_RESULTS,
   listAppointments: 24,
+  listWaitingVisits: 1,
   getUnreadChats: 1,
   listThreads: 1,
   getConversation: 30,

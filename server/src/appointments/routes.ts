@@ -3,11 +3,13 @@ import type {Route} from '../platform/http/router';
 import {book} from './book';
 import {calendarFile} from './calendarFile';
 import {changeAppointment} from './change';
+import {listHistory} from './history';
+import {listAppointments} from './lists';
 import {pay} from './pay';
 import {attachPhoto, removePhoto} from './photos';
 import {suggestRebooking} from './rebooking';
 import {listSlots} from './slotList';
-import {listAppointments, listHistory, viewAppointment} from './views';
+import {viewAppointment} from './views';
 
 export function appointmentRoutes(route: Route, ctx: Context): void {
   route('getSlots', ({caller, params, query}) =>

@@ -1,26 +1,9 @@
-import {
-  limits,
-  MINUTE_MS,
-  type Appointment,
-  type AppointmentEvent,
-  type AppointmentQuery,
-  type Page,
-  type Survey,
-} from '@physio/contract';
+import {MINUTE_MS, type Appointment, type Survey} from '@physio/contract';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
-import {z} from 'zod';
 import {mediaUrl} from '../media/files';
-import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {
-  pageByTime,
-  pageSize,
-  readCursor,
-  toPage,
-  type PageRequest,
-} from '../platform/paging';
 import {zoneNamed} from '../scheduling/zones';
 import {
   allowedActions,
@@ -32,7 +15,7 @@ import {
   roomOpensAt,
   type AppointmentRow,
 } from './lifecycle';
-import {isPartyOf, readOwnVisit, SPECIALIST_ONLY} from './store';
+import {isPartyOf} from './store';
 
 interface Details {
   patientName: string;
@@ -45,7 +28,7 @@ interface Details {
   reviewed: boolean;
 }
 
-function ownAppointments(
+export function ownAppointments(
   db: Db,
   caller: Caller,
 ): SelectQueryBuilder<Tables, 'appointments', AppointmentRow & Details> {
@@ -75,7 +58,7 @@ function ownAppointments(
 }
 
 /** The reply's schema drops the columns that it does not name. */
-function present(
+export function presentAppointment(
   stored: AppointmentRow & Details,
   {role}: Caller,
   now: Date,
@@ -122,7 +105,7 @@ export async function viewAppointments(
     .where(sql<boolean>`id = any(${ids}::uuid[])`)
     .orderBy('startsAt')
     .execute();
-  return rows.map(row => present(row, caller, now));
+  return rows.map(row => presentAppointment(row, caller, now));
 }
 
 export async function viewAppointment(
@@ -133,84 +116,5 @@ export async function viewAppointment(
   const row = await ownAppointments(db, caller)
     .where('id', '=', id)
     .executeTakeFirst();
-  return present(found(row, 'appointment'), caller, clock.now());
-}
-
-function inView(
-  view: NonNullable<AppointmentQuery['view']>,
-  {role}: Caller,
-  now: Date,
-): RawBuilder<boolean> {
-  const stands = sql`(lapses_at is null or lapses_at > ${now})`;
-  const isOpen = sql`status in ('requested', 'confirmed') and ${stands}`;
-  if (view === 'past') {
-    return sql`status <> 'cancelled' and ${stands} and starts_at <= ${now}`;
-  }
-  if (view === 'upcoming') {
-    const earliest = later(now, -limits.maxDurationMin * MINUTE_MS);
-    return sql`${isOpen} and starts_at > ${earliest} and ends_at > ${now}`;
-  }
-  if (role === 'specialist') {
-    return sql`${isOpen} and hold_expires_at is null
-      and (status = 'requested' or starts_at <= ${now})`;
-  }
-  return sql`starts_at > ${now} and (hold_expires_at > ${now} or (
-    cancel_reason in ('by_specialist', 'declined', 'specialist_removed', 'account_deleted')
-    and not exists (
-      select from appointments replacement
-      where replacement.patient_id = appointments.patient_id
-        and replacement.specialist_id = appointments.specialist_id
-        and replacement.status <> 'cancelled'
-        and replacement.created_at >= appointments.cancelled_at)))`;
-}
-
-export async function listAppointments(
-  {db, clock}: Context,
-  caller: Caller,
-  {view, from, to, ...page}: AppointmentQuery,
-): Promise<Page<Appointment>> {
-  const now = clock.now();
-  let query = ownAppointments(db, caller);
-  if (from) query = query.where('startsAt', '>=', new Date(from));
-  if (to) query = query.where('startsAt', '<', new Date(to));
-  if (view) query = query.where(inView(view, caller, now));
-  const direction = view === 'past' ? 'desc' : 'asc';
-  return toPage(
-    await pageByTime(query, page, ['startsAt', 'id'], direction).execute(),
-    page,
-    row => [row.startsAt, row.id],
-    row => present(row, caller, now),
-  );
-}
-
-export async function listHistory(
-  {db}: Context,
-  caller: Caller,
-  id: string,
-  page: PageRequest,
-): Promise<Page<AppointmentEvent>> {
-  await readOwnVisit(db, caller, id);
-  const rows = await db
-    .selectFrom('appointmentEvents')
-    .selectAll()
-    .where('appointmentId', '=', id)
-    .where('id', '>', readCursor(page, z.int()) ?? 0)
-    .$if(caller.role !== 'specialist', query =>
-      query.where('kind', '<>', SPECIALIST_ONLY),
-    )
-    .orderBy('id')
-    .limit(pageSize(page) + 1)
-    .execute();
-  return toPage(
-    rows,
-    page,
-    row => row.id,
-    row => ({
-      kind: row.kind,
-      at: row.at.toISOString(),
-      by: row.actorRole,
-      fromStart: row.fromStart?.toISOString() ?? null,
-      toStart: row.toStart?.toISOString() ?? null,
-    }),
-  );
+  return presentAppointment(found(row, 'appointment'), caller, clock.now());
 }

@@ -1,24 +1,20 @@
 import {
   ADHERENCE_DAYS,
   adherenceOf,
+  isLowAdherence,
   PAIN_TREND_POINTS,
   shiftDate,
   type LinkedPatient,
   type Page,
   type PatientDetail,
-  type VisitSurvey,
+  type PatientQuery,
 } from '@physio/contract';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
+import {z} from 'zod';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {
-  pageByTime,
-  pageSize,
-  readCursor,
-  toPage,
-  type PageRequest,
-} from '../platform/paging';
+import {pageSize, readCursor, toPage} from '../platform/paging';
 import {nameAndId} from './exercises';
 import {dateIn, plansOf, statusOn} from './planViews';
 
@@ -27,10 +23,15 @@ type Person = Pick<
   'id' | 'displayName' | 'birthYear' | 'timeZone'
 >;
 
-function linkedTo(
-  db: Db,
-  specialist: Caller,
-): SelectQueryBuilder<Tables, 'pairs' | 'users', Person> {
+type People = SelectQueryBuilder<Tables, 'pairs' | 'users', Person>;
+type Standing = Pick<LinkedPatient, 'activePlans' | 'adherence'>;
+
+const NO_PLANS: Standing = {
+  activePlans: 0,
+  adherence: {completedItems: 0, scheduledItems: 0, percent: null},
+};
+
+function linkedTo(db: Db, specialist: Caller): People {
   return db
     .selectFrom('pairs')
     .innerJoin('users', 'users.id', 'patientId')
@@ -50,46 +51,86 @@ export async function requireLinked(
   return found(person, 'patient');
 }
 
-/** Reads these people's plans in one query, and gives each one's standing. */
-async function standings(
+/** Of those among `people` who have a plan in the last week or to come. */
+async function standingsOf(
   {db, clock}: Context,
   specialist: Caller,
-  people: Person[],
-): Promise<(person: Person) => LinkedPatient & {today: string}> {
+  people: People,
+): Promise<Map<string, Standing>> {
   const now = clock.now();
   // No zone's date is more than a day behind UTC's.
   const from = shiftDate(dateIn('UTC', now), -ADHERENCE_DAYS);
   const plans = await plansOf(db, specialist, {from, to: 'infinity'})
-    .where(sql<boolean>`patient_id = any(${people.map(({id}) => id)}::uuid[])`)
+    .where('patientId', 'in', people.clearSelect().select('users.id'))
     .execute();
-  return ({id, displayName, timeZone}) => {
-    const today = dateIn(timeZone, now);
-    const own = plans.filter(plan => plan.patientId === id);
-    const active = own.filter(plan => statusOn(today, plan) === 'active');
-    const adherence = adherenceOf(own, today);
-    return {id, displayName, today, activePlans: active.length, adherence};
-  };
+  const byPatient = new Map<string, typeof plans>();
+  for (const plan of plans)
+    byPatient.set(plan.patientId, [
+      ...(byPatient.get(plan.patientId) ?? []),
+      plan,
+    ]);
+  return new Map(
+    [...byPatient].map(([id, own]) => {
+      const today = dateIn(own[0]!.timeZone, now);
+      const active = own.filter(plan => statusOn(today, plan) === 'active');
+      return [
+        id,
+        {activePlans: active.length, adherence: adherenceOf(own, today)},
+      ];
+    }),
+  );
 }
+
+/** Those who fall behind come first, then those who have a plan. */
+function rankBy(standings: Map<string, Standing>): RawBuilder<number> {
+  const among = (holds: (standing: Standing) => boolean): RawBuilder<boolean> =>
+    sql`users.id = any(${[...standings].flatMap(([id, it]) => (holds(it) ? [id] : []))}::uuid[])`;
+  return sql`case
+    when ${among(it => isLowAdherence(it.adherence))} then 0
+    when ${among(it => it.activePlans > 0)} then 1
+    else 2 end`;
+}
+
+const rankedKey = z.tuple([z.int().min(0).max(2), nameAndId]);
 
 export async function listPatients(
   ctx: Context,
   specialist: Caller,
-  request: PageRequest,
+  {search = '', ...request}: PatientQuery,
 ): Promise<Page<LinkedPatient>> {
-  let query = linkedTo(ctx.db, specialist);
-  const after = readCursor(request, nameAndId);
-  if (after) {
-    query = query.where(
-      sql<boolean>`(lower(display_name), users.id) > (lower(${after[0]}), ${after[1]})`,
+  const after = readCursor(request, rankedKey);
+  let people = linkedTo(ctx.db, specialist);
+  for (const word of search.split(' ').filter(Boolean)) {
+    people = people.where(
+      sql<boolean>`strpos(lower(unaccent(display_name)), lower(unaccent(${word}::text))) > 0`,
     );
   }
-  const people = await query
+  // The order hangs on adherence, which has no second copy in SQL.
+  const standings = await standingsOf(ctx, specialist, people);
+  const rank = rankBy(standings);
+  if (after) {
+    const [lastRank, [name, id]] = after;
+    people = people.where(
+      sql<boolean>`(${rank}, lower(display_name), users.id) > (${lastRank}, lower(${name}), ${id})`,
+    );
+  }
+  const rows = await people
+    .select(rank.as('rank'))
+    .orderBy('rank')
     .orderBy(sql`lower(display_name)`)
     .orderBy('users.id')
     .limit(pageSize(request) + 1)
     .execute();
-  const standingOf = await standings(ctx, specialist, people);
-  return toPage(people, request, row => [row.displayName, row.id], standingOf);
+  return toPage(
+    rows,
+    request,
+    row => [row.rank, [row.displayName, row.id]],
+    ({id, displayName}) => ({
+      id,
+      displayName,
+      ...(standings.get(id) ?? NO_PLANS),
+    }),
+  );
 }
 
 export async function getPatient(
@@ -98,7 +139,11 @@ export async function getPatient(
   id: string,
 ): Promise<PatientDetail> {
   const person = await requireLinked(ctx.db, specialist, id);
-  const standingOf = await standings(ctx, specialist, [person]);
+  const standings = await standingsOf(
+    ctx,
+    specialist,
+    linkedTo(ctx.db, specialist).where('patientId', '=', id),
+  );
   const latestPain = await ctx.db
     .selectFrom('sessionLogs')
     .select(eb => ['date', eb.fn.max('pain').as('pain')])
@@ -109,40 +154,9 @@ export async function getPatient(
     .limit(PAIN_TREND_POINTS)
     .execute();
   return {
-    ...standingOf(person),
-    birthYear: person.birthYear,
+    ...person,
+    ...(standings.get(person.id) ?? NO_PLANS),
+    today: dateIn(person.timeZone, ctx.clock.now()),
     painTrend: latestPain.reverse(),
   };
-}
-
-export async function listPatientSurveys(
-  {db}: Context,
-  specialist: Caller,
-  patientId: string,
-  request: PageRequest,
-): Promise<Page<VisitSurvey>> {
-  await requireLinked(db, specialist, patientId);
-  const query = db
-    .selectFrom('appointments')
-    .innerJoin('injurySurveys', 'appointmentId', 'appointments.id')
-    .selectAll('injurySurveys')
-    .select([
-      'startsAt',
-      sql<number>`(
-        select count(*) from survey_photos where appointment_id = appointments.id
-      )`.as('photoCount'),
-    ])
-    .where('patientId', '=', patientId)
-    .where('specialistId', '=', specialist.id)
-    // A hold that was never paid is not a visit.
-    .where(
-      sql<boolean>`(payment_method <> 'online' or payment_status in ('paid', 'refunded'))`,
-    );
-  const page = pageByTime(query, request, ['startsAt', 'id'], 'desc');
-  return toPage(
-    await page.execute(),
-    request,
-    row => [row.startsAt, row.appointmentId],
-    row => ({...row, start: row.startsAt.toISOString()}),
-  );
 }

@@ -75,6 +75,11 @@ export function statusOn(
   return today > plan.endDate ? 'finished' : 'active';
 }
 
+/** `statusOn` as a condition on `workout_plans`. */
+export function isActiveOn(today: string): RawBuilder<boolean> {
+  return sql`(archived_on is null and end_date >= ${today})`;
+}
+
 function present({timeZone, ...plan}: PlanRow, now: Date): PlanSchedule {
   const status = statusOn(dateIn(timeZone, now), plan);
   return {...plan, status, createdAt: plan.createdAt.toISOString()};
@@ -138,10 +143,20 @@ export async function listPlans(
   caller: Caller,
   request: PlanQuery,
 ): Promise<Page<Plan>> {
-  const {patientId} = request;
-  const own = plansOf(db, caller);
-  const query = patientId ? own.where('patientId', '=', patientId) : own;
-  const page = await newestFirst(query, request, clock.now());
+  const {patientId, stage} = request;
+  const now = clock.now();
+  let query = plansOf(db, caller);
+  if (patientId) query = query.where('patientId', '=', patientId);
+  if (patientId && stage) {
+    const patient = await db
+      .selectFrom('users')
+      .select('timeZone')
+      .where('id', '=', patientId)
+      .executeTakeFirst();
+    const isActive = isActiveOn(dateIn(patient?.timeZone ?? 'UTC', now));
+    query = query.where(isActive, '=', stage === 'active');
+  }
+  const page = await newestFirst(query, request, now);
   return {...page, items: await withItems(db, page.items)};
 }
 

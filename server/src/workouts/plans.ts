@@ -9,7 +9,7 @@ import {found, invalidInput, Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {inLibraryOf} from './exercises';
 import {requireLinked} from './patients';
-import {dateIn, getPlan, isPlanOf} from './planViews';
+import {dateIn, getPlan, isPlanOf, isActiveOn} from './planViews';
 
 export interface PlanParties {
   patientId: string;
@@ -74,8 +74,7 @@ async function requireRoom(
     .select(eb => eb.fn.countAll<number>().as('count'))
     .where('patientId', '=', patientId)
     .where('specialistId', '=', specialistId)
-    .where('archivedOn', 'is', null)
-    .where('endDate', '>=', today)
+    .where(isActiveOn(today))
     .executeTakeFirstOrThrow();
   if (count < planLimits.activePlans) return;
   throw new Refusal(

@@ -1,10 +1,11 @@
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {createExercise, listExercises, removeExercise} from './exercises';
-import {getPatient, listPatients, listPatientSurveys} from './patients';
+import {getPatient, listPatients} from './patients';
 import {archivePlan, createPlan} from './plans';
 import {getPlan, listPlans, listPlanSchedules} from './planViews';
 import {listSessionLogs, logSession} from './sessionLogs';
+import {listPatientSurveys} from './surveys';
 
 export function workoutRoutes(route: Route, ctx: Context): void {
   route('downloadClip', async ({params, reply}) =>

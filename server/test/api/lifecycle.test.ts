@@ -458,10 +458,18 @@ test('lists are paged, and sorted into views', async ({
   await maya.change(dropped, {status: 'cancelled'});
   expect(await ids(ana, {view: 'past'})).toEqual([paid.id]);
   expect(await ids(ana, {view: 'upcoming'})).toEqual([request.id]);
-  expect(await ids(maya, {view: 'needs_action'})).toEqual([
-    paid.id,
-    request.id,
-  ]);
+  const waitingPage = (cursor?: string) =>
+    maya.ok('listAppointments', {
+      query: {view: 'needs_action', limit: 1, cursor},
+    });
+  const first = await waitingPage();
+  const waiting = {requests: 1, toMark: 1};
+  expect(first).toMatchObject({items: [{id: request.id}], waiting});
+  expect(await waitingPage(first.nextCursor)).toMatchObject({
+    items: [{id: paid.id}],
+    nextCursor: null,
+    waiting,
+  });
   expect(await ids(ana, {view: 'needs_action'})).toEqual([dropped.id]);
   const hold = await ana.book(maya, at('14 10:00'));
   expect(await ids(ana, {view: 'needs_action'})).toEqual([hold.id]);

@@ -161,6 +161,42 @@ test('bad plans and logs name their field', async ({ana, maya}) => {
   }
 });
 
+test('patients who fall behind come first on any page, and a search reaches them all', async ({
+  people,
+  ana,
+  maya,
+}) => {
+  const names = ['Zoë Lind', 'Bea Lind', 'Yusuf Ali', 'Abe Cole', 'Walt Ross'];
+  const linked = [];
+  for (const [index, name] of names.entries()) {
+    linked.push(await people.patient({name}));
+    await linked[index].bookAndPay(maya, at(`21 1${index}:00`));
+  }
+  const [zoe, , yusuf, , walt] = linked;
+  for (const behind of [zoe, walt])
+    await assignPlan(maya, behind, {startDate: '2027-01-01'});
+  for (const onTrack of [yusuf, ana]) await assignPlan(maya, onTrack);
+  const listed = async (search?: string) =>
+    (await everyPage(maya, 'listPatients', {search})).map(
+      ({displayName, adherence}) => [displayName, adherence.percent],
+    );
+
+  expect(await listed()).toEqual([
+    ['Walt Ross', 0],
+    ['Zoë Lind', 0],
+    ['Ana Silva', null],
+    ['Yusuf Ali', null],
+    ['Abe Cole', null],
+    ['Bea Lind', null],
+  ]);
+  expect(await listed('LIND')).toEqual([
+    ['Zoë Lind', 0],
+    ['Bea Lind', null],
+  ]);
+  expect(await listed(' lind  zoe')).toEqual([['Zoë Lind', 0]]);
+  expect(await listed('%')).toEqual([]);
+});
+
 test("adherence and the plan's end follow the patient's calendar", async ({
   world,
   ana,
@@ -177,6 +213,15 @@ test("adherence and the plan's end follow the patient's calendar", async ({
   const standing = async () => {
     const [{adherence, activePlans}] = await everyPage(maya, 'listPatients');
     const {status} = await ana.ok('getPlan', {params: {id: plan.id}});
+    for (const stage of ['active', 'ended']) {
+      const plans = await everyPage(maya, 'listPlans', {
+        patientId: ana.id,
+        stage,
+      });
+      expect(plans).toHaveLength(
+        Number((stage === 'active') === (status === 'active')),
+      );
+    }
     return [...Object.values(adherence), activePlans, status];
   };
 

@@ -1,7 +1,24 @@
-import type {Appointment} from '@physio/contract';
+import type {Appointment, AppointmentPage} from '@physio/contract';
 import type {baseApi} from '../baseApi';
+import {uniqueItems} from '../uniqueItems';
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
+
+function visitsIn({
+  endpointName,
+  data,
+}: NonNullable<Queries[string]>): Appointment[] {
+  switch (endpointName) {
+    case 'getAppointment':
+      return [data as Appointment];
+    case 'listAppointments':
+      return data as Appointment[];
+    case 'listWaitingVisits':
+      return uniqueItems((data as {pages: AppointmentPage[]}).pages);
+    default:
+      return [];
+  }
+}
 
 /** The most recently fetched copy of a visit, from its own entry or any list. */
 export function newestCopy(
@@ -13,13 +30,7 @@ export function newestCopy(
   for (const entry of Object.values(queries)) {
     const at = entry?.fulfilledTimeStamp ?? 0;
     if (!entry?.data || at < newestAt) continue;
-    const visits =
-      entry.endpointName === 'listAppointments'
-        ? (entry.data as Appointment[])
-        : entry.endpointName === 'getAppointment'
-          ? [entry.data as Appointment]
-          : [];
-    const copy = visits.find(visit => visit.id === id);
+    const copy = visitsIn(entry).find(visit => visit.id === id);
     if (copy) [newest, newestAt] = [copy, at];
   }
   return newest;

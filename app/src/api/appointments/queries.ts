@@ -1,10 +1,12 @@
 import type {
   Appointment,
   AppointmentEvent,
+  AppointmentPage,
   AppointmentQuery,
+  Page,
   Rebooking,
 } from '@physio/contract';
-import {baseApi} from '../baseApi';
+import {baseApi, cursorPaging} from '../baseApi';
 import {call, everyPage} from '../call';
 
 type Filter = Pick<AppointmentQuery, 'from' | 'to' | 'view'>;
@@ -24,13 +26,21 @@ export const appointmentsApi = baseApi.injectEndpoints({
       },
       providesTags: ['AppointmentList'],
     }),
+    /** A specialist's requests to answer, and then visits to mark. */
+    listWaitingVisits: build.infiniteQuery<AppointmentPage, void, string>({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({pageParam: cursor}) =>
+        call('listAppointments', {query: {view: 'needs_action', cursor}}),
+      providesTags: ['AppointmentList'],
+    }),
     getAppointment: build.query<Appointment, string>({
       queryFn: id => call('getAppointment', {params: {id}}),
       providesTags: (_result, _error, id) => [{type: 'Appointment', id}],
     }),
-    getHistory: build.query<AppointmentEvent[], string>({
-      queryFn: id =>
-        everyPage(query => call('getHistory', {params: {id}, query})),
+    getHistory: build.infiniteQuery<Page<AppointmentEvent>, string, string>({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({queryArg: id, pageParam: cursor}) =>
+        call('getHistory', {params: {id}, query: {cursor}}),
       providesTags: (_result, _error, id) => [{type: 'Appointment', id}],
     }),
     getRebooking: build.query<Rebooking, string>({
@@ -42,6 +52,7 @@ export const appointmentsApi = baseApi.injectEndpoints({
 
 export const {
   useListAppointmentsQuery,
-  useGetHistoryQuery,
+  useListWaitingVisitsInfiniteQuery,
+  useGetHistoryInfiniteQuery,
   useGetRebookingQuery,
 } = appointmentsApi;

@@ -16,8 +16,8 @@ import {call, everyPage} from '../call';
 type LogFilter = Pick<SessionLogQuery, 'planId' | 'patientId'>;
 type DateRange = Pick<ScheduleQuery, 'from' | 'to'>;
 
-const SURVEYS_A_PAGE = 3;
-const LOGS_A_PAGE = 7;
+/** Enough that most practices have everyone at once, and so offline. */
+const PATIENTS_A_PAGE = 100;
 
 export const workoutsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -26,9 +26,17 @@ export const workoutsApi = baseApi.injectEndpoints({
       queryFn: () => everyPage(query => call('listPlans', {query})),
       providesTags: ['Plans'],
     }),
-    listPatientPlans: build.query<Plan[], string>({
+    listActivePlans: build.query<Plan[], string>({
       queryFn: patientId =>
-        everyPage(page => call('listPlans', {query: {patientId, ...page}})),
+        everyPage(page =>
+          call('listPlans', {query: {patientId, stage: 'active', ...page}}),
+        ),
+      providesTags: ['Plans'],
+    }),
+    listEndedPlans: build.infiniteQuery<Page<Plan>, string, string>({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({queryArg: patientId, pageParam: cursor}) =>
+        call('listPlans', {query: {patientId, stage: 'ended', cursor}}),
       providesTags: ['Plans'],
     }),
     getPlan: build.query<Plan, string>({
@@ -45,9 +53,7 @@ export const workoutsApi = baseApi.injectEndpoints({
     listSessionLogs: build.infiniteQuery<Page<SessionLog>, LogFilter, string>({
       infiniteQueryOptions: cursorPaging,
       queryFn: ({queryArg: filter, pageParam: cursor}) =>
-        call('listSessionLogs', {
-          query: {...filter, cursor, limit: LOGS_A_PAGE},
-        }),
+        call('listSessionLogs', {query: {...filter, cursor}}),
       providesTags: ['Plans'],
     }),
     /** The whole library, so that it can be searched offline. */
@@ -55,8 +61,17 @@ export const workoutsApi = baseApi.injectEndpoints({
       queryFn: () => everyPage(query => call('listExercises', {query})),
       providesTags: ['Exercises'],
     }),
-    listPatients: build.query<LinkedPatient[], void>({
-      queryFn: () => everyPage(query => call('listPatients', {query})),
+    listPatients: build.infiniteQuery<Page<LinkedPatient>, void, string>({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({pageParam: cursor}) =>
+        call('listPatients', {query: {cursor, limit: PATIENTS_A_PAGE}}),
+      providesTags: ['Patients'],
+    }),
+    /** Apart from the list, so that a search never takes its place on disk. */
+    searchPatients: build.infiniteQuery<Page<LinkedPatient>, string, string>({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({queryArg: search, pageParam: cursor}) =>
+        call('listPatients', {query: {search, cursor}}),
       providesTags: ['Patients'],
     }),
     getPatient: build.query<PatientDetail, string>({
@@ -66,10 +81,7 @@ export const workoutsApi = baseApi.injectEndpoints({
     listPatientSurveys: build.infiniteQuery<Page<VisitSurvey>, string, string>({
       infiniteQueryOptions: cursorPaging,
       queryFn: ({queryArg: id, pageParam: cursor}) =>
-        call('listPatientSurveys', {
-          params: {id},
-          query: {cursor, limit: SURVEYS_A_PAGE},
-        }),
+        call('listPatientSurveys', {params: {id}, query: {cursor}}),
       providesTags: ['Patients'],
     }),
   }),
@@ -77,12 +89,14 @@ export const workoutsApi = baseApi.injectEndpoints({
 
 export const {
   useListMyPlansQuery,
-  useListPatientPlansQuery,
+  useListActivePlansQuery,
+  useListEndedPlansInfiniteQuery,
   useGetPlanQuery,
   useListPlanSchedulesQuery,
   useListSessionLogsInfiniteQuery,
   useListExercisesQuery,
-  useListPatientsQuery,
+  useListPatientsInfiniteQuery,
+  useSearchPatientsInfiniteQuery,
   useGetPatientQuery,
   useListPatientSurveysInfiniteQuery,
 } = workoutsApi;

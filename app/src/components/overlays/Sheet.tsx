@@ -1,147 +1,25 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton} from '../IconButton';
-import {KeyboardAvoidingView} from '../keyboard';
-import {Text} from '../Text';
-import {Layer} from './Layer';
-import {Scrim} from './Scrim';
+import {SheetFrame, SheetHeading, type SheetProps} from './SheetFrame';
 
-const SLIDE = {duration: 220};
-const TALL = ['100%'];
-const TOP_GAP = 48;
-
-interface Props {
-  open: boolean;
-  /** Asks to close. The sheet stays until `open` turns false, so this may confirm first. */
-  onClose: () => void;
-  title: string;
-  message?: string;
+interface Props extends SheetProps {
   /** Keeps the full height, for content that grows and shrinks as one types. */
   tall?: boolean;
   children: ReactNode;
 }
 
-// The library's own background and handle announce themselves as sliders.
-function Background({style}: BottomSheetBackgroundProps): ReactElement {
+export function Sheet({children, ...sheet}: Props): ReactElement {
+  const {bottom} = useSafeAreaInsets();
   return (
-    <View style={style}>
-      <View className="flex-1 rounded-t-3xl bg-card" />
-    </View>
-  );
-}
-
-function Handle(): ReactElement {
-  return (
-    <View className="items-center pb-2 pt-2.5">
-      <View className="h-1 w-10 rounded-full bg-line" />
-    </View>
-  );
-}
-
-export function Sheet({
-  open,
-  onClose,
-  title,
-  message,
-  tall = false,
-  children,
-}: Props): ReactElement | null {
-  const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
-  const sheet = useRef<BottomSheet>(null);
-  const [mounted, setMounted] = useState(open);
-  const [swipes, setSwipes] = useState(0);
-  if (open && !mounted) setMounted(true);
-
-  // Runs after a swipe too, which brings back a sheet that its owner keeps open.
-  useEffect(() => {
-    if (!mounted) return undefined;
-    Keyboard.dismiss();
-    if (open) {
-      sheet.current?.snapToIndex(0);
-      return undefined;
-    }
-    sheet.current?.close();
-    // The library reports no end for a slide that was interrupted.
-    const timer = setTimeout(() => setMounted(false), SLIDE.duration);
-    return () => clearTimeout(timer);
-  }, [open, mounted, swipes]);
-
-  function handleClosed(): void {
-    if (!open) return;
-    setSwipes(count => count + 1);
-    onClose();
-  }
-
-  if (!mounted) return null;
-  return (
-    <Layer label={title} onDismiss={onClose}>
-      <Scrim onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={{flex: 1}}>
-        <View
-          pointerEvents="box-none"
-          className="w-full max-w-phone flex-1 self-center">
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableContentPanningGesture={false}
-            enableDynamicSizing={!tall}
-            snapPoints={tall ? TALL : undefined}
-            topInset={insets.top + TOP_GAP}
-            animationConfigs={SLIDE}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={handleClosed}>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                className="gap-3 px-5"
-                style={{paddingBottom: insets.bottom + 16}}>
-                <View>
-                  <View className="-mr-2.5 flex-row items-center">
-                    <Text
-                      role="heading"
-                      aria-level={2}
-                      variant="heading"
-                      className="flex-1">
-                      {title}
-                    </Text>
-                    <IconButton
-                      variant="plain"
-                      color="muted"
-                      icon={X}
-                      label={t('close')}
-                      onPress={onClose}
-                    />
-                  </View>
-                  {message !== undefined && (
-                    <Text variant="detail">{message}</Text>
-                  )}
-                </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+    <SheetFrame {...sheet}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View className="gap-3 px-5" style={{paddingBottom: bottom + 16}}>
+          <SheetHeading {...sheet} />
+          {children}
         </View>
-      </KeyboardAvoidingView>
-    </Layer>
+      </BottomSheetScrollView>
+    </SheetFrame>
   );
 }

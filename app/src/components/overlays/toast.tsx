@@ -7,6 +7,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import type {Tone} from '@/themes';
 import {Banner} from '../Banner';
+import {FLOAT_SHADOW} from '../page/insets';
 
 function renderNews({
   isVisible,
@@ -17,7 +18,9 @@ function renderNews({
   if (!isVisible) return null;
   return (
     <View pointerEvents="none" className="w-full px-3">
-      <View className="rounded-[17px] border border-line">
+      <View
+        className="rounded-[17px] border border-line"
+        style={{boxShadow: FLOAT_SHADOW}}>
         <Banner tone={props.tone} message={text1} />
       </View>
     </View>
@@ -27,17 +30,18 @@ function renderNews({
 const config: ToastConfig = {news: renderNews};
 
 // A change of user leaves a moment with no Toaster, and news of it must wait.
-let isMounted = false;
+let toasters = 0;
 let waiting: (() => void) | undefined;
 
+/** Toasts show in the one that mounted last. */
 export function Toaster(): ReactElement {
   const insets = useSafeAreaInsets();
   useEffect(() => {
-    isMounted = true;
+    toasters++;
     waiting?.();
     waiting = undefined;
     return () => {
-      isMounted = false;
+      toasters--;
     };
   }, []);
   // With no type, the library parks its own toast off screen, wider than a small phone.
@@ -47,7 +51,7 @@ export function Toaster(): ReactElement {
 export function showToast(message: string, tone: Tone = 'success'): void {
   const show = (): void =>
     Toast.show({type: 'news', text1: message, props: {tone}});
-  if (isMounted) show();
+  if (toasters > 0) show();
   else waiting = show;
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -2,10 +2,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListThreadsInfiniteQuery} from '@/api';
-import {Card, EmptyState, LoadingState, Page, PageList} from '@/components';
-import {useMe} from '@/hooks';
+import {Card, EmptyState, Page, PageList} from '@/components';
+import {useMe, usePagedRows} from '@/hooks';
 import {useOpenTab} from '@/navigation/routes';
-import {uniqueItems} from '../search/uniqueItems';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {ThreadRow} from './components/ThreadRow';
@@ -28,23 +27,20 @@ function NoChats(): ReactElement {
 export function ChatScreen(): ReactElement {
   const {t} = useTranslation('chat');
   const query = useListThreadsInfiniteQuery();
+  const rows = usePagedRows(query);
   return (
     <Page title={t('title')} banner={<OfflineBanner />} scroll={false}>
       <QueryState query={query}>
-        {({pages}) => (
+        {() => (
           <PageList
-            data={uniqueItems(pages)}
+            {...rows}
             renderItem={({item}) => (
               <Card padding="rows">
                 <ThreadRow thread={item} />
               </Card>
             )}
             onRefresh={query.refetch}
-            onEndReached={() => void query.fetchNextPage()}
             ListEmptyComponent={NoChats}
-            ListFooterComponent={
-              query.isFetchingNextPage ? <LoadingState /> : null
-            }
           />
         )}
       </QueryState>

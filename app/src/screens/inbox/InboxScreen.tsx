@@ -4,17 +4,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListNotificationsInfiniteQuery} from '@/api/inbox/queries';
-import {
-  dayOf,
-  EmptyState,
-  IconButton,
-  LoadingState,
-  Page,
-  PageList,
-} from '@/components';
-import {useServerNow} from '@/hooks';
+import {dayOf, EmptyState, IconButton, Page, PageList} from '@/components';
+import {usePagedRows, useServerNow} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {uniqueItems} from '../search/uniqueItems';
 import {OfflineBanner} from '../sync/components/OfflineBanner';
 import {QueryState} from '../sync/components/QueryState';
 import {EntryCard} from './components/EntryCard';
@@ -26,7 +18,8 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   const {t} = useTranslation('inbox');
   const today = dayOf(useServerNow(MINUTE_MS));
   const query = useListNotificationsInfiniteQuery();
-  const entries = uniqueItems(query.currentData?.pages);
+  const rows = usePagedRows(query);
+  const [newest] = rows.data;
 
   const open = useCallback(
     (entry: InboxEntry) => {
@@ -50,16 +43,15 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
       banner={<OfflineBanner />}
       scroll={false}>
       <PageList
-        data={entries}
-        keyExtractor={entry => entry.id}
+        {...rows}
         renderItem={({item}) => (
           <EntryCard entry={item} today={today} onOpen={open} />
         )}
         ListHeaderComponent={
           <QueryState query={query}>
             {() =>
-              entries[0] ? (
-                <UnreadBar until={entries[0].sentAt} />
+              newest ? (
+                <UnreadBar until={newest.sentAt} />
               ) : (
                 <EmptyState
                   icon={Bell}
@@ -70,11 +62,6 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
             }
           </QueryState>
         }
-        ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching)
-            void query.fetchNextPage();
-        }}
         onRefresh={query.refetch}
       />
     </Page>

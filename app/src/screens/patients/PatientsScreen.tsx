@@ -1,17 +1,12 @@
-import {isLowAdherence, type LinkedPatient} from '@physio/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  useListExercisesQuery,
-  useListPatientsQuery,
-} from '@/api/workouts/queries';
+import {useListExercisesQuery} from '@/api/workouts/queries';
 import {
   Card,
   EmptyState,
-  matchesWords,
   Page,
   PageList,
   SearchField,
@@ -23,24 +18,16 @@ import {QueryState} from '@/screens/sync/components/QueryState';
 import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
 import {PLAN_WRITES} from './components/PatientPlans';
 import {PatientRow} from './components/PatientRow';
-
-/** Those who fall behind come first, then those who have a plan. */
-function rank({adherence, activePlans}: LinkedPatient): number {
-  if (isLowAdherence(adherence)) return 0;
-  return activePlans > 0 ? 1 : 2;
-}
+import {usePatientSearch} from './usePatientSearch';
 
 export function PatientsScreen({
   navigation,
 }: ScreenProps<'Patients'>): ReactElement {
   const {t} = useTranslation('plans');
-  const query = useListPatientsQuery();
   // Read ahead, so that a plan can be built if the connection then goes.
   useListExercisesQuery();
   const [words, setWords] = useState('');
-  const matches = (query.currentData ?? [])
-    .filter(patient => matchesWords(patient.displayName, words))
-    .sort((a, b) => rank(a) - rank(b));
+  const {list, hasPatients, source, rows} = usePatientSearch(words);
 
   const search = (
     <>
@@ -52,7 +39,8 @@ export function PatientsScreen({
         />
         <Text variant="label">{t('patients.legend')}</Text>
       </Card>
-      {matches.length === 0 && (
+      {source !== list && <QueryState query={source} />}
+      {source.currentData !== undefined && rows.data.length === 0 && (
         <EmptyState
           icon={SearchX}
           title={t('patients.noMatches')}
@@ -72,13 +60,13 @@ export function PatientsScreen({
   return (
     <Page scroll={false} title={t('patients.title')} banner={<OfflineBanner />}>
       <PageList
-        data={matches}
-        onRefresh={query.refetch}
+        {...rows}
+        onRefresh={source.refetch}
         ListHeaderComponent={
           <View className="gap-2">
             <WaitingWrites names={PLAN_WRITES} />
-            <QueryState query={query}>
-              {patients => (patients.length > 0 ? search : nobody)}
+            <QueryState query={list}>
+              {() => (hasPatients ? search : nobody)}
             </QueryState>
           </View>
         }

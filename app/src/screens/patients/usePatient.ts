@@ -1,4 +1,5 @@
 import type {LinkedPatient, PatientDetail} from '@physio/contract';
+import {uniqueItems} from '@/api/uniqueItems';
 import {useGetPatientQuery, workoutsApi} from '@/api/workouts/queries';
 import {dayOf} from '@/components';
 import {useOffline, type QueryResult} from '@/hooks';
@@ -15,9 +16,9 @@ interface Patient {
 export function usePatient(id: string): Patient {
   const query = useGetPatientQuery(id);
   const offline = useOffline();
-  const listed = workoutsApi.endpoints.listPatients
-    .useQueryState()
-    .currentData?.find(patient => patient.id === id);
+  const list =
+    workoutsApi.endpoints.listPatients.useInfiniteQueryState(undefined);
+  const listed = uniqueItems(list.currentData?.pages).find(it => it.id === id);
   return {
     query,
     patient: isGone(query.error) ? undefined : (query.currentData ?? listed),

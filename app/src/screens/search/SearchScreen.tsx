@@ -34,7 +34,8 @@ export function SearchScreen(): ReactElement {
   const closeSheet = (): void => setSheet(null);
 
   function openSheet(name: 'filters' | 'sort'): void {
-    if (search.results.length > 0) setLikely(likelyCurrency(search.results));
+    if (search.rows.data.length > 0)
+      setLikely(likelyCurrency(search.rows.data));
     setSheet(name);
   }
 
@@ -57,7 +58,7 @@ export function SearchScreen(): ReactElement {
         <>
           <OfflineBanner
             message={
-              search.results.length > 0
+              search.rows.data.length > 0
                 ? t(search.isStandIn ? 'results.earlier' : 'results.offline')
                 : undefined
             }

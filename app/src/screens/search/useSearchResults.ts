@@ -1,21 +1,18 @@
 import type {Page, SearchQuery, SearchResult} from '@physio/contract';
-import {useMemo} from 'react';
 import {useSearchSpecialistsInfiniteQuery} from '@/api';
-import {useAppSelector, type QueryResult} from '@/hooks';
+import type {Rows} from '@/components';
+import {useAppSelector, usePagedRows, type QueryResult} from '@/hooks';
 import type {RootState} from '@/store/store';
-import {uniqueItems} from './uniqueItems';
 
 interface Pages {
   pages: Page<SearchResult>[];
 }
 
 export interface SearchResults {
-  results: SearchResult[];
+  rows: Rows<SearchResult>;
   query: QueryResult<Pages>;
   /** Offline with nothing saved for this search, so the last one's results stand in. */
   isStandIn: boolean;
-  isLoadingMore: boolean;
-  loadMore: () => void;
 }
 
 function newestSearch({api}: RootState): Pages | undefined {
@@ -29,21 +26,12 @@ function newestSearch({api}: RootState): Pages | undefined {
 
 export function useSearchResults(search: SearchQuery): SearchResults {
   const query = useSearchSpecialistsInfiniteQuery(search);
-  const {currentData, error, hasNextPage, isFetching, fetchNextPage} = query;
+  const {currentData, error} = query;
   const standIn = useAppSelector(state =>
     !currentData && error?.code === 'unreachable'
       ? newestSearch(state)
       : undefined,
   );
-  const pages = (currentData ?? standIn)?.pages;
-  const results = useMemo(() => uniqueItems(pages), [pages]);
-  return {
-    results,
-    query,
-    isStandIn: !currentData && results.length > 0,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => {
-      if (currentData && hasNextPage && !isFetching) void fetchNextPage();
-    },
-  };
+  const rows = usePagedRows({...query, currentData: currentData ?? standIn});
+  return {rows, query, isStandIn: !currentData && rows.data.length > 0};
 }

@@ -2,8 +2,9 @@ import type {Appointment, AppointmentEvent, AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useGetHistoryQuery} from '@/api';
-import {Section, Text} from '@/components';
+import {useGetHistoryInfiniteQuery} from '@/api';
+import {Section, ShortList, Text} from '@/components';
+import {usePagedRows} from '@/hooks';
 import {formatStart} from '../../picker/practiceClock';
 import {QueryState} from '../../sync/components/QueryState';
 import {otherPartyName} from '../standing';
@@ -15,7 +16,8 @@ interface Props {
 
 export function HistoryCard({appointment, viewer}: Props): ReactElement {
   const {t} = useTranslation('appointment');
-  const history = useGetHistoryQuery(appointment.id);
+  const history = useGetHistoryInfiniteQuery(appointment.id);
+  const rows = usePagedRows(history);
 
   function who({by}: AppointmentEvent): string {
     if (by === viewer) return t('history.you');
@@ -30,28 +32,32 @@ export function HistoryCard({appointment, viewer}: Props): ReactElement {
     });
   }
 
+  const renderRow = (event: AppointmentEvent, index: number): ReactElement => (
+    <View key={index} role="article" className="flex-row gap-3">
+      <View className="mt-1.5 h-2 w-2 rounded-full bg-accent" />
+      <View className="flex-1">
+        <Text variant="detail" color="ink">
+          {what(event)}
+        </Text>
+        <Text variant="label">
+          {t('history.line', {
+            who: who(event),
+            when: formatStart(event.at),
+          })}
+        </Text>
+      </View>
+    </View>
+  );
+
   return (
     <Section title={t('history.title')}>
       <QueryState query={history}>
-        {events => (
-          <View role="list" className="gap-2.5">
-            {events.map((event, index) => (
-              <View key={index} role="listitem" className="flex-row gap-3">
-                <View className="mt-1.5 h-2 w-2 rounded-full bg-accent" />
-                <View className="flex-1">
-                  <Text variant="detail" color="ink">
-                    {what(event)}
-                  </Text>
-                  <Text variant="label">
-                    {t('history.line', {
-                      who: who(event),
-                      when: formatStart(event.at),
-                    })}
-                  </Text>
-                </View>
-              </View>
-            ))}
-          </View>
+        {() => (
+          <ShortList
+            title={t('history.title')}
+            rows={rows}
+            renderRow={renderRow}
+          />
         )}
       </QueryState>
     </Section>

@@ -2,11 +2,13 @@ import type {Appointment} from '@physio/contract';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Button, Card, Sheet, Text} from '@/components';
+import {Banner, Button, Card, Sheet, ShortList, Text} from '@/components';
 import {formatDateTimeRange, formatPrice} from '@/i18n/format';
 
 /** The second half of a double tap must not cancel visits that nobody has seen. */
 const READING_MS = 700;
+/** More would push the answers off the screen. */
+const ROWS_SHOWN = 4;
 
 export type VisitsChoice = 'keep' | 'cancel';
 
@@ -21,6 +23,31 @@ interface Props extends VisitsQuestion {
   sending: VisitsChoice | undefined;
   /** With no choice, the edit is called off. */
   onAnswer: (choice?: VisitsChoice) => void;
+}
+
+function VisitRow({visit}: {visit: Appointment}): ReactElement {
+  const {t} = useTranslation('calendar');
+  return (
+    <Card
+      role="article"
+      surface="well"
+      padding="none"
+      className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
+      <View className="min-w-52 flex-1">
+        <Text variant="strong">{visit.patientName}</Text>
+        <Text variant="detail">
+          {formatDateTimeRange(visit.start, visit.end)}
+        </Text>
+      </View>
+      {visit.refundOnCancel && (
+        <Text variant="detail">
+          {t('affected.paid', {
+            price: formatPrice(visit.priceMinor, visit.currency),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
 }
 
 export function VisitsAffectedSheet({
@@ -47,29 +74,13 @@ export function VisitsAffectedSheet({
       message={t('affected.message', {count})}
       onClose={() => onAnswer()}>
       {changed && <Banner tone="warning" message={t('affected.changed')} />}
-      <View role="list" className="gap-2">
-        {visits.map(visit => (
-          <Card
-            key={visit.id}
-            role="listitem"
-            surface="well"
-            padding="none"
-            className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
-            <View className="min-w-52 flex-1">
-              <Text variant="strong">{visit.patientName}</Text>
-              <Text variant="detail">
-                {formatDateTimeRange(visit.start, visit.end)}
-              </Text>
-            </View>
-            {visit.refundOnCancel && (
-              <Text variant="detail">
-                {t('affected.paid', {
-                  price: formatPrice(visit.priceMinor, visit.currency),
-                })}
-              </Text>
-            )}
-          </Card>
-        ))}
+      <View className="gap-2">
+        <ShortList
+          title={t('affected.title', {count})}
+          shown={ROWS_SHOWN}
+          rows={{data: visits}}
+          renderRow={visit => <VisitRow key={visit.id} visit={visit} />}
+        />
       </View>
       <Button
         variant="danger"

@@ -2,14 +2,7 @@ import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Banner,
-  Card,
-  Disclosure,
-  GrowingList,
-  Section,
-  Text,
-} from '@/components';
+import {Banner, Card, Disclosure, Section, ShortList, Text} from '@/components';
 import {useMe} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {DayBadges} from '@/screens/workouts/components/DayBadges';
@@ -63,7 +56,11 @@ export function DayWorkouts({
   );
   const list = (
     <View className="gap-2">
-      <GrowingList items={due} renderItem={row} />
+      <ShortList
+        title={t('workouts.title')}
+        rows={{data: due}}
+        renderRow={row}
+      />
     </View>
   );
   if (isPatient) return <Section title={t('workouts.title')}>{list}</Section>;

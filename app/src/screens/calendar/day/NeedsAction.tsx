@@ -1,28 +1,36 @@
-import {useState, type ReactElement} from 'react';
+import type {Appointment} from '@physio/contract';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useListAppointmentsQuery} from '@/api';
-import {Button, Card, GrowingList, Text} from '@/components';
-import {useRefetchAtChange} from '@/hooks';
+import {useListWaitingVisitsInfiniteQuery} from '@/api';
+import {Card, ShowAllButton, Steady, Text} from '@/components';
+import {usePagedRows, useRefetchAtChange} from '@/hooks';
 import {NeedsActionRow} from './NeedsActionRow';
 
 /** More would push the day itself off the screen. */
 const ROWS_AT_FIRST = 2;
 
+function renderRow(visit: Appointment, index: number): ReactElement {
+  return (
+    <Steady key={visit.id} showing={String(index)}>
+      <NeedsActionRow visit={visit} />
+    </Steady>
+  );
+}
+
 /** Requests to answer and then past visits to mark. Nothing while there are none. */
 export function NeedsAction(): ReactElement | null {
   const {t} = useTranslation('calendar');
-  const visits =
-    useListAppointmentsQuery({view: 'needs_action'}).currentData ?? [];
-  const [expanded, setExpanded] = useState(false);
-  useRefetchAtChange(visits);
-  if (visits.length === 0) return null;
+  const query = useListWaitingVisitsInfiniteQuery();
+  const rows = usePagedRows(query);
+  useRefetchAtChange(rows.data);
+  const waiting = query.currentData?.pages[0]?.waiting;
+  if (!waiting || rows.data.length === 0) return null;
 
-  const requests = visits.filter(visit => visit.status === 'requested');
-  const toMark = visits.filter(visit => visit.status !== 'requested');
+  const {requests, toMark} = waiting;
   const counts = [
-    requests.length > 0 && t('attention.requests', {count: requests.length}),
-    toMark.length > 0 && t('attention.toMark', {count: toMark.length}),
+    requests > 0 && t('attention.requests', {count: requests}),
+    toMark > 0 && t('attention.toMark', {count: toMark}),
   ];
 
   return (
@@ -38,26 +46,20 @@ export function NeedsAction(): ReactElement | null {
           </Text>
           <Text variant="label">{counts.filter(Boolean).join(' • ')}</Text>
         </View>
-        {visits.length > ROWS_AT_FIRST && (
-          <Button
-            variant="ghost"
-            className="-mr-2"
-            label={
-              expanded
-                ? t('attention.showFewer')
-                : t('attention.showAll', {count: visits.length})
-            }
-            onPress={() => setExpanded(!expanded)}
-          />
-        )}
+        <ShowAllButton
+          className="-mr-2"
+          label={t('attention.showAll', {count: requests + toMark})}
+          hidden={rows.data.length <= ROWS_AT_FIRST}
+          title={t('attention.title')}
+          rows={rows}
+          renderRow={renderRow}
+        />
       </View>
-      <GrowingList
-        items={[...requests, ...toMark].slice(
-          0,
-          expanded ? undefined : ROWS_AT_FIRST,
-        )}
-        renderItem={visit => <NeedsActionRow key={visit.id} visit={visit} />}
-      />
+      <Steady
+        showing={rows.data.map(visit => visit.id).join()}
+        className="gap-1">
+        {rows.data.slice(0, ROWS_AT_FIRST).map(renderRow)}
+      </Steady>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListExtraHoursQuery} from '@/api';
-import {Button, GrowingList, Section} from '@/components';
+import {Button, Section, ShortList} from '@/components';
 import {useWrite} from '@/hooks';
 import {formatDate} from '@/i18n/format';
 import {QueryState} from '@/screens/sync/components/QueryState';
@@ -30,9 +30,10 @@ export function ExtraHoursCard({today}: {today: string}): ReactElement {
     <Section title={t('extra.title')} note={t('extra.note')}>
       <QueryState query={query}>
         {entries => (
-          <GrowingList
-            items={entries}
-            renderItem={entry => {
+          <ShortList
+            title={t('extra.title')}
+            rows={{data: entries}}
+            renderRow={entry => {
               const summary = t('extra.remove', {
                 when: formatDatedWindow(entry),
               });

@@ -6,8 +6,8 @@ import {useListTimeOffQuery} from '@/api';
 import {
   Button,
   EmptyState,
-  GrowingList,
   Section,
+  ShortList,
   type ButtonProps,
 } from '@/components';
 import {QueryState} from '@/screens/sync/components/QueryState';
@@ -41,9 +41,10 @@ export function TimeOffView({today}: {today: string}): ReactElement {
             />
           ) : (
             <Section title={t('timeOff.title')} note={t('timeOff.note')}>
-              <GrowingList
-                items={entries}
-                renderItem={entry => (
+              <ShortList
+                title={t('timeOff.title')}
+                rows={{data: entries}}
+                renderRow={entry => (
                   <TimeOffRow key={entry.id} timeOff={entry} />
                 )}
               />

@@ -1,52 +1,45 @@
-import type {Page} from '@physio/contract';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button, Section, Text} from '@/components';
-import type {QueryResult} from '@/hooks';
+import {Section, ShortList, Text} from '@/components';
+import {usePagedRows, type PagedQuery} from '@/hooks';
 import {QueryState} from '@/screens/sync/components/QueryState';
-
-interface PagedQuery<Item> extends QueryResult<{pages: Page<Item>[]}> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
-}
 
 interface Props<Item> {
   title: string;
   empty: string;
   more: string;
+  shown: number;
   query: PagedQuery<Item>;
-  children: (item: Item) => ReactNode;
+  children: (item: Item) => ReactElement;
 }
 
 /** The newest few of a list, with a button for the ones before. */
-export function PagedSection<Item>({
+export function PagedSection<Item extends object>({
   title,
   empty,
   more,
+  shown,
   query,
   children,
 }: Props<Item>): ReactElement {
-  const items = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const rows = usePagedRows(query);
   return (
     <Section title={title}>
       <QueryState query={query}>
         {() =>
-          items.length > 0 ? (
-            <View className="gap-2">{items.map(children)}</View>
+          rows.data.length > 0 ? (
+            <View className="gap-2">
+              <ShortList
+                {...{title, rows, shown}}
+                moreLabel={more}
+                renderRow={children}
+              />
+            </View>
           ) : (
             <Text variant="detail">{empty}</Text>
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="tinted"
-          label={more}
-          busy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
     </Section>
   );
 }

@@ -3,17 +3,20 @@ import Archive from 'lucide-react-native/icons/archive';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useListPatientPlansQuery} from '@/api/workouts/queries';
+import {
+  useListActivePlansQuery,
+  useListEndedPlansInfiniteQuery,
+} from '@/api/workouts/queries';
 import {
   Button,
   Card,
   Disclosure,
-  GrowingList,
   Section,
+  ShortList,
   Text,
   useConfirm,
 } from '@/components';
-import {announce, useOutbox, useWrite} from '@/hooks';
+import {announce, useOutbox, usePagedRows, useWrite} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {QueryState} from '@/screens/sync/components/QueryState';
 import {WriteCard} from '@/screens/sync/components/WriteCard';
@@ -31,10 +34,11 @@ export function PatientPlans({patientId, today}: Props): ReactElement {
   const navigation = useAppNavigation();
   const write = useWrite();
   const confirm = useConfirm();
-  const query = useListPatientPlansQuery(patientId);
-  const plans = query.currentData ?? [];
-  const active = plans.filter(plan => plan.status === 'active');
-  const earlier = plans.filter(plan => plan.status !== 'active');
+  const query = useListActivePlansQuery(patientId);
+  const ended = useListEndedPlansInfiniteQuery(patientId);
+  const active = query.currentData ?? [];
+  const earlier = usePagedRows(ended);
+  const plans = [...active, ...earlier.data];
   const unsent = useOutbox({names: PLAN_WRITES}).filter(item =>
     item.name === 'createPlan'
       ? item.request.body.patientId === patientId
@@ -93,9 +97,18 @@ export function PatientPlans({patientId, today}: Props): ReactElement {
           }
         </QueryState>
       </Section>
-      {earlier.length > 0 && (
-        <Disclosure title={t('patient.earlierPlans', {count: earlier.length})}>
-          <GrowingList items={earlier} renderItem={show} />
+      {earlier.data.length > 0 && (
+        <Disclosure
+          title={
+            ended.hasNextPage
+              ? t('patient.earlier')
+              : t('patient.earlierPlans', {count: earlier.data.length})
+          }>
+          <ShortList
+            title={t('patient.earlier')}
+            rows={earlier}
+            renderRow={show}
+          />
         </Disclosure>
       )}
     </>

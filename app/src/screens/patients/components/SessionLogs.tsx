@@ -15,6 +15,7 @@ export function SessionLogs({patientId}: {patientId: string}): ReactElement {
       title={t('logs.title')}
       empty={t('logs.empty')}
       more={t('logs.more')}
+      shown={7}
       query={query}>
       {({
         id,

@@ -18,6 +18,7 @@ export function Surveys({patientId}: {patientId: string}): ReactElement {
       title={t('surveys.title')}
       empty={t('surveys.empty')}
       more={t('surveys.more')}
+      shown={3}
       query={query}>
       {({appointmentId, photoCount, ...survey}) => (
         <Card

@@ -3,15 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Sheet, Text} from '@/components';
+import {ListSheet} from '@/components';
 import {ExerciseRow} from '@/screens/library/components/ExerciseRow';
 import {LibraryFilters} from '@/screens/library/components/LibraryFilters';
 import {NoExercises} from '@/screens/library/components/NoExercises';
 import {useLibrarySearch} from '@/screens/library/useLibrarySearch';
 import {QueryState} from '@/screens/sync/components/QueryState';
-
-/** A sheet is not virtualised. */
-const MOST_ROWS = 30;
 
 interface Props {
   open: boolean;
@@ -20,7 +17,7 @@ interface Props {
 }
 
 export function ExerciseSheet({open, onChoose, onClose}: Props): ReactElement {
-  const {t} = useTranslation(['plans', 'common']);
+  const {t} = useTranslation('plans');
   const search = useLibrarySearch();
   const {matches} = search;
 
@@ -33,33 +30,29 @@ export function ExerciseSheet({open, onChoose, onClose}: Props): ReactElement {
   }
 
   return (
-    <Sheet tall open={open} title={t('builder.add')} onClose={onClose}>
-      <QueryState query={search.query}>
-        {() => (
-          <>
-            <LibraryFilters {...search} />
-            <View className="gap-2">
-              {matches.slice(0, MOST_ROWS).map(exercise => (
-                <ExerciseRow
-                  key={exercise.id}
-                  exercise={exercise}
-                  icon={Plus}
-                  surface="well"
-                  onPress={() => choose(exercise)}
-                />
-              ))}
-            </View>
-            {matches.length === 0 && <NoExercises {...search} />}
-            {matches.length > MOST_ROWS && (
-              <Text variant="detail">
-                {t('common:field.moreMatches', {
-                  count: matches.length - MOST_ROWS,
-                })}
-              </Text>
-            )}
-          </>
-        )}
-      </QueryState>
-    </Sheet>
+    <ListSheet
+      open={open}
+      title={t('builder.add')}
+      onClose={onClose}
+      rows={{data: matches}}
+      renderRow={exercise => (
+        <ExerciseRow
+          exercise={exercise}
+          icon={Plus}
+          surface="well"
+          onPress={() => choose(exercise)}
+        />
+      )}>
+      <View className="gap-3 pb-1">
+        <QueryState query={search.query}>
+          {() => (
+            <>
+              <LibraryFilters {...search} />
+              {matches.length === 0 && <NoExercises {...search} />}
+            </>
+          )}
+        </QueryState>
+      </View>
+    </ListSheet>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '@physio/contract';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, LoadingState, PageList, dayOf} from '@/components';
+import {Banner, PageList, dayOf} from '@/components';
 import {useServerNow} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {QueryState} from '../../sync/components/QueryState';
@@ -30,7 +30,7 @@ export function ResultList({
   noMatches,
 }: Props): ReactElement {
   const {t} = useTranslation(['search', 'common']);
-  const {results, query, isLoadingMore, loadMore} = search;
+  const {rows, query} = search;
   const navigation = useAppNavigation();
   const now = useServerNow(MINUTE_MS);
 
@@ -57,11 +57,10 @@ export function ResultList({
   }
 
   const hasFailed =
-    query.error && query.error.code !== 'unreachable' && results.length > 0;
+    query.error && query.error.code !== 'unreachable' && rows.data.length > 0;
   return (
     <PageList
-      data={results}
-      keyExtractor={result => result.id}
+      {...rows}
       renderItem={({item}) => (
         <ResultCard
           result={item}
@@ -76,9 +75,7 @@ export function ResultList({
         <QueryState query={query}>{() => noMatches}</QueryState>
       }
       ListFooterComponent={
-        isLoadingMore ? (
-          <LoadingState />
-        ) : hasFailed ? (
+        hasFailed && !query.isFetching ? (
           <Banner
             tone="warning"
             message={t('results.failed')}
@@ -87,9 +84,10 @@ export function ResultList({
               onPress: () => void query.refetch(),
             }}
           />
-        ) : null
+        ) : (
+          rows.ListFooterComponent
+        )
       }
-      onEndReached={loadMore}
       onRefresh={query.refetch}
     />
   );

@@ -1,7 +1,7 @@
 import type {Service} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Disclosure, GrowingList, ListRow} from '@/components';
+import {Button, Disclosure, ListRow, ShortList} from '@/components';
 import {useOneAtATime} from '@/hooks';
 import {describeService} from '@/screens/specialist/describeService';
 import {useSetArchived} from '../useSetArchived';
@@ -15,11 +15,13 @@ export function ArchivedServices({
   const setArchived = useSetArchived();
   const [restoring, start] = useOneAtATime<string>();
   if (services.length === 0) return null;
+  const title = t('archived', {count: services.length});
   return (
-    <Disclosure title={t('archived', {count: services.length})}>
-      <GrowingList
-        items={services}
-        renderItem={service => (
+    <Disclosure title={title}>
+      <ShortList
+        title={title}
+        rows={{data: services}}
+        renderRow={service => (
           <ListRow
             key={service.id}
             label={service.name}

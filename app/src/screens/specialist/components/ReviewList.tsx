@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListReviewsInfiniteQuery} from '@/api';
-import {Button, Card, PageList, Section, Text} from '@/components';
-import {uniqueItems} from '../../search/uniqueItems';
+import {PageList, Section, Text} from '@/components';
+import {usePagedRows} from '@/hooks';
 import {QueryState} from '../../sync/components/QueryState';
 import {ReviewCard} from './ReviewCard';
 
@@ -16,11 +16,10 @@ interface Props {
 export function ReviewList({specialistId, children}: Props): ReactElement {
   const {t} = useTranslation('search');
   const query = useListReviewsInfiniteQuery(specialistId);
-  const reviews = uniqueItems(query.currentData?.pages);
+  const rows = usePagedRows(query);
   return (
     <PageList
-      data={reviews}
-      keyExtractor={review => review.id}
+      {...rows}
       renderItem={({item}) => <ReviewCard review={item} />}
       ListHeaderComponent={
         <View className="gap-2">
@@ -28,25 +27,13 @@ export function ReviewList({specialistId, children}: Props): ReactElement {
           <Section title={t('reviews.title')}>
             <QueryState query={query}>
               {() =>
-                reviews.length === 0 && (
+                rows.data.length === 0 && (
                   <Text variant="detail">{t('reviews.none')}</Text>
                 )
               }
             </QueryState>
           </Section>
         </View>
-      }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Card>
-            <Button
-              variant="tinted"
-              label={t('reviews.more')}
-              busy={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          </Card>
-        ) : null
       }
     />
   );

@@ -1,0 +1,37 @@
+import type {Page, VisitSurvey} from '@physio/contract';
+import {sql} from 'kysely';
+import type {Caller, Context} from '../platform/context';
+import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {requireLinked} from './patients';
+
+export async function listPatientSurveys(
+  {db}: Context,
+  specialist: Caller,
+  patientId: string,
+  request: PageRequest,
+): Promise<Page<VisitSurvey>> {
+  await requireLinked(db, specialist, patientId);
+  const query = db
+    .selectFrom('appointments')
+    .innerJoin('injurySurveys', 'appointmentId', 'appointments.id')
+    .selectAll('injurySurveys')
+    .select([
+      'startsAt',
+      sql<number>`(
+        select count(*) from survey_photos where appointment_id = appointments.id
+      )`.as('photoCount'),
+    ])
+    .where('patientId', '=', patientId)
+    .where('specialistId', '=', specialist.id)
+    // A hold that was never paid is not a visit.
+    .where(
+      sql<boolean>`(payment_method <> 'online' or payment_status in ('paid', 'refunded'))`,
+    );
+  const page = pageByTime(query, request, ['startsAt', 'id'], 'desc');
+  return toPage(
+    await page.execute(),
+    request,
+    row => [row.startsAt, row.appointmentId],
+    row => ({...row, start: row.startsAt.toISOString()}),
+  );
+}
