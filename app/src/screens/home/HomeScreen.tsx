@@ -27,7 +27,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {t} = useTranslation(['home', 'common']);
   const {displayName} = useMe();
   const openTab = useOpenTab();
-  const {upcoming, needAction, last, refresh} = useHomeVisits();
+  const {upcoming, needAction, isBooking, last, refresh} = useHomeVisits();
   const plans = useMyPlans();
 
   return (
@@ -65,7 +65,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
         {([next, ...later]) =>
           next ? (
             <NextVisitCard visit={next} later={later} />
-          ) : (
+          ) : isBooking ? null : (
             <EmptyState
               icon={CalendarPlus}
               title={t('none.title')}

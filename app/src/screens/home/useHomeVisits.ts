@@ -15,6 +15,8 @@ interface HomeVisits {
   /** Without unpaid holds, which are not visits yet. */
   upcoming: QueryResult<Appointment[]>;
   needAction: Appointment[];
+  /** A booking is unsent or unpaid, so there is no call to find a specialist. */
+  isBooking: boolean;
   last: Appointment | undefined;
   refresh: () => Promise<unknown>;
 }
@@ -34,6 +36,7 @@ export function useHomeVisits(): HomeVisits {
   const current = ({end, holdExpiresAt}: Appointment): boolean =>
     Date.parse(holdExpiresAt ?? end) > now;
   const delivered = useOutbox({names: ['book'], status: 'done'});
+  const unsent = useOutbox({names: ['book'], status: 'waiting'});
   const onItsOwnCard = (visit: Appointment): boolean =>
     isHold(visit) && delivered.some(({reply}) => reply?.id === visit.id);
 
@@ -51,6 +54,11 @@ export function useHomeVisits(): HomeVisits {
       .filter(visit => isHold(visit) || visit.status === 'cancelled')
       .filter(visit => current(visit) && !onItsOwnCard(visit))
       .sort((a, b) => Number(isHold(b)) - Number(isHold(a))),
+    isBooking:
+      unsent.length > 0 ||
+      (upcoming.currentData ?? []).some(
+        visit => isHold(visit) && current(visit),
+      ),
     last: past.currentData?.find(visit => visit.actions.includes('book_again')),
     refresh: () =>
       Promise.all([upcoming, needAction, past].map(query => query.refetch())),

@@ -22,12 +22,11 @@ export function BookingWriteActions({item}: Props): ReactElement | null {
   if (status === 'refused' && !mayHaveArrived)
     return <RefusedBooking item={item} />;
   if (!booked) return null;
+  const isUnpaid = booked.actions.includes('pay');
   return (
     <Button
-      variant="tinted"
-      label={t(
-        booked.actions.includes('pay') ? 'queued.pay' : 'outcome.details',
-      )}
+      variant={isUnpaid ? 'filled' : 'tinted'}
+      label={t(isUnpaid ? 'queued.pay' : 'outcome.details')}
       onPress={() => {
         showBooked(booked);
         void dismissWrite(item);

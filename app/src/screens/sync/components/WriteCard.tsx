@@ -11,6 +11,7 @@ import {
   useUploadProgress,
   useWithdraw,
 } from '@/hooks';
+import {formatTime} from '@/i18n/format';
 import {StatusBadge} from '../../appointment/components/StatusBadge';
 import {formatStart} from '../../picker/practiceClock';
 import {typedText} from '../typedText';
@@ -28,7 +29,7 @@ interface Props {
 }
 
 export function WriteCard({item, children}: Props): ReactElement {
-  const {t} = useTranslation(['sync', 'common']);
+  const {t} = useTranslation(['sync', 'common', 'appointment']);
   const withdraw = useWithdraw();
   const photos = item.surveyPhotos ?? [];
   const progress = useUploadProgress(item);
@@ -61,6 +62,13 @@ export function WriteCard({item, children}: Props): ReactElement {
         <Text variant="strong">{summary}</Text>
         {item.name === 'book' && (
           <Text>{formatStart(item.request.body.start)}</Text>
+        )}
+        {booked?.holdExpiresAt && (
+          <Text variant="detail">
+            {t('appointment:hold.patient', {
+              time: formatTime(booked.holdExpiresAt),
+            })}
+          </Text>
         )}
         {photos.length > 0 && (
           <Text variant="detail">{t('photos', {count: photos.length})}</Text>
