@@ -6,7 +6,7 @@ import type {People} from '../server/test/support/people';
 import {assignPlan} from '../server/test/support/workouts';
 import {MONDAY_AT_TEN} from './steps/booking';
 import {button, card, heading, shown, tab} from './steps/controls';
-import {expectCached} from './steps/device';
+import {expectCached, stored} from './steps/device';
 import {day} from './steps/finding';
 import {
   doWorkout,
@@ -143,7 +143,7 @@ test('check 9: a log whose reply was lost is not saved twice', async ({
   expect(await logs()).toMatchObject([{completedItems: 3, pain: 3}]);
 });
 
-test('timers follow the clock, leaving asks first, and a skipped exercise does not count', async ({
+test('timers follow the clock, leaving asks first, a restart loses no set, and a skipped exercise does not count', async ({
   open,
   people,
   travelTo,
@@ -174,6 +174,10 @@ test('timers follow the clock, leaving asks first, and a skipped exercise does n
   await travelTo('2027-01-06T09:14:00Z');
 
   await expect(heading(page, 'Neck side bend')).toBeVisible();
+  await expect.poll(() => stored(page)).toContain('[2,0,0]');
+  await page.reload();
+  await tab(page, 'Workouts').click();
+  await button(page, /^Continue workout/).click();
   await button(page, 'Previous exercise').click();
   await expect(shown(page, 'Exercise done')).toBeVisible();
   await button(page, 'Next exercise').click();
@@ -186,6 +190,7 @@ test('timers follow the clock, leaving asks first, and a skipped exercise does n
   await rateWorkout(page, {pain: 0});
 
   await expect(shown(page, '2 of 3 done')).toBeVisible();
+  await expect(button(page, /^Start workout/)).toBeVisible();
   await expect(page.getByRole('progressbar', {name: /^Progress/})).toHaveText(
     '4%',
   );

@@ -1,31 +1,47 @@
-import {limits} from '@physio/contract';
+import {limits, type SurveyInput} from '@physio/contract';
+import {serverNow} from '@/api';
+import {dayOf} from '@/components';
 import {discardPhoto} from '@/lib/photos/store';
 import type {PhotoUri} from '@/lib/photos/types';
-import {EMPTY_DRAFT, surveyDraft, type SurveyDraft} from '@/store/surveyDraft';
+import {changeDrafts, draftPhotos, drafts} from '@/store/drafts';
 import {useObservable} from './useObservable';
 
-export function useSurveyDraft(): SurveyDraft {
-  return useObservable(surveyDraft);
+type Answers = Partial<SurveyInput>;
+
+/** Keeps the survey of a booking not sent yet, for a trip to the picker or a restart. */
+export function draftAnswers(answers: Answers, againFromId?: string): void {
+  changeDrafts({survey: {date: dayOf(serverNow()), answers, againFromId}});
 }
 
-export function changeSurveyDraft(change: Partial<SurveyDraft>): void {
-  surveyDraft.set({...surveyDraft.get(), ...change});
+/** Today's draft, if it began from the same earlier visit, or from none. */
+export function draftedAnswers(againFromId?: string): Answers | undefined {
+  const {survey} = drafts.get();
+  return survey?.date === dayOf(serverNow()) &&
+    survey.againFromId === againFromId
+    ? survey.answers
+    : undefined;
 }
 
-/** Empties the draft, and returns what it held. */
-export function takeSurveyDraft(): SurveyDraft {
-  const draft = surveyDraft.get();
-  surveyDraft.set(EMPTY_DRAFT);
-  return draft;
+export function useDraftPhotos(): readonly PhotoUri[] {
+  return useObservable(draftPhotos);
 }
 
 export function addDraftPhoto(uri: PhotoUri): void {
-  const photos = new Set(surveyDraft.get().photos).add(uri);
-  changeSurveyDraft({photos: [...photos].slice(0, limits.surveyPhotos)});
+  const photos = new Set(draftPhotos.get()).add(uri);
+  draftPhotos.set([...photos].slice(0, limits.surveyPhotos));
 }
 
 export function removeDraftPhoto(uri: PhotoUri): void {
-  const photos = surveyDraft.get().photos.filter(each => each !== uri);
-  changeSurveyDraft({photos});
+  draftPhotos.set(draftPhotos.get().filter(each => each !== uri));
   void discardPhoto(uri);
+}
+
+/** The files stay, for the outbox that now owns them. */
+export function handOverDraftPhotos(): void {
+  draftPhotos.set([]);
+}
+
+export function endSurveyDraft(): void {
+  handOverDraftPhotos();
+  changeDrafts({survey: undefined});
 }

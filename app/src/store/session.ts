@@ -9,6 +9,7 @@ import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
 import {restoreLook} from './appearance';
 import {cacheUser, giveCacheTo} from './cache';
+import {giveDraftsTo} from './drafts';
 import {cacheRestored} from './store';
 import {lateOutcome, outbox, startSync} from './sync';
 
@@ -29,9 +30,13 @@ async function follow(identity: Identity): Promise<void> {
   );
   if (identity.status !== 'signedIn') {
     viewer.set(identity);
-    return giveCacheTo(null);
+    await Promise.all([giveCacheTo(null), giveDraftsTo(null)]);
+    return;
   }
-  await giveCacheTo(identity.userId);
+  await Promise.all([
+    giveCacheTo(identity.userId),
+    giveDraftsTo(identity.userId),
+  ]);
   await outbox.open(identity.userId);
   if (tokenKeeper.identity.get() !== identity) return;
   stopSync = startSync();

@@ -32,7 +32,7 @@ export function BookingScreen({
         params={params}
         specialist={specialist}
         service={service}
-        prefill={earlier.currentData?.survey ?? undefined}
+        earlier={earlier.currentData}
         onBack={goBack}
         onSeeAll={openPicker}
       />

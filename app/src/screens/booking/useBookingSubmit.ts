@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '@/components';
 import {useRefusal, useWrite} from '@/hooks';
 import {
-  changeSurveyDraft,
-  takeSurveyDraft,
-  useSurveyDraft,
+  endSurveyDraft,
+  handOverDraftPhotos,
+  useDraftPhotos,
 } from '@/hooks/useSurveyDraft';
 import {useOpenTab} from '@/navigation/routes';
 import {useBookingAttempt, type BookingAttempt} from './useBookingAttempt';
@@ -30,7 +30,7 @@ export function useBookingSubmit(
 ): BookingSubmit {
   const {t} = useTranslation(['booking', 'sync']);
   const write = useWrite();
-  const {photos} = useSurveyDraft();
+  const photos = useDraftPhotos();
   const openTab = useOpenTab();
   const showBooked = useShowBooked();
   const refusal = useRefusal(form, path => path.replace('survey.', ''));
@@ -57,13 +57,12 @@ export function useBookingSubmit(
           }),
         },
       );
-      if (outcome.status === 'refused' && outcome.kept)
-        changeSurveyDraft({photos: []});
+      if (outcome.status === 'refused' && outcome.kept) handOverDraftPhotos();
       return outcome;
     },
     onOutcome(outcome) {
       if (outcome.status === 'refused') return refusal.show(outcome.error);
-      takeSurveyDraft();
+      endSurveyDraft();
       if (outcome.status === 'done') return showBooked(outcome.reply);
       showToast(t('sync:queued'), 'warning');
       // Home shows the waiting booking, and later its outcome.

@@ -1,18 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {surveyInput, type Survey, type SurveyInput} from '@physio/contract';
+import {surveyInput, type SurveyInput} from '@physio/contract';
 import {useEffect} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {changeSurveyDraft, useSurveyDraft} from '@/hooks/useSurveyDraft';
+import {draftAnswers, draftedAnswers} from '@/hooks/useSurveyDraft';
 
 const BLANK = {onsetDate: '', description: ''};
 
 interface Options {
   today: string;
-  /** The visit that is being booked again, and its survey. */
+  /** The visit that is being booked again, and the answers taken from it. */
   againFromId?: string;
-  prefill?: Survey;
+  prefill?: Partial<SurveyInput>;
 }
 
 /** The survey. It starts from the draft or the earlier visit, and keeps the draft current. */
@@ -22,8 +22,6 @@ export function useSurveyForm({
   prefill,
 }: Options): UseFormReturn<SurveyInput> {
   const {t} = useTranslation('booking');
-  const draft = useSurveyDraft();
-  const drafted = draft.againFromId === againFromId ? draft.answers : undefined;
   const onsetDate = z
     .string()
     .min(1, t('survey.onsetMissing'))
@@ -32,7 +30,7 @@ export function useSurveyForm({
   const pain = z.number(t('survey.painMissing')).pipe(surveyInput.shape.pain);
   const form = useForm<SurveyInput>({
     resolver: zodResolver(surveyInput.extend({onsetDate, pain})),
-    defaultValues: {...BLANK, ...(drafted ?? prefill)},
+    defaultValues: {...BLANK, ...(draftedAnswers(againFromId) ?? prefill)},
   });
 
   const {subscribe} = form;
@@ -42,7 +40,7 @@ export function useSurveyForm({
         formState: {values: true},
         callback: ({values, name}) => {
           // Only an edit names its field. A submit must not bring back a sent draft.
-          if (name) changeSurveyDraft({answers: {...values}, againFromId});
+          if (name) draftAnswers({...values}, againFromId);
         },
       }),
     [subscribe, againFromId],

@@ -22,8 +22,15 @@ export type Step =
   | {type: 'stopTimer'}
   | {type: 'goTo'; index: number};
 
-export function startSession(items: readonly Dose[]): Session {
-  return {items, index: 0, setsDone: items.map(() => 0)};
+export function startSession(
+  items: readonly Dose[],
+  from?: Pick<Session, 'index' | 'setsDone'>,
+): Session {
+  return {
+    items,
+    index: from?.index ?? 0,
+    setsDone: items.map((_, index) => from?.setsDone[index] ?? 0),
+  };
 }
 
 /** Only with all of its sets, so a skipped exercise never counts. */

@@ -1,4 +1,4 @@
-import type {Service, SpecialistDetail, Survey} from '@physio/contract';
+import type {Appointment, Service, SpecialistDetail} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow, useGetFeaturesQuery} from '@/api';
@@ -8,11 +8,13 @@ import type {Routes} from '@/navigation/routes';
 import {AlternativesSheet} from '../../picker/components/AlternativesSheet';
 import {formatStart} from '../../picker/practiceClock';
 import {OfflineBanner} from '../../sync/components/OfflineBanner';
+import {earlierAnswers} from '../earlierAnswers';
 import {expectedPayment} from '../terms';
 import {useBookingSubmit} from '../useBookingSubmit';
 import {useBookingTime} from '../useBookingTime';
 import {useSurveyForm} from '../useSurveyForm';
 import {DraftPhotos} from './DraftPhotos';
+import {PainField} from './PainField';
 import {SuggestedTimes} from './SuggestedTimes';
 import {SurveyFields} from './SurveyFields';
 import {TermsCard} from './TermsCard';
@@ -22,7 +24,8 @@ interface Props {
   params: Routes['Booking'];
   specialist: SpecialistDetail;
   service: Service;
-  prefill: Survey | undefined;
+  /** The visit that is being booked again. */
+  earlier: Appointment | undefined;
   onBack: () => void;
   onSeeAll: () => void;
 }
@@ -31,12 +34,15 @@ export function BookingForm({
   params,
   specialist,
   service,
-  prefill,
+  earlier,
   onBack,
   onSeeAll,
 }: Props): ReactElement {
   const {t} = useTranslation(['booking', 'common']);
   const today = dayOf(serverNow());
+  const prefill = earlier && earlierAnswers(earlier, today);
+  // As the only answer missing, it stands where no scrolling is needed.
+  const asksPainFirst = prefill !== undefined && prefill.pain === undefined;
   const form = useSurveyForm({today, prefill, againFromId: params.againFromId});
   const {start, practiceOffsetMin, rebooking, choose} = useBookingTime(params);
   const {book, busy, lost, setLost, refusal} = useBookingSubmit(
@@ -101,13 +107,24 @@ export function BookingForm({
           onSeeAll={onSeeAll}
         />
       )}
+      {asksPainFirst && (
+        <Section title={t('again.painTitle')}>
+          <PainField control={form.control} />
+        </Section>
+      )}
       <Section
         title={t('survey.title')}
         note={t(prefill ? 'again.prefilled' : 'survey.private')}>
-        <SurveyFields control={form.control} today={today} />
+        <SurveyFields
+          control={form.control}
+          today={today}
+          withPain={!asksPainFirst}
+        />
         <DraftPhotos
           hint={
-            prefill?.photoUrls.length ? t('survey.photosNotCopied') : undefined
+            earlier?.survey?.photoUrls.length
+              ? t('survey.photosNotCopied')
+              : undefined
           }
         />
       </Section>

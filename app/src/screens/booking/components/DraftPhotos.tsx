@@ -5,7 +5,7 @@ import {Field} from '@/components';
 import {
   addDraftPhoto,
   removeDraftPhoto,
-  useSurveyDraft,
+  useDraftPhotos,
 } from '@/hooks/useSurveyDraft';
 import {usePhotoSources} from '@/lib/photos/sources';
 import {PhotoButtons} from '../../appointment/components/PhotoButtons';
@@ -19,7 +19,7 @@ interface Props {
 /** Photos that stay on the device until the slot is held. */
 export function DraftPhotos({hint}: Props): ReactElement | null {
   const {t} = useTranslation('booking');
-  const {photos} = useSurveyDraft();
+  const photos = useDraftPhotos();
   const sources = usePhotoSources();
   if (photos.length === 0 && !sources.camera && !sources.gallery) return null;
   return (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ItemOf} from '@/api';
 import {Button, showToast} from '@/components';
 import {dismissWrite, retryWrite} from '@/hooks';
-import {changeSurveyDraft} from '@/hooks/useSurveyDraft';
+import {draftAnswers} from '@/hooks/useSurveyDraft';
 import {useAppNavigation} from '@/navigation/routes';
 import {
   AlternativesSheet,
@@ -38,7 +38,7 @@ export function RefusedBooking({item}: Props): ReactElement {
 
   function openPicker(): void {
     if (specialistId === undefined) return;
-    changeSurveyDraft({answers: survey, againFromId: undefined});
+    draftAnswers(survey);
     if (hasPhotos) showToast(t('queued.photosDropped'), 'warning');
     void dismissWrite(item);
     navigation.navigate('Specialist', {specialistId, serviceId});

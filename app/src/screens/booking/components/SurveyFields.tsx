@@ -2,15 +2,17 @@ import {BODY_AREAS, limits, type SurveyInput} from '@physio/contract';
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormSelectField, FormSliderField, FormTextField} from '@/components';
+import {FormSelectField, FormTextField} from '@/components';
 import {OnsetField} from './OnsetField';
+import {PainField} from './PainField';
 
 interface Props {
   control: Control<SurveyInput>;
   today: string;
+  withPain: boolean;
 }
 
-export function SurveyFields({control, today}: Props): ReactElement {
+export function SurveyFields({control, today, withPain}: Props): ReactElement {
   const {t} = useTranslation(['booking', 'common']);
   return (
     <>
@@ -24,12 +26,7 @@ export function SurveyFields({control, today}: Props): ReactElement {
         }))}
       />
       <OnsetField control={control} today={today} />
-      <FormSliderField
-        control={control}
-        name="pain"
-        label={t('survey.pain')}
-        hint={t('survey.painHint')}
-      />
+      {withPain && <PainField control={control} />}
       <FormTextField
         multiline
         counter

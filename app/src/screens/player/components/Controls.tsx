@@ -2,8 +2,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Button, IconButton, type ButtonProps} from '@/components';
+import {Button, IconButton, Steady, type ButtonProps} from '@/components';
 import {isDone, type Session, type Step} from '../session';
 
 interface Props {
@@ -13,7 +12,7 @@ interface Props {
 
 export function Controls({session, onStep}: Props): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
-  const {items, index, timer} = session;
+  const {items, index, setsDone, timer} = session;
   const done = isDone(session, index);
   const goOn = (): void => onStep({type: 'goTo', index: index + 1});
 
@@ -33,7 +32,9 @@ export function Controls({session, onStep}: Props): ReactElement {
   }
 
   return (
-    <View className="flex-row items-center gap-2.5">
+    <Steady
+      showing={[index, setsDone[index], timer?.kind].join()}
+      className="flex-row items-center gap-2.5">
       <IconButton
         variant="well"
         icon={SkipBack}
@@ -48,6 +49,6 @@ export function Controls({session, onStep}: Props): ReactElement {
         label={t(done ? 'player.next' : 'player.skip')}
         onPress={goOn}
       />
-    </View>
+    </Steady>
   );
 }

@@ -1,12 +1,11 @@
 import type {Plan} from '@physio/contract';
-import {useReducer, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {serverNow} from '@/api';
-import {dayOf, showToast, useConfirm} from '@/components';
+import {showToast, useConfirm} from '@/components';
 import {useLeaveGuard} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {advance, startSession} from '../session';
 import {useRatingForm} from '../useRatingForm';
+import {useSession} from '../useSession';
 import {ExerciseStage} from './ExerciseStage';
 import {RatingStage} from './RatingStage';
 
@@ -15,9 +14,7 @@ export function Workout({plan}: {plan: Plan}): ReactElement {
   const {t} = useTranslation(['workouts', 'sync']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  // A session that runs past midnight belongs to the day on which it began.
-  const [date] = useState(() => dayOf(serverNow()));
-  const [session, onStep] = useReducer(advance, plan.items, startSession);
+  const {date, session, onStep} = useSession(plan);
   const form = useRatingForm();
   const allowLeaving = useLeaveGuard(true, () =>
     confirm({

@@ -1,0 +1,40 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {changeDrafts, draftPhotos, drafts, giveDraftsTo} from './drafts';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
+);
+
+const survey = {date: '2027-01-06', answers: {pain: 7, description: 'A fa'}};
+const storage = createAsyncStorage('drafts');
+
+beforeEach(async () => {
+  await giveDraftsTo('ana');
+  changeDrafts({survey});
+  draftPhotos.set(['knee.jpg']);
+});
+
+test('a restart gives the same user their answers back', async () => {
+  drafts.set({});
+  await giveDraftsTo('ana');
+  expect(drafts.get().survey).toEqual(survey);
+});
+
+test.each([null, 'ben'])('drafts are erased for the user %s', async next => {
+  await giveDraftsTo(next);
+  expect(drafts.get().survey).toBeUndefined();
+  expect(draftPhotos.get()).toEqual([]);
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('a screen that closes after sign-out stores nothing', async () => {
+  await giveDraftsTo(null);
+  changeDrafts({survey});
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('an unreadable draft is dropped', async () => {
+  await storage.setItem('drafts', '{"owner":"ana","workout":1}');
+  await giveDraftsTo('ana');
+  expect(drafts.get()).toEqual({owner: 'ana'});
+});

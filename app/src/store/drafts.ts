@@ -1,0 +1,68 @@
+import {surveyInput} from '@physio/contract';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {z} from 'zod';
+import {Observable} from '@/api/observable';
+
+// Each draft names its day, as neither a pain score nor a set holds for the next.
+const storedDrafts = z.object({
+  owner: z.string().optional(),
+  survey: z
+    .object({
+      date: z.string(),
+      /** The visit that the answers were prefilled from. */
+      againFromId: z.string().optional(),
+      answers: z
+        .object({
+          bodyArea: surveyInput.shape.bodyArea,
+          onsetDate: z.string(),
+          pain: z.number(),
+          description: z.string(),
+        })
+        .partial(),
+    })
+    .optional(),
+  workout: z
+    .object({
+      date: z.string(),
+      planId: z.string(),
+      index: z.number(),
+      setsDone: z.array(z.number()).readonly(),
+    })
+    .optional(),
+});
+export type Drafts = z.output<typeof storedDrafts>;
+
+const storage = createAsyncStorage('drafts');
+const KEY = 'drafts';
+
+/** Unfinished work, kept in case the system closes the app in the background. */
+export const drafts = new Observable<Drafts>({});
+
+/** Not stored: a booking under way may already have handed the files to the outbox. */
+export const draftPhotos = new Observable<readonly string[]>([]);
+
+export function changeDrafts(change: Omit<Drafts, 'owner'>): void {
+  if (drafts.get().owner === undefined) return;
+  drafts.set({...drafts.get(), ...change});
+  // On a full disk the draft still lasts while the app is open.
+  storage.setItem(KEY, JSON.stringify(drafts.get())).catch(() => undefined);
+}
+
+async function read(): Promise<Drafts | undefined> {
+  try {
+    return storedDrafts.parse(JSON.parse((await storage.getItem(KEY)) ?? '{}'));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Restores this user's drafts, and erases anyone else's. */
+export async function giveDraftsTo(userId: string | null): Promise<void> {
+  const owner = userId ?? undefined;
+  drafts.set({owner});
+  draftPhotos.set([]);
+  const stored = owner === undefined ? undefined : await read();
+  if (drafts.get().owner !== owner) return;
+  if (stored && stored.owner === owner) drafts.set(stored);
+  else await storage.removeItem(KEY).catch(() => undefined);
+}
