@@ -1,14 +1,6 @@
 import {z} from 'zod';
 import {APP_ROLES, ROLES, type Endpoint, type Role} from './endpoint';
-import {
-  clearable,
-  clientId,
-  idOut,
-  instantOut,
-  line,
-  timeZone,
-  wholeNumber,
-} from './fields';
+import {clearable, clientId, idOut, instantOut, line, timeZone} from './fields';
 import {limits} from './limits';
 import {suitableTimes} from './suitableTimes';
 
@@ -32,7 +24,7 @@ const password = z
     `Use at most ${limits.maxPasswordChars} characters`,
   );
 
-export const newPassword = password.min(
+const newPassword = password.min(
   limits.minPasswordChars,
   `Use at least ${limits.minPasswordChars} characters`,
 );
@@ -40,8 +32,9 @@ export const newPassword = password.min(
 export const displayName = line(limits.nameChars).min(1, 'Enter your name');
 
 export const birthYear = z
-  .number('Enter the year that you were born, such as 1975')
-  .pipe(wholeNumber(1900, 2099));
+  .int('Enter the year that you were born, such as 1975')
+  .min(1900)
+  .max(2099);
 
 export const user = z.object({
   id: idOut,

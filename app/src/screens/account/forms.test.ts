@@ -36,6 +36,9 @@ it.each(['', '75', 'soon', '2098'])('refuses the birth year %j', birthYear => {
     city: '',
   });
   expect(badFields(result)).toEqual(['birthYear']);
+  expect(result.error?.issues[0]?.message).toMatch(
+    /such as 1975|still to come/,
+  );
 });
 
 it('asks for an address and a city only for visits in person', () => {
