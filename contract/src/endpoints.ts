@@ -2,7 +2,7 @@ import {accountEndpoints} from './accounts';
 import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
 import {chatEndpoints} from './chat';
-import {diaryEndpoints} from './diary';
+import {diaryEndpoints} from './diaryEndpoints';
 import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
 import {notificationEndpoints} from './notifications';
