@@ -59,13 +59,12 @@ export type UnreadChats = z.output<typeof unreadChats>;
 
 export const messageText = text(chatLimits.messageChars);
 
-export const messageInput = z
+const messageInput = z
   .object({clientId, text: messageText.optional(), mediaId: id.optional()})
   .refine(input => Boolean(input.text || input.mediaId), {
     path: ['text'],
     error: 'Write a message or add a photo',
   });
-export type MessageInput = z.output<typeof messageInput>;
 
 export const readReceipt = z.object({
   threadId: idOut,

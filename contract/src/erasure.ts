@@ -1,4 +1,3 @@
-import type {z} from 'zod';
 import {passwordChange} from './accounts';
 import {APP_ROLES, type Endpoint} from './endpoint';
 
@@ -6,7 +5,6 @@ import {APP_ROLES, type Endpoint} from './endpoint';
 export const DELETED_NAME = 'Deleted account';
 
 export const deletionInput = passwordChange.pick({currentPassword: true});
-export type DeletionInput = z.output<typeof deletionInput>;
 
 export const erasureEndpoints = {
   deleteAccount: {

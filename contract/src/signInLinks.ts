@@ -20,7 +20,7 @@ export function tokenInLink(url: string): string | undefined {
 
 const token = z.string('Give the token in the link').max(200);
 
-export const linkRequest = z.object({email});
+const linkRequest = z.object({email});
 
 /** What someone with no account gives, besides the link. */
 export const newcomer = registration.pick({role: true, displayName: true});

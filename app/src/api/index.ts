@@ -29,15 +29,11 @@ export type {
   OutboxItem,
   Outcome,
   PhotoItem,
-  WriteItem,
   WriteName,
   WriteNote,
   WriteRequest,
 } from './outbox/types';
-export {
-  useSearchSpecialistsInfiniteQuery,
-  type SearchFilter,
-} from './search/queries';
+export {useSearchSpecialistsInfiniteQuery} from './search/queries';
 export {useListMyServicesQuery} from './services/queries';
 export {
   useGetSlotsQuery,

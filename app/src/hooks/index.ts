@@ -15,7 +15,7 @@ export {useRefusal} from './useRefusal';
 export {useServerNow} from './useServerNow';
 export {useUploadProgress} from './useUploadProgress';
 export {useWithdraw} from './useWithdraw';
-export {useWrite, type Write} from './useWrite';
+export {useWrite} from './useWrite';
 export {
   dismissWrite,
   payForAppointment,

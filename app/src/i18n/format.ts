@@ -1,3 +1,4 @@
+import {DAY_MS} from '@physio/contract';
 import {
   deviceLocale,
   deviceTimeZone,
@@ -15,7 +16,6 @@ export type When = string | number | Date;
 const PLAIN_DAY = /^\d{4}-\d{2}-\d{2}$/;
 const KILOMETRES_PER_MILE = 1.609344;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
-const DAY_MS = 86_400_000;
 
 /** Building a formatter costs far more than using one, most of all on Hermes. */
 function cached<Options, Formatter>(

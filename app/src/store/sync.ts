@@ -36,7 +36,7 @@ function catchUp(): void {
   refetch(TAG_TYPES);
 }
 
-export function reconnect(): void {
+function reconnect(): void {
   liveLink.hurry();
   catchUp();
 }

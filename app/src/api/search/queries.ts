@@ -2,9 +2,9 @@ import type {Page, SearchQuery, SearchResult} from '@physio/contract';
 import {baseApi, cursorPaging} from '../baseApi';
 import {call} from '../call';
 
-export type SearchFilter = Omit<SearchQuery, 'cursor'>;
+type SearchFilter = Omit<SearchQuery, 'cursor'>;
 
-export const searchApi = baseApi.injectEndpoints({
+const searchApi = baseApi.injectEndpoints({
   endpoints: build => ({
     searchSpecialists: build.infiniteQuery<
       Page<SearchResult>,

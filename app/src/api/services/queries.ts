@@ -2,7 +2,7 @@ import type {Service} from '@physio/contract';
 import {baseApi} from '../baseApi';
 import {call, everyPage} from '../call';
 
-export const servicesApi = baseApi.injectEndpoints({
+const servicesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listMyServices: build.query<Service[], void>({
       queryFn: () => everyPage(query => call('listMyServices', {query})),

@@ -8,7 +8,7 @@ import type {
 import {baseApi, cursorPaging} from '../baseApi';
 import {call} from '../call';
 
-export const specialistsApi = baseApi.injectEndpoints({
+const specialistsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSpecialist: build.query<SpecialistDetail, string>({
       queryFn: id => call('getSpecialist', {params: {id}}),

@@ -25,7 +25,7 @@ export function offsetAt(
 }
 
 /** Whether the device's clock shows this time twice, as when summer time ends. */
-export function isRepeatedTime(instant: string): boolean {
+function isRepeatedTime(instant: string): boolean {
   const at = Date.parse(instant);
   const before = deviceOffsetMin(at - CLOCK_CHANGE_REACH_MS);
   const after = deviceOffsetMin(at + CLOCK_CHANGE_REACH_MS);
