@@ -38,6 +38,15 @@ it('keeps the five latest searches', () => {
   ]);
 });
 
+it('keeps only the first pages of a list that was scrolled far', () => {
+  const pages = [1, 2, 3, 4, 5, 6, 7];
+  const inbox = entry('listNotifications', 0, {pages, pageParams: pages});
+  expect(keptQueries({inbox}).inbox.data).toEqual({
+    pages: [1, 2, 3, 4, 5],
+    pageParams: [1, 2, 3, 4, 5],
+  });
+});
+
 it('drops free times, photos and very old results', () => {
   expect(
     keptKeys({

@@ -1,5 +1,5 @@
 import {DAY_MS} from '@physio/contract';
-import {QueryStatus} from '@reduxjs/toolkit/query';
+import {QueryStatus, type InfiniteData} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
 import {shortened, type Conversation} from '@/api/chat/conversation';
 import {isGone} from '@/api/http/replies';
@@ -40,6 +40,20 @@ const KEPT_MS = 60 * DAY_MS;
 // Android reads at most 2 MB from one storage row.
 export const KEPT_CHARS = 1_000_000;
 
+// Every page that is kept is fetched again when its list is next shown.
+const KEPT_PAGES = 5;
+
+function keptPart(name: string, data: object): object {
+  if (name === 'getConversation') return shortened(data as Conversation);
+  const {pages, pageParams} = data as InfiniteData<unknown, string>;
+  return 'pages' in data && pages.length > KEPT_PAGES
+    ? {
+        pages: pages.slice(0, KEPT_PAGES),
+        pageParams: pageParams.slice(0, KEPT_PAGES),
+      }
+    : data;
+}
+
 const sizes = new WeakMap<object, number>();
 
 function sizeOf(data: object): number {
@@ -64,10 +78,7 @@ export function keptQueries(queries: Queries): Queries {
   for (const [name, count] of Object.entries(KEPT_RESULTS)) {
     const results = newestFirst.filter(it => it.entry.endpointName === name);
     for (const {key, entry} of results.slice(0, count)) {
-      const data =
-        name === 'getConversation'
-          ? shortened(entry.data as Conversation)
-          : (entry.data as object);
+      const data = keptPart(name, entry.data as object);
       const size = sizeOf(data);
       if (size > room) continue;
       room -= size;
