@@ -57,13 +57,11 @@ async function contactNames(
   const rows = await (
     role === 'patient'
       ? visits.distinct()
-      : visits
-          .where('visit.status', '=', 'completed')
-          .union(
-            sql<{
-              displayName: string;
-            }>`${visits.orderBy('visit.createdAt').limit(1)}`,
-          )
+      : visits.where('visit.status', '=', 'completed').union(
+          sql<{
+            displayName: string;
+          }>`${visits.orderBy('visit.createdAt').limit(1)}`,
+        )
   ).execute();
   return rows.map(row => row.displayName);
 }
