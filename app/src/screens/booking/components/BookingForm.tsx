@@ -99,6 +99,11 @@ export function BookingForm({
           />
         )}
       </VisitSummary>
+      {asksPainFirst && (
+        <Section title={t('again.painTitle')}>
+          <PainField control={form.control} />
+        </Section>
+      )}
       {rebooking && (
         <SuggestedTimes
           rebooking={rebooking}
@@ -106,11 +111,6 @@ export function BookingForm({
           onChoose={choose}
           onSeeAll={onSeeAll}
         />
-      )}
-      {asksPainFirst && (
-        <Section title={t('again.painTitle')}>
-          <PainField control={form.control} />
-        </Section>
       )}
       <Section
         title={t('survey.title')}
