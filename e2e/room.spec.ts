@@ -1,19 +1,9 @@
 import type {Page} from '@playwright/test';
 import {expectToast, press} from './steps/controls';
-import {launchOptions} from './support/chromium';
+import {withFakeCamera} from './support/chromium';
 import {expect, test} from './support/fixtures';
 
-test.use({
-  launchOptions: {
-    ...launchOptions,
-    args: [
-      ...launchOptions.args,
-      '--use-fake-device-for-media-stream=fps=10',
-      '--allow-loopback-in-peer-connection',
-      '--deny-permission-prompts',
-    ],
-  },
-});
+test.use({launchOptions: withFakeCamera(10)});
 
 const START = '2027-01-11T10:00:00.000Z';
 const DEVICES = {permissions: ['camera', 'microphone']};

@@ -25,5 +25,9 @@ if (missing.length > 0) {
       ...args,
     ]);
   apt('update');
-  apt('install', '--yes', '--no-install-recommends', ...missing);
+  // As a pattern, it is passed over where the system has no such package.
+  const shell = missing.includes('chromium')
+    ? ['?exact-name(chromium-headless-shell)']
+    : [];
+  apt('install', '--yes', '--no-install-recommends', ...missing, ...shell);
 }

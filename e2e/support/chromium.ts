@@ -1,22 +1,39 @@
 import {spawnSync} from 'node:child_process';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const onPath = (...names: string[]) =>
+  names
+    .map(name => spawnSync('which', [name], {encoding: 'utf8'}).stdout?.trim())
+    .find(Boolean);
 
 /** CHROMIUM, or the first on the PATH. Undefined leaves it to Playwright's own. */
 export function findChromium() {
   return (
     process.env.CHROMIUM ??
-    NAMES.map(name =>
-      spawnSync('which', [name], {encoding: 'utf8'}).stdout?.trim(),
-    ).find(Boolean)
+    onPath('chromium', 'chromium-browser', 'google-chrome')
   );
 }
 
+const args = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+];
+
+/** The shell is Chromium without its own window, and takes a fifth less time. */
 export const launchOptions = {
+  executablePath:
+    process.env.CHROMIUM ?? onPath('chromium-headless-shell') ?? findChromium(),
+  args,
+};
+
+/** Only the whole browser grants and denies a camera. */
+export const withFakeCamera = (framesPerSecond: number) => ({
   executablePath: findChromium(),
   args: [
-    '--disable-background-networking',
-    '--disable-component-update',
-    '--disable-quic',
+    ...args,
+    `--use-fake-device-for-media-stream=fps=${framesPerSecond}`,
+    '--allow-loopback-in-peer-connection',
+    '--deny-permission-prompts',
   ],
-};
+});

@@ -4,20 +4,11 @@ import {Client} from '../../server/test/support/client';
 import {button, field, press, sheet, tab} from '../steps/controls';
 import {agenda} from '../steps/diary';
 import {day} from '../steps/finding';
-import {launchOptions} from '../support/chromium';
+import {withFakeCamera} from '../support/chromium';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect, settle} from './inspect';
 
-test.use({
-  launchOptions: {
-    ...launchOptions,
-    args: [
-      ...launchOptions.args,
-      '--use-fake-device-for-media-stream=fps=1',
-      '--deny-permission-prompts',
-    ],
-  },
-});
+test.use({launchOptions: withFakeCamera(1)});
 
 const look = async (page: Page, name: string) => {
   await expect(page.getByRole('progressbar', {name: /^Loading/})).toHaveCount(

@@ -3,7 +3,8 @@ import path from 'node:path';
 import {brotliCompressSync} from 'node:zlib';
 import {expect, onTestFinished} from 'vitest';
 import {databaseEnv, test} from '../support/useWorld';
-import {temporaryDir, World} from '../support/world';
+import {temporaryDir} from '../support/folders';
+import {World} from '../support/world';
 
 test('hashed files come compressed and are kept, pages are checked, and replies are never stored', async () => {
   const built = await temporaryDir();

@@ -7,7 +7,8 @@ import {restore} from '../../src/operations/restore';
 import {readConfig} from '../../src/platform/config';
 import {Person} from '../support/people';
 import {databaseEnv} from '../support/useWorld';
-import {temporaryDir, World} from '../support/world';
+import {newDataDir} from '../support/folders';
+import {World} from '../support/world';
 
 const FOLDER = path.join(import.meta.dirname, '../releases');
 const RELEASES = fs
@@ -24,7 +25,8 @@ test.for(RELEASES)('the data that %s wrote opens whole', async release => {
     "another PGlite cannot read that release's DATA_DIR",
   ).toBe(record.pglite);
 
-  const env = {...(await databaseEnv()), DATA_DIR: await temporaryDir()};
+  const database = await databaseEnv();
+  const env = {...database, DATA_DIR: await newDataDir(database)};
   await restore(readConfig('demo', env, 'dist'), backup);
   const world = await World.start({env});
   onTestFinished(() => world.stop());

@@ -5,7 +5,8 @@ import {expect, onTestFinished} from 'vitest';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../src/demo/seed';
 import {Client} from '../support/client';
 import {at, databaseEnv, test} from '../support/useWorld';
-import {temporaryDir, World} from '../support/world';
+import {newDataDir} from '../support/folders';
+import {World} from '../support/world';
 
 async function bookablePair({people}) {
   const maya = await people.specialist({subscribed: false});
@@ -14,7 +15,8 @@ async function bookablePair({people}) {
 }
 
 test('production takes no test cards or local receipts, and keeps its data from the demo', async () => {
-  const env = {...(await databaseEnv()), DATA_DIR: await temporaryDir()};
+  const database = await databaseEnv();
+  const env = {...database, DATA_DIR: await newDataDir(database)};
   let world = await World.start({env, mode: 'production'});
   onTestFinished(() => world.stop());
   const [maya, ana] = await bookablePair(world);

@@ -9,7 +9,8 @@ import {uploadPicture} from '../support/files';
 import {expectSoundBooks, SEED} from '../support/invariants';
 import {Traffic} from '../support/traffic';
 import {at, databaseEnv} from '../support/useWorld';
-import {temporaryDir, World} from '../support/world';
+import {temporaryDir} from '../support/folders';
+import {World} from '../support/world';
 
 async function scratch() {
   const dir = await temporaryDir();

@@ -2,13 +2,13 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import fs from 'node:fs/promises';
 import {text} from 'node:stream/consumers';
-import {expect, onTestFinished, test} from 'vitest';
-import {CLI_ARGUMENTS, runCli} from '../support/cli';
+import {expect, inject, onTestFinished, test} from 'vitest';
+import {runCli} from '../support/cli';
 import {PASSWORD, Patient} from '../support/people';
 import {freePort} from '../support/postgres';
 import {listenAs} from '../support/sockets';
 import {databaseEnv} from '../support/useWorld';
-import {temporaryDir} from '../support/world';
+import {temporaryDir} from '../support/folders';
 
 test('serve sets security headers, logs nothing private, and stops cleanly with a socket open', async () => {
   const env = {
@@ -17,7 +17,7 @@ test('serve sets security headers, logs nothing private, and stops cleanly with 
     PORT: '0',
     LOG_LEVEL: 'info',
   };
-  const server = spawn(process.execPath, [...CLI_ARGUMENTS, 'serve'], {
+  const server = spawn(process.execPath, [inject('cli'), 'serve'], {
     env: {...process.env, ...env},
   });
   onTestFinished(async () => {

@@ -2,11 +2,11 @@ import {fork, type ChildProcess} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import fs from 'node:fs/promises';
-import path from 'node:path';
-import {onTestFinished} from 'vitest';
+import {inject, onTestFinished} from 'vitest';
+import {newDataDir} from './folders';
 import {People, Person} from './people';
 import {freePort} from './postgres';
-import {START, temporaryDir} from './world';
+import {START} from './world';
 
 export class ServerProcess {
   url: string;
@@ -16,8 +16,8 @@ export class ServerProcess {
   constructor(private readonly env: object) {}
 
   async start(now: number) {
-    this.child = fork(path.join(import.meta.dirname, 'childServer.ts'), {
-      execArgv: ['--import', 'tsx'],
+    this.child = fork(inject('childServer'), {
+      execArgv: [],
       env: {...process.env, ...this.env, CLOCK: new Date(now).toISOString()},
     });
     this.exited = once(this.child, 'exit');
@@ -67,7 +67,7 @@ export class Cluster {
     const env = {
       RATE_LIMIT: 'off',
       LOG_LEVEL: 'error',
-      DATA_DIR: await temporaryDir(),
+      DATA_DIR: await newDataDir(settings),
       ...settings,
     };
     const servers = [];

@@ -5,7 +5,7 @@ import net from 'node:net';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import pg from 'pg';
-import {temporaryDir} from './world';
+import {temporaryDir} from './folders';
 
 export async function freePort(): Promise<number> {
   const probe = net.createServer().listen(0, '127.0.0.1');

@@ -1,6 +1,4 @@
 import fs from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import {sql} from 'kysely';
 import {createUser} from '../../src/accounts/users';
 import {buildApp, type App} from '../../src/app';
@@ -8,6 +6,7 @@ import {jobsFor} from '../../src/jobs';
 import {readConfig} from '../../src/platform/config';
 import {drain} from '../../src/platform/dueWork';
 import {storeBuiltInExercises} from '../../src/workouts/exercises';
+import {newDataDir} from './folders';
 import {PASSWORD, People, Person} from './people';
 
 /** A Wednesday. London is on UTC until 28 March. */
@@ -32,10 +31,6 @@ export class TestClock {
   advance(ms: number) {
     this.set(this.now().getTime() + ms);
   }
-}
-
-export function temporaryDir() {
-  return fs.mkdtemp(path.join(os.tmpdir(), 'physio-'));
 }
 
 export async function addAdmin(ctx, url: string) {
@@ -70,7 +65,7 @@ export class World {
       LOG_LEVEL: 'error',
       ...env,
     } as NodeJS.ProcessEnv;
-    settings.DATA_DIR ??= await temporaryDir();
+    settings.DATA_DIR ??= await newDataDir(settings);
     const config = readConfig(mode as 'demo', settings, 'dist');
     const app = await buildApp(config, clock);
     const url = await app.http.listen({host: '127.0.0.1', port: 0});
