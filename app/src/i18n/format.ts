@@ -184,3 +184,8 @@ export function formatPrice(minor: number, currency: string): string {
     maximumFractionDigits: shown,
   }).format(amount);
 }
+
+/** "Knee • Pain 6", without the parts that do not apply. */
+export function joinParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(i18n.t('format.separator'));
+}

@@ -1,17 +1,13 @@
 import type {PlanItem} from '@physio/contract';
 import {WEEKDAYS} from '@/components';
 import {i18n} from '@/i18n';
-import {formatDuration, formatWeekday} from '@/i18n/format';
+import {formatDuration, formatWeekday, joinParts} from '@/i18n/format';
 import type {WorkoutDay} from './workoutDays';
 
 export type Dose = Pick<PlanItem, 'sets' | 'restSec'> &
   Partial<Pick<PlanItem, 'reps' | 'holdSec'>>;
 
 const SECONDS_A_REP = 4;
-
-export function joinParts(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(i18n.t('workouts:separator'));
-}
 
 export function formatPercent(percent: number): string {
   return i18n.t('workouts:percent', {percent});

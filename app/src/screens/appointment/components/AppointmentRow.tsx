@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, Text, Touchable} from '@/components';
-import {formatDateTimeRange, formatTimeRange} from '@/i18n/format';
+import {formatDateTimeRange, formatTimeRange, joinParts} from '@/i18n/format';
 import {otherPartyName} from '../standing';
 import {StatusBadge} from './StatusBadge';
 
@@ -53,7 +53,7 @@ export function AppointmentRow({
         <View className="min-w-32 flex-1">
           <Text variant="strong">{otherPartyName(appointment, viewer)}</Text>
           {!hideTime && <Text variant="detail">{formatWhen(start, end)}</Text>}
-          <Text variant="detail">{facts.join(' • ')}</Text>
+          <Text variant="detail">{joinParts(...facts)}</Text>
         </View>
         <View className="items-end gap-1">
           <StatusBadge appointment={appointment} viewer={viewer} />

@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
 import {useFindThreadQuery} from '@/api';
 import {ListRow} from '@/components';
-import {formatDuration} from '@/i18n/format';
+import {formatDuration, joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
 import {otherPartyName} from '../standing';
 
@@ -24,7 +24,7 @@ export function OtherPartyRow({appointment, viewer}: Props): ReactElement {
     <ListRow
       icon={UserRound}
       label={otherPartyName(appointment, viewer)}
-      detail={`${serviceName} • ${formatDuration(durationMin)}`}
+      detail={joinParts(serviceName, formatDuration(durationMin))}
       onPress={thread && (() => navigation.navigate('Patient', {patientId}))}
     />
   );

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner, Card, Disclosure, Section, ShortList, Text} from '@/components';
 import {useMe} from '@/hooks';
+import {joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
 import {DayBadges} from '@/screens/workouts/components/DayBadges';
-import {joinParts} from '@/screens/workouts/describe';
 import {workoutOn} from '@/screens/workouts/workoutDays';
 import type {ShownDay} from './shownDay';
 

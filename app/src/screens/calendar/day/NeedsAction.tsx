@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useListWaitingVisitsInfiniteQuery} from '@/api';
 import {Card, ShowAllButton, Steady, Text} from '@/components';
 import {usePagedRows, useRefetchAtChange} from '@/hooks';
+import {joinParts} from '@/i18n/format';
 import {NeedsActionRow} from './NeedsActionRow';
 
 /** More would push the day itself off the screen. */
@@ -44,7 +45,7 @@ export function NeedsAction(): ReactElement | null {
           <Text role="heading" aria-level={2} variant="strong">
             {t('attention.title')}
           </Text>
-          <Text variant="label">{counts.filter(Boolean).join(' • ')}</Text>
+          <Text variant="label">{joinParts(...counts)}</Text>
         </View>
         <ShowAllButton
           className="-mr-2"

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '@/components';
 import {useImage} from '@/hooks';
-import {formatTime} from '@/i18n/format';
+import {formatTime, joinParts} from '@/i18n/format';
 import {formatDay} from '../formatDay';
 import {Bubble} from './Bubble';
 import {ChatPhoto} from './ChatPhoto';
@@ -37,7 +37,7 @@ export const SentMessage = memo(function SentMessage({
   const receipt =
     from === null
       ? {
-          note: `${time} • ${t(isRead ? 'message.read' : 'message.sent')}`,
+          note: joinParts(time, t(isRead ? 'message.read' : 'message.sent')),
           noteIcon: isRead ? CheckCheck : Check,
         }
       : {note: time};

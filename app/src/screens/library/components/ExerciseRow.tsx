@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Icon, Text, type Glyph} from '@/components';
+import {joinParts} from '@/i18n/format';
 import {ExerciseThumbnail} from '@/screens/workouts/components/ExerciseThumbnail';
-import {joinParts} from '@/screens/workouts/describe';
 
 interface Props {
   exercise: Exercise;

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListSessionLogsInfiniteQuery} from '@/api/workouts/queries';
 import {Badge, Card, Text} from '@/components';
-import {formatDate} from '@/i18n/format';
-import {joinParts} from '@/screens/workouts/describe';
+import {formatDate, joinParts} from '@/i18n/format';
 import {PagedSection} from './PagedSection';
 
 export function SessionLogs({patientId}: {patientId: string}): ReactElement {

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListPatientSurveysInfiniteQuery} from '@/api/workouts/queries';
 import {Card, Icon, Text} from '@/components';
-import {formatDateWithYear} from '@/i18n/format';
+import {formatDateWithYear, joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
-import {joinParts} from '@/screens/workouts/describe';
 import {PagedSection} from './PagedSection';
 
 export function Surveys({patientId}: {patientId: string}): ReactElement {
