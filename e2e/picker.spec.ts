@@ -142,7 +142,7 @@ test('a patient in New York sees both clocks in the picker, the confirmation and
     '05:0010:00',
     '06:0011:00',
   ]);
-  await time(page, '06:00, 11:00 at the practice').click();
+  await time(page, '06:00 11:00 at the practice').click();
   await button(page, 'Continue').click();
   await fillSurvey(page);
   await button(page, 'Book visit').click();

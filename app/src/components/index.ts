@@ -7,7 +7,6 @@ export {Card} from './Card';
 export {Chip} from './choices/Chip';
 export {ChipGroup, MultiChipGroup} from './choices/ChipGroup';
 export {ChoiceRow} from './choices/ChoiceRow';
-export {ChoiceTile} from './choices/ChoiceTile';
 export type {Option} from './choices/option';
 export {Segmented} from './choices/Segmented';
 export {classes} from './classes';

@@ -14,6 +14,7 @@ import {
 } from './format';
 
 const device = jest.mocked(localize);
+const nextDrawing = () => new Promise(setImmediate);
 
 beforeEach(() => {
   device.getTimeZone.mockReturnValue('Europe/London');
@@ -28,9 +29,10 @@ test('shows an instant in the device zone, or in a given one', () => {
   expect(formatDateTime(start, 'Australia/Sydney')).toMatch(/14 Jan, 01:30$/);
 });
 
-test('follows the device into another zone, where a plain day stays put', () => {
+test('follows the device into another zone, where a plain day stays put', async () => {
   expect(formatTime('2027-01-13T00:00:00Z')).toBe('00:00');
   device.getTimeZone.mockReturnValue('America/Los_Angeles');
+  await nextDrawing();
   expect(formatTime('2027-01-13T00:00:00Z')).toBe('16:00');
   expect(formatDate('2027-01-13')).toMatch(/13 Jan$/);
   expect(formatWeekday(0)).toBe('Sunday');
@@ -41,11 +43,12 @@ test('tells the two runs of a repeated hour apart', () => {
   expect(formatTimeWithZone('2027-10-31T01:30:00Z')).toBe('01:30 GMT');
 });
 
-test("follows the device's choice of clock and units", () => {
+test("follows the device's choice of clock and units", async () => {
   expect(formatClock('09:05')).toBe('09:05');
   expect(formatDistance(2.44)).toBe('2.4 km');
   device.uses24HourClock.mockReturnValue(false);
   device.usesMetricSystem.mockReturnValue(false);
+  await nextDrawing();
   expect(formatClock('14:30')).toMatch(/^2:30\spm$/);
   expect(formatDistance(40)).toBe('25 mi');
 });

@@ -17,13 +17,28 @@ const PLAIN_DAY = /^\d{4}-\d{2}-\d{2}$/;
 const KILOMETRES_PER_MILE = 1.609344;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 
+let settings: {locale: string; zone: string; is24Hour: boolean} | undefined;
+
+/** Asked once for all that is drawn together, as each is a call into the system. */
+function device(): NonNullable<typeof settings> {
+  if (!settings) {
+    settings = {
+      locale: deviceLocale(),
+      zone: deviceTimeZone(),
+      is24Hour: deviceUses24HourClock(),
+    };
+    void Promise.resolve().then(() => (settings = undefined));
+  }
+  return settings;
+}
+
 /** Building a formatter costs far more than using one, most of all on Hermes. */
 function cached<Options, Formatter>(
   create: (locale: string, options: Options) => Formatter,
 ): (options: Options) => Formatter {
   const formatters = new Map<string, Formatter>();
   return options => {
-    const locale = deviceLocale();
+    const {locale} = device();
     const key = locale + JSON.stringify(options);
     const formatter = formatters.get(key) ?? create(locale, options);
     formatters.set(key, formatter);
@@ -43,7 +58,7 @@ const numberFormatter = cached(
 function format(
   when: When,
   options: Intl.DateTimeFormatOptions,
-  zone = deviceTimeZone(),
+  zone = device().zone,
 ): string {
   const timeZone =
     typeof when === 'string' && PLAIN_DAY.test(when) ? 'UTC' : zone;
@@ -51,7 +66,7 @@ function format(
 }
 
 function clockOptions(): Intl.DateTimeFormatOptions {
-  return deviceUses24HourClock()
+  return device().is24Hour
     ? {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'}
     : {hour: 'numeric', minute: '2-digit', hourCycle: 'h12'};
 }

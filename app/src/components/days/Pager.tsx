@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
@@ -17,14 +18,29 @@ interface Props {
   next: Arrow;
 }
 
+/** The title changes with every day chosen, and the arrows seldom. */
+const ArrowButton = memo(IconButton);
+
 export function Pager({title, previous, next}: Props): ReactElement {
+  const back = useLatestCallback(previous.onPress);
+  const forward = useLatestCallback(next.onPress);
   return (
     <View className="flex-row items-center gap-1">
-      <IconButton variant="well" icon={ChevronLeft} {...previous} />
+      <ArrowButton
+        variant="well"
+        icon={ChevronLeft}
+        {...previous}
+        onPress={back}
+      />
       <Text aria-live="polite" variant="strong" className="flex-1 text-center">
         {title}
       </Text>
-      <IconButton variant="well" icon={ChevronRight} {...next} />
+      <ArrowButton
+        variant="well"
+        icon={ChevronRight}
+        {...next}
+        onPress={forward}
+      />
     </View>
   );
 }

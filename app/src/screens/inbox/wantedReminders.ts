@@ -8,7 +8,7 @@ import {
   type Timetable,
 } from '@physio/contract';
 import dayjs from 'dayjs';
-import {addDays, dayOf} from '@/components';
+import {addDays, dayOf} from '@/components/days/days';
 import {i18n} from '@/i18n';
 import {formatDateTime} from '@/i18n/format';
 import type {Reminder} from '@/lib/push/types';

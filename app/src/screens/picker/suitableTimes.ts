@@ -26,6 +26,11 @@ export function isAnyTime(times: SuitableTimes): boolean {
   return weekdays.length === 0 && dayParts.length === 0;
 }
 
+/** The same for two choices that mean the same. */
+export function keyOfTimes(times: SuitableTimes): string {
+  return JSON.stringify(tidyTimes(times));
+}
+
 /** "Mon, Wed • Evening" */
 export function describeTimes(times: SuitableTimes): string {
   const {weekdays, dayParts} = tidyTimes(times);

@@ -1,26 +1,27 @@
-import {DAY_PARTS, type DayPart, type SuitableTimes} from '@physio/contract';
-import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {Option} from '@/components';
-import {ANY_TIME, describeTimes, isAnyTime} from './suitableTimes';
+import type {DayPart, SuitableTimes} from '@physio/contract';
+import {useCallback, useMemo, useState} from 'react';
+import {ANY_TIME, isAnyTime, keyOfTimes} from './suitableTimes';
 import {useSuitableTimes} from './useSuitableTimes';
 
-type View = 'mine' | 'any' | DayPart;
+export type TimeView = 'mine' | 'any' | DayPart;
 
-interface TimeView {
-  view: View;
-  options: Option<View>[];
+interface ViewedTimes {
+  view: TimeView;
+  hasOwn: boolean;
   times: SuitableTimes;
-  setView: (view: View) => void;
+  setView: (view: TimeView) => void;
 }
 
 /** Which times the picker shows: the patient's own, all, or one part of the day. */
-export function useTimeView(): TimeView {
-  const {t} = useTranslation('search');
+export function useTimeView(): ViewedTimes {
   const saved = useSuitableTimes();
   // A view that was chosen by hand lasts until the saved times change.
-  const basis = describeTimes(saved);
-  const [chosen, setChosen] = useState<{view: View; basis: string}>();
+  const basis = keyOfTimes(saved);
+  const [chosen, setChosen] = useState<{view: TimeView; basis: string}>();
+  const setView = useCallback(
+    (view: TimeView) => setChosen({view, basis}),
+    [basis],
+  );
   const hasOwn = !isAnyTime(saved);
   const usual = hasOwn ? 'mine' : 'any';
   const view = chosen?.basis === basis ? chosen.view : usual;
@@ -29,10 +30,5 @@ export function useTimeView(): TimeView {
     if (view === 'mine') return saved;
     return view === 'any' ? ANY_TIME : {weekdays: [], dayParts: [view]};
   }, [view, saved]);
-
-  const any: Option<View> = {value: 'any', label: t('suitable.anyTime')};
-  const options: Option<View>[] = hasOwn
-    ? [{value: 'mine', label: t('picker.myTimes')}, any]
-    : [any, ...DAY_PARTS.map(value => ({value, label: t(`dayPart.${value}`)}))];
-  return {view, options, times, setView: it => setChosen({view: it, basis})};
+  return {view, hasOwn, times, setView};
 }

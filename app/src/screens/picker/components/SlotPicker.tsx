@@ -1,10 +1,10 @@
 import {memo, useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, DayStrip, Segmented, dayOf} from '@/components';
+import {Card, DayStrip, dayOf} from '@/components';
 import {useMe} from '@/hooks';
 import {QueryState} from '../../sync/components/QueryState';
 import {keepSuitable} from '../slotDays';
-import {describeTimes} from '../suitableTimes';
+import {keyOfTimes} from '../suitableTimes';
 import {useShownDay} from '../useShownDay';
 import {useSlotDays, type SlotSource} from '../useSlotDays';
 import {useTimeView} from '../useTimeView';
@@ -12,6 +12,7 @@ import {EmptyDay} from './EmptyDay';
 import {HiddenTimes} from './HiddenTimes';
 import {SuitableTimesSetting} from './SuitableTimesSetting';
 import {TimeGrid} from './TimeGrid';
+import {TimeViewChoice} from './TimeViewChoice';
 
 interface Props extends SlotSource {
   value: string | null;
@@ -34,12 +35,12 @@ export const SlotPicker = memo(function SlotPicker({
   const isPatient = useMe().role === 'patient';
   const loaded = useSlotDays(source);
   const {days: allDays, today, lastDay, isLoaded, query, loadRest} = loaded;
-  const {view, options, times, setView} = useTimeView();
+  const {view, hasOwn, times, setView} = useTimeView();
   const days = useMemo(() => keepSuitable(allDays, times), [allDays, times]);
   const {day, isPending, needsMore, show, showWeekOf} = useShownDay(
     loaded,
     days,
-    describeTimes(times),
+    keyOfTimes(times),
     source.moving && dayOf(source.moving.start),
   );
 
@@ -77,12 +78,7 @@ export const SlotPicker = memo(function SlotPicker({
         onChange={show}
         onWeekChange={showWeekOf}
       />
-      <Segmented
-        label={t('picker.view')}
-        options={options}
-        value={view}
-        onChange={setView}
-      />
+      <TimeViewChoice hasOwn={hasOwn} value={view} onChange={setView} />
       <QueryState query={{...query, currentData: isPending ? undefined : day}}>
         {() => (
           <>

@@ -1,7 +1,8 @@
 import {DAY_PARTS, type ClockOffset} from '@physio/contract';
-import {useCallback, useLayoutEffect, useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Text} from '@/components';
 import {formatStartTime, offsetAt, practiceTime} from '../practiceClock';
 import type {Slot} from '../slotDays';
@@ -26,34 +27,31 @@ export function TimeGrid({
 }: Props): ReactElement {
   const {t} = useTranslation('search');
   // One handler for every day, so that a change of day redraws only the tiles that differ.
-  const latest = useRef({slots, onChange});
-  useLayoutEffect(() => {
-    latest.current = {slots, onChange};
+  const choose = useLatestCallback((place: number) => {
+    const slot = slots[place];
+    if (slot) onChange(slot.start);
   });
-  const choose = useCallback((place: number) => {
-    const slot = latest.current.slots[place];
-    if (slot) latest.current.onChange(slot.start);
-  }, []);
 
   const tiles = slots.map(({start, part}, place) => ({
     start,
     part,
     place,
-    label: formatStartTime(start),
-    detail: practiceTime(start, offsetAt(offsets, start)),
+    time: formatStartTime(start),
+    practiceTime: practiceTime(start, offsetAt(offsets, start)),
   }));
   const isWide = tiles.some(
-    ({label, detail = ''}) =>
-      Math.max(label.length, detail.length) > SHORT_LABEL_CHARS,
+    tile =>
+      Math.max(tile.time.length, tile.practiceTime?.length ?? 0) >
+      SHORT_LABEL_CHARS,
   );
   const parts = DAY_PARTS.filter(part => slots.some(s => s.part === part));
 
   return (
     <View className="gap-2.5">
-      {tiles.some(tile => tile.detail !== undefined) && (
+      {tiles.some(tile => tile.practiceTime !== undefined) && (
         <Text variant="caption">{t('picker.twoClocks')}</Text>
       )}
-      <DayTimes value={tiles.map(tile => tile.label)}>
+      <DayTimes value={tiles}>
         {parts.map(part => (
           <View key={part} className="gap-1.5">
             <Text variant="label">{t(`dayPart.${part}`)}</Text>
@@ -63,17 +61,13 @@ export function TimeGrid({
               className="-m-1 flex-row flex-wrap">
               {tiles
                 .filter(tile => tile.part === part)
-                .map(({start, place, label, detail}) => (
+                .map(tile => (
                   <TimeTile
-                    key={place}
-                    place={place}
-                    clocks={
-                      detail === undefined
-                        ? undefined
-                        : {time: label, practiceTime: detail}
-                    }
+                    key={tile.place}
+                    place={tile.place}
+                    twoClocks={tile.practiceTime !== undefined}
                     wide={isWide}
-                    selected={start === value}
+                    selected={tile.start === value}
                     onPress={choose}
                   />
                 ))}
