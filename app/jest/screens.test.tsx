@@ -66,7 +66,8 @@ afterEach(() => act(signOut));
 test(`a patient's screens on ${Platform.OS}`, async () => {
   await signInAs('patient');
   await visitTabs('Workouts', 'Chat', 'Calendar', 'Search');
-  await press('button', /Physiotherapist/);
+  // Who comes first depends on the time of day.
+  await press('button', /(therap|orthoped|rheumatolog)ist|osteopath|doctor/i);
   await expectScreen('Specialist');
   await goBackTo('Search');
   await visitTabs('Home');
