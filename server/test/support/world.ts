@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import {sql} from 'kysely';
-import {createUser} from '../../src/accounts/users';
+import {hashPassword} from '../../src/accounts/passwords';
+import {createSessions} from '../../src/accounts/sessions';
 import {buildApp, type App} from '../../src/app';
 import {jobsFor} from '../../src/jobs';
 import {readConfig} from '../../src/platform/config';
@@ -33,15 +34,23 @@ export class TestClock {
   }
 }
 
+const passwordHash = hashPassword(PASSWORD);
+
+/** Nearly every test needs one, so it is stored directly, with one hash for all. */
 export async function addAdmin(ctx, url: string) {
   const admin = new Person(url);
-  const details = {
-    email: admin.email,
-    password: PASSWORD,
-    displayName: 'Admin',
-  };
-  await createUser(ctx, {...details, role: 'admin'});
-  admin.session = await admin.signIn();
+  const {id} = await ctx.db
+    .insertInto('users')
+    .values({
+      role: 'admin',
+      email: admin.email,
+      displayName: 'Admin',
+      passwordHash: await passwordHash,
+      createdAt: ctx.clock.now(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  admin.session = await (await createSessions(ctx)).start(id);
   return admin;
 }
 
