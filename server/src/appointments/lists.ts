@@ -100,10 +100,11 @@ export async function listAppointments(
   if (view === 'needs_action' && caller.role === 'specialist')
     return requestsFirst(query, caller, page, now);
   const direction = view === 'past' ? 'desc' : 'asc';
-  return toPage(
-    await pageByTime(query, page, ['startsAt', 'id'], direction).execute(),
+  return pageByTime(
+    query,
     page,
-    row => [row.startsAt, row.id],
+    ['startsAt', 'id'],
     row => presentAppointment(row, caller, now),
+    direction,
   );
 }

@@ -1,7 +1,7 @@
 import type {DossierQuery, Page, SpecialistDossier} from '@physio/contract';
 import {sql} from 'kysely';
 import type {Context} from '../platform/context';
-import {pageByTime, toPage} from '../platform/paging';
+import {pageByTime} from '../platform/paging';
 
 export async function listDossiers(
   {db}: Context,
@@ -21,10 +21,8 @@ export async function listDossiers(
       lower(unaccent(concat_ws(' ', display_name, email, npi))),
       lower(unaccent(${search}::text))) > 0`);
   }
-  return toPage(
-    await pageByTime(query, page, ['createdAt', 'id']).execute(),
-    page,
-    row => [row.createdAt, row.id],
-    row => ({...row, createdAt: row.createdAt.toISOString()}),
-  );
+  return pageByTime(query, page, ['createdAt', 'id'], row => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

@@ -4,7 +4,7 @@ import {transact} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {pageByTime, toPage} from '../platform/paging';
+import {pageByTime} from '../platform/paging';
 import {
   authoredReviews,
   presentReview,
@@ -35,12 +35,7 @@ export async function listModeratedReviews(
   let query = namedReviews(db);
   if (specialistId) query = query.where('specialistId', '=', specialistId);
   if (state) query = query.where('hidden', '=', sql.lit(state === 'hidden'));
-  return toPage(
-    await pageByTime(query, page, ['createdAt', 'id'], 'desc').execute(),
-    page,
-    row => [row.createdAt, row.id],
-    present,
-  );
+  return pageByTime(query, page, ['createdAt', 'id'], present, 'desc');
 }
 
 export async function moderateReview(

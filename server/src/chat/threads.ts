@@ -9,7 +9,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {pageByTime, toPage} from '../platform/paging';
+import {pageByTime} from '../platform/paging';
 import {presentMessage} from './views';
 
 const PATIENT = 'pairs.patientId';
@@ -86,16 +86,16 @@ export async function listThreads(
   query: ThreadQuery,
 ): Promise<Page<ChatThread>> {
   const all = threadsOf(db, caller);
-  const rows = await pageByTime(
+  const page = await pageByTime(
     query.otherUserId
       ? all.where(sidesOf(caller).other, '=', query.otherUserId)
       : all,
     query,
     ['pairs.activeAt', 'pairs.id'],
+    row => row,
     'desc',
-  ).execute();
-  const present = await presenterFor(db, rows);
-  return toPage(rows, query, row => [row.activeAt, row.id], present);
+  );
+  return {...page, items: page.items.map(await presenterFor(db, page.items))};
 }
 
 export async function readThread(

@@ -8,7 +8,7 @@ import type {
 import type {Caller, Context} from '../platform/context';
 import type {Row} from '../platform/database/schema';
 import {found, invalidInput} from '../platform/errors';
-import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {pageByTime, type PageRequest} from '../platform/paging';
 import {dayNumber} from '../scheduling/days';
 import {rememberEnd} from '../scheduling/diaryChanges';
 import {spanOf} from '../scheduling/spans';
@@ -30,13 +30,7 @@ export async function listTimeOff(
     .select(TIME_OFF)
     .where('specialistId', '=', specialistId)
     .where('endDate', '>=', today);
-  const rows = await pageByTime(query, page, ['startDate', 'id']).execute();
-  return toPage(
-    rows,
-    page,
-    row => [row.startDate, row.id],
-    row => row,
-  );
+  return pageByTime(query, page, ['startDate', 'id'], row => row);
 }
 
 export function addTimeOff(

@@ -9,7 +9,7 @@ import type {
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput} from '../platform/errors';
-import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {pageByTime, type PageRequest} from '../platform/paging';
 import {changeOffer, reshapeHours} from './editDiary';
 import {practiceDay, requireRoom} from './practiceDay';
 
@@ -61,13 +61,7 @@ export async function listExtraHours(
     .select(EXTRA_HOURS)
     .where('specialistId', '=', specialistId)
     .where('date', '>=', today);
-  const rows = await pageByTime(query, page, ['date', 'id']).execute();
-  return toPage(
-    rows,
-    page,
-    row => [row.date, row.id],
-    row => row,
-  );
+  return pageByTime(query, page, ['date', 'id'], row => row);
 }
 
 export function addExtraHours(

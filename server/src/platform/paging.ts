@@ -48,16 +48,17 @@ const timeAndId = z.tuple([
   id,
 ]);
 
-/**
- * Orders a query by a date or time column and then an id column, and takes the
- * rows for `toPage`, whose key is `[time, id]`.
- */
-export function pageByTime<Schema, Table extends keyof Schema, Output>(
-  query: SelectQueryBuilder<Schema, Table, Output>,
+/** A column that the query selects, with its table where that is needed. */
+type Column<Row> = `${`${string}.` | ''}${keyof Row & string}`;
+
+/** A page in the order of a date or time column and then an id column. */
+export async function pageByTime<Schema, Table extends keyof Schema, Row, Item>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
   request: PageRequest,
-  [timeColumn, idColumn]: [string, string],
+  [timeColumn, idColumn]: [Column<Row>, Column<Row>],
+  present: (row: Row) => Item,
   direction: 'asc' | 'desc' = 'asc',
-): SelectQueryBuilder<Schema, Table, Output> {
+): Promise<Page<Item>> {
   const [time, tie] = [sql.ref(timeColumn), sql.ref(idColumn)];
   const cursor = readCursor(request, timeAndId);
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
@@ -66,8 +67,14 @@ export function pageByTime<Schema, Table extends keyof Schema, Output>(
         sql<boolean>`(${time}, ${tie}) ${beyond} (${cursor[0]}, ${cursor[1]})`,
       )
     : query;
-  return rest
+  const rows = await rest
     .orderBy(time, direction)
     .orderBy(tie, direction)
-    .limit(pageSize(request) + 1);
+    .limit(pageSize(request) + 1)
+    .execute();
+  const keyOf = (row: Row): unknown[] =>
+    [timeColumn, idColumn].map(
+      column => row[column.replace(/^\w+\./, '') as keyof Row],
+    );
+  return toPage(rows as Row[], request, keyOf, present);
 }

@@ -11,7 +11,7 @@ import {notify} from '../notifications/notify';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
-import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {pageByTime, type PageRequest} from '../platform/paging';
 import {requireVisible} from '../specialists/profiles';
 
 export type AuthoredReview = Row<'reviews'> & {authorName: string | null};
@@ -108,11 +108,5 @@ export async function listReviews(
   const query = authoredReviews(db)
     .where('specialistId', '=', specialistId)
     .where(sql<boolean>`not hidden`);
-  const rows = await pageByTime(
-    query,
-    page,
-    ['createdAt', 'id'],
-    'desc',
-  ).execute();
-  return toPage(rows, page, row => [row.createdAt, row.id], presentReview);
+  return pageByTime(query, page, ['createdAt', 'id'], presentReview, 'desc');
 }

@@ -10,7 +10,7 @@ import {changeOffer} from '../diary/editDiary';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput, Refusal} from '../platform/errors';
-import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {pageByTime, type PageRequest} from '../platform/paging';
 
 const SERVICE = [
   'id',
@@ -50,13 +50,7 @@ export async function listServices(
     .selectFrom('services')
     .selectAll()
     .where('specialistId', '=', specialistId);
-  const rows = await pageByTime(query, page, ['createdAt', 'id']).execute();
-  return toPage(
-    rows,
-    page,
-    row => [row.createdAt, row.id],
-    row => row,
-  );
+  return pageByTime(query, page, ['createdAt', 'id'], row => row);
 }
 
 /** Judges a service as it was just written. A refusal rolls the write back. */

@@ -10,7 +10,7 @@ import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
-import {pageByTime, toPage} from '../platform/paging';
+import {pageByTime} from '../platform/paging';
 import {dateOfDay} from '../scheduling/days';
 import {zoneNamed} from '../scheduling/zones';
 import {presentExercise} from './exercises';
@@ -129,12 +129,12 @@ async function newestFirst(
   request: PlanQuery,
   now: Date,
 ): Promise<Page<PlanSchedule>> {
-  const page = pageByTime(query, request, ['createdAt', 'id'], 'desc');
-  return toPage(
-    await page.execute(),
+  return pageByTime(
+    query,
     request,
-    row => [row.createdAt, row.id],
+    ['createdAt', 'id'],
     row => present(row, now),
+    'desc',
   );
 }
 

@@ -1,7 +1,7 @@
 import type {Page, VisitSurvey} from '@physio/contract';
 import {sql} from 'kysely';
 import type {Caller, Context} from '../platform/context';
-import {pageByTime, toPage, type PageRequest} from '../platform/paging';
+import {pageByTime, type PageRequest} from '../platform/paging';
 import {requireLinked} from './patients';
 
 export async function listPatientSurveys(
@@ -16,6 +16,7 @@ export async function listPatientSurveys(
     .innerJoin('injurySurveys', 'appointmentId', 'appointments.id')
     .selectAll('injurySurveys')
     .select([
+      'id',
       'startsAt',
       sql<number>`(
         select count(*) from survey_photos where appointment_id = appointments.id
@@ -27,11 +28,11 @@ export async function listPatientSurveys(
     .where(
       sql<boolean>`(payment_method <> 'online' or payment_status in ('paid', 'refunded'))`,
     );
-  const page = pageByTime(query, request, ['startsAt', 'id'], 'desc');
-  return toPage(
-    await page.execute(),
+  return pageByTime(
+    query,
     request,
-    row => [row.startsAt, row.appointmentId],
+    ['startsAt', 'id'],
     row => ({...row, start: row.startsAt.toISOString()}),
+    'desc',
   );
 }
