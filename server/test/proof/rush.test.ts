@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import {expect, test} from 'vitest';
 import {Cluster} from '../support/cluster';
 import {sized} from '../support/invariants';
@@ -59,3 +60,21 @@ test(
     ]);
   },
 );
+
+test('a booking whose repeats race it is never refused for its own sake', async () => {
+  const {people, urls} = await Cluster.start(await databaseEnv());
+  const maya = await people.specialist({service: {priceMinor: 0}});
+  const ana = await people.patient();
+  for (const start of (await ana.slots(maya)).slice(0, 10)) {
+    const serviceId = maya.service.id;
+    const body = {clientId: randomUUID(), serviceId, start, survey: SURVEY};
+    const visits = await Promise.all(
+      [0, 1, 2, 3, 4, 5].map(async turn => {
+        // Spread out, so that some arrive just as the first one commits.
+        await setTimeout(turn * 6);
+        return ana.ok('book', {body}, urls[turn % urls.length]);
+      }),
+    );
+    expect(new Set(visits.map(visit => visit.id)).size).toBe(1);
+  }
+});
