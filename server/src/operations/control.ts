@@ -39,6 +39,12 @@ function socketPath({dataDir}: Config): string {
 
 /** Systems cut a longer socket path short. macOS has the lowest limit. */
 const MAX_SOCKET_PATH_BYTES = 103;
+const PATH_TOO_LONG =
+  'DATA_DIR is too long a path for commands to reach the running server. Stop it first, or give both a shorter path, such as a symbolic link.';
+
+function fitsSocket(file: string): boolean {
+  return Buffer.byteLength(file) <= MAX_SOCKET_PATH_BYTES;
+}
 
 /** The embedded database admits one process, so the server acts for others. */
 export async function serveOperations(
@@ -46,10 +52,8 @@ export async function serveOperations(
 ): Promise<() => Promise<void>> {
   const file = socketPath(ctx.config);
   if (ctx.config.databaseUrl) return async () => {};
-  if (Buffer.byteLength(file) > MAX_SOCKET_PATH_BYTES) {
-    ctx.log.warn(
-      'DATA_DIR is too long a path for commands to reach this server',
-    );
+  if (!fitsSocket(file)) {
+    ctx.log.warn(PATH_TOO_LONG);
     return async () => {};
   }
   await fs.rm(path.dirname(file), {recursive: true, force: true});
@@ -69,7 +73,9 @@ export async function serveOperations(
 }
 
 async function askServer(config: Config, request: Request): Promise<void> {
-  const socket = net.connect(socketPath(config)).end(JSON.stringify(request));
+  const file = socketPath(config);
+  if (!fitsSocket(file)) throw new OperatorError(PATH_TOO_LONG);
+  const socket = net.connect(file).end(JSON.stringify(request));
   const reply = (await json(socket).catch((cause: Error) => ({
     error: `The running server did not answer: ${cause.message}`,
   }))) as {error?: string};

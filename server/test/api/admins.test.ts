@@ -1,3 +1,5 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import {expect, onTestFinished} from 'vitest';
 import {createAdmin, removeAdmin} from '../../src/operations/admins';
 import {serveOperations} from '../../src/operations/control';
@@ -80,3 +82,19 @@ test('a reset or a removal signs an admin out, keeps the record, and touches no 
   await createAdmin(world.ctx, {email: ada.email, password: PASSWORD});
   expect(await signIn(ada, PASSWORD)).toBe(200);
 });
+
+test.skipIf(process.env.TEST_DATABASE === 'postgres')(
+  'a command says when DATA_DIR is too long to reach the server',
+  async ({world}) => {
+    const {dataDir} = world.ctx.config;
+    const DATA_DIR = path.join(dataDir, 'long'.repeat(25));
+    await fs.symlink(dataDir, DATA_DIR);
+    onTestFinished(() => fs.unlink(DATA_DIR));
+    expect(await runCli({DATA_DIR}, 'create-admin', 'ada@clinic.test')).toEqual(
+      {
+        failed: true,
+        output: expect.stringContaining('DATA_DIR is too long a path'),
+      },
+    );
+  },
+);

@@ -21,8 +21,21 @@ const SCRIPTS: Record<string, string> = {
 
 export const MIGRATIONS = Object.keys(SCRIPTS);
 
+/** Any other encoding refuses some names, or fails to match their accents. */
+async function requireUtf8(db: Db): Promise<void> {
+  const {encoding} = await db
+    .selectNoFrom(sql<string>`getdatabaseencoding()`.as('encoding'))
+    .executeTakeFirstOrThrow();
+  if (encoding !== 'UTF8') {
+    throw new OperatorError(
+      `DATABASE_URL names a database in ${encoding}. Create one with: createdb --encoding=UTF8 --template=template0`,
+    );
+  }
+}
+
 /** Safe to run from several processes at once: Kysely takes a lock. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {
+  await requireUtf8(db);
   const migrations = Object.entries(SCRIPTS).map(
     ([name, script]): [string, Migration] => [
       name,
