@@ -9,7 +9,13 @@ export const bookingInput = z.object({
   clientId,
   serviceId: id,
   start: instant,
-  survey: surveyInput,
+  survey: surveyInput.extend({
+    // Unknown fields are ignored, which here would lose the photos unnoticed.
+    photoUrls: z
+      .array(z.string())
+      .max(0, 'Add photos after booking, with POST /appointments/:id/photos')
+      .optional(),
+  }),
   expectedPriceMinor: priceMinor.optional(),
   expectedCurrency: currency.optional(),
 });

@@ -60,7 +60,13 @@ export type UnreadChats = z.output<typeof unreadChats>;
 export const messageText = text(chatLimits.messageChars);
 
 const messageInput = z
-  .object({clientId, text: messageText.optional(), mediaId: id.optional()})
+  .object({
+    clientId,
+    text: messageText.optional(),
+    mediaId: id.optional(),
+    // Unknown fields are ignored, which here would lose the photo unnoticed.
+    imageUrl: z.null("Send the upload's id as mediaId").optional(),
+  })
   .refine(input => Boolean(input.text || input.mediaId), {
     path: ['text'],
     error: 'Write a message or add a photo',

@@ -47,7 +47,13 @@ export const availabilityInput = diaryEdit.extend({
 });
 export type AvailabilityInput = z.output<typeof availabilityInput>;
 
-export const availability = z.object({rules: z.array(availabilityRule)});
+const owned = {id: idOut, specialistId: idOut};
+
+/** Each save gives the rules new ids. */
+export const availability = z.object({
+  rules: z.array(availabilityRule.safeExtend(owned)),
+});
+export type Availability = z.output<typeof availability>;
 
 export const timeOffInput = diaryEdit
   .extend({startDate: calendarDate, endDate: calendarDate})
@@ -63,6 +69,9 @@ export const timeOff = z.object({
   endDate: dateOut,
 });
 export type TimeOff = z.output<typeof timeOff>;
+
+export const ownedTimeOff = timeOff.extend(owned);
+export type OwnedTimeOff = z.output<typeof ownedTimeOff>;
 
 const wholeMinute = instant.refine(
   value => Date.parse(value) % MINUTE_MS === 0,

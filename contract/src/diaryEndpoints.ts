@@ -10,7 +10,7 @@ import {
   extraHours,
   extraHoursInput,
   OBSTACLES,
-  timeOff,
+  ownedTimeOff,
   timeOffInput,
 } from './diary';
 import type {Endpoint} from './endpoint';
@@ -47,7 +47,7 @@ export const diaryEndpoints = {
     summary: 'Time off that has not ended',
     access,
     query: pageQuery,
-    reply: pageOf(timeOff),
+    reply: pageOf(ownedTimeOff),
   },
   addTimeOff: {
     method: 'POST',
@@ -55,7 +55,7 @@ export const diaryEndpoints = {
     summary: 'Take whole dates off, both ends included',
     access,
     body: timeOffInput,
-    reply: timeOff.extend(editOutcome),
+    reply: ownedTimeOff.extend(editOutcome),
     status: 201,
   },
   removeTimeOff: {

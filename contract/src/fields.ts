@@ -70,9 +70,16 @@ export const byId = z.object({id});
 /** Chosen by the app for a write, so that sending it again changes nothing. */
 export const clientId = id;
 
-export const instant = z.iso
-  .datetime({offset: true, error: 'Use a time such as 2027-01-13T14:30:00Z'})
-  .refine(hasPlausibleYear, YEAR_MESSAGE);
+const INSTANT_MESSAGE = 'Use a time such as 2027-01-13T14:30:00Z';
+
+/** Comes out in UTC, so that one instant has one spelling in a receipt. */
+export const instant = z
+  .string(INSTANT_MESSAGE)
+  // ISO 8601 lets the seconds be left out, and Java does when they are zero.
+  .overwrite(value => value.replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2'))
+  .check(z.iso.datetime({offset: true, error: INSTANT_MESSAGE, abort: true}))
+  .refine(hasPlausibleYear, {error: YEAR_MESSAGE, abort: true})
+  .overwrite(value => new Date(value).toISOString());
 
 export const calendarDate = z.iso
   .date('Choose a date, such as 2027-01-13')

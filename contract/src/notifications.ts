@@ -55,6 +55,7 @@ export type NotificationEvent<
 
 export const inboxEntry = z.object({
   id: idOut,
+  userId: idOut,
   kind: z.enum(Object.keys(NOTIFICATION_EVENTS) as NotificationKind[]),
   event: z.enum(Object.values(NOTIFICATION_EVENTS).flat()),
   /**

@@ -38,7 +38,6 @@ export const patientDetail = linkedPatient.extend({
 export type PatientDetail = z.output<typeof patientDetail>;
 
 export const visitSurvey = survey.omit({photoUrls: true}).extend({
-  appointmentId: idOut,
   start: instantOut,
   photoCount: z.number(),
 });

@@ -54,6 +54,7 @@ export type PlanSchedule = z.output<typeof planSchedule>;
 
 export const planItem = z.object({
   id: idOut,
+  planId: idOut,
   exerciseId: idOut,
   /** From 0. */
   order: z.number(),

@@ -70,17 +70,17 @@ export const profileInput = diaryEdit
     bufferMin: wholeNumber(0, limits.maxBufferMin).optional(),
   })
   .superRefine((input, context) => {
-    const demand = (field: keyof typeof input, message: string): void => {
-      if (input[field] == null) {
-        context.addIssue({code: 'custom', path: [field], message});
-      }
-    };
-    if (input.modes.includes('in_person')) {
-      demand('address', 'Visits in person need an address');
-      demand('city', 'Visits in person need a city');
+    const {modes, address, city, lat, lng} = input;
+    const refuse = (field: keyof typeof input, message: string): void =>
+      context.addIssue({code: 'custom', path: [field], message});
+    // Either may be left out, which keeps what is stored, but not cleared.
+    if (modes.includes('in_person')) {
+      if (address === null)
+        refuse('address', 'Visits in person need an address');
+      if (city === null) refuse('city', 'Visits in person need a city');
     }
-    if (input.lat != null) demand('lng', 'Give the longitude too');
-    if (input.lng != null) demand('lat', 'Give the latitude too');
+    if (lat != null && lng == null) refuse('lng', 'Give the longitude too');
+    if (lng != null && lat == null) refuse('lat', 'Give the latitude too');
   });
 export type ProfileInput = z.output<typeof profileInput>;
 

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {calendarDate, dateOut, text, wholeNumber} from './fields';
+import {calendarDate, dateOut, idOut, text, wholeNumber} from './fields';
 import {limits} from './limits';
 
 export const BODY_AREAS = [
@@ -28,6 +28,9 @@ export const surveyInput = z.object({
 export type SurveyInput = z.output<typeof surveyInput>;
 
 export const survey = z.object({
+  /** The same as `appointmentId`, since a visit has one survey. */
+  id: idOut,
+  appointmentId: idOut,
   bodyArea,
   onsetDate: dateOut,
   pain: z.number(),

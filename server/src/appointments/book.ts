@@ -32,7 +32,8 @@ async function reserve(
   input: BookingInput,
 ): Promise<string> {
   const {ctx, trx, now} = change;
-  const {serviceId, survey} = input;
+  const {serviceId} = input;
+  const {bodyArea, onsetDate, pain, description} = input.survey;
   const offer = await readOffer(trx, patient, input, now);
   requireBookable(offer, await currentDiary(trx, offer, now), input, now);
 
@@ -69,7 +70,7 @@ async function reserve(
     .executeTakeFirstOrThrow();
   await trx
     .insertInto('injurySurveys')
-    .values({appointmentId: visit.id, ...survey})
+    .values({appointmentId: visit.id, bodyArea, onsetDate, pain, description})
     .execute();
   await record(change, visit, {kind: 'booked', by: patient});
   if (!isHold) await linkParties(change, visit);

@@ -143,7 +143,8 @@ export function requireAllowed(
   const unmet = rules.find(([, , from]) => from.includes(visit.status))?.[4];
   throw new Refusal(
     'action_not_allowed',
-    unmet?.otherwise ?? `This visit is ${STATUS_NAMES[visit.status]}`,
+    unmet?.otherwise ??
+      `This cannot be done for a visit that is ${STATUS_NAMES[visit.status]}`,
   );
 }
 

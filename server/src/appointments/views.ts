@@ -1,4 +1,4 @@
-import {MINUTE_MS, type Appointment, type Survey} from '@physio/contract';
+import {MINUTE_MS, type Appointment, type SurveyInput} from '@physio/contract';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {mediaUrl} from '../media/files';
 import type {Caller, Context} from '../platform/context';
@@ -22,7 +22,7 @@ interface Details {
   specialistName: string;
   specialistDeleted: boolean;
   timeZone: string;
-  survey: Omit<Survey, 'photoUrls'> | null;
+  survey: SurveyInput | null;
   photoIds: string[];
   refundPending: boolean;
   reviewed: boolean;
@@ -84,6 +84,8 @@ export function presentAppointment(
     notes: role === 'specialist' ? visit.notes : null,
     survey: visit.survey && {
       ...visit.survey,
+      id: visit.id,
+      appointmentId: visit.id,
       photoUrls: visit.photoIds.map(mediaUrl),
     },
     actions,

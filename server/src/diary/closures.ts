@@ -1,8 +1,8 @@
 import type {
   Block,
   BlockInput,
+  OwnedTimeOff,
   Page,
-  TimeOff,
   TimeOffInput,
 } from '@physio/contract';
 import type {Caller, Context} from '../platform/context';
@@ -17,13 +17,13 @@ import {practiceDay, requireRoom} from './practiceDay';
 
 type WithAffected<Entry> = Entry & {affectedVisitIds: string[]};
 
-export const TIME_OFF = ['id', 'startDate', 'endDate'] as const;
+export const TIME_OFF = ['id', 'specialistId', 'startDate', 'endDate'] as const;
 
 export async function listTimeOff(
   {db, clock}: Context,
   specialistId: string,
   page: PageRequest,
-): Promise<Page<TimeOff>> {
+): Promise<Page<OwnedTimeOff>> {
   const {today} = await practiceDay(db, specialistId, clock.now());
   const query = db
     .selectFrom('timeOff')
@@ -37,7 +37,7 @@ export function addTimeOff(
   ctx: Context,
   specialist: Caller,
   input: TimeOffInput,
-): Promise<WithAffected<TimeOff>> {
+): Promise<WithAffected<OwnedTimeOff>> {
   const specialistId = specialist.id;
   const {startDate, endDate} = input;
   return changeOffer(ctx, specialist, async change => {

@@ -1,6 +1,6 @@
 import type {
+  Availability,
   AvailabilityInput,
-  AvailabilityRule,
   DiaryEdit,
   ExtraHours,
   ExtraHoursInput,
@@ -16,10 +16,10 @@ import {practiceDay, requireRoom} from './practiceDay';
 export function readRules(
   db: Db,
   specialistId: string,
-): Promise<AvailabilityRule[]> {
+): Promise<Availability['rules']> {
   return db
     .selectFrom('availabilityRules')
-    .select(['weekday', 'startTime', 'endTime'])
+    .selectAll()
     .where('specialistId', '=', specialistId)
     .orderBy('weekday')
     .orderBy('startTime')

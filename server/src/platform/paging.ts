@@ -42,11 +42,7 @@ export function toPage<Row, Item>(
   };
 }
 
-const timeAndId = z.tuple([
-  // PostgreSQL takes fewer offsets than ISO 8601 does.
-  instant.transform(time => new Date(time).toISOString()).or(calendarDate),
-  id,
-]);
+const timeAndId = z.tuple([instant.or(calendarDate), id]);
 
 /** A column that the query selects, with its table where that is needed. */
 type Column<Row> = `${`${string}.` | ''}${keyof Row & string}`;

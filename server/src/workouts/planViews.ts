@@ -101,6 +101,7 @@ async function withItems(db: Db, plans: PlanSchedule[]): Promise<Plan[]> {
       .filter(row => row.planId === plan.id)
       .map(row => ({
         id: row.itemId,
+        planId: plan.id,
         exerciseId: row.id,
         order: row.position,
         sets: row.sets,

@@ -117,7 +117,7 @@ test('an edit that is sent again is saved once, and can be removed', async ({
   );
   expect(second).toEqual(first);
   expect((await maya.ok('listTimeOff')).items).toEqual([
-    {id: first.id, ...MONDAY},
+    {id: first.id, specialistId: maya.id, ...MONDAY},
   ]);
   await maya.ok('removeTimeOff', {params: {id: first.id}});
   expect(await ana.slots(maya, onDay('11'))).toHaveLength(8);

@@ -1,9 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {endpoints} from '@physio/contract';
-import {expect, onTestFinished} from 'vitest';
+import {expect, inject, onTestFinished} from 'vitest';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../src/demo/seed';
 import {Client} from '../support/client';
+import {queryAt} from '../support/postgres';
 import {at, databaseEnv, test} from '../support/useWorld';
 import {newDataDir} from '../support/folders';
 import {World} from '../support/world';
@@ -72,6 +73,19 @@ test('the demo is seeded once, with specialists who can be booked', async ({
   expect(items.filter(item => !item.earliestSlot)).toEqual([]);
 });
 
+test.runIf(process.env.TEST_DATABASE === 'postgres')(
+  'a database that is not in UTF-8 stops the start',
+  async () => {
+    const url = inject('postgresUrl');
+    await queryAt(
+      url,
+      "create database latin encoding 'LATIN1' template template0",
+    );
+    const env = {DATABASE_URL: url.replace(/postgres$/, 'latin')};
+    await expect(World.start({env})).rejects.toThrow('a database in LATIN1');
+  },
+);
+
 test('OpenAPI describes every endpoint of the contract', async ({world}) => {
   const {paths} = await (await fetch(`${world.url}/openapi.json`)).json();
   const described = Object.values(paths)
@@ -82,4 +96,12 @@ test('OpenAPI describes every endpoint of the contract', async ({world}) => {
     paths['/appointments'].post.requestBody.content['application/json'].schema
       .required,
   ).toContain('survey');
+  for (const call of Object.values(paths).flatMap(Object.values)) {
+    const {status = 200} = endpoints[call.operationId];
+    expect(call.responses, call.operationId).toHaveProperty(`${status}`);
+  }
+  expect(
+    paths['/media'].post.requestBody.content['multipart/form-data'].schema
+      .required,
+  ).toEqual(['file']);
 });

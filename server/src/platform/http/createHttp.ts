@@ -1,20 +1,26 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import swagger from '@fastify/swagger';
 import {limits, SERVER_TIME_HEADER} from '@physio/contract';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Clock} from '../clock';
 import type {Config} from '../config';
 import {notFound} from '../errors';
 import {serveBuild} from './builtFiles';
 import {replyWithError} from './errorReplies';
+import {serveOpenApi} from './openApi';
 
-const hidden = {schema: {hide: true}};
+function acceptOnlyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    // Many clients send this content type on every request, a DELETE too.
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
 
 export async function createHttp(
   config: Config,
@@ -34,6 +40,7 @@ export async function createHttp(
       },
     },
   });
+  acceptOnlyJson(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
@@ -61,17 +68,12 @@ export async function createHttp(
       },
     },
   });
-  await app.register(swagger, {
-    openapi: {
-      info: {title: 'Physio Booking', version: '1'},
-      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
-    },
-    transform: jsonSchemaTransform,
-  });
+  await serveOpenApi(app);
   // Gives `sendFile` to the routes of uploads and clips, which are not compressed.
   await app.register(fastifyStatic, {serve: false});
   await serveBuild(app, '/app', config.appDir);
-  app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
-  app.get('/openapi.json', hidden, () => app.swagger());
+  app.get('/', {schema: {hide: true}}, (_request, reply) =>
+    reply.redirect('/app/'),
+  );
   return app;
 }

@@ -19,7 +19,12 @@ export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   }
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('too_large', error.message);
-  if (status === 415) return new Refusal('unsupported_media', error.message);
+  if (status === 415) {
+    return new Refusal(
+      'unsupported_media',
+      'Send Content-Type: application/json, or multipart/form-data for an upload',
+    );
+  }
   if (status < 500) return new Refusal('invalid_input', error.message);
   return new Refusal('internal_error', 'Something went wrong on the server');
 }
