@@ -2,10 +2,9 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import mark from '../src/assets/mark.json' with {type: 'json'};
 
-const SEA = ['#0061FF', '#40E0D0'];
-const HEAD = 'M29 17a5 5 0 1 0 10 0a5 5 0 1 0 -10 0z';
-const BODY = 'M16 22q15 12 33 4M32 29l-2 10l-9 11m9 -11l10 3l2 9';
+const {sea: SEA, head: HEAD, body: BODY} = mark;
 const LAUNCHER_PX = {mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192};
 const RES = 'android/app/src/main/res';
 const ANDROID = 'xmlns:android="http://schemas.android.com/apk/res/android"';

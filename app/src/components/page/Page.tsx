@@ -52,7 +52,9 @@ export function Page({
       <View
         className="flex-1"
         style={{marginTop: top, marginLeft: left, marginRight: right}}>
-        <PageHeader {...header} />
+        {(header.title !== undefined || header.onBack) && (
+          <PageHeader {...header} />
+        )}
         {/* The gap and the empty view leave no space while the banner renders nothing. */}
         <View className="gap-2 px-3">
           <TextScaleLimit value={PINNED_TEXT_SCALE}>{banner}</TextScaleLimit>
