@@ -15,10 +15,10 @@ interface Props {
 export function ActionBar({title, detail, action}: Props): ReactElement {
   return (
     <View
-      className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-neutral-soft bg-card p-1.5"
+      className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-line bg-card p-1.5"
       style={{boxShadow: FLOAT_SHADOW}}>
       {title !== undefined && (
-        <View aria-live="polite" className="min-w-32 flex-[100] pl-3.5">
+        <View aria-live="polite" className="min-w-28 flex-[100] py-0.5 pl-3.5">
           <Text variant="strong">{title}</Text>
           {detail !== undefined && <Text variant="caption">{detail}</Text>}
         </View>

@@ -22,6 +22,7 @@ export {
 } from './days/days';
 export {DayStrip} from './days/DayStrip';
 export {MonthCalendar} from './days/MonthCalendar';
+export {weekdayOptions} from './days/weekdayOptions';
 export {Disclosure} from './Disclosure';
 export {Divider} from './Divider';
 export {DateField} from './fields/DateField';

@@ -49,7 +49,7 @@ test("follows the device's choice of clock and units", async () => {
   device.uses24HourClock.mockReturnValue(false);
   device.usesMetricSystem.mockReturnValue(false);
   await nextDrawing();
-  expect(formatClock('14:30')).toMatch(/^2:30\spm$/);
+  expect(formatClock('14:30')).toBe('2:30\u00a0pm');
   expect(formatDistance(40)).toBe('25 mi');
 });
 
@@ -59,9 +59,9 @@ test('shows a one-day range as one date', () => {
 });
 
 test.each([
-  [45, '45 min'],
-  [120, '2 h'],
-  [90, '1 h 30 min'],
+  [45, '45\u00a0min'],
+  [120, '2\u00a0h'],
+  [90, '1\u00a0h 30\u00a0min'],
 ])('%d minutes read "%s"', (minutes, text) => {
   expect(formatDuration(minutes)).toBe(text);
 });

@@ -101,9 +101,9 @@ export function formatDateRange(first: When, last: When): string {
   });
 }
 
-/** "14:30" */
+/** "14:30", or "2:30 PM" with a space that never breaks. */
 export function formatTime(when: When, zone?: string): string {
-  return format(when, clockOptions(), zone);
+  return format(when, clockOptions(), zone).replace(/\s/g, '\u00a0');
 }
 
 /** "01:30 BST", which tells apart the two runs of a repeated hour. */

@@ -9,6 +9,7 @@ interface Props extends ChoiceProps {
   /** A `button` chip opens something, and `selected` only highlights it. */
   role?: 'button' | 'radio' | 'checkbox';
   icon?: Glyph;
+  compact?: boolean;
 }
 
 export function Chip({
@@ -16,6 +17,7 @@ export function Chip({
   selected = false,
   role = 'button',
   icon,
+  compact = false,
   className,
   ...rest
 }: Props): ReactElement {
@@ -25,7 +27,8 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       className={classes(
-        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-2 px-3 py-1',
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-2 py-1',
+        compact ? 'px-1' : 'px-3',
         selected ? 'border-accent bg-tint' : 'border-transparent bg-well',
         className,
       )}

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {classes} from '../classes';
 import {Field, type FieldProps} from '../fields/Field';
 import {Chip} from './Chip';
 import type {Option, OptionValue} from './option';
-
-const WRAP = 'flex-row flex-wrap gap-2';
 
 export interface ChipGroupProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
@@ -20,7 +19,10 @@ export function ChipGroup<Value extends OptionValue>({
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <Field {...field}>
-      <View role="radiogroup" aria-label={field.label} className={WRAP}>
+      <View
+        role="radiogroup"
+        aria-label={field.label}
+        className="flex-row flex-wrap gap-2">
         {options.map(option => (
           <Chip
             key={option.value}
@@ -43,12 +45,15 @@ export interface MultiChipGroupProps<
   value: readonly Value[];
   /** Gets the chosen values in the order of the options. */
   onChange: (value: Value[]) => void;
+  /** Fits a week on one line. */
+  compact?: boolean;
 }
 
 export function MultiChipGroup<Value extends OptionValue>({
   options,
   value,
   onChange,
+  compact,
   ...field
 }: MultiChipGroupProps<Value>): ReactElement {
   function toggle(pressed: Value): void {
@@ -61,11 +66,15 @@ export function MultiChipGroup<Value extends OptionValue>({
 
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} className={WRAP}>
+      <View
+        role="group"
+        aria-label={field.label}
+        className={classes('flex-row flex-wrap', compact ? 'gap-1' : 'gap-2')}>
         {options.map(option => (
           <Chip
             key={option.value}
             role="checkbox"
+            compact={compact}
             label={option.label}
             aria-label={option['aria-label']}
             selected={value.includes(option.value)}

@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {formatLongDate} from '@/i18n/format';
+import {useWindowDimensions, View} from 'react-native';
+import {formatDate, formatLongDate} from '@/i18n/format';
 import {DayButton, type DayChoice} from './DayButton';
 import {addDays, clampDay, weekOf, weekStart} from './days';
 import {Pager} from './Pager';
+
+/** Any narrower, and a long date would wrap on some days and shift what is below. */
+const LONG_DATE_WIDTH = 375;
 
 interface Props extends DayChoice {
   value: string;
@@ -15,6 +18,9 @@ interface Props extends DayChoice {
 /** The chosen day's week. The arrows choose the same weekday a week away. */
 export function DayStrip({onWeekChange, ...choice}: Props): ReactElement {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const formatTitle =
+    width / fontScale < LONG_DATE_WIDTH ? formatDate : formatLongDate;
   const {value, min, max} = choice;
   const turnTo = onWeekChange ?? choice.onChange;
   const before = clampDay(addDays(value, -7), min, max);
@@ -22,7 +28,7 @@ export function DayStrip({onWeekChange, ...choice}: Props): ReactElement {
   return (
     <View className="gap-2">
       <Pager
-        title={formatLongDate(value)}
+        title={formatTitle(value)}
         previous={{
           label: t('days.previousWeek'),
           disabled: weekStart(before) >= weekStart(value),

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Field, type FieldProps} from './Field';
 import {Slider} from './Slider';
 
@@ -30,7 +31,9 @@ export function SliderField({
       : (describe?.(value) ?? t('field.outOf', {value, max}));
   return (
     <Field label={t('field.withValue', {label, value: valueText})} {...field}>
-      <Slider {...{label, value, valueText, onChange, min, max, step}} />
+      <View className="-my-1.5">
+        <Slider {...{label, value, valueText, onChange, min, max, step}} />
+      </View>
     </Field>
   );
 }

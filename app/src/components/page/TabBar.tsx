@@ -83,7 +83,7 @@ export function TabBar({
   return (
     <View
       role="tablist"
-      className="absolute flex-row rounded-full border border-neutral-soft bg-card px-2"
+      className="absolute flex-row rounded-full border border-line bg-card px-2"
       style={{
         bottom,
         left: FLOAT_MARGIN,

@@ -8,7 +8,7 @@ import {formatDateTimeRange, formatPrice} from '@/i18n/format';
 /** The second half of a double tap must not cancel visits that nobody has seen. */
 const READING_MS = 700;
 /** More would push the answers off the screen. */
-const ROWS_SHOWN = 4;
+const ROWS_SHOWN = 3;
 
 export type VisitsChoice = 'keep' | 'cancel';
 
@@ -33,7 +33,7 @@ function VisitRow({visit}: {visit: Appointment}): ReactElement {
       surface="well"
       padding="none"
       className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
-      <View className="min-w-52 flex-1">
+      <View className="flex-auto">
         <Text variant="strong">{visit.patientName}</Text>
         <Text variant="detail">
           {formatDateTimeRange(visit.start, visit.end)}

@@ -18,7 +18,7 @@ import {
   Button,
   FormMultiChipGroup,
   IconButton,
-  WEEKDAYS,
+  weekdayOptions,
 } from '@/components';
 import {formatWeekday} from '@/i18n/format';
 import {ClockNote} from '../components/ClockNote';
@@ -60,11 +60,7 @@ export function WeekdaySheet({
   });
   const {control} = form;
   const {fields, append, remove} = useFieldArray({control, name: 'windows'});
-  const otherDays = WEEKDAYS.filter(other => other !== weekday).map(value => ({
-    value,
-    label: formatWeekday(value, 'short'),
-    'aria-label': formatWeekday(value),
-  }));
+  const otherDays = weekdayOptions().filter(({value}) => value !== weekday);
 
   return (
     <EditSheet
@@ -124,6 +120,7 @@ export function WeekdaySheet({
         name="copyTo"
         label={t('hours.copy')}
         hint={t('hours.copyHint')}
+        compact
         options={otherDays}
       />
     </EditSheet>

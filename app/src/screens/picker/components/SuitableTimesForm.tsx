@@ -9,9 +9,9 @@ import {
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, FormMultiChipGroup, WEEKDAYS} from '@/components';
+import {Banner, Button, FormMultiChipGroup, weekdayOptions} from '@/components';
 import {useRefusal, useWrite} from '@/hooks';
-import {formatClock, formatWeekday} from '@/i18n/format';
+import {formatClock} from '@/i18n/format';
 import {ANY_TIME, describeTimes, isAnyTime, tidyTimes} from '../suitableTimes';
 import {useSuitableTimes} from '../useSuitableTimes';
 
@@ -50,11 +50,8 @@ export function SuitableTimesForm({onSaved}: Props): ReactElement {
         control={form.control}
         name="weekdays"
         label={t('suitable.weekdays')}
-        options={WEEKDAYS.map(value => ({
-          value,
-          label: formatWeekday(value, 'short'),
-          'aria-label': formatWeekday(value),
-        }))}
+        compact
+        options={weekdayOptions()}
       />
       <FormMultiChipGroup
         control={form.control}

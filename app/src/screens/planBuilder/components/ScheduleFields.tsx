@@ -7,9 +7,8 @@ import {
   FormDateField,
   FormMultiChipGroup,
   Section,
-  WEEKDAYS,
+  weekdayOptions,
 } from '@/components';
-import {formatWeekday} from '@/i18n/format';
 import type {PlanValues} from '../planForm';
 
 interface Props {
@@ -26,11 +25,8 @@ export function ScheduleFields({control, today}: Props): ReactElement {
         control={control}
         name="weekdays"
         label={t('builder.weekdays')}
-        options={WEEKDAYS.map(value => ({
-          value,
-          label: formatWeekday(value, 'short'),
-          'aria-label': formatWeekday(value),
-        }))}
+        compact
+        options={weekdayOptions()}
       />
       <View className="flex-row flex-wrap gap-2">
         <FormDateField

@@ -24,7 +24,7 @@ export function ReviewList({specialistId, children}: Props): ReactElement {
       ListHeaderComponent={
         <View className="gap-2">
           {children}
-          <Section title={t('reviews.title')}>
+          <Section title={t('reviews.title')} note={t('reviews.note')}>
             <QueryState query={query}>
               {() =>
                 rows.data.length === 0 && (
