@@ -120,7 +120,6 @@ export function WeekdaySheet({
         name="copyTo"
         label={t('hours.copy')}
         hint={t('hours.copyHint')}
-        compact
         options={otherDays}
       />
     </EditSheet>
