@@ -4,6 +4,7 @@ import {Patient} from '../../server/test/support/people';
 import type {World} from '../../server/test/support/world';
 import {fillSurvey, payWith} from '../steps/booking';
 import {button, press, sheet, tab} from '../steps/controls';
+import {stored} from '../steps/device';
 import {openProfile, times} from '../steps/finding';
 import {mailedLink} from '../steps/link';
 import {expect, PASSWORD, test} from '../support/fixtures';
@@ -167,7 +168,10 @@ test('visits', async ({open, world}) => {
 
   await tab(page, 'Home').click();
   await button(page, 'Book again').click();
+  await page.getByText('Pain today: slide to choose').waitFor();
   await visit(page, 'When suits you?', 'book-again');
+  await press(page, 'Book and pay');
+  await inspect(page, 'patient-book-again-no-pain');
   await press(page, 'Back');
   await button(page, 'Details').last().click();
   await press(page, 'Leave a review');
@@ -203,6 +207,12 @@ test('workouts and chat', async ({open, world}) => {
   await button(page, /^(Set done|Start hold)$/).click();
   await button(page, 'Skip rest').waitFor({timeout: 60_000});
   await inspect(page, 'patient-player-rest');
+  await expect.poll(() => stored(page)).toContain('[1,0,0');
+  await page.reload();
+  await button(page, /^Continue workout/).waitFor();
+  await visit(page, 'Home', 'home-continue');
+  await button(page, /^Continue workout/).click();
+  await button(page, 'Leave workout').waitFor();
   const skip = button(page, /^(Next|Skip) exercise$/).first();
   while (await skip.isVisible()) await skip.click();
   await visit(page, 'How did it go?', 'player-rating');
