@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 import {endpoints} from '@physio/contract';
 import {expect, inject, onTestFinished} from 'vitest';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../src/demo/seed';
@@ -55,6 +56,31 @@ test('production takes no test cards or local receipts, and keeps its data from 
   const hold = await ana.book(maya, at('12 10:00'));
   expect((await ana.pay(hold, 'test_ok')).status).toBe(402);
   expect((await ana.pay(hold, 'own')).body.paymentStatus).toBe('paid');
+});
+
+test('a shutdown finishes a payment whose client has left', async () => {
+  const database = await databaseEnv();
+  const env = {...database, DATA_DIR: await newDataDir(database)};
+  let world = await World.start({env});
+  onTestFinished(() => world.stop());
+  const [maya, ana] = await bookablePair(world);
+  const hold = await ana.book(maya, at('11 10:00'));
+  const {gateway} = world.ctx;
+  let stopped;
+  world.ctx.gateway = {
+    ...gateway,
+    async charge(request) {
+      stopped = world.stop({keepData: true});
+      await setTimeout(300);
+      return gateway.charge(request);
+    },
+  };
+  await expect(ana.pay(hold)).rejects.toThrow('fetch failed');
+  await stopped;
+
+  world = await World.start({env});
+  ana.url = world.url;
+  expect((await ana.appointment(hold)).paymentStatus).toBe('paid');
 });
 
 test('the demo is seeded once, with specialists who can be booked', async ({

@@ -14,6 +14,7 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {Authenticate, Caller, Context} from '../context';
 import {notFound, Refusal} from '../errors';
 import {RATE_LIMITS, spend} from '../rateLimit';
+import {finishBeforeClose} from './unfinished';
 
 interface Input<E> {
   caller: E extends {access: 'public'} ? null : Caller;
@@ -58,6 +59,7 @@ export function createRouter(
   authenticate: Authenticate,
 ): Route {
   app.decorateRequest('caller', null);
+  const finish = finishBeforeClose(app);
 
   async function admit(
     {access, method, path, params}: Endpoint,
@@ -98,18 +100,19 @@ export function createRouter(
           '4xx': apiError,
         },
       },
-      onRequest: request => admit(endpoint, request),
+      onRequest: request => finish(admit(endpoint, request)),
       async handler(request, reply) {
         const identity = request.getDecorator<Caller | null>('caller');
         const receipt = method === 'GET' ? undefined : receiptOf(name, request);
-        const output = await handler({
+        const input = {
           caller: identity && {id: identity.id, role: identity.role, receipt},
           params: request.params,
           query: request.query,
           body: request.body,
           request,
           reply: reply.code(status),
-        } as unknown as Parameters<typeof handler>[0]);
+        } as unknown as Parameters<typeof handler>[0];
+        const output = await finish(handler(input));
         if (output instanceof Buffer)
           void reply.type('application/json; charset=utf-8');
         return status === 204 ? reply.send() : output;
