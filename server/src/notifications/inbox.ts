@@ -5,17 +5,11 @@ import {
   type InboxReading,
   type Page,
 } from '@physio/contract';
-import {z} from 'zod';
 import {transact} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import {found} from '../platform/errors';
-import {
-  pageSize,
-  readCursor,
-  toPage,
-  type PageRequest,
-} from '../platform/paging';
+import {pageBySerial, type PageRequest} from '../platform/paging';
 import {inboxChanged} from './notify';
 
 const KEPT_MS = 365 * DAY_MS;
@@ -25,7 +19,7 @@ export async function listInbox(
   caller: Caller,
   request: PageRequest,
 ): Promise<Page<InboxEntry>> {
-  const rows = await db
+  const query = db
     .selectFrom('notifications')
     .selectAll()
     .select(eb =>
@@ -35,21 +29,18 @@ export async function listInbox(
         .whereRef('users.id', '=', 'fromId')
         .as('fromName'),
     )
-    .where('userId', '=', caller.id)
-    .where('seq', '<', readCursor(request, z.int()) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq', 'desc')
-    .limit(pageSize(request) + 1)
-    .execute();
-  return toPage(
-    rows,
+    .where('userId', '=', caller.id);
+  return pageBySerial(
+    query,
     request,
-    row => row.seq,
+    'seq',
     row => ({
       ...row,
       start: row.startsAt?.toISOString() ?? null,
       sentAt: row.sentAt.toISOString(),
       readAt: row.readAt?.toISOString() ?? null,
     }),
+    'desc',
   );
 }
 

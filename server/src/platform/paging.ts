@@ -47,6 +47,10 @@ const timeAndId = z.tuple([instant.or(calendarDate), id]);
 /** A column that the query selects, with its table where that is needed. */
 type Column<Row> = `${`${string}.` | ''}${keyof Row & string}`;
 
+function valueIn<Row>(row: Row, column: Column<Row>): unknown {
+  return row[column.replace(/^\w+\./, '') as keyof Row];
+}
+
 /** A page in the order of a date or time column and then an id column. */
 export async function pageByTime<Schema, Table extends keyof Schema, Row, Item>(
   query: SelectQueryBuilder<Schema, Table, Row>,
@@ -68,9 +72,36 @@ export async function pageByTime<Schema, Table extends keyof Schema, Row, Item>(
     .orderBy(tie, direction)
     .limit(pageSize(request) + 1)
     .execute();
-  const keyOf = (row: Row): unknown[] =>
-    [timeColumn, idColumn].map(
-      column => row[column.replace(/^\w+\./, '') as keyof Row],
-    );
+  const keyOf = (row: Row): unknown[] => [
+    valueIn(row, timeColumn),
+    valueIn(row, idColumn),
+  ];
   return toPage(rows as Row[], request, keyOf, present);
+}
+
+/** A page in the order of a column that counts up from 1. */
+export async function pageBySerial<
+  Schema,
+  Table extends keyof Schema,
+  Row,
+  Item,
+>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  request: PageRequest,
+  column: Column<Row>,
+  present: (row: Row) => Item,
+  direction: 'asc' | 'desc' = 'asc',
+): Promise<Page<Item>> {
+  const serial = sql.ref(column);
+  const cursor = readCursor(request, z.int());
+  const rows = await query
+    .where(
+      direction === 'asc'
+        ? sql<boolean>`${serial} > ${cursor ?? 0}`
+        : sql<boolean>`${serial} < ${cursor ?? Number.MAX_SAFE_INTEGER}`,
+    )
+    .orderBy(serial, direction)
+    .limit(pageSize(request) + 1)
+    .execute();
+  return toPage(rows as Row[], request, row => valueIn(row, column), present);
 }
