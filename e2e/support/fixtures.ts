@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {
   test as base,
   expect,
@@ -8,6 +7,7 @@ import {
 } from '@playwright/test';
 import type {People, Person} from '../../server/test/support/people';
 import {TestClock, World} from '../../server/test/support/world';
+import {storageWith} from './storage';
 
 export {expect};
 export {
@@ -62,21 +62,9 @@ export const test = base.extend<Fixtures, {server: World}>({
   async open({browser, world, phones}, provide) {
     const crashes: Error[] = [];
     await provide(async (person, options) => {
-      const localStorage = [];
-      if (person) {
-        const {accessToken, refreshToken} = await person.signIn();
-        const tokens = {accessToken, refreshToken, clientId: randomUUID()};
-        localStorage.push({
-          name: 'physio-booking.tokens',
-          value: JSON.stringify(tokens),
-        });
-      }
       const phone = await browser.newContext({
         ...PHONE,
-        storageState: {
-          cookies: [],
-          origins: [{origin: world.url, localStorage}],
-        },
+        storageState: storageWith(world.url, await person?.signIn()),
         ...options,
       });
       phones.push(phone);
