@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
 import importX from 'eslint-plugin-import-x';
@@ -13,7 +14,7 @@ const TESTS = [
 ];
 const SOURCE = [
   'app/web/**/*.{ts,tsx}',
-  '{admin,app,contract,server}/src/**/*.{ts,tsx}',
+  '{admin,app,client,contract,server}/src/**/*.{ts,tsx}',
 ];
 
 /** Each may import only those after it, so that areas form no cycles. */
@@ -38,7 +39,11 @@ const SERVER_AREAS = [
   'scheduling',
   'platform',
 ];
-const APP_LAYERS = ['screens', 'hooks', 'api', 'lib'];
+const APP_LAYERS = ['screens', 'hooks', 'domain', 'api', 'lib'];
+const foldersIn = folder =>
+  readdirSync(new URL(folder, import.meta.url), {withFileTypes: true})
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
 
 const oneWay = (root, layers) =>
   layers.slice(1).map((layer, index) => ({
@@ -89,12 +94,26 @@ export default ts.config(
           zones: [
             ...oneWay('server/src', SERVER_AREAS),
             ...oneWay('app/src', APP_LAYERS),
+            ...foldersIn('app/src/screens').map(area => ({
+              target: `app/src/screens/${area}`,
+              from: 'app/src/screens',
+              except: [area],
+              message: 'Move what areas share to components, hooks or domain.',
+            })),
+            {target: 'app/src/components', from: 'app/src/screens'},
             {
-              target: 'app/src/components',
-              from: ['app/src/screens', 'app/src/api'],
+              target: ['hooks', 'domain', 'components/kit'].map(
+                layer => `app/src/${layer}`,
+              ),
+              from: 'app/src/components',
+              except: ['kit'],
             },
-            {target: ['app', 'contract'], from: 'server'},
-            {target: ['server', 'contract'], from: 'app'},
+            {
+              target: 'app/src/components/kit',
+              from: ['app/src/hooks', 'app/src/domain', 'app/src/api'],
+            },
+            {target: ['admin', 'app', 'client', 'contract'], from: 'server'},
+            {target: ['admin', 'client', 'contract', 'server'], from: 'app'},
           ],
         },
       ],

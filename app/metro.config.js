@@ -6,7 +6,7 @@ const source = path.join(__dirname, 'src');
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // The workspace hoists packages to the repository's root.
-  watchFolders: ['../node_modules', '../contract'].map(folder =>
+  watchFolders: ['../node_modules', '../client', '../contract'].map(folder =>
     path.join(__dirname, folder),
   ),
   resolver: {

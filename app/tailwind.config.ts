@@ -1,6 +1,6 @@
 import nativewind from 'nativewind/preset';
 import type {Config} from 'tailwindcss';
-import {colorsFor, cssName} from './src/themes/colors';
+import {colorsFor, cssName} from '../client/src/colors';
 
 const tokens = Object.keys(colorsFor('blue', 'light')).map(cssName);
 

@@ -1,9 +1,9 @@
+import {commonTexts} from '@physio/client';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import common from '../../app/src/i18n/locales/en/common.json';
 import office from './en.json';
 
-const en = {office, common};
+const en = {office, common: commonTexts};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,4 @@
-import {colorsFor, cssName} from '../../app/src/themes/colors';
-import {GRADIENT_STOPS, gradients} from '../../app/src/themes/gradients';
+import {colorsFor, cssName, GRADIENT_STOPS, gradients} from '@physio/client';
 
 /** Keeps the app's own tokens in CSS variables, in light or dark. */
 export function followSystemTheme(): void {

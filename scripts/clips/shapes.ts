@@ -1,4 +1,4 @@
-import {colorsFor} from '../../app/src/themes/colors';
+import {colorsFor} from '../../client/src/colors';
 import {at, direction, type Point} from './geometry';
 
 const theme = colorsFor('blue', 'light');

@@ -1,3 +1,4 @@
+import type {Failure} from '@physio/client';
 import type {
   AdminAction,
   DossierQuery,
@@ -9,7 +10,6 @@ import type {
   SpecialistProfile,
 } from '@physio/contract';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import type {Failure} from '../../../app/src/api/http/types';
 import {call} from './session';
 
 const paged = {

@@ -1,7 +1,11 @@
+import {
+  Observable,
+  type Reply,
+  type RequestOf,
+  type Result,
+} from '@physio/client';
 import type {Credentials, EndpointName, Session} from '@physio/contract';
 import {t} from 'i18next';
-import type {Reply, RequestOf, Result} from '../../../app/src/api/http/types';
-import {Observable} from '../../../app/src/api/observable';
 import {send} from './send';
 
 // An admin's tokens go with the tab, and the browser app's tabs never see them.

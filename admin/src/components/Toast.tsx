@@ -1,6 +1,6 @@
+import {Observable} from '@physio/client';
 import {useEffect, useSyncExternalStore, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Observable} from '../../../app/src/api/observable';
 
 const SUCCESS_SHOWN_MS = 8000;
 

@@ -2,21 +2,21 @@
   font-family: Rubik;
   font-weight: 400;
   font-display: swap;
-  src: url('../../../app/src/assets/fonts/Rubik-Regular.ttf');
+  src: url('@expo-google-fonts/rubik/400Regular/Rubik_400Regular.ttf');
 }
 
 @font-face {
   font-family: Rubik;
   font-weight: 500;
   font-display: swap;
-  src: url('../../../app/src/assets/fonts/Rubik-Medium.ttf');
+  src: url('@expo-google-fonts/rubik/500Medium/Rubik_500Medium.ttf');
 }
 
 @font-face {
   font-family: Rubik;
   font-weight: 600;
   font-display: swap;
-  src: url('../../../app/src/assets/fonts/Rubik-SemiBold.ttf');
+  src: url('@expo-google-fonts/rubik/600SemiBold/Rubik_600SemiBold.ttf');
 }
 
 * {

@@ -1,6 +1,6 @@
+import type {Failure} from '@physio/client';
 import type {Page} from '@physio/contract';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import type {Failure} from './http/types';
 
 export const TAG_TYPES = [
   'Account',

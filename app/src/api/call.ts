@@ -1,3 +1,4 @@
+import type {Reply, RequestOf, RequestParts, Result} from '@physio/client';
 import {
   endpoints,
   limits,
@@ -5,7 +6,6 @@ import {
   type Page,
 } from '@physio/contract';
 import {transmit} from './http/transmit';
-import type {Reply, RequestOf, RequestParts, Result} from './http/types';
 import {tokenKeeper} from './session/TokenKeeper';
 
 /** Calls an endpoint as the signed-in user. A failure is a result, never thrown. */

@@ -20,7 +20,6 @@ export {
   useListTimeOffQuery,
 } from './diary/queries';
 export {serverNow} from './http/serverClock';
-export type {Failure, Reply, Result} from './http/types';
 export {mediaIdOf} from './media/queries';
 export type {
   ItemName,

@@ -1,6 +1,6 @@
 import type {ApiError} from '@physio/contract';
 import type {Outcome} from '@/api';
-import {showToast} from '@/components';
+import {showToast} from '@/components/kit';
 import {i18n} from '@/i18n';
 
 export interface Announcement {

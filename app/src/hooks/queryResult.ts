@@ -1,6 +1,6 @@
+import type {Failure} from '@physio/client';
 import type {Page} from '@physio/contract';
 import type {SerializedError} from '@reduxjs/toolkit';
-import type {Failure} from '@/api';
 
 export {isGone} from '@/api/http/replies';
 

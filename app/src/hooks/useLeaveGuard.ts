@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '@/components';
+import {useConfirm} from '@/components/kit';
 
 /** Asks whether unsaved input may be thrown away. */
 export function useConfirmDiscard(): () => Promise<boolean> {

@@ -1,5 +1,5 @@
+import type {Observable} from '@physio/client';
 import {useSyncExternalStore} from 'react';
-import type {Observable} from '@/api/observable';
 
 export function useObservable<Value>(source: Observable<Value>): Value {
   return useSyncExternalStore(source.subscribe, source.get);

@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {uniqueItems} from '@/api/uniqueItems';
-import {Banner, LoadingState, type Rows} from '@/components';
+import {Banner, LoadingState, type Rows} from '@/components/kit';
 import type {PagedQuery} from './queryResult';
 
 /** Spread onto a list, it reads the next page whenever the end comes near. */

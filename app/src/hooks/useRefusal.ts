@@ -1,3 +1,4 @@
+import type {Failure} from '@physio/client';
 import {
   get,
   useFormState,
@@ -5,7 +6,6 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type {Failure} from '@/api';
 
 interface Refusal {
   /** What no field could show. The next submit clears it. */

@@ -1,6 +1,6 @@
 import {limits, type SurveyInput} from '@physio/contract';
 import {serverNow} from '@/api';
-import {dayOf} from '@/components';
+import {dayOf} from '@/components/kit';
 import {discardPhoto} from '@/lib/photos/store';
 import type {PhotoUri} from '@/lib/photos/types';
 import {changeDrafts, draftPhotos, drafts} from '@/store/drafts';

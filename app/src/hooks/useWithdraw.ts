@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {OutboxItem} from '@/api';
-import {useConfirm} from '@/components';
+import {useConfirm} from '@/components/kit';
 import {outbox} from '@/store/sync';
 
 /** Asks, then takes a waiting write out of the outbox. */

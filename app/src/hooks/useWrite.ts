@@ -1,8 +1,8 @@
+import type {Reply} from '@physio/client';
 import {useCallback, useEffect, useRef} from 'react';
 import type {
   LocalFiles,
   Outcome,
-  Reply,
   WriteName,
   WriteNote,
   WriteRequest,

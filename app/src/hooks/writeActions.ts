@@ -1,11 +1,11 @@
+import type {Result} from '@physio/client';
 import type {Appointment} from '@physio/contract';
 import {v4 as uuid} from 'uuid';
 import {
   call,
+  type LocalFiles,
   type OutboxItem,
   type Outcome,
-  type LocalFiles,
-  type Result,
   type WriteName,
   type WriteNote,
   type WriteRequest,

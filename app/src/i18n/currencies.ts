@@ -1,5 +1,5 @@
 import {data} from 'currency-codes';
-import type {Option} from '@/components';
+import type {Option} from '@/components/kit';
 
 /** ISO 4217 also lists funds, metals and test codes, which nobody pays in. */
 const NOT_MONEY = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|OF|PF)..)$/;

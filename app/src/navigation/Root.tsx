@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Identity} from '@/api/session/TokenKeeper';
-import {Backdrop, KitProvider} from '@/components';
+import {Backdrop, KitProvider} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
 import {LinkScreen} from '@/screens/account/LinkScreen';
 import {NewPasswordScreen} from '@/screens/account/NewPasswordScreen';

@@ -4,11 +4,11 @@ import {useGetMeQuery} from '@/api/account/queries';
 import {MeContext} from '@/hooks/useMe';
 import {AccountLoadingScreen} from '@/screens/account/AccountLoadingScreen';
 import {OnboardingScreen} from '@/screens/account/OnboardingScreen';
-import {useMonthsAhead} from '@/screens/calendar/useMonth';
-import {useDeviceZone} from '@/screens/inbox/useDeviceZone';
-import {useReminders} from '@/screens/inbox/useReminders';
-import {useLateOutcomeToasts} from '@/screens/sync/useLateOutcomeToasts';
-import {useToday} from '@/screens/workouts/useToday';
+import {useMonthsAhead} from '@/hooks/calendar/useMonth';
+import {useDeviceZone} from '@/hooks/inbox/useDeviceZone';
+import {useReminders} from '@/hooks/inbox/useReminders';
+import {useLateOutcomeToasts} from '@/hooks/sync/useLateOutcomeToasts';
+import {useToday} from '@/hooks/workouts/useToday';
 import {Shell} from './Shell';
 
 /** Apart from the shell, so that what it reads redraws no screen. */

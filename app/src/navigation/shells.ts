@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import type {ComponentType} from 'react';
-import type {Glyph} from '@/components';
+import type {Glyph} from '@/components/kit';
 import {AppearanceScreen} from '@/screens/account/AppearanceScreen';
 import {EditPracticeScreen} from '@/screens/account/EditPracticeScreen';
 import {EditProfileScreen} from '@/screens/account/EditProfileScreen';

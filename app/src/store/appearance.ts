@@ -1,7 +1,7 @@
+import {ACCENTS, Observable} from '@physio/client';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
-import {Observable} from '@/api/observable';
-import {ACCENTS, THEME_MODES} from '@/themes';
+import {THEME_MODES} from '@/themes';
 
 const storedLook = z.object({
   accent: z.enum(ACCENTS),

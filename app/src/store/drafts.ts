@@ -1,7 +1,7 @@
+import {Observable} from '@physio/client';
 import {surveyInput} from '@physio/contract';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
-import {Observable} from '@/api/observable';
 
 // Each draft names its day, as neither a pain score nor a set holds for the next.
 const storedDrafts = z.object({

@@ -58,7 +58,7 @@ function launch(os: string, {system, native} = fakeNativeModule(os)) {
   Platform.OS = os;
   NativeModules.NotifeeApiModule = native;
   const {Observable} = require('@/api/observable');
-  const {wantedReminders} = require('@/screens/inbox/wantedReminders');
+  const {wantedReminders} = require('@/domain/inbox/wantedReminders');
   const reminders = require('./reminders');
   const viewer = new Observable({status: 'unknown'});
   reminders.tieRemindersTo(viewer);

@@ -1,4 +1,4 @@
-import {Observable} from '@/api/observable';
+import {Observable} from '@physio/client';
 import type {Identity} from '@/api/session/TokenKeeper';
 import {push} from '@/lib/push';
 import {

@@ -1,7 +1,6 @@
+import {Observable, type Failure, type Result} from '@physio/client';
 import type {Credentials, Registration, Session} from '@physio/contract';
 import {call} from '@/api/call';
-import type {Failure, Result} from '@/api/http/types';
-import {Observable} from '@/api/observable';
 import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
 import {downloads} from '@/api/videos/Downloads';
 import {i18n} from '@/i18n';

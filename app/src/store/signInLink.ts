@@ -1,7 +1,6 @@
+import {Observable, type Failure} from '@physio/client';
 import type {LinkSignIn} from '@physio/contract';
 import {call} from '@/api/call';
-import type {Failure} from '@/api/http/types';
-import {Observable} from '@/api/observable';
 import {watchSignInLinks} from '@/lib/signInLink';
 import {enter, signOut, viewer} from './session';
 

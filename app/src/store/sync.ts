@@ -1,9 +1,9 @@
+import {Observable} from '@physio/client';
 import {AppState} from 'react-native';
 import {TAG_TYPES} from '@/api/baseApi';
 import {call} from '@/api/call';
 import {serverReachable} from '@/api/http/replies';
 import {LiveLink} from '@/api/live/LiveLink';
-import {Observable} from '@/api/observable';
 import {deliver} from '@/api/outbox/deliver';
 import {Outbox} from '@/api/outbox/Outbox';
 import type {OutboxItem} from '@/api/outbox/types';

@@ -1,6 +1,6 @@
+import type {Accent} from '@physio/client';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
-import type {Accent} from './colors';
 import {createTheme, ThemeContext} from './theme';
 import {ThemeScope} from './ThemeScope';
 

@@ -1,9 +1,9 @@
+import type {Accent} from '@physio/client';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
-import type {Accent} from './colors';
 import {paperTheme} from './paperTheme';
-import {ThemeContext, createTheme} from './theme';
+import {createTheme, ThemeContext} from './theme';
 import {ThemeScope} from './ThemeScope';
 
 export const THEME_MODES = ['light', 'dark', 'system'] as const;

@@ -1,7 +1,7 @@
+import {cssName} from '@physio/client';
 import {vars} from 'nativewind';
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {cssName} from './colors';
 import {useColors} from './theme';
 
 /** Sets the CSS variables that colour classes read. A browser's modal needs its own. */

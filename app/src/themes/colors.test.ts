@@ -1,5 +1,10 @@
-import {ACCENTS, TONES, colorsFor, type ColorToken} from './colors';
-import {gradients} from './gradients';
+import {
+  ACCENTS,
+  colorsFor,
+  gradients,
+  TONES,
+  type ColorToken,
+} from '@physio/client';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex: string) {

@@ -1,6 +1,12 @@
+import {
+  colorsFor,
+  gradients,
+  type Accent,
+  type Colors,
+  type Gradient,
+  type Scheme,
+} from '@physio/client';
 import {createContext, useContext} from 'react';
-import {colorsFor, type Accent, type Colors, type Scheme} from './colors';
-import {gradients, type Gradient} from './gradients';
 
 export interface Theme {
   scheme: Scheme;

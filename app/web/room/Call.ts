@@ -1,3 +1,4 @@
+import {Observable} from '@physio/client';
 import {
   ROOM_CLOSED,
   ROOM_NAMESPACE,
@@ -6,7 +7,6 @@ import {
   type RoomServerEvents,
 } from '@physio/contract';
 import {io, type Socket} from 'socket.io-client';
-import {Observable} from '@/api/observable';
 import {ALL_ON, type CallState, type Devices, type Ending} from './callState';
 import {closeDevices, openDevices, switchDevices} from './devices';
 import {Handshake} from './Handshake';

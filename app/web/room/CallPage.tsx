@@ -6,7 +6,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionBar, EmptyState, Page, type Glyph} from '@/components';
+import {ActionBar, EmptyState, Page, type Glyph} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
 import type {Call} from './Call';
 import type {Ending} from './callState';

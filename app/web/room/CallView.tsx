@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Card, Text} from '@/components';
+import {Avatar, Card, Text} from '@/components/kit';
 import type {CallState} from './callState';
 import {Picture} from './Picture';
 

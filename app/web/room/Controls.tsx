@@ -6,7 +6,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text, Touchable, type Glyph} from '@/components';
+import {Icon, Text, Touchable, type Glyph} from '@/components/kit';
 import type {Call} from './Call';
 import type {CallState} from './callState';
 

@@ -1,7 +1,7 @@
 import '@/themes/tailwind.css';
 import '../page.css';
 import {createRoot} from 'react-dom/client';
-import {KitProvider} from '@/components';
+import {KitProvider} from '@/components/kit';
 import {Call} from './Call';
 import {CallPage} from './CallPage';
 

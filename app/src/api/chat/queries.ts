@@ -1,3 +1,4 @@
+import type {Result} from '@physio/client';
 import {
   limits,
   type ChatThread,
@@ -7,7 +8,6 @@ import {
 import {original} from '@reduxjs/toolkit';
 import {baseApi, cursorPaging} from '../baseApi';
 import {call} from '../call';
-import type {Result} from '../http/types';
 import {caughtUp, unbrokenThrough, type Conversation} from './conversation';
 
 export const MESSAGES_PER_PAGE = 40;

@@ -1,4 +1,4 @@
-import {Observable} from '../observable';
+import {Observable} from '@physio/client';
 
 /** Less than this is the network's delay, not a wrong clock. */
 const TOLERANCE_MS = 1000;

@@ -1,3 +1,4 @@
+import type {Result} from '@physio/client';
 import {
   MAX_WATCHED_DIARIES,
   type Ack,
@@ -14,7 +15,6 @@ import {hasNetwork} from '@/lib/network';
 import {serverAddress} from '@/lib/serverAddress';
 import {TAG_TYPES, type Tag} from '../baseApi';
 import {call} from '../call';
-import type {Result} from '../http/types';
 import {signedOut, tokenKeeper} from '../session/TokenKeeper';
 import {ACCOUNT_TAGS, appointmentTags, diaryTags} from '../tags';
 

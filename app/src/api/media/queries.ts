@@ -1,6 +1,6 @@
+import {readBlob} from '@physio/client';
 import {baseApi} from '../baseApi';
 import {call} from '../call';
-import {readBlob} from '../http/transmit';
 
 /** The id at the end of one of a survey's `photoUrls`. */
 export function mediaIdOf(url: string): string {

@@ -1,11 +1,10 @@
+import {bearer, Observable, type Result} from '@physio/client';
 import type {Media} from '@physio/contract';
 import {i18n} from '@/i18n';
 import {locatePhoto} from '@/lib/photos/store';
 import {hasFile, uploadFile} from '@/lib/upload';
 import {readReply, unreachable} from '../http/replies';
-import {bearer, urlOf} from '../http/transmit';
-import type {Result} from '../http/types';
-import {Observable} from '../observable';
+import {urlOf} from '../http/transmit';
 import type {QueuedFile} from '../outbox/types';
 import {signedOut, tokenKeeper} from '../session/TokenKeeper';
 

@@ -1,7 +1,6 @@
+import {Observable, type Result} from '@physio/client';
 import {i18n} from '@/i18n';
 import {hasNetwork} from '@/lib/network';
-import type {Result} from '../http/types';
-import {Observable} from '../observable';
 import {
   endsQuietly,
   followUps,

@@ -1,5 +1,5 @@
+import type {Result} from '@physio/client';
 import {call} from '../call';
-import type {Result} from '../http/types';
 import type {LiveLink} from '../live/LiveLink';
 import {uploadFiles} from '../media/uploadFiles';
 import {withFields} from './items';

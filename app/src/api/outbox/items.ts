@@ -1,7 +1,7 @@
+import type {RequestParts} from '@physio/client';
 import {endpoints} from '@physio/contract';
 import {v4 as uuid, v5 as derivedUuid} from 'uuid';
 import {i18n} from '@/i18n';
-import type {RequestParts} from '../http/types';
 import type {
   LocalFiles,
   OutboxItem,

@@ -1,5 +1,5 @@
+import type {Reply, RequestOf} from '@physio/client';
 import type {ApiError, EndpointName, Endpoints} from '@physio/contract';
-import type {Reply, RequestOf} from '../http/types';
 
 type Changing = {
   [Name in EndpointName]: Endpoints[Name] extends

@@ -1,5 +1,5 @@
+import type {Result} from '@physio/client';
 import {ERROR_STATUS} from '@physio/contract';
-import type {Result} from '../http/types';
 import type {OutboxItem} from './types';
 
 /** After this many, the item stands aside with a retry and the rest go on. */

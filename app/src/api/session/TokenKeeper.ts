@@ -1,3 +1,4 @@
+import {Observable, type Failure, type Result} from '@physio/client';
 import {
   ERROR_STATUS,
   type AccessClaims,
@@ -11,8 +12,6 @@ import {i18n} from '@/i18n';
 import {eraseTokens, readTokens, writeTokens} from '@/lib/tokens';
 import {serverNow} from '../http/serverClock';
 import {transmit} from '../http/transmit';
-import type {Failure, Result} from '../http/types';
-import {Observable} from '../observable';
 
 const REFRESH_AHEAD_MS = 60_000;
 

@@ -1,6 +1,6 @@
+import {Observable} from '@physio/client';
 import {videoStore} from '@/lib/videos';
 import type {PlayableVideo} from '@/lib/videos/types';
-import {Observable} from '../observable';
 import {publicAddress, transferVideo} from './remote';
 
 /** 'saved', or how much of the video has arrived, from 0 to 1. */

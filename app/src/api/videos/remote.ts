@@ -1,8 +1,7 @@
+import {bearer, type Result} from '@physio/client';
 import {serverAddress} from '@/lib/serverAddress';
 import {OK, type RemoteVideo, type Transfer} from '@/lib/videos/types';
 import {readReply} from '../http/replies';
-import {bearer} from '../http/transmit';
-import type {Result} from '../http/types';
 import {tokenKeeper} from '../session/TokenKeeper';
 
 /** The address of a built-in clip or poster. An uploaded file has no public one. */

@@ -1,9 +1,9 @@
 import type {User} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '@/components';
+import {Page} from '@/components/kit';
 import type {QueryResult} from '@/hooks';
-import {QueryState} from '../sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {SignOutButton} from './components/SignOutButton';
 
 /** For a stored session whose cache is gone, as after an update. */

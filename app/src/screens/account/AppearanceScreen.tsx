@@ -1,11 +1,12 @@
+import {ACCENTS} from '@physio/client';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceRow, Page, Section, showToast} from '@/components';
+import {ChoiceRow, Page, Section, showToast} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
 import type {ScreenProps} from '@/navigation/routes';
 import {changeLook, look, type Look} from '@/store/appearance';
-import {ACCENTS, THEME_MODES} from '@/themes';
+import {THEME_MODES} from '@/themes';
 import {AccentSwatch} from './components/AccentSwatch';
 
 export function AppearanceScreen({

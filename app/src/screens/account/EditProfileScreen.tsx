@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '@/components';
+import {Page} from '@/components/kit';
 import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {PersonFields} from './components/PersonFields';
-import {SaveBar} from './components/SaveBar';
+import {SaveBar} from '@/components/account/SaveBar';
 import {usePersonForm} from './usePersonForm';
 
 export function EditProfileScreen({

@@ -3,9 +3,9 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePreviewSignInLinkQuery} from '@/api/account/queries';
-import {Button, EmptyState} from '@/components';
+import {Button, EmptyState} from '@/components/kit';
 import {leaveLink} from '@/store/signInLink';
-import {QueryState} from '../sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {EntrancePage} from './components/EntrancePage';
 import {LinkForm} from './components/LinkForm';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Card, Page, Text} from '@/components';
+import {Banner, Button, Card, Page, Text} from '@/components/kit';
 import {leaveLink} from '@/store/signInLink';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {PasswordForm} from './components/PasswordForm';
 
 /** Follows a sign-in by link, for someone who had a password. */

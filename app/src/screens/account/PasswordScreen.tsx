@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '@/components';
+import {Page} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {PasswordForm} from './components/PasswordForm';
-import {ProofCards} from './components/ProofCards';
+import {ProofCards} from '@/components/account/ProofCards';
 
 export function PasswordScreen({
   navigation,

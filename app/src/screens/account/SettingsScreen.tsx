@@ -8,12 +8,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, ListRow, Page} from '@/components';
+import {Card, Divider, ListRow, Page} from '@/components/kit';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {NotificationsOffHint} from '../inbox/components/NotificationsOffHint';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {WaitingWrites} from '../sync/components/WaitingWrites';
+import {NotificationsOffHint} from '@/components/inbox/NotificationsOffHint';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
 import {AccountCard} from './components/AccountCard';
 import {useSignOut} from './useSignOut';
 

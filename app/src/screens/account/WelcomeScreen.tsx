@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Card, Segmented, Text} from '@/components';
+import {Banner, Card, Segmented, Text} from '@/components/kit';
 import {AccessForm, type AccessMode} from './components/AccessForm';
 import {EntrancePage} from './components/EntrancePage';
 

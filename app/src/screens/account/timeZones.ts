@@ -1,5 +1,5 @@
 import zones from '@vvo/tzdb/raw-time-zones.json';
-import type {Option} from '@/components';
+import type {Option} from '@/components/kit';
 
 /**
  * Each zone can be found by its country and main cities. Hermes cannot list

@@ -1,6 +1,7 @@
+import type {Reply} from '@physio/client';
 import type {ProfileInput} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
-import type {Outcome, Reply} from '@/api';
+import type {Outcome} from '@/api';
 import {useWrite} from '@/hooks';
 import type {PracticeForm} from './usePracticeForm';
 

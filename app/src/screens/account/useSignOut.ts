@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '@/components';
+import {useConfirm} from '@/components/kit';
 import {signOut} from '@/store/session';
 import {outbox} from '@/store/sync';
 

@@ -1,25 +1,28 @@
 import type {Appointment} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ButtonProps} from '@/components';
+import type {ButtonProps} from '@/components/kit';
 import {useAppointment} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {MessageButton} from '../chat/components/MessageButton';
-import {formatStart} from '../picker/practiceClock';
-import {WriteCard} from '../sync/components/WriteCard';
-import {layOutActions, type ShownAction} from './actionLayout';
+import {MessageButton} from '@/components/chat/MessageButton';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {WriteCard} from '@/components/sync/WriteCard';
+import {
+  layOutActions,
+  type ShownAction,
+} from '@/domain/appointment/actionLayout';
 import {ActionButtons} from './components/ActionButtons';
-import {AppointmentPage} from './components/AppointmentPage';
+import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {HistoryCard} from './components/HistoryCard';
 import {NotesCard} from './components/NotesCard';
 import {ReviewSheet} from './components/ReviewSheet';
 import {StandingNotice} from './components/StandingNotice';
 import {SurveyCard} from './components/SurveyCard';
-import {SurveyPhotos} from './components/SurveyPhotos';
-import {VisitCard} from './components/VisitCard';
-import {useAppointmentActions} from './useAppointmentActions';
+import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
+import {VisitCard} from '@/components/appointment/VisitCard';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
 import {outdatesActions, useUnsentChanges} from './useUnsentChanges';
-import {useViewer} from './useViewer';
+import {useViewer} from '@/hooks/appointment/useViewer';
 
 export function AppointmentScreen({
   route,

@@ -2,11 +2,11 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetSpecialistQuery} from '@/api';
-import {EmptyState, LoadingState, Page} from '@/components';
+import {EmptyState, LoadingState, Page} from '@/components/kit';
 import {useAppointment} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {BookingForm} from './components/BookingForm';
 
 export function BookingScreen({

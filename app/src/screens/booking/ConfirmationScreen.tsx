@@ -3,12 +3,12 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, dayOf, type ButtonProps} from '@/components';
+import {Button, dayOf, type ButtonProps} from '@/components/kit';
 import {useAppointment} from '@/hooks';
 import {useOpenTab, type ScreenProps} from '@/navigation/routes';
-import {AppointmentPage} from '../appointment/components/AppointmentPage';
-import {VisitCard} from '../appointment/components/VisitCard';
-import {useAppointmentActions} from '../appointment/useAppointmentActions';
+import {AppointmentPage} from '@/components/appointment/AppointmentPage';
+import {VisitCard} from '@/components/appointment/VisitCard';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
 import {OutcomeCard} from './components/OutcomeCard';
 import {UnsentPhotos} from './components/UnsentPhotos';
 

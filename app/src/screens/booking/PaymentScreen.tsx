@@ -1,11 +1,11 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 import {useAppointment} from '@/hooks';
 import {formatPrice} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/routes';
-import {AppointmentPage} from '../appointment/components/AppointmentPage';
-import {HoldCountdown} from '../appointment/components/HoldCountdown';
+import {AppointmentPage} from '@/components/appointment/AppointmentPage';
+import {HoldCountdown} from '@/components/appointment/HoldCountdown';
 import {PaymentProblem} from './components/PaymentProblem';
 import {UnsentPhotos} from './components/UnsentPhotos';
 import {VisitSummary} from './components/VisitSummary';

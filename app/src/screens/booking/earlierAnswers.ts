@@ -1,5 +1,5 @@
 import type {Appointment, SurveyInput} from '@physio/contract';
-import {dayOf} from '@/components';
+import {dayOf} from '@/components/kit';
 
 /** An earlier booking's answers that still hold. Its pain was that of its own day. */
 export function earlierAnswers(

@@ -1,5 +1,5 @@
 import {outcomeOf} from './outcome';
-import {cancellationTerms, expectedPayment} from './terms';
+import {cancellationTerms, expectedPayment} from '@/domain/booking/terms';
 
 const expired = {status: 'cancelled', cancelReason: 'payment_expired'};
 

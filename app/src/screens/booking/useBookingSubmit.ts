@@ -6,7 +6,7 @@ import {
 } from '@physio/contract';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '@/components';
+import {showToast} from '@/components/kit';
 import {useRefusal, useWrite} from '@/hooks';
 import {
   endSurveyDraft,
@@ -14,8 +14,11 @@ import {
   useDraftPhotos,
 } from '@/hooks/useSurveyDraft';
 import {useOpenTab} from '@/navigation/routes';
-import {useBookingAttempt, type BookingAttempt} from './useBookingAttempt';
-import {useShowBooked} from './useShowBooked';
+import {
+  useBookingAttempt,
+  type BookingAttempt,
+} from '@/hooks/booking/useBookingAttempt';
+import {useShowBooked} from '@/hooks/booking/useShowBooked';
 
 interface BookingSubmit extends BookingAttempt {
   /** A refusal that no field could show. */

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useGetRebookingQuery, useGetSlotsQuery} from '@/api';
 import type {QueryResult} from '@/hooks';
 import type {Routes} from '@/navigation/routes';
-import {offsetAt} from '../picker/practiceClock';
+import {offsetAt} from '@/domain/picker/practiceClock';
 
 interface BookingTime {
   /** Undefined while there is nothing to suggest. */

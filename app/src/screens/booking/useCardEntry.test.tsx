@@ -1,5 +1,5 @@
 import {render, renderHook, screen} from '@testing-library/react-native';
-import {KitProvider} from '@/components';
+import {KitProvider} from '@/components/kit';
 import {setCardVendor} from '@/lib/cards/vendor';
 import {useCardEntry} from './useCardEntry';
 

@@ -5,10 +5,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useGetFeaturesQuery} from '@/api';
-import {EmptyState, showToast} from '@/components';
+import {EmptyState, showToast} from '@/components/kit';
 import {testCardToken} from '@/lib/cards/testCards';
 import {cardVendor, type Charge} from '@/lib/cards/vendor';
-import {QueryState} from '../sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {TestCardFields} from './components/TestCardFields';
 
 interface CardEntry {

@@ -1,6 +1,6 @@
+import type {Failure} from '@physio/client';
 import {useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
-import type {Failure} from '@/api';
 import {payForAppointment, useOneAtATime} from '@/hooks';
 
 /** After these, nobody knows yet whether the card was charged. */

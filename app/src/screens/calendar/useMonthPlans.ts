@@ -1,9 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useListPlanSchedulesQuery} from '@/api/workouts/queries';
 import {useMe, type QueryResult} from '@/hooks';
-import {useMyPlans} from '@/screens/workouts/usePlans';
-import type {TrackedPlan} from '@/screens/workouts/workoutDays';
-import {datesAround} from './useMonth';
+import {useMyPlans} from '@/hooks/workouts/usePlans';
+import type {TrackedPlan} from '@/domain/workouts/workoutDays';
+import {datesAround} from '@/hooks/calendar/useMonth';
 
 /** The plans that may have a workout in the month around a day. */
 export function useMonthPlans(day: string): QueryResult<TrackedPlan[]> {

@@ -2,12 +2,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListThreadsInfiniteQuery} from '@/api';
-import {Card, EmptyState, Page, PageList} from '@/components';
+import {Card, EmptyState, Page, PageList} from '@/components/kit';
 import {useMe, usePagedRows} from '@/hooks';
 import {useOpenTab} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
-import {ThreadRow} from './components/ThreadRow';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {ThreadRow} from '@/components/chat/ThreadRow';
 
 function NoChats(): ReactElement {
   const {t} = useTranslation('chat');

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '@/components';
+import {Page} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {ThreadView} from './components/ThreadView';
 import {useConversation} from './useConversation';
 

@@ -1,7 +1,7 @@
 import type {ChatMessage} from '@physio/contract';
 import type {Conversation} from '@/api/chat/conversation';
-import {dayOf} from '@/components';
-import type {Unsent} from './useUnsent';
+import {dayOf} from '@/components/kit';
+import type {Unsent} from '@/hooks/chat/useUnsent';
 
 export type Row = {key: string} & (
   | {unsent: Unsent; message?: undefined}

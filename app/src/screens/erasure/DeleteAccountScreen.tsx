@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Page} from '@/components';
+import {Banner, Page} from '@/components/kit';
 import {useOffline} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {ProofCards} from '../account/components/ProofCards';
+import {ProofCards} from '@/components/account/ProofCards';
 import {DeletionForm} from './components/DeletionForm';
 import {Effects} from './components/Effects';
 

@@ -3,16 +3,23 @@ import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OutboxItem} from '@/api';
-import {Avatar, Card, EmptyState, IconButton, Page, Text} from '@/components';
+import {
+  Avatar,
+  Card,
+  EmptyState,
+  IconButton,
+  Page,
+  Text,
+} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {useOpenTab, type ScreenProps} from '@/navigation/routes';
-import {BookingWriteActions} from '../booking/components/BookingWriteActions';
-import {UnreadChats} from '../chat/components/UnreadChats';
-import {InboxButton} from '../inbox/components/InboxButton';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
-import {WaitingWrites} from '../sync/components/WaitingWrites';
-import {useMyPlans} from '../workouts/usePlans';
+import {BookingWriteActions} from '@/components/booking/BookingWriteActions';
+import {UnreadChats} from '@/components/chat/UnreadChats';
+import {InboxButton} from '@/components/inbox/InboxButton';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {useMyPlans} from '@/hooks/workouts/usePlans';
 import {AttentionCard} from './components/AttentionCard';
 import {LastVisitCard} from './components/LastVisitCard';
 import {NextVisitCard} from './components/NextVisitCard';

@@ -4,15 +4,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListNotificationsInfiniteQuery} from '@/api/inbox/queries';
-import {dayOf, EmptyState, IconButton, Page, PageList} from '@/components';
+import {dayOf, EmptyState, IconButton, Page, PageList} from '@/components/kit';
 import {usePagedRows, useServerNow} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {EntryCard} from './components/EntryCard';
 import {UnreadBar} from './components/UnreadBar';
 import {markRead} from './markRead';
-import {openSubject} from './openSubject';
+import {openSubject} from '@/hooks/inbox/openSubject';
 
 export function InboxScreen({navigation}: ScreenProps<'Inbox'>): ReactElement {
   const {t} = useTranslation('inbox');

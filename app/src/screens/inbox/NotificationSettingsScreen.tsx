@@ -1,16 +1,16 @@
 import {WORKOUT_REMINDER_HOUR} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Divider, Page, showToast, SwitchRow} from '@/components';
+import {Card, Divider, Page, showToast, SwitchRow} from '@/components/kit';
 import {useMe, useWrite} from '@/hooks';
 import {formatClock} from '@/i18n/format';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {AccessPrompt} from './components/AccessPrompt';
-import {NotificationsOffHint} from './components/NotificationsOffHint';
-import {useToggles} from './useToggles';
-import type {Toggles} from './wantedReminders';
+import {NotificationsOffHint} from '@/components/inbox/NotificationsOffHint';
+import {useToggles} from '@/hooks/inbox/useToggles';
+import type {Toggles} from '@/domain/inbox/wantedReminders';
 
 export function NotificationSettingsScreen({
   navigation,

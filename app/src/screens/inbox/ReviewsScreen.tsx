@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Page} from '@/components';
+import {Page} from '@/components/kit';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {ReviewList} from '../specialist/components/ReviewList';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {ReviewList} from '@/components/specialist/ReviewList';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 
 /** A specialist's own reviews, as patients see them. */
 export function ReviewsScreen({

@@ -1,5 +1,6 @@
+import type {Failure} from '@physio/client';
 import type {InboxReading} from '@physio/contract';
-import {call, type Failure} from '@/api';
+import {call} from '@/api';
 import {INBOX_STALE_TAGS} from '@/api/inbox/cacheRules';
 import {refetch} from '@/store/cache';
 

@@ -11,13 +11,13 @@ import {
   FormSelectField,
   FormTextField,
   Page,
-} from '@/components';
+} from '@/components/kit';
 import {queueWrite, useLeaveGuard} from '@/hooks';
 import {i18n} from '@/i18n';
 import {discardVideo} from '@/lib/videoPicker';
 import type {PickedVideo} from '@/lib/videoPicker/types';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {VideoField} from './components/VideoField';
 
 const exerciseForm = exerciseInput

@@ -13,12 +13,12 @@ import {
   Page,
   Text,
   useConfirm,
-} from '@/components';
+} from '@/components/kit';
 import {announce, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {ExerciseClip} from '@/screens/workouts/components/ExerciseClip';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {ExerciseClip} from '@/components/workouts/ExerciseClip';
 
 export function ExerciseScreen({
   route,

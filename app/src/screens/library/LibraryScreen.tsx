@@ -3,15 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, IconButton, Page, PageList} from '@/components';
+import {Card, IconButton, Page, PageList} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
-import {ExerciseRow} from './components/ExerciseRow';
-import {LibraryFilters} from './components/LibraryFilters';
-import {NoExercises} from './components/NoExercises';
-import {useLibrarySearch} from './useLibrarySearch';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {ExerciseRow} from '@/components/library/ExerciseRow';
+import {LibraryFilters} from '@/components/library/LibraryFilters';
+import {NoExercises} from '@/components/library/NoExercises';
+import {useLibrarySearch} from '@/hooks/library/useLibrarySearch';
 
 const EXERCISE_WRITES = ['createExercise', 'removeExercise'] as const;
 

@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Page} from '@/components';
+import {ActionBar, Page} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {refetch} from '@/store/cache';
 import {PainTrend} from './components/PainTrend';
 import {PatientPlans} from './components/PatientPlans';
 import {PatientSummary} from './components/PatientSummary';
 import {SessionLogs} from './components/SessionLogs';
 import {Surveys} from './components/Surveys';
-import {usePatient} from './usePatient';
+import {usePatient} from '@/hooks/patients/usePatient';
 
 export function PatientScreen({
   route,

@@ -11,11 +11,11 @@ import {
   PageList,
   SearchField,
   Text,
-} from '@/components';
+} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
 import {PLAN_WRITES} from './components/PatientPlans';
 import {PatientRow} from './components/PatientRow';
 import {usePatientSearch} from './usePatientSearch';

@@ -4,7 +4,7 @@ import {
   useListPatientsInfiniteQuery,
   useSearchPatientsInfiniteQuery,
 } from '@/api/workouts/queries';
-import {matchesWords, type Rows} from '@/components';
+import {matchesWords, type Rows} from '@/components/kit';
 import {useOffline, usePagedRows, type QueryResult} from '@/hooks';
 
 interface PatientSearch {

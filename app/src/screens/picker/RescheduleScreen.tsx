@@ -2,19 +2,22 @@ import {MINUTE_MS, limits, type Appointment} from '@physio/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, EmptyState, Page} from '@/components';
+import {Banner, EmptyState, Page} from '@/components/kit';
 import {useAppointment, useMe, useOutbox, useServerNow} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
-import {WaitingWrites} from '../sync/components/WaitingWrites';
-import {isWithinCancelDeadline} from './cancelDeadline';
-import {AlternativesSheet} from './components/AlternativesSheet';
-import {ChosenTimeBar, type BarContent} from './components/ChosenTimeBar';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
+import {AlternativesSheet} from '@/components/picker/AlternativesSheet';
+import {
+  ChosenTimeBar,
+  type BarContent,
+} from '@/components/picker/ChosenTimeBar';
 import {MovingVisit} from './components/MovingVisit';
-import {SlotPicker} from './components/SlotPicker';
-import {formatStart} from './practiceClock';
-import {useChosenTime} from './useChosenTime';
+import {SlotPicker} from '@/components/picker/SlotPicker';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {useChosenTime} from '@/hooks/picker/useChosenTime';
 import {useMove} from './useMove';
 
 export function RescheduleScreen({

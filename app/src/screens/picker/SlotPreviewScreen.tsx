@@ -2,13 +2,13 @@ import type {Obstacle} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetBookabilityQuery, useListMyServicesQuery} from '@/api';
-import {Banner, Page} from '@/components';
+import {Banner, Page} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {ServiceChoice} from '../specialist/components/ServiceChoice';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {ServiceChoice} from '@/components/specialist/ServiceChoice';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {ObstacleCard} from './components/ObstacleCard';
-import {SlotPicker} from './components/SlotPicker';
+import {SlotPicker} from '@/components/picker/SlotPicker';
 
 /** These hide a diary's times from patients; the others leave it with none. */
 const HIDING: readonly Obstacle[] = ['not_verified', 'no_subscription'];

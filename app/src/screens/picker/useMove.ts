@@ -2,11 +2,11 @@ import {limits, type Appointment} from '@physio/contract';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow} from '@/api';
-import {showToast, useConfirm} from '@/components';
+import {showToast, useConfirm} from '@/components/kit';
+import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
+import {lostTimeOf, type LostTime} from '@/domain/picker/lostTime';
+import {formatStart} from '@/domain/picker/practiceClock';
 import {useMe, useWrite} from '@/hooks';
-import {isWithinCancelDeadline} from './cancelDeadline';
-import {lostTimeOf, type LostTime} from './components/AlternativesSheet';
-import {formatStart} from './practiceClock';
 
 interface Move {
   moveTo: (visit: Appointment, start: string) => Promise<void>;

@@ -9,11 +9,11 @@ import {
   Page,
   Section,
   showToast,
-} from '@/components';
+} from '@/components/kit';
 import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {usePatient} from '@/screens/patients/usePatient';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {usePatient} from '@/hooks/patients/usePatient';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {ItemList} from './components/ItemList';
 import {ScheduleFields} from './components/ScheduleFields';
 import {newPlan, planForm} from './planForm';

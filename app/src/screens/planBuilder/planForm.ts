@@ -5,7 +5,7 @@ import {
   type PlanItemInput,
 } from '@physio/contract';
 import {z} from 'zod';
-import {WEEKDAYS} from '@/components';
+import {WEEKDAYS} from '@/components/kit';
 
 const USUAL_DAYS = 28;
 

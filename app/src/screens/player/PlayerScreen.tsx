@@ -5,8 +5,8 @@ import {useObservable} from '@/hooks/useObservable';
 import type {ScreenProps} from '@/navigation/routes';
 import {look} from '@/store/appearance';
 import {DarkScope} from '@/themes/DarkScope';
-import {QueryState} from '../sync/components/QueryState';
-import {usePlan} from '../workouts/usePlans';
+import {QueryState} from '@/components/sync/QueryState';
+import {usePlan} from '@/hooks/workouts/usePlans';
 import {Stage} from './components/Stage';
 import {Workout} from './components/Workout';
 

@@ -1,9 +1,9 @@
 import type {Plan} from '@physio/contract';
 import {useEffect, useReducer, useState} from 'react';
 import {serverNow} from '@/api';
-import {dayOf} from '@/components';
+import {dayOf} from '@/components/kit';
 import {changeDrafts, drafts} from '@/store/drafts';
-import {unfinishedWorkout} from '../workouts/unfinishedWorkout';
+import {unfinishedWorkout} from '@/hooks/workouts/unfinishedWorkout';
 import {advance, startSession, type Session, type Step} from './session';
 
 interface Running {

@@ -1,13 +1,13 @@
 import type {SearchSort} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Page} from '@/components';
+import {Banner, Page} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {deviceCurrency} from '@/lib/locale';
-import {SuitableTimesSheet} from '../picker/components/SuitableTimesSetting';
-import {isAnyTime} from '../picker/suitableTimes';
-import {useSuitableTimes} from '../picker/useSuitableTimes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
+import {SuitableTimesSheet} from '@/components/picker/SuitableTimesSetting';
+import {isAnyTime} from '@/domain/picker/suitableTimes';
+import {useSuitableTimes} from '@/hooks/picker/useSuitableTimes';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {CriteriaCard} from './components/CriteriaCard';
 import {FilterSheet} from './components/FilterSheet';
 import {NoMatches} from './components/NoMatches';

@@ -1,5 +1,5 @@
 import {searchQuery} from '@physio/contract';
-import {ANY_TIME} from '../picker/suitableTimes';
+import {ANY_TIME} from '@/domain/picker/suitableTimes';
 import {
   FIRST_CRITERIA,
   activeFilters,

@@ -8,7 +8,7 @@ import type {
 import {i18n} from '@/i18n';
 import {formatDistance, formatNumber, formatPrice} from '@/i18n/format';
 import {deviceTimeZone} from '@/lib/locale';
-import {isAnyTime, tidyTimes} from '../picker/suitableTimes';
+import {isAnyTime, tidyTimes} from '@/domain/picker/suitableTimes';
 
 export interface Filters {
   specialty?: Specialty;

@@ -1,6 +1,6 @@
-import {addDays, dayOf} from '@/components';
+import {addDays, dayOf} from '@/components/kit';
 import {i18n} from '@/i18n';
-import {formatStart, formatStartTime} from '../picker/practiceClock';
+import {formatStart, formatStartTime} from '@/domain/picker/practiceClock';
 
 /** "Today, 14:30", "Tomorrow, 09:00" or "Wed 13 Jan, 14:30" */
 export function formatSoon(start: string, today: string): string {

@@ -1,6 +1,6 @@
 import type {Page, SearchQuery, SearchResult} from '@physio/contract';
 import {useSearchSpecialistsInfiniteQuery} from '@/api';
-import type {Rows} from '@/components';
+import type {Rows} from '@/components/kit';
 import {useAppSelector, usePagedRows, type QueryResult} from '@/hooks';
 import type {RootState} from '@/store/store';
 

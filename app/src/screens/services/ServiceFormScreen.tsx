@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery, useListMyServicesQuery} from '@/api';
-import {ErrorState, Page} from '@/components';
+import {ErrorState, Page} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {ServiceEditor} from './components/ServiceEditor';
 import {newValues, valuesOf} from './serviceForm';
 

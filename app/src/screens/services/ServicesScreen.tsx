@@ -10,12 +10,12 @@ import {
   ListRow,
   Page,
   type ButtonProps,
-} from '@/components';
+} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {describeService} from '@/screens/specialist/describeService';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
+import {describeService} from '@/domain/specialist/describeService';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
 import {ArchivedServices} from './components/ArchivedServices';
 import {BookabilityCard} from './components/BookabilityCard';
 

@@ -2,19 +2,19 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetSpecialistQuery} from '@/api';
-import {Card, EmptyState, Page} from '@/components';
+import {Card, EmptyState, Page} from '@/components/kit';
 import {useDiaryWatch} from '@/hooks';
 import {isGone} from '@/hooks/queryResult';
 import {useOpenTab, type ScreenProps} from '@/navigation/routes';
-import {SlotPicker} from '../picker/components/SlotPicker';
-import {useChosenTime} from '../picker/useChosenTime';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {SlotPicker} from '@/components/picker/SlotPicker';
+import {useChosenTime} from '@/hooks/picker/useChosenTime';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {AboutCard} from './components/AboutCard';
 import {ContinueBar} from './components/ContinueBar';
-import {ReviewList} from './components/ReviewList';
-import {ServiceChoice} from './components/ServiceChoice';
-import {SpecialistSummary} from './components/SpecialistSummary';
+import {ReviewList} from '@/components/specialist/ReviewList';
+import {ServiceChoice} from '@/components/specialist/ServiceChoice';
+import {SpecialistSummary} from '@/components/specialist/SpecialistSummary';
 
 export function SpecialistScreen({
   navigation,

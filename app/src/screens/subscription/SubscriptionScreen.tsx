@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetFeaturesQuery, useGetMyProfileQuery} from '@/api';
-import {Badge, Card, Page, Text} from '@/components';
+import {Badge, Card, Page, Text} from '@/components/kit';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {BillingActions} from './components/BillingActions';
 
 const tones = {

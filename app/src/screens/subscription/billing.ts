@@ -1,5 +1,6 @@
+import type {Result} from '@physio/client';
 import type {SubscriptionState} from '@physio/contract';
-import {call, type Result} from '@/api';
+import {call} from '@/api';
 import {localBilling} from '@/lib/billing';
 
 function stateIn({

@@ -1,19 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Card, Page, Section} from '@/components';
+import {ActionBar, Card, Page, Section} from '@/components/kit';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {DownloadCard} from './components/DownloadCard';
 import {PlanItemRow} from './components/PlanItemRow';
-import {PlanSummary} from './components/PlanSummary';
+import {PlanSummary} from '@/components/workouts/PlanSummary';
 import {WeekTiles} from './components/WeekTiles';
-import {describeWorkout} from './describe';
-import {usePlan} from './usePlans';
-import {useStartButton} from './useStartButton';
-import {useToday} from './useToday';
-import {stageOf} from './workoutDays';
+import {describeWorkout} from '@/domain/workouts/describe';
+import {usePlan} from '@/hooks/workouts/usePlans';
+import {useStartButton} from '@/hooks/workouts/useStartButton';
+import {useToday} from '@/hooks/workouts/useToday';
+import {stageOf} from '@/domain/workouts/workoutDays';
 
 export function PlanScreen({
   route,

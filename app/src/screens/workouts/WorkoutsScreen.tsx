@@ -1,13 +1,13 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Page, PageList} from '@/components';
-import {OfflineBanner} from '../sync/components/OfflineBanner';
-import {QueryState} from '../sync/components/QueryState';
+import {EmptyState, Page, PageList} from '@/components/kit';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
 import {PlanCard} from './components/PlanCard';
-import {useMyPlans} from './usePlans';
-import {useToday} from './useToday';
-import {stageOf} from './workoutDays';
+import {useMyPlans} from '@/hooks/workouts/usePlans';
+import {useToday} from '@/hooks/workouts/useToday';
+import {stageOf} from '@/domain/workouts/workoutDays';
 
 const STAGE_ORDER = {running: 0, upcoming: 1, finished: 2, archived: 2};
 

@@ -1,9 +1,9 @@
+import {commonTexts} from '@physio/client';
 import account from './account.json';
 import appointment from './appointment.json';
 import booking from './booking.json';
 import calendar from './calendar.json';
 import chat from './chat.json';
-import common from './common.json';
 import erasure from './erasure.json';
 import home from './home.json';
 import inbox from './inbox.json';
@@ -20,7 +20,7 @@ export const en = {
   booking,
   calendar,
   chat,
-  common,
+  common: commonTexts,
   erasure,
   home,
   inbox,

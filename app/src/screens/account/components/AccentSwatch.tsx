@@ -1,9 +1,10 @@
+import {colorsFor, type Accent} from '@physio/client';
 import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {classes, Icon, Text, Touchable} from '@/components';
-import {colorsFor, useTheme, type Accent} from '@/themes';
+import {classes, Icon, Text, Touchable} from '@/components/kit';
+import {useTheme} from '@/themes';
 
 interface Props {
   accent: Accent;

@@ -14,10 +14,10 @@ import {useEffect, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Banner, Button, FormTextField} from '@/components';
+import {Banner, Button, FormTextField} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {signIn, signUp} from '@/store/session';
-import {MailLinkButton} from './MailLinkButton';
+import {MailLinkButton} from '@/components/account/MailLinkButton';
 import {NewcomerFields} from './NewcomerFields';
 
 export type AccessMode = 'signIn' | 'signUp';

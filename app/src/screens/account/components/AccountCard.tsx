@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetMyProfileQuery} from '@/api';
-import {Badge, Card, Text} from '@/components';
+import {Badge, Card, Text} from '@/components/kit';
 import {useMe} from '@/hooks';
-import {SpecialistAvatar} from '../../specialist/components/SpecialistAvatar';
+import {SpecialistAvatar} from '@/components/specialist/SpecialistAvatar';
 
 const tones = {
   pending: 'warning',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Control, FieldPath} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '@/components';
+import {FormTextField} from '@/components/kit';
 
 export function BirthYearField<Values extends {birthYear: string}, Output>({
   control,

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Page, Text} from '@/components';
+import {Page, Text} from '@/components/kit';
 import {AppMark} from './AppMark';
 
 /** The page of the screens that come before signing in. */

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Banner, Button, FormTextField, Text} from '@/components';
+import {Banner, Button, FormTextField, Text} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {signInByLink} from '@/store/signInLink';
 import {parseDecimal} from '../forms';

@@ -11,7 +11,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
-import {Banner, Button, Card, Text} from '@/components';
+import {Banner, Button, Card, Text} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {passToPhoneApp} from '@/lib/signInLink';
 import {leaveLink, signInByLink} from '@/store/signInLink';

@@ -7,7 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '@/components';
+import {FormTextField} from '@/components/kit';
 import {RoleChoice} from './RoleChoice';
 
 interface Props<Values extends FieldValues, Output> {

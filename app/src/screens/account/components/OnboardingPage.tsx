@@ -2,11 +2,11 @@ import type {AppRole} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Card, Page, Text} from '@/components';
+import {Card, Page, Text} from '@/components/kit';
 import {useOutbox} from '@/hooks';
-import {OfflineBanner} from '../../sync/components/OfflineBanner';
-import {WaitingWrites} from '../../sync/components/WaitingWrites';
-import {SaveBar, type SaveBarProps} from './SaveBar';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {SaveBar, type SaveBarProps} from '@/components/account/SaveBar';
 import {SignOutButton} from './SignOutButton';
 
 interface Props<Values extends FieldValues, Output> extends Omit<

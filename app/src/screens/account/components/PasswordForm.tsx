@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {call} from '@/api';
-import {Banner, Button, FormTextField, showToast, Text} from '@/components';
+import {Banner, Button, FormTextField, showToast, Text} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, FormTextField} from '@/components';
+import {Card, FormTextField} from '@/components/kit';
 import {useMe} from '@/hooks';
 import type {PersonForm} from '../usePersonForm';
 import {BirthYearField} from './BirthYearField';

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Button, Section} from '@/components';
+import {Avatar, Button, Section} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {usePhotoSources} from '@/lib/photos/sources';
 import {discardPhoto, locatePhoto} from '@/lib/photos/store';
-import {PhotoButtons} from '../../appointment/components/PhotoButtons';
-import {SpecialistAvatar} from '../../specialist/components/SpecialistAvatar';
+import {PhotoButtons} from '@/components/appointment/PhotoButtons';
+import {SpecialistAvatar} from '@/components/specialist/SpecialistAvatar';
 import {PHOTO_UNCHANGED, type PracticeValues} from '../forms';
 import type {PracticeForm} from '../usePracticeForm';
 

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Button, Card, FormTextField, Text} from '@/components';
+import {Banner, Button, Card, FormTextField, Text} from '@/components/kit';
 import {locate, type Located} from '@/lib/location';
 import type {PracticeForm} from '../usePracticeForm';
 

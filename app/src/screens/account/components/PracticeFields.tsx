@@ -8,7 +8,7 @@ import {
   FormSelectField,
   FormTextField,
   Text,
-} from '@/components';
+} from '@/components/kit';
 import {timeZoneOptions} from '../timeZones';
 import type {PracticeForm} from '../usePracticeForm';
 import {PositionFields} from './PositionFields';

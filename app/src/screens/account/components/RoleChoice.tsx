@@ -2,7 +2,7 @@ import {APP_ROLES, type AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceRow, Field} from '@/components';
+import {ChoiceRow, Field} from '@/components/kit';
 
 interface Props {
   value: AppRole | null;

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@/components';
+import {IconButton} from '@/components/kit';
 import {useConfirmDiscard} from '@/hooks';
 import {useSignOut} from '../useSignOut';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMeQuery} from '@/api/account/queries';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
 import {viewer} from '@/store/session';
 

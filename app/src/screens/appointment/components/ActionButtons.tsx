@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button, type ButtonProps} from '@/components';
-import type {ShownAction} from '../actionLayout';
+import {Button, type ButtonProps} from '@/components/kit';
+import type {ShownAction} from '@/domain/appointment/actionLayout';
 
 const DESTRUCTIVE: readonly ShownAction[] = ['cancel', 'decline', 'no_show'];
 

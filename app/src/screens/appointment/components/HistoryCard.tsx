@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetHistoryInfiniteQuery} from '@/api';
-import {Section, ShortList, Text} from '@/components';
+import {Section, ShortList, Text} from '@/components/kit';
 import {usePagedRows} from '@/hooks';
-import {formatStart} from '../../picker/practiceClock';
-import {QueryState} from '../../sync/components/QueryState';
-import {otherPartyName} from '../standing';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {QueryState} from '@/components/sync/QueryState';
+import {otherPartyName} from '@/domain/appointment/standing';
 
 interface Props {
   appointment: Appointment;

@@ -5,9 +5,9 @@ import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Badge, Button, FormTextField, Section, Text} from '@/components';
+import {Badge, Button, FormTextField, Section, Text} from '@/components/kit';
 import {useOutbox, useWrite} from '@/hooks';
-import {WriteSheet} from './WriteSheet';
+import {WriteSheet} from '@/components/appointment/WriteSheet';
 
 const notesForm = z.object({notes: appointmentChange.shape.notes.unwrap()});
 

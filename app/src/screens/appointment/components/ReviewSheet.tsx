@@ -3,10 +3,10 @@ import {limits, reviewInput, type Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormTextField} from '@/components';
+import {FormTextField} from '@/components/kit';
 import {useWrite} from '@/hooks';
 import {StarsField} from './StarsField';
-import {WriteSheet} from './WriteSheet';
+import {WriteSheet} from '@/components/appointment/WriteSheet';
 
 const reviewForm = reviewInput.pick({stars: true, text: true});
 

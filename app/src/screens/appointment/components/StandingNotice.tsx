@@ -1,9 +1,9 @@
 import type {Appointment, AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components';
-import {otherPartyName, standingOf} from '../standing';
-import {HoldCountdown} from './HoldCountdown';
+import {Banner} from '@/components/kit';
+import {otherPartyName, standingOf} from '@/domain/appointment/standing';
+import {HoldCountdown} from '@/components/appointment/HoldCountdown';
 
 interface Props {
   appointment: Appointment;

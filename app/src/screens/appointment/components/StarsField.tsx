@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Field, Touchable} from '@/components';
+import {Field, Touchable} from '@/components/kit';
 import {useColors} from '@/themes';
 
 const STARS = [1, 2, 3, 4, 5];

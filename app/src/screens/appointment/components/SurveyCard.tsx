@@ -2,7 +2,7 @@ import {painScore, type AppRole, type Survey} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Field, Section, Text} from '@/components';
+import {Card, Field, Section, Text} from '@/components/kit';
 import {formatDateWithYear} from '@/i18n/format';
 
 interface Props {

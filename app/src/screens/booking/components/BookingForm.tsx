@@ -2,21 +2,28 @@ import type {Appointment, Service, SpecialistDetail} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow, useGetFeaturesQuery} from '@/api';
-import {ActionBar, Banner, Button, dayOf, Page, Section} from '@/components';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  dayOf,
+  Page,
+  Section,
+} from '@/components/kit';
 import {formatPrice} from '@/i18n/format';
 import type {Routes} from '@/navigation/routes';
-import {AlternativesSheet} from '../../picker/components/AlternativesSheet';
-import {formatStart} from '../../picker/practiceClock';
-import {OfflineBanner} from '../../sync/components/OfflineBanner';
+import {AlternativesSheet} from '@/components/picker/AlternativesSheet';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {earlierAnswers} from '../earlierAnswers';
-import {expectedPayment} from '../terms';
+import {expectedPayment} from '@/domain/booking/terms';
 import {useBookingSubmit} from '../useBookingSubmit';
 import {useBookingTime} from '../useBookingTime';
 import {useSurveyForm} from '../useSurveyForm';
 import {DraftPhotos} from './DraftPhotos';
-import {PainField} from './PainField';
+import {PainField} from '@/components/booking/PainField';
 import {SuggestedTimes} from './SuggestedTimes';
-import {SurveyFields} from './SurveyFields';
+import {SurveyFields} from '@/components/booking/SurveyFields';
 import {TermsCard} from './TermsCard';
 import {VisitSummary} from './VisitSummary';
 

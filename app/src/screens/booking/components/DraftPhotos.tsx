@@ -1,16 +1,16 @@
 import {limits} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '@/components';
+import {Field} from '@/components/kit';
 import {
   addDraftPhoto,
   removeDraftPhoto,
   useDraftPhotos,
 } from '@/hooks/useSurveyDraft';
 import {usePhotoSources} from '@/lib/photos/sources';
-import {PhotoButtons} from '../../appointment/components/PhotoButtons';
-import {PhotoRow} from '../../appointment/components/PhotoRow';
-import {PhotoTile} from '../../appointment/components/PhotoTile';
+import {PhotoButtons} from '@/components/appointment/PhotoButtons';
+import {PhotoRow} from '@/components/appointment/PhotoRow';
+import {PhotoTile} from '@/components/appointment/PhotoTile';
 
 interface Props {
   hint?: string;

@@ -1,3 +1,4 @@
+import type {Tone} from '@physio/client';
 import type {Appointment} from '@physio/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -7,10 +8,9 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, classes, Icon, Text, type Glyph} from '@/components';
-import {toneSurfaces} from '@/components/tones';
+import {Card, classes, Icon, Text, type Glyph} from '@/components/kit';
+import {toneSurfaces} from '@/components/kit/tones';
 import {formatPrice} from '@/i18n/format';
-import type {Tone} from '@/themes';
 import {outcomeOf, type Outcome} from '../outcome';
 
 const LOOKS: Record<Outcome, {icon: Glyph; tone: Tone}> = {

@@ -1,7 +1,7 @@
+import type {Failure} from '@physio/client';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Failure} from '@/api';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 
 const EXPLAINED: Partial<
   Record<Failure['code'], 'declined' | 'unsettled' | 'offline'>

@@ -2,10 +2,10 @@ import type {Rebooking} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ChoiceRow, Section, Text} from '@/components';
+import {Button, ChoiceRow, Section, Text} from '@/components/kit';
 import type {QueryResult} from '@/hooks';
-import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
-import {QueryState} from '../../sync/components/QueryState';
+import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
+import {QueryState} from '@/components/sync/QueryState';
 
 interface Props {
   rebooking: QueryResult<Rebooking>;

@@ -6,11 +6,11 @@ import {
 } from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Section, Text} from '@/components';
+import {Banner, Section, Text} from '@/components/kit';
 import {useServerNow} from '@/hooks';
 import {formatPrice} from '@/i18n/format';
-import {isWithinCancelDeadline} from '../../picker/cancelDeadline';
-import {cancellationTerms} from '../terms';
+import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
+import {cancellationTerms} from '@/domain/booking/terms';
 
 interface Props {
   service: Service;

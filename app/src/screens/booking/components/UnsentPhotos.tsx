@@ -1,9 +1,9 @@
 import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Section} from '@/components';
-import {SurveyPhotos} from '../../appointment/components/SurveyPhotos';
-import {useQueuedPhotos} from '../../appointment/useQueuedPhotos';
+import {Section} from '@/components/kit';
+import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
+import {useQueuedPhotos} from '@/hooks/appointment/useQueuedPhotos';
 
 interface Props {
   appointment: Appointment;

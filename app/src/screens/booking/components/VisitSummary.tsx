@@ -2,10 +2,10 @@ import {MINUTE_MS} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Text} from '@/components';
-import {formatSpan} from '../../appointment/formatSpan';
-import {practiceTimeNote} from '../../picker/practiceClock';
-import {describeService} from '../../specialist/describeService';
+import {Card, Text} from '@/components/kit';
+import {formatSpan} from '@/domain/appointment/formatSpan';
+import {practiceTimeNote} from '@/domain/picker/practiceClock';
+import {describeService} from '@/domain/specialist/describeService';
 
 interface Props {
   serviceName: string;

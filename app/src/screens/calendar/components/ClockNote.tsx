@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery} from '@/api';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 import {deviceTimeZone} from '@/lib/locale';
 
 const readable = (zone: string): string => zone.replaceAll('_', ' ');

@@ -6,9 +6,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {Outcome} from '@/api';
-import {Banner, Button, Sheet} from '@/components';
+import {Banner, Button, Sheet} from '@/components/kit';
 import {useConfirmDiscard, useRefusal} from '@/hooks';
-import {useDiaryEdit} from '../useDiaryEdit';
+import {useDiaryEdit} from '@/components/calendar/useDiaryEdit';
 
 interface Props<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;

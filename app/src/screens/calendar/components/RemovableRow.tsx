@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, IconButton, Text, useConfirm} from '@/components';
+import {Card, IconButton, Text, useConfirm} from '@/components/kit';
 import {useOneAtATime} from '@/hooks';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OutboxItem} from '@/api';
-import {Button} from '@/components';
+import {Button} from '@/components/kit';
 import {retryWrite} from '@/hooks';
-import {WaitingWrites} from '@/screens/sync/components/WaitingWrites';
-import {coveredVisits, useDiaryEdit} from '../useDiaryEdit';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {coveredVisits, useDiaryEdit} from '@/components/calendar/useDiaryEdit';
 
 /** The specialist's queued writes. One that came to cover visits leads to the usual question. */
 export function UnsentEdits(): ReactElement {

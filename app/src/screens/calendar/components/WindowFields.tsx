@@ -7,8 +7,8 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {FormTimeField, TimeField} from '@/components';
-import {END_OF_DAY, START_OF_DAY} from '../wallClock';
+import {FormTimeField, TimeField} from '@/components/kit';
+import {END_OF_DAY, START_OF_DAY} from '@/domain/calendar/wallClock';
 
 /** Wide enough for "12:30 PM". With large text, each field gets a line of its own. */
 const FIELD_WIDTH = 112;

@@ -3,7 +3,7 @@ import type {Stretch} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ChipGroup, FormTextField} from '@/components';
+import {ChipGroup, FormTextField} from '@/components/kit';
 import {useWrite} from '@/hooks';
 import {
   formatDateTimeRange,
@@ -13,8 +13,8 @@ import {
 import {ClockNote} from '../components/ClockNote';
 import {EditSheet} from '../components/EditSheet';
 import {WindowFields} from '../components/WindowFields';
-import type {SheetProps} from '../useSheetFor';
-import {addMinutes, timeOn} from '../wallClock';
+import type {SheetProps} from '@/hooks/calendar/useSheetFor';
+import {addMinutes, timeOn} from '@/domain/calendar/wallClock';
 import {blockForm, stretchOf} from './blockForm';
 
 const LENGTHS_MIN = [30, 45, 60, 90];

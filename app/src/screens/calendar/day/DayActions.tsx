@@ -3,11 +3,11 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Icon, Text, Touchable, type Glyph} from '@/components';
+import {Card, Icon, Text, Touchable, type Glyph} from '@/components/kit';
 import {ExtraHoursSheet} from '../hours/ExtraHoursSheet';
 import {useAddTimeOff} from '../timeOff/useAddTimeOff';
-import {useDiaryEdit} from '../useDiaryEdit';
-import {useSheetFor} from '../useSheetFor';
+import {useDiaryEdit} from '@/components/calendar/useDiaryEdit';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
 
 interface ActionProps {
   icon: Glyph;

@@ -9,7 +9,7 @@ import {
   MonthCalendar,
   monthStart,
   weekStart,
-} from '@/components';
+} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {agendaFor, isCancelled, timeOffOn} from './agenda';
 import {DotLegend} from './DotLegend';

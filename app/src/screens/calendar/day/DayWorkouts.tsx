@@ -2,12 +2,19 @@ import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Card, Disclosure, Section, ShortList, Text} from '@/components';
+import {
+  Banner,
+  Card,
+  Disclosure,
+  Section,
+  ShortList,
+  Text,
+} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
-import {DayBadges} from '@/screens/workouts/components/DayBadges';
-import {workoutOn} from '@/screens/workouts/workoutDays';
+import {DayBadges} from '@/components/workouts/DayBadges';
+import {workoutOn} from '@/domain/workouts/workoutDays';
 import type {ShownDay} from './shownDay';
 
 /** A specialist's are folded into one line, since there may be hundreds. */

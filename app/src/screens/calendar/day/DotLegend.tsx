@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {classes, Text} from '@/components';
+import {classes, Text} from '@/components/kit';
 
 const DOTS = [
   {label: 'day.visitsDot', look: 'bg-accent'},

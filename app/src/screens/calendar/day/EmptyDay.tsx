@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
-import {Button, EmptyState, type ButtonProps} from '@/components';
+import {Button, EmptyState, type ButtonProps} from '@/components/kit';
 import type {ShownDay} from './shownDay';
 import {useNextVisitButton} from './useNextVisitButton';
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListWaitingVisitsInfiniteQuery} from '@/api';
-import {Card, ShowAllButton, Steady, Text} from '@/components';
+import {Card, ShowAllButton, Steady, Text} from '@/components/kit';
 import {usePagedRows, useRefetchAtChange} from '@/hooks';
 import {joinParts} from '@/i18n/format';
 import {NeedsActionRow} from './NeedsActionRow';

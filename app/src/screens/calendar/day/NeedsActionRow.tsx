@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, Button, IconButton, Text, Touchable} from '@/components';
+import {Badge, Button, IconButton, Text, Touchable} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
-import {useAppointmentActions} from '@/screens/appointment/useAppointmentActions';
-import {formatStart} from '@/screens/picker/practiceClock';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {formatStart} from '@/domain/picker/practiceClock';
 import {useHasUnsentChange} from './useHasUnsentChange';
 
 const ANSWERS = [

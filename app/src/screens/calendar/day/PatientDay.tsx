@@ -1,10 +1,10 @@
 import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '@/components';
+import {Card} from '@/components/kit';
 import {formatLongDate} from '@/i18n/format';
 import {useOpenTab} from '@/navigation/routes';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {isCancelled, startingOn} from './agenda';
 import {EmptyDay} from './EmptyDay';
 import type {ShownDay} from './shownDay';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '@/components';
+import {Card} from '@/components/kit';
 import {formatLongDate} from '@/i18n/format';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {ClockNote} from '../components/ClockNote';
 import {TimeOffRow} from '../timeOff/TimeOffRow';
-import {useSheetFor} from '../useSheetFor';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
 import {agendaFor, startingOn, timeOffOn} from './agenda';
 import {AgendaRow} from './AgendaRow';
 import {BlockSheet, type BlockDraft} from './BlockSheet';

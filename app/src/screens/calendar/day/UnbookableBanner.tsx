@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetBookabilityQuery} from '@/api';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
 
 /** Without it, a diary full of free time would look open while nobody can book. */

@@ -1,9 +1,9 @@
 import type {Appointment, AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Disclosure} from '@/components';
+import {Disclosure} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
-import {AppointmentRow} from '@/screens/appointment/components/AppointmentRow';
+import {AppointmentRow} from '@/components/appointment/AppointmentRow';
 import {isCancelled} from './agenda';
 import {useHasUnsentChange} from './useHasUnsentChange';
 

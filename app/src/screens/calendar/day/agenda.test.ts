@@ -1,5 +1,5 @@
 import type {Appointment} from '@physio/contract';
-import {timeOn} from '../wallClock';
+import {timeOn} from '@/domain/calendar/wallClock';
 import {agendaFor, timeOffOn} from './agenda';
 
 const DAY = '2027-01-13';

@@ -5,8 +5,8 @@ import {
   type Stretch,
   type TimeOff,
 } from '@physio/contract';
-import {dayOf} from '@/components';
-import {END_OF_DAY, instantAt} from '../wallClock';
+import {dayOf} from '@/components/kit';
+import {END_OF_DAY, instantAt} from '@/domain/calendar/wallClock';
 
 /** Free time that is under way starts at the next round time. */
 const ROUND_MS = 5 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import {blockInput, extraHoursInput, type Stretch} from '@physio/contract';
 import type {z} from 'zod';
-import {dayOf} from '@/components';
-import {instantAt, timeOn} from '../wallClock';
+import {dayOf} from '@/components/kit';
+import {instantAt, timeOn} from '@/domain/calendar/wallClock';
 
 /** A block is typed as extra hours are, with a label. It is sent as instants. */
 export const blockForm = extraHoursInput.safeExtend({

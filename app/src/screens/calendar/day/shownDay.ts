@@ -1,6 +1,6 @@
 import type {QueryResult} from '@/hooks';
-import type {TrackedPlan} from '@/screens/workouts/workoutDays';
-import type {Month} from '../useMonth';
+import type {TrackedPlan} from '@/domain/workouts/workoutDays';
+import type {Month} from '@/hooks/calendar/useMonth';
 
 /** What the parts of the day and month views share. */
 export interface ShownDay {

@@ -2,9 +2,9 @@ import type {Appointment} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import {useListAppointmentsQuery} from '@/api';
-import {dayOf, type ButtonProps} from '@/components';
+import {dayOf, type ButtonProps} from '@/components/kit';
 import {formatDate} from '@/i18n/format';
-import {rangeAround} from '../useMonth';
+import {rangeAround} from '@/hooks/calendar/useMonth';
 import {isCancelled} from './agenda';
 import type {ShownDay} from './shownDay';
 

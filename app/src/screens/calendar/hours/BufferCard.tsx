@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery} from '@/api';
-import {Section, SelectField} from '@/components';
+import {Section, SelectField} from '@/components/kit';
 import {announce, useWrite} from '@/hooks';
 import {formatDuration} from '@/i18n/format';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 
 const USUAL_MIN = [0, 5, 10, 15, 20, 30, 45, 60];
 

@@ -2,14 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useListExtraHoursQuery} from '@/api';
-import {Button, Section, ShortList} from '@/components';
+import {Button, Section, ShortList} from '@/components/kit';
 import {useWrite} from '@/hooks';
 import {formatDate} from '@/i18n/format';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {RemovableRow} from '../components/RemovableRow';
-import {useDiaryEdit} from '../useDiaryEdit';
-import {useSheetFor} from '../useSheetFor';
-import {formatDatedWindow, formatWindow} from '../wallClock';
+import {useDiaryEdit} from '@/components/calendar/useDiaryEdit';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
+import {formatDatedWindow, formatWindow} from '@/domain/calendar/wallClock';
 import {ExtraHoursSheet} from './ExtraHoursSheet';
 
 export function ExtraHoursCard({today}: {today: string}): ReactElement {

@@ -4,14 +4,14 @@ import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useListTimeOffQuery} from '@/api';
-import {Banner, FormDateField} from '@/components';
+import {Banner, FormDateField} from '@/components/kit';
 import {useWrite} from '@/hooks';
 import {ClockNote} from '../components/ClockNote';
 import {EditSheet} from '../components/EditSheet';
 import {WindowFields} from '../components/WindowFields';
 import {timeOffOn} from '../day/agenda';
-import type {SheetProps} from '../useSheetFor';
-import {formatDatedWindow} from '../wallClock';
+import type {SheetProps} from '@/hooks/calendar/useSheetFor';
+import {formatDatedWindow} from '@/domain/calendar/wallClock';
 
 const EVENING = {startTime: '17:00', endTime: '19:00'};
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useGetAvailabilityQuery} from '@/api';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import {ClockNote} from '../components/ClockNote';
 import {BufferCard} from './BufferCard';
 import {ExtraHoursCard} from './ExtraHoursCard';

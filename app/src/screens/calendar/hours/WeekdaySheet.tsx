@@ -19,12 +19,12 @@ import {
   FormMultiChipGroup,
   IconButton,
   weekdayOptions,
-} from '@/components';
+} from '@/components/kit';
 import {formatWeekday} from '@/i18n/format';
 import {ClockNote} from '../components/ClockNote';
 import {EditSheet} from '../components/EditSheet';
 import {WindowFields} from '../components/WindowFields';
-import type {SheetProps} from '../useSheetFor';
+import type {SheetProps} from '@/hooks/calendar/useSheetFor';
 import {nextWindow, windowsOn, withWindows} from './weeklyHours';
 
 const weekdayForm = z.object({

@@ -4,11 +4,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Outcome} from '@/api';
-import {Badge, Icon, Section, Text, Touchable, WEEKDAYS} from '@/components';
+import {
+  Badge,
+  Icon,
+  Section,
+  Text,
+  Touchable,
+  WEEKDAYS,
+} from '@/components/kit';
 import {dismissWrite, useOutbox, useWrite} from '@/hooks';
 import {formatWeekday} from '@/i18n/format';
-import {useSheetFor} from '../useSheetFor';
-import {formatWindow} from '../wallClock';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
+import {formatWindow} from '@/domain/calendar/wallClock';
 import {WeekdaySheet} from './WeekdaySheet';
 import {windowsOn} from './weeklyHours';
 

@@ -1,5 +1,9 @@
 import type {AvailabilityRule} from '@physio/contract';
-import {addMinutes, END_OF_DAY, type TimeWindow} from '../wallClock';
+import {
+  addMinutes,
+  END_OF_DAY,
+  type TimeWindow,
+} from '@/domain/calendar/wallClock';
 
 const WORKING_DAY: TimeWindow = {startTime: '09:00', endTime: '17:00'};
 const BREAK_MIN = 60;

@@ -3,10 +3,10 @@ import {timeOffInput} from '@physio/contract';
 import {useEffect, type ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormDateField} from '@/components';
+import {FormDateField} from '@/components/kit';
 import {ClockNote} from '../components/ClockNote';
 import {EditSheet} from '../components/EditSheet';
-import type {SheetProps} from '../useSheetFor';
+import type {SheetProps} from '@/hooks/calendar/useSheetFor';
 import {useAddTimeOff} from './useAddTimeOff';
 
 export function TimeOffSheet({

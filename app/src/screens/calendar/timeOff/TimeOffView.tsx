@@ -9,10 +9,10 @@ import {
   Section,
   ShortList,
   type ButtonProps,
-} from '@/components';
-import {QueryState} from '@/screens/sync/components/QueryState';
+} from '@/components/kit';
+import {QueryState} from '@/components/sync/QueryState';
 import {ClockNote} from '../components/ClockNote';
-import {useSheetFor} from '../useSheetFor';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
 import {TimeOffRow} from './TimeOffRow';
 import {TimeOffSheet} from './TimeOffSheet';
 

@@ -1,5 +1,5 @@
 import {serverNow} from '@/api';
-import {dayOf} from '@/components';
+import {dayOf} from '@/components/kit';
 import {i18n} from '@/i18n';
 import {formatDateRange, formatDateWithYear} from '@/i18n/format';
 

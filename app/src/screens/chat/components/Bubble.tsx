@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {classes, Icon, Text, type Glyph} from '@/components';
+import {classes, Icon, Text, type Glyph} from '@/components/kit';
 
 interface Props {
   /** The other party's name. Null for the user's own message. */

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
-import {Icon, Sheet, Touchable} from '@/components';
+import {Icon, Sheet, Touchable} from '@/components/kit';
 
 interface Props {
   /** Undefined until the picture has been fetched. */

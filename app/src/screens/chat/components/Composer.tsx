@@ -12,10 +12,10 @@ import {
   IconButton,
   Text,
   Touchable,
-} from '@/components';
+} from '@/components/kit';
 import {usePhotoSources} from '@/lib/photos/sources';
 import {useTheme} from '@/themes';
-import {PhotoButtons} from '../../appointment/components/PhotoButtons';
+import {PhotoButtons} from '@/components/appointment/PhotoButtons';
 import {useDraft} from '../useDraft';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button} from '@/components';
+import {Banner, Button} from '@/components/kit';
 import type {EarlierMessages} from '../useEarlierMessages';
 
 export function EarlierButton({

@@ -4,10 +4,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '@/components';
+import {Text} from '@/components/kit';
 import {useImage} from '@/hooks';
 import {formatTime, joinParts} from '@/i18n/format';
-import {formatDay} from '../formatDay';
+import {formatDay} from '@/domain/chat/formatDay';
 import {Bubble} from './Bubble';
 import {ChatPhoto} from './ChatPhoto';
 

@@ -4,14 +4,17 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, ScrollView, View} from 'react-native';
 import type {Conversation} from '@/api/chat/conversation';
-import {Banner, EmptyState, IconButton, usePageInset} from '@/components';
-import {KeyboardAvoidingView, useKeyboardVisible} from '@/components/keyboard';
-import {CARD_GAP} from '@/components/page/insets';
+import {Banner, EmptyState, IconButton, usePageInset} from '@/components/kit';
+import {
+  KeyboardAvoidingView,
+  useKeyboardVisible,
+} from '@/components/kit/keyboard';
+import {CARD_GAP} from '@/components/kit/page/insets';
 import {useMe} from '@/hooks';
 import {rowsOf, type Row} from '../rows';
 import {useEarlierMessages} from '../useEarlierMessages';
 import {useReadReceipt} from '../useReadReceipt';
-import {useUnsent} from '../useUnsent';
+import {useUnsent} from '@/hooks/chat/useUnsent';
 import {Composer} from './Composer';
 import {EarlierButton} from './EarlierButton';
 import {SentMessage} from './SentMessage';

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton, Text, useConfirm} from '@/components';
+import {IconButton, Text, useConfirm} from '@/components/kit';
 import {
   dismissWrite,
   queuedFileUri,
@@ -11,7 +11,7 @@ import {
   useOffline,
   useUploadProgress,
 } from '@/hooks';
-import type {Unsent} from '../useUnsent';
+import type {Unsent} from '@/hooks/chat/useUnsent';
 import {Bubble} from './Bubble';
 import {ChatPhoto} from './ChatPhoto';
 

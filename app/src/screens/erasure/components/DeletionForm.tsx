@@ -11,7 +11,7 @@ import {
   FormTextField,
   showToast,
   useConfirm,
-} from '@/components';
+} from '@/components/kit';
 import {useMe, useRefusal} from '@/hooks';
 import {signOut} from '@/store/session';
 

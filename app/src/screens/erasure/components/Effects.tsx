@@ -5,8 +5,8 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, ListRow, Text} from '@/components';
-import {useViewer} from '../../appointment/useViewer';
+import {Card, ListRow, Text} from '@/components/kit';
+import {useViewer} from '@/hooks/appointment/useViewer';
 
 const EFFECTS = {
   patient: [

@@ -1,11 +1,11 @@
 import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components';
+import {Button} from '@/components/kit';
 import {formatPrice, formatTime} from '@/i18n/format';
-import {paymentStandingOf} from '../../appointment/standing';
-import {useAppointmentActions} from '../../appointment/useAppointmentActions';
-import {formatStart} from '../../picker/practiceClock';
+import {paymentStandingOf} from '@/domain/appointment/standing';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {formatStart} from '@/domain/picker/practiceClock';
 import {VisitSummary} from './VisitSummary';
 
 const NEXT_STEPS = ['pay', 'book_again'] as const;

@@ -1,9 +1,9 @@
 import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components';
+import {Button} from '@/components/kit';
 import {formatDate} from '@/i18n/format';
-import {useAppointmentActions} from '../../appointment/useAppointmentActions';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
 import {VisitSummary} from './VisitSummary';
 
 export function LastVisitCard({visit}: {visit: Appointment}): ReactElement {

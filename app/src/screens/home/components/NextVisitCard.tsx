@@ -2,12 +2,12 @@ import type {Appointment} from '@physio/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, dayOf, ListRow} from '@/components';
+import {Button, Card, dayOf, ListRow} from '@/components/kit';
 import {useOutbox} from '@/hooks';
 import {useOpenTab} from '@/navigation/routes';
-import {StatusBadge} from '../../appointment/components/StatusBadge';
-import {useAppointmentActions} from '../../appointment/useAppointmentActions';
-import {formatStart, practiceTimeNote} from '../../picker/practiceClock';
+import {StatusBadge} from '@/components/appointment/StatusBadge';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
 import {VisitSummary} from './VisitSummary';
 
 interface Props {

@@ -2,13 +2,13 @@ import {isPlanDay, type Plan} from '@physio/contract';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, ListRow} from '@/components';
+import {Card, ListRow} from '@/components/kit';
 import type {QueryResult} from '@/hooks';
 import {formatDate} from '@/i18n/format';
 import {useOpenTab} from '@/navigation/routes';
-import {QueryState} from '../../sync/components/QueryState';
-import {useToday} from '../../workouts/useToday';
-import {nextWorkoutDate, type TrackedPlan} from '../../workouts/workoutDays';
+import {QueryState} from '@/components/sync/QueryState';
+import {useToday} from '@/hooks/workouts/useToday';
+import {nextWorkoutDate, type TrackedPlan} from '@/domain/workouts/workoutDays';
 import {WorkoutCard} from './WorkoutCard';
 
 interface Props {

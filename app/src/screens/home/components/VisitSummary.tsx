@@ -2,7 +2,7 @@ import type {Appointment} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Text} from '@/components';
+import {Button, Card, Text} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
 
 interface Props {

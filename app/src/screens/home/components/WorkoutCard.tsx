@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Icon, Text, Touchable} from '@/components';
+import {Button, Card, Icon, Text, Touchable} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
-import {DayBadges} from '../../workouts/components/DayBadges';
-import {Ring} from '../../workouts/components/Ring';
-import {describeWorkout, formatPercent} from '../../workouts/describe';
-import {useStartButton} from '../../workouts/useStartButton';
-import {workoutOn, type TrackedPlan} from '../../workouts/workoutDays';
+import {DayBadges} from '@/components/workouts/DayBadges';
+import {Ring} from '@/components/workouts/Ring';
+import {describeWorkout, formatPercent} from '@/domain/workouts/describe';
+import {useStartButton} from '@/hooks/workouts/useStartButton';
+import {workoutOn, type TrackedPlan} from '@/domain/workouts/workoutDays';
 
 interface Props {
   plan: TrackedPlan<Plan>;

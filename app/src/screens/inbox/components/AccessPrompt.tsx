@@ -1,10 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components';
+import {Banner} from '@/components/kit';
 import {push} from '@/lib/push';
 import {askForPushAccess} from '@/store/reminders';
-import {usePushAccess} from '../usePushAccess';
+import {usePushAccess} from '@/hooks/inbox/usePushAccess';
 
 /** What still stands between the user and punctual reminders, short of a denial. */
 export function AccessPrompt(): ReactElement | null {

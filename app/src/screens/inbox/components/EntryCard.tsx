@@ -15,7 +15,7 @@ import {
   Icon,
   Text,
   type Glyph,
-} from '@/components';
+} from '@/components/kit';
 import {formatDateTime, formatTime} from '@/i18n/format';
 
 const ICONS: Record<NotificationKind, Glyph> = {

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, showToast, Text} from '@/components';
+import {Button, Card, showToast, Text} from '@/components/kit';
 import {markRead} from '../markRead';
-import {useUnread} from '../useUnread';
+import {useUnread} from '@/hooks/inbox/useUnread';
 
 interface Props {
   /** When the newest entry on the screen was sent. Later ones stay unread. */

@@ -3,7 +3,7 @@ import Video from 'lucide-react-native/icons/video';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
-import {Button, Field, Text} from '@/components';
+import {Button, Field, Text} from '@/components/kit';
 import {formatNumber} from '@/i18n/format';
 import {discardVideo, pickVideo} from '@/lib/videoPicker';
 import type {PickedVideo} from '@/lib/videoPicker/types';

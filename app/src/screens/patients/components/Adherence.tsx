@@ -6,9 +6,9 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, Text} from '@/components';
-import {Ring} from '@/screens/workouts/components/Ring';
-import {formatPercent} from '@/screens/workouts/describe';
+import {Badge, Text} from '@/components/kit';
+import {Ring} from '@/components/workouts/Ring';
+import {formatPercent} from '@/domain/workouts/describe';
 
 interface Props {
   adherence: Tally;

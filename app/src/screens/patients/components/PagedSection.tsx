@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Section, ShortList, Text} from '@/components';
+import {Section, ShortList, Text} from '@/components/kit';
 import {usePagedRows, type PagedQuery} from '@/hooks';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 
 interface Props<Item> {
   title: string;

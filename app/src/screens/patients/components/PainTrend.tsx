@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {Section, Text} from '@/components';
+import {Section, Text} from '@/components/kit';
 import {formatDate, formatNumber} from '@/i18n/format';
 import {useColors} from '@/themes';
 

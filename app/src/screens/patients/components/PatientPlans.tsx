@@ -15,12 +15,12 @@ import {
   ShortList,
   Text,
   useConfirm,
-} from '@/components';
+} from '@/components/kit';
 import {announce, useOutbox, usePagedRows, useWrite} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {WriteCard} from '@/screens/sync/components/WriteCard';
-import {PlanSummary} from '@/screens/workouts/components/PlanSummary';
+import {QueryState} from '@/components/sync/QueryState';
+import {WriteCard} from '@/components/sync/WriteCard';
+import {PlanSummary} from '@/components/workouts/PlanSummary';
 
 export const PLAN_WRITES = ['createPlan', 'archivePlan'] as const;
 

@@ -2,7 +2,7 @@ import type {LinkedPatient} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Card, Text} from '@/components';
+import {Avatar, Card, Text} from '@/components/kit';
 import {AdherenceFlag, AdherenceRing} from './Adherence';
 
 interface Props {

@@ -2,8 +2,8 @@ import type {LinkedPatient} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Card, Text} from '@/components';
-import {MessageButton} from '@/screens/chat/components/MessageButton';
+import {Avatar, Card, Text} from '@/components/kit';
+import {MessageButton} from '@/components/chat/MessageButton';
 import {AdherenceFlag, AdherenceRing} from './Adherence';
 
 interface Props {

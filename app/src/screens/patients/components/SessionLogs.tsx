@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListSessionLogsInfiniteQuery} from '@/api/workouts/queries';
-import {Badge, Card, Text} from '@/components';
+import {Badge, Card, Text} from '@/components/kit';
 import {formatDate, joinParts} from '@/i18n/format';
 import {PagedSection} from './PagedSection';
 

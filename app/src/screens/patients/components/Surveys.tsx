@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListPatientSurveysInfiniteQuery} from '@/api/workouts/queries';
-import {Card, Icon, Text} from '@/components';
+import {Card, Icon, Text} from '@/components/kit';
 import {formatDateWithYear, joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
 import {PagedSection} from './PagedSection';

@@ -1,10 +1,10 @@
 import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Text} from '@/components';
+import {Card, Text} from '@/components/kit';
 import {useMe} from '@/hooks';
 import {formatDuration} from '@/i18n/format';
-import {formatStart} from '../practiceClock';
+import {formatStart} from '@/domain/picker/practiceClock';
 
 interface Props {
   visit: Appointment;

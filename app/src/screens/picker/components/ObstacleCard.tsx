@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Icon, Text} from '@/components';
-import {useObstacleFixes} from '../../services/useObstacleFixes';
+import {Button, Card, Icon, Text} from '@/components/kit';
+import {useObstacleFixes} from '@/hooks/services/useObstacleFixes';
 
 interface Props {
   obstacle: Obstacle;

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListSheet} from '@/components';
-import {ExerciseRow} from '@/screens/library/components/ExerciseRow';
-import {LibraryFilters} from '@/screens/library/components/LibraryFilters';
-import {NoExercises} from '@/screens/library/components/NoExercises';
-import {useLibrarySearch} from '@/screens/library/useLibrarySearch';
-import {QueryState} from '@/screens/sync/components/QueryState';
+import {ListSheet} from '@/components/kit';
+import {ExerciseRow} from '@/components/library/ExerciseRow';
+import {LibraryFilters} from '@/components/library/LibraryFilters';
+import {NoExercises} from '@/components/library/NoExercises';
+import {useLibrarySearch} from '@/hooks/library/useLibrarySearch';
+import {QueryState} from '@/components/sync/QueryState';
 
 interface Props {
   open: boolean;

@@ -6,8 +6,14 @@ import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, FormTextField, IconButton, Segmented, Text} from '@/components';
-import {ExerciseThumbnail} from '@/screens/workouts/components/ExerciseThumbnail';
+import {
+  Card,
+  FormTextField,
+  IconButton,
+  Segmented,
+  Text,
+} from '@/components/kit';
+import {ExerciseThumbnail} from '@/components/workouts/ExerciseThumbnail';
 import type {PlanValues} from '../planForm';
 
 const MEASURES = ['reps', 'holdSec'] as const;

@@ -8,8 +8,8 @@ import {
   type Control,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Field} from '@/components';
-import {describeWorkout} from '@/screens/workouts/describe';
+import {Button, Card, Field} from '@/components/kit';
+import {describeWorkout} from '@/domain/workouts/describe';
 import {newItem, toItemInput, type PlanValues} from '../planForm';
 import {ExerciseSheet} from './ExerciseSheet';
 import {ItemCard} from './ItemCard';

@@ -8,7 +8,7 @@ import {
   FormMultiChipGroup,
   Section,
   weekdayOptions,
-} from '@/components';
+} from '@/components/kit';
 import type {PlanValues} from '../planForm';
 
 interface Props {

@@ -2,7 +2,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, Steady, type ButtonProps} from '@/components';
+import {Button, IconButton, Steady, type ButtonProps} from '@/components/kit';
 import {isDone, type Session, type Step} from '../session';
 
 interface Props {

@@ -10,7 +10,7 @@ import {
   FormChipGroup,
   Text,
   type Option,
-} from '@/components';
+} from '@/components/kit';
 import {useOneAtATime, useRefusal, useWrite} from '@/hooks';
 import {formatDate, formatNumber} from '@/i18n/format';
 import {isDone, type Session, type Step} from '../session';

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text} from '@/components';
-import {Ring} from '../../workouts/components/Ring';
-import {describeSet} from '../../workouts/describe';
+import {Icon, Text} from '@/components/kit';
+import {Ring} from '@/components/workouts/Ring';
+import {describeSet} from '@/domain/workouts/describe';
 import {isDone, type Session} from '../session';
 import {RING_SIZE, TimerRing} from './TimerRing';
 

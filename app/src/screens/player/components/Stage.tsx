@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {IconButton, Text} from '@/components';
+import {IconButton, Text} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Text} from '@/components';
-import {formatCountdown} from '../../appointment/countdown';
-import {Ring} from '../../workouts/components/Ring';
+import {Text} from '@/components/kit';
+import {formatCountdown} from '@/domain/appointment/countdown';
+import {Ring} from '@/components/workouts/Ring';
 import type {Timer} from '../session';
 
 export const RING_SIZE = 92;

@@ -1,7 +1,7 @@
 import type {Plan} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast, useConfirm} from '@/components';
+import {showToast, useConfirm} from '@/components/kit';
 import {useLeaveGuard} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {useRatingForm} from '../useRatingForm';

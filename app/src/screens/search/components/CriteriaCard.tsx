@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Chip} from '@/components';
-import {SuitableTimesSetting} from '../../picker/components/SuitableTimesSetting';
+import {Card, Chip} from '@/components/kit';
+import {SuitableTimesSetting} from '@/components/picker/SuitableTimesSetting';
 import {activeFilters, type Criteria, type Filters} from '../filters';
 
 interface Props {

@@ -14,7 +14,7 @@ import {
   FormSelectField,
   FormTextField,
   Sheet,
-} from '@/components';
+} from '@/components/kit';
 import {currencyOptions} from '@/i18n/currencies';
 import {formatDistance} from '@/i18n/format';
 import {deviceUsesMetricSystem} from '@/lib/locale';

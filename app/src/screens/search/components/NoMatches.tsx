@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, EmptyState} from '@/components';
+import {Button, Card, EmptyState} from '@/components/kit';
 import {activeFilters, type Filters} from '../filters';
 
 interface Props {

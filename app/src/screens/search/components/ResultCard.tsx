@@ -2,10 +2,10 @@ import type {SearchResult} from '@physio/contract';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Divider, Text, Touchable} from '@/components';
+import {Button, Card, Divider, Text, Touchable} from '@/components/kit';
 import {formatDistance, formatPrice} from '@/i18n/format';
-import {SpecialistSummary} from '../../specialist/components/SpecialistSummary';
-import {describeService} from '../../specialist/describeService';
+import {SpecialistSummary} from '@/components/specialist/SpecialistSummary';
+import {describeService} from '@/domain/specialist/describeService';
 import {formatSoon} from '../formatSoon';
 
 interface Props {

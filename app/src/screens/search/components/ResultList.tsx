@@ -9,10 +9,10 @@ import {
 } from '@physio/contract';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, PageList, dayOf} from '@/components';
+import {Banner, PageList, dayOf} from '@/components/kit';
 import {useServerNow} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {QueryState} from '../../sync/components/QueryState';
+import {QueryState} from '@/components/sync/QueryState';
 import type {SearchResults} from '../useSearchResults';
 import {ResultCard} from './ResultCard';
 

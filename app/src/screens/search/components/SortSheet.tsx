@@ -2,7 +2,7 @@ import {SEARCH_SORTS, type SearchSort} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceRow, Sheet} from '@/components';
+import {ChoiceRow, Sheet} from '@/components/kit';
 
 interface Props {
   open: boolean;

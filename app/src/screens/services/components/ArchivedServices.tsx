@@ -1,9 +1,9 @@
 import type {Service} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Disclosure, ListRow, ShortList} from '@/components';
+import {Button, Disclosure, ListRow, ShortList} from '@/components/kit';
 import {useOneAtATime} from '@/hooks';
-import {describeService} from '@/screens/specialist/describeService';
+import {describeService} from '@/domain/specialist/describeService';
 import {useSetArchived} from '../useSetArchived';
 
 export function ArchivedServices({

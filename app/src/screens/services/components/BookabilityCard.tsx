@@ -2,10 +2,10 @@ import {limits, type Service} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetBookabilityQuery} from '@/api';
-import {Banner, Button, Section} from '@/components';
+import {Banner, Button, Section} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
-import {QueryState} from '@/screens/sync/components/QueryState';
-import {useObstacleFixes} from '../useObstacleFixes';
+import {QueryState} from '@/components/sync/QueryState';
+import {useObstacleFixes} from '@/hooks/services/useObstacleFixes';
 import {Step} from './Step';
 
 /** What is still needed before patients can book, each with its fix. */

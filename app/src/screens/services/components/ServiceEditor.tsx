@@ -4,9 +4,16 @@ import Archive from 'lucide-react-native/icons/archive';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Banner, Card, ListRow, Page, useConfirm} from '@/components';
+import {
+  ActionBar,
+  Banner,
+  Card,
+  ListRow,
+  Page,
+  useConfirm,
+} from '@/components/kit';
 import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
-import {OfflineBanner} from '@/screens/sync/components/OfflineBanner';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {serviceForm, type ServiceValues} from '../serviceForm';
 import {useSetArchived} from '../useSetArchived';
 import {ServiceFields} from './ServiceFields';

@@ -7,7 +7,7 @@ import {
   FormChipGroup,
   FormSelectField,
   FormTextField,
-} from '@/components';
+} from '@/components/kit';
 import {currencyOptions} from '@/i18n/currencies';
 import {formatPrice} from '@/i18n/format';
 import {parsePrice} from '@/i18n/parsePrice';

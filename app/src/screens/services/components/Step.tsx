@@ -1,7 +1,7 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Icon, Text} from '@/components';
+import {Icon, Text} from '@/components/kit';
 
 interface Props {
   title: string;

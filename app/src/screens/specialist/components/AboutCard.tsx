@@ -2,8 +2,8 @@ import type {SpecialistDetail} from '@physio/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListRow, Section, Text} from '@/components';
-import {PracticeMap} from './PracticeMap';
+import {ListRow, Section, Text} from '@/components/kit';
+import {PracticeMap} from '@/components/specialist/PracticeMap';
 
 interface Props {
   specialist: SpecialistDetail;

@@ -6,13 +6,13 @@ import {useServerNow} from '@/hooks';
 import {
   formatCancelDeadline,
   isWithinCancelDeadline,
-} from '../../picker/cancelDeadline';
+} from '@/domain/picker/cancelDeadline';
 import {
   ChosenTimeBar,
   type BarContent,
-} from '../../picker/components/ChosenTimeBar';
+} from '@/components/picker/ChosenTimeBar';
 
-import type {ChosenTime} from '../../picker/useChosenTime';
+import type {ChosenTime} from '@/hooks/picker/useChosenTime';
 
 interface Props {
   chosen: ChosenTime;

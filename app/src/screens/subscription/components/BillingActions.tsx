@@ -2,7 +2,7 @@ import type {ServerFeatures, SubscriptionState} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ACCOUNT_TAGS, diaryTags} from '@/api/tags';
-import {Button, Card, showToast, Text} from '@/components';
+import {Button, Card, showToast, Text} from '@/components/kit';
 import {useOneAtATime} from '@/hooks';
 import type {Billing} from '@/lib/billing';
 import {refetch} from '@/store/cache';

@@ -3,9 +3,9 @@ import Download from 'lucide-react-native/icons/download';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {downloads} from '@/api/videos/Downloads';
-import {Banner, Button, Section, showToast} from '@/components';
+import {Banner, Button, Section, showToast} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
-import {ProgressBar} from './ProgressBar';
+import {ProgressBar} from '@/components/workouts/ProgressBar';
 
 interface Props {
   plan: Plan;

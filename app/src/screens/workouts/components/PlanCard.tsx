@@ -2,13 +2,13 @@ import type {Plan} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card} from '@/components';
+import {Button, Card} from '@/components/kit';
 import {joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
-import {useStartButton} from '../useStartButton';
-import {workoutOn, type TrackedPlan} from '../workoutDays';
-import {DayBadges} from './DayBadges';
-import {PlanSummary} from './PlanSummary';
+import {useStartButton} from '@/hooks/workouts/useStartButton';
+import {workoutOn, type TrackedPlan} from '@/domain/workouts/workoutDays';
+import {DayBadges} from '@/components/workouts/DayBadges';
+import {PlanSummary} from '@/components/workouts/PlanSummary';
 
 interface Props {
   plan: TrackedPlan<Plan>;

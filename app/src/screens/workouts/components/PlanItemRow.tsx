@@ -3,10 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, Text, Touchable} from '@/components';
-import {describeDose} from '../describe';
-import {ExerciseClip} from './ExerciseClip';
-import {ExerciseThumbnail} from './ExerciseThumbnail';
+import {Icon, Text, Touchable} from '@/components/kit';
+import {describeDose} from '@/domain/workouts/describe';
+import {ExerciseClip} from '@/components/workouts/ExerciseClip';
+import {ExerciseThumbnail} from '@/components/workouts/ExerciseThumbnail';
 
 interface Props {
   item: PlanItem;

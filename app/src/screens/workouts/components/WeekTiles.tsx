@@ -16,13 +16,13 @@ import {
   Text,
   weekOf,
   weekStart,
-} from '@/components';
-import {Pager} from '@/components/days/Pager';
-import {toneSurfaces} from '@/components/tones';
+} from '@/components/kit';
+import {Pager} from '@/components/kit/days/Pager';
+import {toneSurfaces} from '@/components/kit/tones';
 import {formatDate, formatLongDate, formatWeekday} from '@/i18n/format';
-import {describeDay} from '../describe';
-import {workoutOn, type TrackedPlan} from '../workoutDays';
-import {DAY_TONES} from './DayBadges';
+import {describeDay} from '@/domain/workouts/describe';
+import {workoutOn, type TrackedPlan} from '@/domain/workouts/workoutDays';
+import {DAY_TONES} from '@/components/workouts/DayBadges';
 
 const ICONS = {
   done: Check,

@@ -1,0 +1,68 @@
+import type {Appointment, AppRole} from '@physio/contract';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge, Card, Text, Touchable} from '@/components/kit';
+import {formatDateTimeRange, formatTimeRange, joinParts} from '@/i18n/format';
+import {otherPartyName} from '@/domain/appointment/standing';
+import {StatusBadge} from './StatusBadge';
+
+interface Props {
+  appointment: Appointment;
+  viewer: AppRole;
+  onPress: () => void;
+  /** For lists that span several days. */
+  showDate?: boolean;
+  /** For lists with a time column of their own. */
+  hideTime?: boolean;
+  /** A change to it has not reached the server. */
+  waiting?: boolean;
+  /** Buttons under the row. */
+  children?: ReactNode;
+}
+
+/** An appointment in a list. It stands inside a card. */
+export function AppointmentRow({
+  appointment,
+  viewer,
+  onPress,
+  showDate = false,
+  hideTime = false,
+  waiting = false,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation(['appointment', 'common']);
+  const {start, end, status, mode, survey, serviceName} = appointment;
+  const isSettled = status !== 'requested' && status !== 'confirmed';
+  const formatWhen = showDate ? formatDateTimeRange : formatTimeRange;
+  const facts = [
+    viewer === 'patient' || !survey
+      ? serviceName
+      : t('row.injury', {
+          area: t(`common:bodyArea.${survey.bodyArea}`),
+          pain: survey.pain,
+        }),
+    ...(mode === 'online' ? [t('row.online')] : []),
+  ];
+
+  return (
+    <Card surface={isSettled ? 'well' : 'tint'} padding="none">
+      <Touchable
+        className="min-h-14 flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3.5 py-2.5"
+        onPress={onPress}>
+        <View className="min-w-32 flex-1">
+          <Text variant="strong">{otherPartyName(appointment, viewer)}</Text>
+          {!hideTime && <Text variant="detail">{formatWhen(start, end)}</Text>}
+          <Text variant="detail">{joinParts(...facts)}</Text>
+        </View>
+        <View className="items-end gap-1">
+          <StatusBadge appointment={appointment} viewer={viewer} />
+          {waiting && <Badge tone="warning" label={t('row.waiting')} />}
+        </View>
+      </Touchable>
+      {children ? (
+        <View className="flex-row flex-wrap gap-2 px-3.5 pb-3">{children}</View>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFindThreadQuery} from '@/api';
+import {Button} from '@/components/kit';
+import {useAppNavigation} from '@/navigation/routes';
+
+interface Props {
+  otherUserId: string;
+}
+
+/** Opens the chat with this user. Nothing while the pair has none. */
+export function MessageButton({otherUserId}: Props): ReactElement | null {
+  const {t} = useTranslation('chat');
+  const navigation = useAppNavigation();
+  const thread = useFindThreadQuery(otherUserId).currentData?.items[0];
+  if (!thread) return null;
+  return (
+    <Button
+      variant="tinted"
+      icon={MessageCircle}
+      label={t('open')}
+      onPress={() => navigation.navigate('Thread', {threadId: thread.id})}
+    />
+  );
+}

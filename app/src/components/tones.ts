@@ -1,9 +1,0 @@
-import type {Tone} from '@/themes';
-
-export const toneSurfaces: Record<Tone, string> = {
-  success: 'bg-success-soft',
-  warning: 'bg-warning-soft',
-  danger: 'bg-danger-soft',
-  neutral: 'bg-neutral-soft',
-  info: 'bg-info-soft',
-};

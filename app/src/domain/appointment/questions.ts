@@ -1,0 +1,72 @@
+import {limits, type Appointment, type AppRole} from '@physio/contract';
+import type {useConfirm} from '@/components/kit';
+import {i18n} from '@/i18n';
+import {formatPrice} from '@/i18n/format';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {otherPartyName} from './standing';
+
+type Question = Parameters<ReturnType<typeof useConfirm>>[0];
+
+const t = i18n.getFixedT(null, 'appointment');
+
+function about(
+  appointment: Appointment,
+  viewer: AppRole,
+  consequence?: string,
+): string {
+  const visit = t('ask.visit', {
+    name: otherPartyName(appointment, viewer),
+    when: formatStart(appointment.start),
+  });
+  return consequence ? `${visit}\n${consequence}` : visit;
+}
+
+function forfeits({paymentStatus, refundOnCancel}: Appointment): boolean {
+  return paymentStatus === 'paid' && !refundOnCancel;
+}
+
+function refundTerms(
+  appointment: Appointment,
+  viewer: AppRole,
+): string | undefined {
+  const price = formatPrice(appointment.priceMinor, appointment.currency);
+  if (appointment.refundOnCancel) return t(`ask.refund.${viewer}`, {price});
+  if (forfeits(appointment))
+    return t('ask.noRefund', {price, hours: limits.freeCancellationHours});
+  return appointment.priceMinor > 0 ? t('ask.nothingPaid') : undefined;
+}
+
+/** States what becomes of the money. */
+export function cancelQuestion(
+  appointment: Appointment,
+  viewer: AppRole,
+  action: 'cancel' | 'decline',
+): Question {
+  return {
+    title: t(`ask.${action}`),
+    message: about(appointment, viewer, refundTerms(appointment, viewer)),
+    confirmLabel: forfeits(appointment)
+      ? t('ask.cancelWithoutRefund')
+      : t(`action.${action}`),
+    cancelLabel: t(action === 'cancel' ? 'ask.keep' : 'ask.notNow'),
+    danger: true,
+  };
+}
+
+export function lostRefundQuestion(appointment: Appointment): Question {
+  const late = {...appointment, refundOnCancel: false};
+  return {
+    ...cancelQuestion(late, 'patient', 'cancel'),
+    title: t('ask.refundChanged'),
+  };
+}
+
+export function noShowQuestion(appointment: Appointment): Question {
+  return {
+    title: t('ask.no_show'),
+    message: about(appointment, 'specialist', t('ask.correctable')),
+    confirmLabel: t('action.no_show'),
+    cancelLabel: t('ask.notNow'),
+    danger: true,
+  };
+}

@@ -1,0 +1,69 @@
+import type {Appointment} from '@physio/contract';
+import {useTranslation} from 'react-i18next';
+import type {ButtonProps} from '@/components/kit';
+import type {DirectAction} from '@/domain/appointment/actionLayout';
+import {useOneAtATime} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
+import {addToCalendar} from './addToCalendar';
+import {joinRoom} from './joinRoom';
+import {useStatusChange} from './useStatusChange';
+
+export interface AppointmentActions {
+  run: (action: DirectAction, appointment: Appointment) => Promise<void>;
+  buttonFor: (action: DirectAction, appointment: Appointment) => ButtonProps;
+  busy: boolean;
+}
+
+/** Each action asks, sends or navigates, and reports by itself. */
+export function useAppointmentActions(): AppointmentActions {
+  const {t} = useTranslation('appointment');
+  const navigation = useAppNavigation();
+  const changeStatus = useStatusChange();
+  const [running, start] = useOneAtATime<string>();
+
+  async function perform(
+    action: DirectAction,
+    appointment: Appointment,
+  ): Promise<void> {
+    const {id, specialistId, serviceId, status} = appointment;
+    switch (action) {
+      case 'pay':
+        return navigation.navigate('Payment', {appointmentId: id});
+      case 'reschedule':
+        return navigation.navigate('Reschedule', {appointmentId: id});
+      case 'book_again':
+        // A visit that fell through needs the whole picker, not its usual time.
+        return navigation.navigate(
+          status === 'cancelled' ? 'Specialist' : 'Booking',
+          {specialistId, serviceId, againFromId: id},
+        );
+      case 'add_to_calendar':
+        return addToCalendar(id);
+      case 'join':
+        return joinRoom(id);
+      default:
+        return changeStatus(action, appointment);
+    }
+  }
+
+  function labelOf(action: DirectAction, {status}: Appointment): string {
+    if (action === 'book_again' && status === 'cancelled')
+      return t('action.pickAnother');
+    if (action === 'complete' && status === 'no_show')
+      return t('action.correct');
+    return t(`action.${action}`);
+  }
+
+  const run: AppointmentActions['run'] = (action, appointment) =>
+    start(action + appointment.id, () => perform(action, appointment));
+
+  return {
+    run,
+    busy: running !== undefined,
+    buttonFor: (action, appointment) => ({
+      label: labelOf(action, appointment),
+      busy: running === action + appointment.id,
+      onPress: () => void run(action, appointment),
+    }),
+  };
+}

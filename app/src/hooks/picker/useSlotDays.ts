@@ -1,0 +1,79 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  limits,
+  type SlotList,
+} from '@physio/contract';
+import {skipToken} from '@reduxjs/toolkit/query';
+import dayjs from 'dayjs';
+import {useMemo, useState} from 'react';
+import {useGetSlotsQuery} from '@/api';
+import {addDays, dayOf} from '@/components/kit';
+import {useDiaryWatch, useServerNow, type QueryResult} from '@/hooks';
+import {groupByDay, type SlotDays} from '@/domain/picker/slotDays';
+
+export interface SlotSource {
+  specialistId: string;
+  serviceId: string;
+  /** The visit being moved. Its present start is not offered. */
+  moving?: {id: string; start: string};
+}
+
+export interface LoadedDays {
+  days: SlotDays;
+  offsets: SlotList['offsets'];
+  today: string;
+  lastDay: string;
+  isLoaded: (day: string) => boolean;
+  /** The latest request, for its loading and error states. */
+  query: QueryResult<SlotList>;
+  /** Extends the first days to every day that can be booked. */
+  loadRest: (() => void) | null;
+}
+
+const midnight = (day: string): string => dayjs(day).toISOString();
+
+/** Free times by day, kept current while the diary changes and time passes. */
+export function useSlotDays(source: SlotSource): LoadedDays {
+  const {specialistId, serviceId, moving} = source;
+  const now = useServerNow(MINUTE_MS);
+  const today = dayOf(now);
+  const lastDay = dayOf(now + limits.bookingHorizonDays * DAY_MS);
+  const firstStretchEnd = addDays(today, limits.defaultSlotRangeDays);
+  const [wantsAll, setWantsAll] = useState(false);
+  useDiaryWatch(specialistId);
+
+  const request = {
+    specialistId,
+    serviceId,
+    movingId: moving?.id,
+    from: midnight(today),
+  };
+  const all = useGetSlotsQuery(
+    wantsAll ? {...request, to: midnight(addDays(lastDay, 1))} : skipToken,
+  );
+  const first = useGetSlotsQuery(
+    all.currentData ? skipToken : {...request, to: midnight(firstStretchEnd)},
+  );
+  const list = all.currentData ?? first.currentData;
+  const isComplete = all.currentData !== undefined || list?.nextSlot === null;
+
+  const earliest = now + limits.minNoticeHours * HOUR_MS;
+  const firstOpen = list?.slots.findIndex(at => Date.parse(at) >= earliest);
+  const movingFrom = moving && Date.parse(moving.start);
+  const days = useMemo(() => {
+    const open = !list || firstOpen === -1 ? [] : list.slots.slice(firstOpen);
+    return groupByDay(open.filter(start => Date.parse(start) !== movingFrom));
+  }, [list, firstOpen, movingFrom]);
+
+  return {
+    days,
+    offsets: list?.offsets ?? [],
+    today,
+    lastDay,
+    isLoaded: day => isComplete || (!!list && day < firstStretchEnd),
+    query: wantsAll && list ? all : first,
+    loadRest: list && !isComplete && !wantsAll ? () => setWantsAll(true) : null,
+  };
+}

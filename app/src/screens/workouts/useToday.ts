@@ -1,7 +1,0 @@
-import {MINUTE_MS} from '@physio/contract';
-import {dayOf} from '@/components';
-import {useServerNow} from '@/hooks';
-
-export function useToday(): string {
-  return dayOf(useServerNow(MINUTE_MS));
-}
