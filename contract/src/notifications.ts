@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {ACCOUNT_EVENTS} from './accountEvents';
 import {APP_ROLES, type Endpoint} from './endpoint';
 import {
   clientId,
@@ -47,11 +48,18 @@ export const NOTIFICATION_EVENTS = {
   workout: ['plan_assigned', 'plan_changed', 'session_logged', 'workout_due'],
   chat: ['message'],
   review: ['reviewed'],
+  account: ACCOUNT_EVENTS,
 } as const;
 export type NotificationKind = keyof typeof NOTIFICATION_EVENTS;
 export type NotificationEvent<
   Kind extends NotificationKind = NotificationKind,
 > = (typeof NOTIFICATION_EVENTS)[Kind][number];
+
+export function isAccountEvent(
+  event: NotificationEvent,
+): event is NotificationEvent<'account'> {
+  return ACCOUNT_EVENTS.some(each => each === event);
+}
 
 export const inboxEntry = z.object({
   id: idOut,
@@ -60,7 +68,7 @@ export const inboxEntry = z.object({
   event: z.enum(Object.values(NOTIFICATION_EVENTS).flat()),
   /**
    * An appointment for `booking` and `reminder`, a plan for `workout`, a thread
-   * for `chat` and a review for `review`.
+   * for `chat`, a review for `review` and the user for `account`.
    */
   refId: idOut,
   /** The other person. A review does not say who wrote it. */

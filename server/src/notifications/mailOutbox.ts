@@ -3,7 +3,8 @@ import {sql} from 'kysely';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import type {Db, Row} from '../platform/database/schema';
-import {bookingMail, type BookingNews} from './bookingMail';
+import type {Mail} from '../platform/mail';
+import {mailFor} from './entryMail';
 
 type Claim = Row<'mailOutbox'>;
 
@@ -31,39 +32,18 @@ export function claimMail(db: Db, now: Date): Promise<Claim | undefined> {
     .executeTakeFirst();
 }
 
-/** Nothing if the mail is no longer worth sending. */
-function readNews(
+async function isStale(
   db: Db,
-  {notificationId, attempts}: Claim,
+  {notificationId}: Claim,
   now: Date,
-): Promise<BookingNews | undefined> {
-  return (
-    db
-      .selectFrom('notifications as entry')
-      .innerJoin('users as reader', 'reader.id', 'entry.userId')
-      .innerJoin('users as other', 'other.id', 'entry.fromId')
-      .select(['event', 'startsAt', 'formerStart'])
-      .select(['reader.email', 'reader.timeZone'])
-      .select('other.role as fromRole')
-      .select(
-        sql<string | null>`case when reader.email_verified_at is not null
-          then other.display_name end`.as('fromName'),
-      )
-      .where('entry.id', '=', notificationId)
-      // An account that is deleted or set aside has no address.
-      .where('reader.email', 'like', '%@%')
-      .where('sentAt', '>', later(now, -GIVE_UP_MS))
-      // A retried "confirmed" must not arrive after the visit's "cancelled".
-      .$if(attempts > 1, query =>
-        query.where(sql<boolean>`not exists (
-          select from notifications newer
-          where newer.user_id = entry.user_id and newer.seq > entry.seq
-            and newer.ref_id = entry.ref_id and newer.kind = 'booking'
-        )`),
-      )
-      .$narrowType<Pick<BookingNews, 'event' | 'startsAt'>>()
-      .executeTakeFirst()
-  );
+): Promise<boolean> {
+  const fresh = await db
+    .selectFrom('notifications')
+    .select('id')
+    .where('id', '=', notificationId)
+    .where('sentAt', '>', later(now, -GIVE_UP_MS))
+    .executeTakeFirst();
+  return !fresh;
 }
 
 /** The fields of nodemailer's errors that cannot hold an address. */
@@ -74,9 +54,9 @@ interface SmtpFailure {
 }
 
 /** False if the mail should be tried again. */
-async function attempt(ctx: Context, news: BookingNews): Promise<boolean> {
+async function attempt(ctx: Context, mail: Mail): Promise<boolean> {
   try {
-    await ctx.sendMail?.(bookingMail(news, `${ctx.publicUrl()}/app/`));
+    await ctx.sendMail?.(mail);
     return true;
   } catch (error) {
     const {code, command, responseCode = 0} = error as SmtpFailure;
@@ -91,8 +71,10 @@ export async function sendDueMail(ctx: Context): Promise<boolean> {
   const {db, clock} = ctx;
   const claim = ctx.sendMail && (await claimMail(db, clock.now()));
   if (!claim) return false;
-  const news = await readNews(db, claim, clock.now());
-  if (!news || (await attempt(ctx, news))) {
+  const mail = (await isStale(db, claim, clock.now()))
+    ? undefined
+    : await mailFor(ctx, claim.notificationId, claim.attempts > 1);
+  if (!mail || (await attempt(ctx, mail))) {
     await db
       .deleteFrom('mailOutbox')
       .where('notificationId', '=', claim.notificationId)

@@ -11,6 +11,8 @@ export function openSubject(
     navigation.navigate('Patient', {patientId: fromId});
   else if (kind === 'workout') navigation.navigate('Plan', {planId: refId});
   else if (kind === 'chat') navigation.navigate('Thread', {threadId: refId});
+  else if (event === 'prices_to_check') navigation.navigate('Services');
+  else if (kind === 'account') navigation.navigate('Settings');
   else if (kind === 'review') navigation.navigate('Reviews');
   else navigation.navigate('Appointment', {appointmentId: refId});
 }

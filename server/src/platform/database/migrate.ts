@@ -7,6 +7,8 @@ import backOffice from './migrations/003-back-office';
 import workouts from './migrations/004-workouts';
 import chat from './migrations/005-chat';
 import notifications from './migrations/006-notifications';
+import moneyAndVisits from './migrations/007-money-and-visits';
+import accounts from './migrations/008-accounts';
 import type {Db} from './schema';
 
 /** In order. A released migration is never edited. */
@@ -17,6 +19,8 @@ const SCRIPTS: Record<string, string> = {
   '004-workouts': workouts,
   '005-chat': chat,
   '006-notifications': notifications,
+  '007-money-and-visits': moneyAndVisits,
+  '008-accounts': accounts,
 };
 
 export const MIGRATIONS = Object.keys(SCRIPTS);

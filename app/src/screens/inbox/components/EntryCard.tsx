@@ -1,9 +1,14 @@
-import type {InboxEntry, NotificationKind} from '@physio/contract';
+import {
+  isAccountEvent,
+  type InboxEntry,
+  type NotificationKind,
+} from '@physio/contract';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
+import UserRound from 'lucide-react-native/icons/user-round';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -24,6 +29,7 @@ const ICONS: Record<NotificationKind, Glyph> = {
   workout: Dumbbell,
   chat: MessageCircle,
   review: Star,
+  account: UserRound,
 };
 
 interface Props {
@@ -37,9 +43,12 @@ export const EntryCard = memo(function EntryCard({
   today,
   onOpen,
 }: Props): ReactElement {
-  const {t} = useTranslation('inbox');
+  const {t} = useTranslation(['inbox', 'account']);
   const {kind, event, fromName, start, sentAt, readAt} = entry;
   const isNew = readAt === null;
+  const words = isAccountEvent(event)
+    ? (`account:events.${event}` as const)
+    : (`events.${event}` as const);
   return (
     <Card className="flex-row gap-3" onPress={() => onOpen(entry)}>
       <View
@@ -50,11 +59,9 @@ export const EntryCard = memo(function EntryCard({
         <Icon icon={ICONS[kind]} color={isNew ? 'accentText' : 'muted'} />
       </View>
       <View className="flex-1 gap-0.5">
-        <Text variant={isNew ? 'strong' : 'body'}>
-          {t(`events.${event}.title`)}
-        </Text>
+        <Text variant={isNew ? 'strong' : 'body'}>{t(`${words}.title`)}</Text>
         <Text variant="detail">
-          {t(`events.${event}.detail`, {
+          {t(`${words}.detail`, {
             name: fromName ?? '',
             start: start ? formatDateTime(start) : '',
           })}

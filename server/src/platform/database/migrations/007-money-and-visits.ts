@@ -1,0 +1,3 @@
+export default `
+alter table notifications drop constraint notifications_kind_check;
+`;
