@@ -3,22 +3,26 @@ import {
   appointmentChange,
   appointmentQuery,
   bookingInput,
+  paymentInput,
 } from './appointmentInputs';
 import {
   appointment,
   appointmentEvent,
   appointmentPage,
+  nextVisitOptions,
   rebooking,
 } from './appointments';
 import {APP_ROLES, type Endpoint} from './endpoint';
 import {byId, clientId, id, pageOf, pageQuery} from './fields';
+import {surveyInput} from './surveys';
 
 export const appointmentEndpoints = {
   book: {
     method: 'POST',
     path: '/appointments',
-    summary: 'Book a visit',
-    access: ['patient'],
+    summary:
+      "Book a visit: a patient's account in any diary, a specialist in their own",
+    access: APP_ROLES,
     body: bookingInput,
     reply: appointment,
     status: 201,
@@ -42,7 +46,8 @@ export const appointmentEndpoints = {
   changeAppointment: {
     method: 'PATCH',
     path: '/appointments/:id',
-    summary: 'Change the status, the start or the notes',
+    summary:
+      'Change the status, the time, the notes, or whether it was paid at the visit',
     access: APP_ROLES,
     params: byId,
     body: appointmentChange,
@@ -55,16 +60,7 @@ export const appointmentEndpoints = {
       'Pay for a held slot. A charge that lands after the hold is refunded, and the reply is then a cancelled appointment.',
     access: ['patient'],
     params: byId,
-    body: z.object({
-      clientId,
-      paymentToken: z
-        .string('Give a payment token')
-        .regex(/^[\x21-\x7e]{1,4000}$/, 'Give a payment token')
-        .refine(
-          token => !/^[\d-]{12,23}$/.test(token),
-          'Send a token, never a card number',
-        ),
-    }),
+    body: paymentInput,
     reply: appointment,
   },
   getHistory: {
@@ -90,6 +86,32 @@ export const appointmentEndpoints = {
     access: ['patient'],
     params: byId,
     reply: rebooking,
+  },
+  getNextVisitOptions: {
+    method: 'GET',
+    path: '/appointments/:id/next',
+    summary: 'The same time in 1, 2 and 4 weeks, or the nearest free ones',
+    access: ['specialist'],
+    params: byId,
+    reply: nextVisitOptions,
+  },
+  dismissNotice: {
+    method: 'DELETE',
+    path: '/appointments/:id/notice',
+    summary: "Take a cancelled visit out of the patient's `needs_action`",
+    access: ['patient'],
+    params: byId,
+    query: z.object({clientId: clientId.optional()}),
+    status: 204,
+  },
+  fillSurvey: {
+    method: 'PUT',
+    path: '/appointments/:id/survey',
+    summary: 'Fill in the survey of a visit that the specialist booked',
+    access: ['patient'],
+    params: byId,
+    body: surveyInput.extend({clientId: clientId.optional()}),
+    reply: appointment,
   },
   attachPhoto: {
     method: 'POST',

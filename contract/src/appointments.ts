@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {idOut, instantOut} from './fields';
+import {dateOut, idOut, instantOut} from './fields';
 import {mode, service} from './services';
-import {survey} from './surveys';
+import {survey, surveyInput} from './surveys';
 
 export const appointmentStatus = z.enum([
   'requested',
@@ -38,20 +38,44 @@ export const APPOINTMENT_ACTIONS = [
   'join',
   'complete',
   'no_show',
+  'undo_mark',
+  'mark_paid',
+  'undo_paid',
   'edit_notes',
+  'fill_survey',
   'edit_photos',
   'add_to_calendar',
   'review',
   'book_again',
+  'book_next',
+  'block_account',
 ] as const;
 export type AppointmentAction = (typeof APPOINTMENT_ACTIONS)[number];
 
+export const PATIENT_KINDS = ['holder', 'dependant', 'record'] as const;
+export type PatientKind = (typeof PATIENT_KINDS)[number];
+
 export const appointment = z.object({
   id: idOut,
+  /** The person treated. */
   patientId: idOut,
   patientName: z.string(),
+  patientKind: z.enum(PATIENT_KINDS),
+  patientBirthYear: z.number().nullable(),
+  patientErased: z.boolean(),
+  /** The account that pays and is told. Null for a practice record. */
+  accountId: idOut.nullable(),
+  accountName: z.string().nullable(),
   specialistId: idOut,
   specialistName: z.string(),
+  /** The number of the reader's other party. */
+  otherPhone: z.string().nullable(),
+  /** The same for the visits that were booked in one step, which share a survey and a charge. */
+  bookingId: idOut,
+  /** "Visit 3 of 12". Cancelled visits are not counted, and have no number. */
+  course: z
+    .object({id: idOut, number: z.number().nullable(), size: z.number()})
+    .nullable(),
   serviceId: idOut,
   serviceName: z.string(),
   start: instantOut,
@@ -65,21 +89,27 @@ export const appointment = z.object({
   status: appointmentStatus,
   priceMinor: z.number(),
   currency: z.string(),
+  /** The price is from release 0.1.0, in a currency whose unit is in doubt. */
+  priceUnclear: z.boolean(),
   paymentMethod,
   paymentStatus,
+  /** While payment is awaited: what has come of the latest card. */
+  chargeState: z.enum(['unsettled', 'declined']).nullable(),
   /** A refund is owed, and the gateway has not confirmed it yet. */
   refundPending: z.boolean(),
   /** While payment is awaited: when the slot is released. */
   holdExpiresAt: instantOut.nullable(),
   cancelledBy: idOut.nullable(),
   cancelReason: cancelReason.nullable(),
+  /** For the specialist, once it is cancelled: what has become of its time. */
+  refill: z.enum(['offered', 'refilled']).nullable(),
   /** Of an online visit. A move gives it another. */
   roomId: z.string().nullable(),
   /** While the video room has yet to open: when it does. */
   roomOpensAt: instantOut.nullable(),
   /** Always null for the patient. */
   notes: z.string().nullable(),
-  /** Null once the patient has deleted their account. */
+  /** Null until it is filled in, once it is erased, and for a rejected specialist. */
   survey: survey.nullable(),
   /** What the caller may do now. */
   actions: z.array(z.enum(APPOINTMENT_ACTIONS)),
@@ -98,6 +128,8 @@ export const appointmentPage = z.object({
   nextCursor: z.string().nullable(),
   /** With a specialist's `needs_action`: how many there are on all pages. */
   waiting: z.object({requests: z.number(), toMark: z.number()}).optional(),
+  /** With `owed`: the sum on all pages, in each currency. */
+  owed: z.array(service.pick({priceMinor: true, currency: true})).optional(),
 });
 export type AppointmentPage = z.output<typeof appointmentPage>;
 
@@ -112,6 +144,10 @@ export const appointmentEvent = z.object({
     'refunded',
     'completed',
     'no_show',
+    'mark_undone',
+    'paid_undone',
+    'address_changed',
+    'survey_filled',
     'notes_edited',
     'photo_added',
     'photo_removed',
@@ -127,7 +163,11 @@ export type AppointmentEvent = z.output<typeof appointmentEvent>;
 export const rebooking = z.object({
   /** As it is offered today. Null if it is archived or cannot be booked. */
   service: service.nullable(),
-  /** Up to three free starts, the patient's usual weekday and time first. */
+  /** The answers that were last entered for this patient, and when. */
+  survey: surveyInput
+    .extend({onsetDate: dateOut, enteredAt: instantOut})
+    .nullable(),
+  /** Up to three free starts: suitable times first, and among them the usual weekday and time. */
   suggestions: z.array(
     z.object({
       start: instantOut,
@@ -137,3 +177,19 @@ export const rebooking = z.object({
   ),
 });
 export type Rebooking = z.output<typeof rebooking>;
+
+export const nextVisitOptions = z.object({
+  /** The visit's own service, or the likeliest one to follow it. Null if there is none. */
+  service: service.nullable(),
+  durationMin: z.number(),
+  options: z.array(
+    z.object({
+      weeks: z.number(),
+      /** The same time on the practice's clock. */
+      wanted: instantOut,
+      /** That time if it is free, and otherwise the nearest that is. */
+      start: instantOut.nullable(),
+    }),
+  ),
+});
+export type NextVisitOptions = z.output<typeof nextVisitOptions>;

@@ -12,8 +12,12 @@ import {
   instantOut,
   line,
   weekday,
+  wholeMinute,
+  wholeNumber,
 } from './fields';
-import {limits, MINUTE_MS} from './limits';
+import {limits} from './limits';
+import {mode} from './services';
+import {clockOffset} from './slots';
 
 /** What an edit does about visits that it covers. */
 export const diaryEdit = z.object({
@@ -21,17 +25,24 @@ export const diaryEdit = z.object({
   /**
    * `keep` (the default) saves and leaves them. `ask` saves nothing and answers
    * `visits_affected`. `cancel` cancels and refunds them, but asks again if one
-   * is missing from `cancelVisitIds`.
+   * is in neither list below.
    */
   overVisits: z.enum(['ask', 'keep', 'cancel']).optional(),
   cancelVisitIds: commaList(id).optional(),
+  /** With `cancel`: the covered visits that stay. */
+  keepVisitIds: commaList(id).optional(),
 });
 export type DiaryEdit = z.output<typeof diaryEdit>;
 
 export const editOutcome = {affectedVisitIds: z.array(idOut)};
 
 const ENDS_LATER = 'End after the start';
-const hours = {startTime: clockTime, endTime: clockTime};
+const hours = {
+  startTime: clockTime,
+  endTime: clockTime,
+  /** Keeps the hours for the services of one mode. */
+  mode: mode.nullish(),
+};
 const endsLater = (window: {startTime: string; endTime: string}): boolean =>
   window.startTime < window.endTime;
 
@@ -73,16 +84,22 @@ export type TimeOff = z.output<typeof timeOff>;
 export const ownedTimeOff = timeOff.extend(owned);
 export type OwnedTimeOff = z.output<typeof ownedTimeOff>;
 
-const wholeMinute = instant.refine(
-  value => Date.parse(value) % MINUTE_MS === 0,
-  'Use a whole minute',
-);
+export const MAX_REPEATING_BLOCKS = 100;
+
+const repeatInput = z.object({
+  everyWeeks: wholeNumber(1, 4),
+  /** The last date on the practice's clock. It repeats for good without one. */
+  until: z
+    .union([calendarDate, instant], 'Choose a date, such as 2027-01-13')
+    .nullish(),
+});
 
 export const blockInput = diaryEdit
   .extend({
     start: wholeMinute,
     end: wholeMinute,
     label: clearable(line(limits.nameChars)),
+    repeat: repeatInput.nullish(),
   })
   .refine(input => Date.parse(input.start) < Date.parse(input.end), {
     path: ['end'],
@@ -90,10 +107,26 @@ export const blockInput = diaryEdit
   });
 export type BlockInput = z.output<typeof blockInput>;
 
+/** Which part of a repeating block is meant. With no date, all of it. */
+export const blockPart = z.object({
+  date: calendarDate.optional(),
+  /** `one` unless given. */
+  scope: z.enum(['one', 'following']).optional(),
+});
+export type BlockPart = z.output<typeof blockPart>;
+
 const stretch = z.object({start: instantOut, end: instantOut});
 export type Stretch = z.output<typeof stretch>;
 
-export const block = stretch.extend({id: idOut, label: z.string().nullable()});
+export const block = stretch.extend({
+  /** All the dates of a repeating block share it. */
+  id: idOut,
+  label: z.string().nullable(),
+  /** `date` is this occurrence's, on the practice's clock. */
+  repeat: z
+    .object({everyWeeks: z.number(), until: dateOut.nullable(), date: dateOut})
+    .nullable(),
+});
 export type Block = z.output<typeof block>;
 
 export const extraHoursInput = z
@@ -107,9 +140,18 @@ export type ExtraHours = z.output<typeof extraHours>;
 export const diaryView = z.object({
   /** Working time that no visit, buffer or block takes, from now on. */
   free: z.array(stretch),
+  /** Working time, whether free or not, less time off. */
+  hours: z.array(stretch),
   blocks: z.array(block),
+  /** From outside calendars. */
+  busy: z.array(stretch),
+  /** Times that are held for someone on the waitlist. `id` is their entry's. */
+  offers: z.array(
+    stretch.extend({id: idOut, patientName: z.string(), expiresAt: instantOut}),
+  ),
   /** Entries near the range. Their dates are the practice's. */
-  timeOff: z.array(timeOff),
+  timeOff: z.array(timeOff.extend(stretch.shape)),
+  offsets: z.array(clockOffset),
 });
 export type DiaryView = z.output<typeof diaryView>;
 

@@ -4,6 +4,7 @@ import {
   availabilityInput,
   block,
   blockInput,
+  blockPart,
   diaryEdit,
   diaryView,
   editOutcome,
@@ -67,16 +68,28 @@ export const diaryEndpoints = {
   addBlock: {
     method: 'POST',
     path: '/me/blocks',
-    summary: 'Block part of a day',
+    summary: 'Block part of a day, once or every few weeks',
     access,
     body: blockInput,
     reply: block.extend(editOutcome),
     status: 201,
   },
+  editBlock: {
+    method: 'PUT',
+    path: '/me/blocks/:id',
+    summary:
+      'Replace a block, one date of a repeating one, or a date and all later ones',
+    access,
+    params: byId,
+    body: blockInput.safeExtend(blockPart.shape),
+    reply: block.extend(editOutcome),
+  },
   removeBlock: {
     ...removal,
     path: '/me/blocks/:id',
-    summary: 'Remove a block',
+    summary:
+      'Remove a block, one date of a repeating one, or a date and all later ones',
+    query: diaryEdit.extend(blockPart.shape),
     status: 204,
   },
   listExtraHours: {

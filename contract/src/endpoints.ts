@@ -1,11 +1,14 @@
 import {accountEndpoints} from './accounts';
 import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
+import {blockedAccountEndpoints} from './blockedAccounts';
 import {chatEndpoints} from './chat';
+import {courseEndpoints} from './courses';
 import {diaryEndpoints} from './diaryEndpoints';
 import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
 import {notificationEndpoints} from './notifications';
+import {patientRecordEndpoints} from './patientRecords';
 import {reviewEndpoints} from './reviews';
 import {roomEndpoints} from './rooms';
 import {searchEndpoints} from './search';
@@ -14,6 +17,7 @@ import {serviceEndpoints} from './services';
 import {signInLinkEndpoints} from './signInLinks';
 import {slotEndpoints} from './slots';
 import {specialistEndpoints} from './specialists';
+import {waitlistEndpoints} from './waitlist';
 import {workoutEndpoints} from './workouts';
 
 export const endpoints = {
@@ -25,6 +29,10 @@ export const endpoints = {
   ...searchEndpoints,
   ...slotEndpoints,
   ...appointmentEndpoints,
+  ...blockedAccountEndpoints,
+  ...courseEndpoints,
+  ...waitlistEndpoints,
+  ...patientRecordEndpoints,
   ...mediaEndpoints,
   ...reviewEndpoints,
   ...signInLinkEndpoints,

@@ -4,6 +4,9 @@ import {APP_ROLES, type Endpoint} from './endpoint';
 /** What other people see in place of a deleted user's name. */
 export const DELETED_NAME = 'Deleted account';
 
+/** The same for a dependant or a practice record. */
+export const ERASED_NAME = 'Erased patient';
+
 export const deletionInput = passwordChange.pick({currentPassword: true});
 
 export const erasureEndpoints = {

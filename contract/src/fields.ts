@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {limits} from './limits';
+import {limits, MINUTE_MS} from './limits';
 
 // With the u flag, a surrogate matches only when it stands alone.
 // eslint-disable-next-line no-control-regex
@@ -53,11 +53,12 @@ export function queryNumber(schema: z.ZodNumber): z.ZodType<number, unknown> {
 /** A list, which a query string writes with commas. */
 export function commaList<Item>(
   item: z.ZodType<Item, unknown>,
+  maxItems: number = limits.diaryEntries,
 ): z.ZodType<Item[], unknown> {
   return z.preprocess(
     value =>
       typeof value === 'string' ? value.split(',').filter(Boolean) : value,
-    z.array(item).max(limits.diaryEntries),
+    z.array(item).max(maxItems),
   );
 }
 
@@ -81,6 +82,11 @@ export const instant = z
   .refine(hasPlausibleYear, {error: YEAR_MESSAGE, abort: true})
   .overwrite(value => new Date(value).toISOString());
 
+export const wholeMinute = instant.refine(
+  value => Date.parse(value) % MINUTE_MS === 0,
+  'Use a whole minute',
+);
+
 export const calendarDate = z.iso
   .date('Choose a date, such as 2027-01-13')
   .refine(hasPlausibleYear, YEAR_MESSAGE);
@@ -102,6 +108,15 @@ export const currency = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'Use a currency code such as EUR');
+
+const PHONE_MESSAGE = 'Enter a phone number, such as 0113 496 0123';
+
+/** Kept as it was typed, since people know a number by its spacing. It may be blank. */
+export const phone = line(30)
+  .normalize('NFKC')
+  // Numbers that are pasted from a phone's contacts carry marks of direction.
+  .overwrite(value => value.replace(/\p{Cf}/gu, '').replace(/\p{Pd}/gu, '-'))
+  .regex(/^(\(?\+?([ ()./-]*\d){5,15}\)?)?$/, PHONE_MESSAGE);
 
 const LATITUDE = 'Enter a latitude from -90 to 90';
 const LONGITUDE = 'Enter a longitude from -180 to 180';

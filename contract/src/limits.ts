@@ -10,10 +10,15 @@ export const limits = {
   paymentHoldMin: 15,
   unconfirmedAppointments: 10,
   unpaidHolds: 3,
+  /** In one diary, for the accounts on one network that its specialist does not know. */
+  strangersVisitsPerNetwork: 30,
+  /** How far ahead a specialist may enter a visit. */
+  specialistHorizonDays: 366,
   minDurationMin: 15,
   maxDurationMin: 180,
   maxBufferMin: 60,
-  maxPriceMinor: 1_000_000_000,
+  /** Ten billion rials or rupiahs. */
+  maxPriceMinor: 1_000_000_000_000,
   liveServices: 30,
   weeklyRules: 70,
   /** Of each kind: time off, blocks and extra hours that have not ended. */

@@ -15,13 +15,17 @@ import type {ApiError} from './errors';
 export interface ServerEvents {
   /** To the diary's watchers and its specialist. */
   'diary:changed': (event: {specialistId: string}) => void;
-  /** To the parties that can see the change. */
-  'appointment:changed': (event: {appointmentId: string}) => void;
+  /** To the parties that can see the change. It has no id if several have changed. */
+  'appointment:changed': (event: {appointmentId?: string}) => void;
   /** The user's own account, profile, verification or subscription. */
   'account:changed': () => void;
   /** A plan or a session log of the user's, or of one of their patients. */
   'workouts:changed': () => void;
   'inbox:changed': () => void;
+  /** An entry or an offer of the account's, or of those who wait for the specialist. */
+  'waitlist:changed': () => void;
+  /** A dependant of the account's, or a patient or practice record of the specialist's. */
+  'patients:changed': () => void;
   /** Someone with whom the user had an appointment has deleted their account. */
   'contact:deleted': () => void;
   /** To every device of both parties. Events may overtake each other: go by `seq`. */

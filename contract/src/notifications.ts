@@ -37,17 +37,27 @@ export const NOTIFICATION_EVENTS = {
     'requested',
     'booked',
     'confirmed',
+    'scheduled',
     'moved',
+    // Only entries from release 0.1.0 have it.
     'move_requested',
+    'address_changed',
     'cancelled',
     'declined',
     'unanswered',
+    'request_lapsed',
     'payment_expired',
+    'payment_declined',
+    'completed',
+    'no_show',
+    'mark_undone',
   ],
   reminder: ['visit_in_a_day', 'visit_in_an_hour'],
   workout: ['plan_assigned', 'plan_changed', 'session_logged', 'workout_due'],
   chat: ['message'],
   review: ['reviewed'],
+  waitlist: ['offered', 'time_free', 'offer_withdrawn', 'waitlist_ended'],
+  record: ['invitation_claimed', 'record_merged'],
   account: ACCOUNT_EVENTS,
 } as const;
 export type NotificationKind = keyof typeof NOTIFICATION_EVENTS;
@@ -68,12 +78,18 @@ export const inboxEntry = z.object({
   event: z.enum(Object.values(NOTIFICATION_EVENTS).flat()),
   /**
    * An appointment for `booking` and `reminder`, a plan for `workout`, a thread
-   * for `chat`, a review for `review` and the user for `account`.
+   * for `chat`, a review for `review`, an entry for `waitlist`, a patient for
+   * `record` and the user for `account`.
    */
   refId: idOut,
   /** The other person. A review does not say who wrote it. */
   fromId: idOut.nullable(),
   fromName: z.string().nullable(),
+  /** The person treated, where that is a dependant or a practice record. */
+  patientId: idOut.nullable(),
+  patientName: z.string().nullable(),
+  /** How many visits of one course it is about. `refId` is the first. */
+  visitCount: z.number(),
   /** The visit's start when this was sent. */
   start: instantOut.nullable(),
   sentAt: instantOut,

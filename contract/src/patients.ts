@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {PATIENT_KINDS} from './appointments';
 import type {Endpoint} from './endpoint';
 import {
   byId,
@@ -15,9 +16,21 @@ import {survey} from './surveys';
 export const PAIN_TREND_POINTS = 30;
 
 export const linkedPatient = z.object({
-  /** The user's id. */
+  /** For an account's holder, the user's id. */
   id: idOut,
+  kind: z.enum(PATIENT_KINDS),
   displayName: z.string(),
+  birthYear: z.number().nullable(),
+  /** A dependant's is that of their account. */
+  phone: z.string().nullable(),
+  /** Null for a practice record. */
+  accountId: idOut.nullable(),
+  accountName: z.string().nullable(),
+  /** Of their visits with the caller that are not cancelled. */
+  nextVisitAt: instantOut.nullable(),
+  lastVisitAt: instantOut.nullable(),
+  /** The service of the latest of them. */
+  lastServiceId: idOut.nullable(),
   activePlans: z.number(),
   /** Over the last 7 days, for the caller's plans alone. */
   adherence: z.object({
@@ -29,7 +42,21 @@ export const linkedPatient = z.object({
 export type LinkedPatient = z.output<typeof linkedPatient>;
 
 export const patientDetail = linkedPatient.extend({
-  birthYear: z.number().nullable(),
+  /** Of a practice record, while it waits for its reader or for approval. */
+  invitation: z
+    .object({
+      expiresAt: instantOut,
+      claimant: z
+        .object({
+          id: idOut,
+          displayName: z.string(),
+          birthYear: z.number().nullable(),
+          accountName: z.string(),
+          email: z.string(),
+        })
+        .nullable(),
+    })
+    .nullable(),
   /** The date on the patient's calendar. */
   today: dateOut,
   /** The highest pain on each of the latest logged days, oldest first. */
@@ -44,7 +71,7 @@ export const visitSurvey = survey.omit({photoUrls: true}).extend({
 export type VisitSurvey = z.output<typeof visitSurvey>;
 
 export const patientQuery = pageQuery.extend({
-  /** Words that the name must all hold. Case and accents do not count. */
+  /** Words that the name must all hold, whatever their case and accents, or a part of the phone number. */
   search: line(limits.nameChars).optional(),
 });
 export type PatientQuery = z.output<typeof patientQuery>;

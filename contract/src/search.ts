@@ -17,7 +17,12 @@ import {
 import {limits} from './limits';
 import {mode, priceMinor, service} from './services';
 import {specialistCard, specialty} from './specialists';
-import {dayPart} from './suitableTimes';
+import {
+  DAY_PARTS,
+  dayPart,
+  MAX_SUITABLE_WINDOWS,
+  windowFromQuery,
+} from './suitableTimes';
 
 export const SEARCH_SORTS = ['soonest', 'rating', 'distance', 'price'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
@@ -37,7 +42,12 @@ export const searchQuery = pageQuery
     /** With `dayParts`: keeps only those with such a time free. */
     weekdays: commaList(queryNumber(weekday)).optional(),
     dayParts: commaList(dayPart).optional(),
-    /** The zone in which `weekdays` and `dayParts` are meant. */
+    /** Further suitable times, such as `12345_17:30_24:00,6_05:00_12:00`. */
+    windows: commaList(
+      windowFromQuery,
+      MAX_SUITABLE_WINDOWS + DAY_PARTS.length,
+    ).optional(),
+    /** The zone in which the suitable times are meant. */
     timeZone: timeZone.optional(),
     /** `rating` unless given. */
     sort: z.enum(SEARCH_SORTS).optional(),
@@ -57,7 +67,11 @@ export const searchQuery = pageQuery
     if (query.maxPriceMinor !== undefined || query.sort === 'price') {
       demand('currency', 'compare prices');
     }
-    if (query.weekdays?.length || query.dayParts?.length) {
+    if (
+      query.weekdays?.length ||
+      query.dayParts?.length ||
+      query.windows?.length
+    ) {
       demand('timeZone', 'match days and times');
     }
   });

@@ -18,6 +18,16 @@ export const mode = z.enum(MODES, 'Choose in_person or online');
 
 export const priceMinor = wholeNumber(0, limits.maxPriceMinor);
 
+export const durationMin = wholeNumber(
+  limits.minDurationMin,
+  limits.maxDurationMin,
+);
+
+/** Whom a service is meant for. It picks what is preselected, and refuses nobody. */
+export const AUDIENCES = ['anyone', 'new', 'returning'] as const;
+export type Audience = (typeof AUDIENCES)[number];
+const audience = z.enum(AUDIENCES, 'Choose anyone, new or returning');
+
 export const service = z.object({
   id: idOut,
   specialistId: idOut,
@@ -26,17 +36,50 @@ export const service = z.object({
   durationMin: z.number(),
   priceMinor: z.number(),
   currency: z.string(),
+  audience,
   archived: z.boolean(),
+  /** The unit of a price from release 0.1.0 is in doubt, until the price is set again. */
+  priceUnclear: z.boolean(),
 });
 export type Service = z.output<typeof service>;
+
+/** What a patient agrees to in booking a service. */
+export const serviceTerms = service.pick({
+  mode: true,
+  durationMin: true,
+  priceMinor: true,
+  currency: true,
+});
+export type ServiceTerms = z.output<typeof serviceTerms>;
+
+/**
+ * The services with the likeliest for this patient first: priced visits before
+ * free calls, and among them those that are meant for such a patient.
+ */
+export function likeliestFirst<
+  Candidate extends Pick<Service, 'audience' | 'priceMinor' | 'mode'>,
+>(services: readonly Candidate[], isReturning: boolean): Candidate[] {
+  const order = isReturning
+    ? ['returning', 'anyone', 'new']
+    : ['new', 'anyone', 'returning'];
+  const isFreeCall = ({priceMinor, mode}: Candidate): number =>
+    Number(priceMinor === 0) + Number(priceMinor === 0 && mode === 'online');
+  return [...services].sort(
+    (a, b) =>
+      isFreeCall(a) - isFreeCall(b) ||
+      order.indexOf(a.audience) - order.indexOf(b.audience),
+  );
+}
 
 export const serviceInput = z.object({
   clientId: clientId.optional(),
   name: line(limits.nameChars).min(1, 'Name the service'),
   mode,
-  durationMin: wholeNumber(limits.minDurationMin, limits.maxDurationMin),
+  durationMin,
   priceMinor,
   currency,
+  /** `anyone` unless given. */
+  audience: audience.optional(),
 });
 export type ServiceInput = z.output<typeof serviceInput>;
 

@@ -9,6 +9,8 @@ export type ClockOffset = z.output<typeof clockOffset>;
 export const slotList = z.object({
   timeZone: z.string(),
   slots: z.array(instantOut),
+  /** The starts that touch a visit, and so keep the day compact. Some are not among `slots`. */
+  best: z.array(instantOut),
   /** In order. They cover every slot, so the app needs no zone database. */
   offsets: z.array(clockOffset),
   /** The first free start at or after `to`, for an empty stretch of days. */
@@ -22,6 +24,8 @@ export const slotQuery = z.object({
   to: instant.optional(),
   /** An appointment of the caller's that is to be moved. */
   movingId: id.optional(),
+  /** Whose own visits to leave out. The account's holder unless given. */
+  patientId: id.optional(),
 });
 export type SlotQuery = z.output<typeof slotQuery>;
 

@@ -10,6 +10,7 @@ import {
   latitude,
   line,
   longitude,
+  phone,
   text,
   timeZone,
   wholeNumber,
@@ -68,6 +69,9 @@ export const profileInput = diaryEdit
     /** An unused upload of the caller's. Null removes the photo. */
     photoId: id.nullish(),
     bufferMin: wholeNumber(0, limits.maxBufferMin).optional(),
+    /** Coming visits in person take a new address unless this is true. */
+    visitsKeepAddress: z.boolean().optional(),
+    phone: clearable(phone),
   })
   .superRefine((input, context) => {
     const {modes, address, city, lat, lng} = input;
@@ -101,6 +105,7 @@ export type SpecialistCard = z.output<typeof specialistCard>;
 
 const publicProfile = specialistCard.extend({
   bio: z.string(),
+  phone: z.string().nullable(),
   address: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -108,12 +113,26 @@ const publicProfile = specialistCard.extend({
 
 export const specialistDetail = publicProfile.extend({
   bookable: z.boolean(),
-  /** Those on offer, cheapest first. */
+  /** Whether the caller has had a visit with them accepted. */
+  isReturning: z.boolean(),
+  /** Those that are not archived, cheapest first. */
   services: z.array(service),
 });
 export type SpecialistDetail = z.output<typeof specialistDetail>;
 
+/** Whose requests are confirmed with no answer from the specialist. */
+export const AUTO_ACCEPTS = ['never', 'returning', 'everyone'] as const;
+export type AutoAccept = (typeof AUTO_ACCEPTS)[number];
+
+const bookingSettings = z.object({
+  autoAccept: z.enum(AUTO_ACCEPTS, 'Choose never, returning or everyone'),
+  /** Whether patients are shown the times that keep the day compact. */
+  marksBestTimes: z.boolean('Use true or false'),
+});
+export type BookingSettings = z.output<typeof bookingSettings>;
+
 export const specialistProfile = publicProfile.extend({
+  ...bookingSettings.shape,
   userId: idOut,
   npi: z.string().nullable(),
   bufferMin: z.number(),
@@ -148,6 +167,14 @@ export const specialistEndpoints = {
       clientId: clientId.optional(),
       bufferMin: wholeNumber(0, limits.maxBufferMin),
     }),
+    reply: specialistProfile,
+  },
+  updateBookingSettings: {
+    method: 'PATCH',
+    path: '/me/booking-settings',
+    summary: 'Accept requests automatically, or switch best times off',
+    access: ['specialist'],
+    body: bookingSettings.partial().extend({clientId: clientId.optional()}),
     reply: specialistProfile,
   },
   subscribe: {

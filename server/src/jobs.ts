@@ -3,6 +3,7 @@ import {forgetExpiredLinks} from './accounts/linkRequests';
 import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
 import {reconcileLedger} from './appointments/pay';
+import {forgetNetworks} from './appointments/quotas';
 import {deleteDiscarded} from './media/uploads';
 import {forgetOldEntries} from './notifications/inbox';
 import {forgetOldReceipts} from './platform/change';
@@ -13,10 +14,12 @@ import {forgetOldCounts} from './platform/rateLimit';
 import {NOTIFICATION_JOBS} from './reminders/jobs';
 import {forgetOldEnds} from './scheduling/diaryChanges';
 import {extendOpenings} from './scheduling/openings';
+import {serveWaitlists} from './waitlist/serve';
 
 const JOBS: Job[] = [
   {name: 'lapsed appointments', everyMs: 1000, run: sweepLapsed},
   {name: 'open ledger entries', everyMs: 1000, run: reconcileLedger},
+  {name: 'waitlists', everyMs: 1000, run: serveWaitlists},
   {name: 'index of free time', everyMs: 10_000, run: extendOpenings},
   {name: 'discarded uploads', everyMs: MINUTE_MS, run: deleteDiscarded},
   {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
@@ -25,6 +28,7 @@ const JOBS: Job[] = [
   {name: 'old receipts', everyMs: HOUR_MS, run: forgetOldReceipts},
   {name: 'old visit ends', everyMs: HOUR_MS, run: forgetOldEnds},
   {name: 'old inbox entries', everyMs: HOUR_MS, run: forgetOldEntries},
+  {name: 'networks of past visits', everyMs: HOUR_MS, run: forgetNetworks},
   ...NOTIFICATION_JOBS,
 ];
 

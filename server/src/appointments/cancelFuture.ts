@@ -1,7 +1,7 @@
 import type {CancelReason} from '@physio/contract';
 import type {Change} from '../platform/change';
 import type {Caller} from '../platform/context';
-import {cancelAndRefund, visitsAhead} from './cancel';
+import {cancel, visitsAhead} from './cancel';
 
 /** For a user who leaves. A visit that is under way runs to its end. */
 export async function cancelFutureVisits(
@@ -10,7 +10,5 @@ export async function cancelFutureVisits(
   reason: CancelReason,
   by: Caller,
 ): Promise<void> {
-  const visits = await visitsAhead(change, userId);
-  const future = visits.filter(visit => visit.startsAt > change.now);
-  await cancelAndRefund(change, future, reason, by);
+  await cancel(change, await visitsAhead(change, userId), {reason, by});
 }

@@ -55,7 +55,23 @@ const roomIsOpen: Condition = {
   otherwise: `An online visit can be joined from ${roomLimits.opensBeforeMin} minutes before its start until ${roomLimits.closesAfterMin} minutes after its end`,
 };
 
+const notReviewed: Condition = {
+  holds: visit => !visit.reviewed,
+  otherwise: 'The patient has reviewed this visit, so it stays completed',
+};
+const owedAtVisit: Condition = {
+  holds: visit =>
+    visit.paymentMethod === 'at_visit' && visit.paymentStatus === 'none',
+  otherwise: 'Nothing is owed at this visit',
+};
+const paidAtVisit: Condition = {
+  holds: visit =>
+    visit.paymentMethod === 'at_visit' && visit.paymentStatus === 'paid',
+  otherwise: 'This visit is not marked as paid',
+};
+
 const OPEN = ['requested', 'confirmed'] as const;
+const ACCEPTED = ['confirmed', 'completed', 'no_show'] as const;
 const ANY = [...OPEN, 'cancelled', 'completed', 'no_show'] as const;
 
 type Rule = [
@@ -80,13 +96,24 @@ const RULES: Rule[] = [
   ['join', 'specialist', ['confirmed', 'completed'], null, roomIsOpen],
   ['complete', 'specialist', ['confirmed', 'no_show'], 'completed', started],
   ['no_show', 'specialist', ['confirmed'], 'no_show', started],
+  [
+    'undo_mark',
+    'specialist',
+    ['completed', 'no_show'],
+    'confirmed',
+    notReviewed,
+  ],
+  ['mark_paid', 'specialist', ACCEPTED, null, owedAtVisit],
+  ['undo_paid', 'specialist', ANY, null, paidAtVisit],
   ['edit_notes', 'specialist', ANY, null],
+  ['fill_survey', 'patient', OPEN, null, notStarted],
   ['edit_photos', 'patient', OPEN, null],
   ['add_to_calendar', 'patient', OPEN, null, notStarted],
   ['add_to_calendar', 'specialist', OPEN, null, notStarted],
   ['review', 'patient', ['completed'], null],
-  ['book_again', 'patient', ['cancelled', 'completed', 'no_show'], null],
-  ['book_again', 'patient', ['confirmed'], null, started],
+  ['book_again', 'patient', ANY, null, awaitsAnswer],
+  ['book_next', 'specialist', [...ACCEPTED, 'cancelled'], null],
+  ['block_account', 'specialist', ['requested'], null],
 ];
 
 const STATUS_NAMES: Record<AppointmentStatus, string> = {
@@ -116,13 +143,13 @@ export function allowedActions(
 }
 
 /** What a caller asks for: an action, or a status however it is reached. */
-export type Wish = {action: AppointmentAction} | {status: AppointmentStatus};
+export type Asked = {action: AppointmentAction} | {status: AppointmentStatus};
 
-export function rulesFor(wish: Wish, role: Role): Rule[] {
+export function rulesFor(asked: Asked, role: Role): Rule[] {
   const rules = RULES.filter(
     ([action, by, , to]) =>
       by === role &&
-      ('action' in wish ? action === wish.action : to === wish.status),
+      ('action' in asked ? action === asked.action : to === asked.status),
   );
   if (rules.length === 0) {
     throw new Refusal('forbidden', `A ${role} cannot do this`);
@@ -130,14 +157,14 @@ export function rulesFor(wish: Wish, role: Role): Rule[] {
   return rules;
 }
 
-/** The action that grants the wish, or a refusal that says why none does. */
+/** The action that does what was asked, or a refusal that says why none does. */
 export function requireAllowed(
-  wish: Wish,
+  asked: Asked,
   visit: AppointmentRow,
   role: Role,
   now: Date,
 ): AppointmentAction {
-  const rules = rulesFor(wish, role);
+  const rules = rulesFor(asked, role);
   const granted = rules.find(rule => applies(rule, visit, now));
   if (granted) return granted[0];
   const unmet = rules.find(([, , from]) => from.includes(visit.status))?.[4];
@@ -156,33 +183,28 @@ export function lapseReason(
   return visit.holdExpiresAt ? 'payment_expired' : 'unanswered';
 }
 
-export function cancellation(
-  visit: AppointmentRow,
-  cancelReason: CancelReason,
-): Pick<
-  AppointmentRow,
-  'status' | 'cancelReason' | 'holdExpiresAt' | 'paymentStatus'
-> {
-  return {
-    status: 'cancelled',
-    cancelReason,
-    holdExpiresAt: null,
-    paymentStatus:
-      visit.paymentStatus === 'pending' ? 'none' : visit.paymentStatus,
-  };
-}
-
 /** The visit as it stands now, whether or not its lapse is stored yet. */
 export function asOf<Visit extends AppointmentRow>(
   visit: Visit,
   now: Date,
 ): Visit {
   const reason = lapseReason(visit, now);
-  return reason ? {...visit, ...cancellation(visit, reason)} : visit;
+  if (!reason) return visit;
+  return {
+    ...visit,
+    status: 'cancelled',
+    cancelReason: reason,
+    holdExpiresAt: null,
+    paymentStatus: 'none',
+  };
 }
 
 export function freeCancelUntil(visit: AppointmentRow): Date {
   return visit.movedBySpecialist ? visit.startsAt : noticeDeadline(visit);
+}
+
+export function isPaidOnline(visit: AppointmentRow): boolean {
+  return visit.paymentMethod === 'online' && visit.paymentStatus === 'paid';
 }
 
 export function refundsOnCancel(
@@ -191,7 +213,7 @@ export function refundsOnCancel(
   now: Date,
 ): boolean {
   return (
-    visit.paymentStatus === 'paid' &&
+    isPaidOnline(visit) &&
     visit.status === 'confirmed' &&
     (role !== 'patient' || now <= freeCancelUntil(visit))
   );

@@ -17,6 +17,7 @@ import {
   toPage,
   type PageRequest,
 } from '../platform/paging';
+import {hasNotice} from './notices';
 import {ownAppointments, presentAppointment} from './views';
 
 function inView(
@@ -24,27 +25,29 @@ function inView(
   {role}: Caller,
   now: Date,
 ): RawBuilder<boolean> {
-  const stands = sql`(lapses_at is null or lapses_at > ${now})`;
-  const isOpen = sql`status in ('requested', 'confirmed') and ${stands}`;
+  const notLapsed = sql`(lapses_at is null or lapses_at > ${now})`;
+  const isOpen = sql`status in ('requested', 'confirmed') and ${notLapsed}`;
   if (view === 'past') {
-    return sql`status <> 'cancelled' and ${stands} and starts_at <= ${now}`;
+    return sql`status <> 'cancelled' and ${notLapsed} and starts_at <= ${now}`;
   }
   if (view === 'upcoming') {
     const earliest = later(now, -limits.maxDurationMin * MINUTE_MS);
     return sql`${isOpen} and starts_at > ${earliest} and ends_at > ${now}`;
   }
+  if (view === 'owed') {
+    return sql`payment_method = 'at_visit' and payment_status = 'none'
+      and status in ('confirmed', 'completed') and starts_at <= ${now}`;
+  }
+  // The visits of one booking are answered or paid together, so its first stands for them.
+  const leadsBooking = sql`(course_id is null or not exists (
+    select from appointments earlier
+    where earlier.course_id = appointments.course_id and earlier.booking_id = appointments.booking_id
+      and earlier.lapses_at > ${now} and earlier.starts_at < appointments.starts_at))`;
   if (role === 'specialist') {
     return sql`${isOpen} and hold_expires_at is null
-      and (status = 'requested' or starts_at <= ${now})`;
+      and ((status = 'requested' and ${leadsBooking}) or starts_at <= ${now})`;
   }
-  return sql`starts_at > ${now} and (hold_expires_at > ${now} or (
-    cancel_reason in ('by_specialist', 'declined', 'specialist_removed', 'account_deleted')
-    and not exists (
-      select from appointments replacement
-      where replacement.patient_id = appointments.patient_id
-        and replacement.specialist_id = appointments.specialist_id
-        and replacement.status <> 'cancelled'
-        and replacement.created_at >= appointments.cancelled_at)))`;
+  return sql`((hold_expires_at > ${now} and ${leadsBooking}) or ${hasNotice(now)})`;
 }
 
 const waitingKey = z.tuple([z.boolean(), instant.pipe(z.coerce.date()), id]);
@@ -90,21 +93,34 @@ async function requestsFirst(
 export async function listAppointments(
   {db, clock}: Context,
   caller: Caller,
-  {view, from, to, ...page}: AppointmentQuery,
+  {view, from, to, patientId, ...page}: AppointmentQuery,
 ): Promise<AppointmentPage> {
   const now = clock.now();
   let query = ownAppointments(db, caller);
   if (from) query = query.where('startsAt', '>=', new Date(from));
   if (to) query = query.where('startsAt', '<', new Date(to));
+  if (patientId) query = query.where('patientId', '=', patientId);
   if (view) query = query.where(inView(view, caller, now));
   if (view === 'needs_action' && caller.role === 'specialist')
     return requestsFirst(query, caller, page, now);
   const direction = view === 'past' ? 'desc' : 'asc';
-  return pageByTime(
+  const visits = await pageByTime(
     query,
     page,
     ['startsAt', 'id'],
     row => presentAppointment(row, caller, now),
     direction,
   );
+  if (view !== 'owed') return visits;
+  const owed = await query
+    .clearSelect()
+    .select([
+      'currency',
+      sql<number>`sum(price_minor)::bigint`.as('priceMinor'),
+    ])
+    .where('priceUnclear', '=', false)
+    .groupBy('currency')
+    .orderBy('currency')
+    .execute();
+  return {...visits, owed};
 }

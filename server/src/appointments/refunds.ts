@@ -1,69 +1,70 @@
 import {submit, type GatewayAnswer} from '../payments/gatewayCalls';
 import {
-  closeEntry,
+  closeEntries,
+  closingOf,
   LONGEST_RETRY_MS,
-  openEntry,
-  standingCharge,
+  openRefunds,
   type LedgerEntry,
 } from '../payments/ledger';
 import {transact, type Change} from '../platform/change';
 import type {Context} from '../platform/context';
 import type {AppointmentRow} from './lifecycle';
-import {amend, partiesOf, readVisit} from './store';
+import {amend, idsOf, partiesOf, readVisits} from './store';
 
-/** More than this in one change would crowd the database, so due work sends the rest. */
-const REFUNDS_AT_ONCE = 20;
-const refundsSent = new WeakMap<Change, number>();
+/** A course's refunds go out with the request. More would crowd the database, so due work sends them. */
+const REFUNDS_AT_ONCE = 24;
 
-function openRefund(
+/** Owes each visit its share of its charge, and pays once the change commits. */
+export async function oweRefunds(
   change: Change,
-  {appointmentId, amountMinor, currency}: LedgerEntry,
-  chargeReference: string | null,
-  retryMs?: number,
-): Promise<LedgerEntry> {
-  const entry = {appointmentId, amountMinor, currency, chargeReference};
-  return openEntry(change, {...entry, kind: 'refund'}, retryMs);
-}
-
-/** Owes the patient the whole charge, and pays it once the change commits. */
-export async function oweRefund(
-  change: Change,
-  visit: AppointmentRow,
+  visits: AppointmentRow[],
 ): Promise<void> {
-  const charge = (await standingCharge(change.trx, visit.id))!;
-  const refund = await openRefund(change, charge, charge.reference);
-  const sent = refundsSent.get(change) ?? 0;
-  if (sent === REFUNDS_AT_ONCE) return;
-  refundsSent.set(change, sent + 1);
-  change.afterCommit(`refund:${refund.id}`, async () =>
-    settleRefund(change.ctx, refund, await submit(change.ctx, refund)),
+  if (visits.length === 0) return;
+  if (visits.length > REFUNDS_AT_ONCE) {
+    await openRefunds(change, idsOf(visits), 0);
+    return;
+  }
+  const refunds = await openRefunds(change, idsOf(visits));
+  change.afterCommit(`refunds:${refunds[0]!.id}`, () =>
+    settleRefunds(change.ctx, refunds, refund => submit(change.ctx, refund)),
   );
 }
 
-/** Short of success the refund stays owed, and due work tries it again. */
-export async function settleRefund(
+/** Short of success a refund stays owed, and due work tries it again. */
+export async function settleRefunds(
   ctx: Context,
-  refund: LedgerEntry,
-  answer: GatewayAnswer,
+  refunds: LedgerEntry[],
+  ask: (refund: LedgerEntry) => Promise<GatewayAnswer>,
 ): Promise<void> {
-  if (typeof answer === 'string') return;
-  const status = answer.status === 'succeeded' ? 'succeeded' : 'failed';
-  const {appointmentId} = refund;
-  const parties = partiesOf(await readVisit(ctx.db, appointmentId));
-  await transact(ctx, parties, async change => {
-    if (!(await closeEntry(change, refund, status, answer.reference))) return;
-    if (status === 'failed') {
-      ctx.log.error({ledgerEntry: refund.id}, 'the gateway declined a refund');
-      // The same key would be declined for ever.
-      await openRefund(
-        change,
-        refund,
-        refund.chargeReference,
-        LONGEST_RETRY_MS,
+  const answers = await Promise.all(refunds.map(ask));
+  const outcomes = refunds.flatMap(({id}, index) => {
+    const answer = answers[index]!;
+    return typeof answer === 'string' ? [] : [closingOf(id, answer)];
+  });
+  if (outcomes.length === 0) return;
+
+  const visitIdsOf = (entries: LedgerEntry[]): string[] =>
+    entries.map(entry => entry.appointmentId);
+  const visits = await readVisits(ctx.db, visitIdsOf(refunds));
+  await transact(ctx, visits.flatMap(partiesOf), async change => {
+    const closed = await closeEntries(change, outcomes);
+    const declined = closed.filter(refund => refund.status === 'failed');
+    if (declined.length > 0) {
+      ctx.log.error(
+        {ledgerEntries: idsOf(declined)},
+        'the gateway declined a refund',
       );
-      return;
+      // The same key would be declined for ever.
+      await openRefunds(change, visitIdsOf(declined), LONGEST_RETRY_MS);
     }
-    const visit = await readVisit(change.trx, appointmentId);
-    await amend(change, visit, {paymentStatus: 'refunded'}, {kind: 'refunded'});
+    const refundedIds = visitIdsOf(
+      closed.filter(refund => refund.status === 'succeeded'),
+    );
+    await amend(
+      change,
+      visits.filter(visit => refundedIds.includes(visit.id)),
+      {paymentStatus: 'refunded'},
+      {kind: 'refunded'},
+    );
   });
 }

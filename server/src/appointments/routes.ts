@@ -1,23 +1,22 @@
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
-import {book} from './book';
-import {calendarFile} from './calendarFile';
+import {
+  blockAccount,
+  listBlockedAccounts,
+  unblockAccount,
+} from './blockedAccounts';
+import {calendarFile, sendCalendarFile} from './calendarFile';
 import {changeAppointment} from './change';
 import {listHistory} from './history';
 import {listAppointments} from './lists';
+import {dismissNotice} from './notices';
 import {pay} from './pay';
 import {attachPhoto, removePhoto} from './photos';
-import {suggestRebooking} from './rebooking';
-import {listSlots} from './slotList';
+import {readOwnVisit} from './store';
+import {fillSurvey} from './surveys';
 import {viewAppointment} from './views';
 
 export function appointmentRoutes(route: Route, ctx: Context): void {
-  route('getSlots', ({caller, params, query}) =>
-    listSlots(ctx, caller, params.id, query),
-  );
-  route('book', async ({caller, body}) =>
-    viewAppointment(ctx, caller, await book(ctx, caller, body)),
-  );
   route('listAppointments', ({caller, query}) =>
     listAppointments(ctx, caller, query),
   );
@@ -36,15 +35,31 @@ export function appointmentRoutes(route: Route, ctx: Context): void {
     listHistory(ctx, caller, params.id, query),
   );
   route('getCalendarFile', async ({caller, params, reply}) => {
-    const file = await calendarFile(ctx, caller, params.id);
-    return reply
-      .type('text/calendar; charset=utf-8')
-      .header('content-disposition', 'attachment; filename="appointment.ics"')
-      .send(file);
+    const visit = await readOwnVisit(ctx.db, caller, params.id);
+    return sendCalendarFile(
+      reply,
+      'appointment',
+      await calendarFile(ctx, caller, [visit]),
+    );
   });
-  route('getRebooking', ({caller, params}) =>
-    suggestRebooking(ctx, caller, params.id),
+  route('dismissNotice', ({caller, params}) =>
+    dismissNotice(ctx, caller, params.id),
   );
+
+  route('listBlockedAccounts', ({caller, query}) =>
+    listBlockedAccounts(ctx.db, caller, query),
+  );
+  route('blockAccount', async ({caller, body}) => ({
+    declinedVisitIds: await blockAccount(ctx, caller, body.accountId),
+  }));
+  route('unblockAccount', ({caller, params}) =>
+    unblockAccount(ctx, caller, params.id),
+  );
+
+  route('fillSurvey', async ({caller, params, body}) => {
+    await fillSurvey(ctx, caller, params.id, body);
+    return viewAppointment(ctx, caller, params.id);
+  });
   route('attachPhoto', async ({caller, params, body}) => {
     await attachPhoto(ctx, caller, params.id, body.mediaId);
     return viewAppointment(ctx, caller, params.id);

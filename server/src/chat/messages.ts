@@ -6,6 +6,9 @@ import {
   type Page,
   type ReadReceipt,
 } from '@physio/contract';
+import {sql} from 'kysely';
+import {isShutOut} from '../access/shutOut';
+import {isBlocked} from '../appointments/quotas';
 import {keepUpload} from '../media/uploads';
 import {markSeen, notify} from '../notifications/notify';
 import {transact, type Change} from '../platform/change';
@@ -70,6 +73,24 @@ async function takeNextSeq(
   );
 }
 
+/** A rejected specialist could not read it, and one who has blocked the account does not want to. */
+async function requireReachable(
+  trx: Db,
+  sender: Caller,
+  recipientId: string,
+): Promise<void> {
+  if (sender.role !== 'patient') return;
+  const isClosed = sql<boolean>`${isShutOut(recipientId)} or ${isBlocked(sender.id, recipientId)}`;
+  const {closed} = await trx
+    .selectNoFrom(isClosed.as('closed'))
+    .executeTakeFirstOrThrow();
+  if (closed)
+    throw new Refusal(
+      'action_not_allowed',
+      'This specialist gets no messages here any more',
+    );
+}
+
 export async function sendMessage(
   ctx: Context,
   sender: Caller,
@@ -82,6 +103,7 @@ export async function sendMessage(
     const {trx, now} = change;
     const earlier = await sentBefore(trx, sender.id, clientId, content);
     if (earlier) return presentMessage(earlier);
+    await requireReachable(trx, sender, recipientId);
     const seq = await takeNextSeq(change, threadId, partyIds);
     if (mediaId) await keepUpload(change, sender, mediaId, 'image');
     const row = {...content, seq, clientId, senderId: sender.id, recipientId};
@@ -131,7 +153,7 @@ export async function markRead(
         .to([reader.id, otherId].map(rooms.user))
         .emit('message:read', receipt),
     );
-    if (unreadCount === 0) await markSeen(change, reader.id, threadId);
+    if (unreadCount === 0) await markSeen(change, reader.id, [threadId]);
     return receipt;
   });
 }

@@ -1,11 +1,13 @@
+import {closedToShutOut} from '../access/shutOut';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {listMessages, markRead, sendMessage} from './messages';
 import {serveChat} from './sockets';
 import {listThreads, readThread, unreadChatsOf} from './threads';
 
-export function chatRoutes(route: Route, ctx: Context): void {
+export function chatRoutes(anyonesRoute: Route, ctx: Context): void {
   const {db} = ctx;
+  const route = closedToShutOut(anyonesRoute, db);
   serveChat(ctx);
 
   route('listThreads', ({caller, query}) => listThreads(db, caller, query));

@@ -7,6 +7,7 @@ import {
   type ChatReplies,
 } from '@physio/contract';
 import type {Socket} from 'socket.io';
+import {requireNotShutOut} from '../access/shutOut';
 import type {Caller, Context} from '../platform/context';
 import {invalidInput} from '../platform/errors';
 import {toRefusal} from '../platform/http/errorReplies';
@@ -53,6 +54,7 @@ async function answer<Name extends ChatEventName>(
 ): Promise<Ack<ChatReplies[Name]>> {
   try {
     await spend(ctx, RATE_LIMITS.writes, caller.id);
+    await requireNotShutOut(ctx.db, caller);
     return {data: await HANDLERS[name](ctx, caller, validated(name, event))};
   } catch (error) {
     return {error: describe(ctx, error as Error)};

@@ -1,21 +1,12 @@
-import type {DiaryEdit} from '@physio/contract';
-import {cancelAndRefund, visitsAhead} from '../appointments/cancel';
-import type {AppointmentRow} from '../appointments/lifecycle';
-import {viewAppointments} from '../appointments/views';
+import {MODES} from '@physio/contract';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
-import {diaryChanged} from '../scheduling/diaryChanges';
-import {readDiary} from '../scheduling/diaryStore';
-import {workingWindows, type Diary} from '../scheduling/slots';
-import {
-  merge,
-  overlaps,
-  spanOf,
-  subtract,
-  type Span,
-} from '../scheduling/spans';
+import {diaryChanged, type Vacated} from '../scheduling/diaryChanges';
+import {bookableReach, loadDiary, readDiary} from '../scheduling/diaryStore';
+import {bookableRange, freeStretches, type Diary} from '../scheduling/slots';
+import {merge, subtract} from '../scheduling/spans';
 
 export async function requireProfile(db: Db, userId: string): Promise<void> {
   const profile = await db
@@ -27,74 +18,57 @@ export async function requireProfile(db: Db, userId: string): Promise<void> {
     throw new Refusal('profile_required', 'Save your profile first');
 }
 
-/** A change to a specialist's own offer, after which slots are worked out anew. */
-export function changeOffer<Result>(
+function vacatedBetween(before: Diary, after: Diary, now: number): Vacated {
+  const range = bookableRange(now);
+  const endsOf = ({blocks, busy}: Diary): number[] =>
+    [...blocks, ...busy].map(({end}) => end);
+  const remaining = new Set(endsOf(after));
+  return {
+    formerEnds: endsOf(before)
+      .filter(end => !remaining.has(end))
+      .map(end => ({start: null, end, ofVisit: false})),
+    // Visits report the time that they give back by themselves.
+    freed: merge(
+      MODES.flatMap(mode => [
+        ...subtract(
+          freeStretches({...after, visits: before.visits}, range, now, mode),
+          [...freeStretches(before, range, now, mode)],
+        ),
+      ]),
+    ),
+  };
+}
+
+/**
+ * Runs `work`, which may change anything that slots depend on but visits, and
+ * then reports what it has done to the diary.
+ */
+export async function withDiaryEdit<Result>(
+  change: Change,
+  specialistId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const {trx, now} = change;
+  change.requireLocks([specialistId]);
+  const before = await readDiary(trx, specialistId, now);
+  const result = await work();
+  const after = await loadDiary(trx, specialistId, bookableReach(now));
+  await diaryChanged(
+    change,
+    specialistId,
+    vacatedBetween(before, after, now.getTime()),
+  );
+  return result;
+}
+
+/** A change that a specialist makes to their own hours, closures, services or settings. */
+export function editDiary<Result>(
   ctx: Context,
   specialist: Caller,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   return transactOnce(ctx, specialist, [], async change => {
     await requireProfile(change.trx, specialist.id);
-    const result = await work(change);
-    await diaryChanged(change, specialist.id);
-    return result;
+    return withDiaryEdit(change, specialist.id, () => work(change));
   });
-}
-
-async function resolveCovered(
-  change: Change,
-  specialist: Caller,
-  {overVisits = 'keep', cancelVisitIds}: DiaryEdit,
-  covered: AppointmentRow[],
-): Promise<string[]> {
-  const ids = covered.map(visit => visit.id);
-  if (ids.length === 0 || overVisits === 'keep') return ids;
-  if (overVisits === 'ask' || ids.some(id => !cancelVisitIds?.includes(id))) {
-    throw new Refusal(
-      'visits_affected',
-      'This covers booked visits. Keep them, or cancel and refund them',
-      {visits: await viewAppointments(change.trx, specialist, ids, change.now)},
-    );
-  }
-  await cancelAndRefund(change, covered, 'by_specialist', specialist);
-  return ids;
-}
-
-/** For time off and blocks. Returns the ids of the visits in the closed time. */
-export async function closeTime(
-  change: Change,
-  specialist: Caller,
-  edit: DiaryEdit,
-  closed: Span,
-): Promise<string[]> {
-  const visits = await visitsAhead(change, specialist.id);
-  const covered = visits.filter(visit => overlaps(spanOf(visit), closed));
-  return resolveCovered(change, specialist, edit, covered);
-}
-
-function timeOutsideHours(diary: Diary, visit: Span): number {
-  const windows = merge([...workingWindows(diary, visit)]);
-  return [...subtract([visit], windows)].reduce(
-    (total, {start, end}) => total + end - start,
-    0,
-  );
-}
-
-/** For hours. Returns the ids of the visits that `write` leaves outside them. */
-export async function reshapeHours(
-  change: Change,
-  specialist: Caller,
-  edit: DiaryEdit,
-  write: () => Promise<unknown>,
-): Promise<string[]> {
-  const {trx, now} = change;
-  const before = await readDiary(trx, specialist.id, now);
-  await write();
-  await diaryChanged(change, specialist.id);
-  const after = await readDiary(trx, specialist.id, now);
-  const covered = (await visitsAhead(change, specialist.id)).filter(visit => {
-    const span = spanOf(visit);
-    return timeOutsideHours(after, span) > timeOutsideHours(before, span);
-  });
-  return resolveCovered(change, specialist, edit, covered);
 }

@@ -1,17 +1,20 @@
-import type {
-  Availability,
-  AvailabilityInput,
-  DiaryEdit,
-  ExtraHours,
-  ExtraHoursInput,
-  Page,
+import {
+  minuteOfDay,
+  type Availability,
+  type AvailabilityInput,
+  type DiaryEdit,
+  type ExtraHours,
+  type ExtraHoursInput,
+  type Page,
 } from '@physio/contract';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput} from '../platform/errors';
 import {pageByTime, type PageRequest} from '../platform/paging';
-import {changeOffer, reshapeHours} from './editDiary';
-import {practiceDay, requireRoom} from './practiceDay';
+import {dayNumber} from '../scheduling/days';
+import {reshapeHours} from './coveredVisits';
+import {editDiary} from './editDiary';
+import {practiceDay, requireUnderEntryLimit} from './practiceDay';
 
 export function readRules(
   db: Db,
@@ -33,7 +36,7 @@ export function replaceRules(
   input: AvailabilityInput,
 ): Promise<string[]> {
   const specialistId = specialist.id;
-  return changeOffer(ctx, specialist, change =>
+  return editDiary(ctx, specialist, change =>
     reshapeHours(change, specialist, input, async () => {
       await change.trx
         .deleteFrom('availabilityRules')
@@ -48,7 +51,7 @@ export function replaceRules(
   );
 }
 
-const EXTRA_HOURS = ['id', 'date', 'startTime', 'endTime'] as const;
+const EXTRA_HOURS = ['id', 'date', 'startTime', 'endTime', 'mode'] as const;
 
 export async function listExtraHours(
   {db, clock}: Context,
@@ -67,16 +70,18 @@ export async function listExtraHours(
 export function addExtraHours(
   ctx: Context,
   specialist: Caller,
-  {date, startTime, endTime}: ExtraHoursInput,
+  {date, startTime, endTime, mode}: ExtraHoursInput,
 ): Promise<ExtraHours> {
   const specialistId = specialist.id;
-  return changeOffer(ctx, specialist, async ({trx, now}) => {
-    const {today} = await practiceDay(trx, specialistId, now);
+  return editDiary(ctx, specialist, async ({trx, now}) => {
+    const {zone, today} = await practiceDay(trx, specialistId, now);
     if (date < today) throw invalidInput({date: 'This date has passed'});
-    await requireRoom(trx, specialistId, 'extraHours.date', today);
+    if (zone.instantAt(dayNumber(date), minuteOfDay(endTime)) <= now.getTime())
+      throw invalidInput({endTime: 'This time has passed'});
+    await requireUnderEntryLimit(trx, specialistId, 'extraHours.date', today);
     return trx
       .insertInto('extraHours')
-      .values({specialistId, date, startTime, endTime})
+      .values({specialistId, date, startTime, endTime, mode})
       .returning(EXTRA_HOURS)
       .executeTakeFirstOrThrow();
   });
@@ -89,7 +94,7 @@ export function removeExtraHours(
   id: string,
   edit: DiaryEdit,
 ): Promise<string[]> {
-  return changeOffer(ctx, specialist, change =>
+  return editDiary(ctx, specialist, change =>
     reshapeHours(change, specialist, edit, async () => {
       const removed = await change.trx
         .deleteFrom('extraHours')

@@ -4,23 +4,75 @@ import {
   MINUTE_MS,
   type DiaryView,
   type Obstacle,
+  type Stretch,
 } from '@physio/contract';
 import type {Context} from '../platform/context';
+import type {Db} from '../platform/database/schema';
 import {invalidInput} from '../platform/errors';
 import {dateOfDay} from '../scheduling/days';
-import {loadDiaries, readDiary} from '../scheduling/diaryStore';
+import {loadDiary, readDiary} from '../scheduling/diaryStore';
 import {
   bookableRange,
   firstSlot,
   freeStretches,
+  workingWindows,
   type Diary,
+  type SlotService,
 } from '../scheduling/slots';
+import {spanOf, type Span} from '../scheduling/spans';
 import {zoneNamed} from '../scheduling/zones';
-import {presentBlock, TIME_OFF} from './closures';
+import {blocksWithin} from './blocks';
 import {requireProfile} from './editDiary';
+import {spanOfTimeOff, TIME_OFF} from './timeOff';
 
 /** Today's first free stretch begins on the next such mark, not at 10:07. */
 const ROUNDING_MS = 5 * MINUTE_MS;
+
+function presentSpan({start, end}: Span): Stretch {
+  return {
+    start: new Date(start).toISOString(),
+    end: new Date(end).toISOString(),
+  };
+}
+
+function cutTo(range: Span, spans: Iterable<Span>): Stretch[] {
+  return [...spans]
+    .map(({start, end}) => ({
+      start: Math.max(start, range.start),
+      end: Math.min(end, range.end),
+    }))
+    .filter(({start, end}) => start < end)
+    .map(presentSpan);
+}
+
+async function offersWithin(
+  db: Db,
+  specialistId: string,
+  range: Span,
+  now: Date,
+): Promise<DiaryView['offers']> {
+  const holds = await db
+    .selectFrom('appointments as hold')
+    .innerJoin('waitlistOffers', 'holdId', 'hold.id')
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .select([
+      'entryId as id',
+      'displayName as patientName',
+      'hold.startsAt',
+      'hold.endsAt',
+      'holdExpiresAt',
+    ])
+    .where('specialistId', '=', specialistId)
+    .where('holdExpiresAt', '>', now)
+    .where('hold.startsAt', '>=', new Date(range.start))
+    .where('hold.startsAt', '<', new Date(range.end))
+    .execute();
+  return holds.map(hold => ({
+    ...hold,
+    ...presentSpan(spanOf(hold)),
+    expiresAt: hold.holdExpiresAt!.toISOString(),
+  }));
+}
 
 export async function viewDiary(
   {db, clock}: Context,
@@ -35,60 +87,49 @@ export async function viewDiary(
     });
   }
   await requireProfile(db, specialistId);
-  const diary = (await loadDiaries(db, [specialistId], range))[0]!;
+  const diary = await loadDiary(db, specialistId, range);
   const zone = zoneNamed(diary.timeZone);
   const now = clock.now().getTime();
-  const earliest = Math.max(
-    range.start,
-    Math.ceil(now / ROUNDING_MS) * ROUNDING_MS,
-  );
-  const blocks = await db
-    .selectFrom('blocks')
-    .selectAll()
+  const ahead = {
+    ...range,
+    start: Math.max(range.start, Math.ceil(now / ROUNDING_MS) * ROUNDING_MS),
+  };
+  const timeOff = await db
+    .selectFrom('timeOff')
+    .select(TIME_OFF)
     .where('specialistId', '=', specialistId)
-    .where('endsAt', '>', new Date(from))
-    .where('startsAt', '<', new Date(to))
-    .orderBy('startsAt')
+    .where('endDate', '>=', dateOfDay(zone.dayAt(range.start)))
+    .where('startDate', '<=', dateOfDay(zone.dayAt(range.end)))
+    .orderBy('startDate')
     .execute();
   return {
-    free: [...freeStretches(diary, range, now)]
-      .map(({start, end}) => ({
-        start: Math.max(start, earliest),
-        end: Math.min(end, range.end),
-      }))
-      .filter(({start, end}) => start < end)
-      .map(({start, end}) => ({
-        start: new Date(start).toISOString(),
-        end: new Date(end).toISOString(),
-      })),
-    blocks: blocks.map(presentBlock),
-    timeOff: await db
-      .selectFrom('timeOff')
-      .select(TIME_OFF)
-      .where('specialistId', '=', specialistId)
-      .where('endDate', '>=', dateOfDay(zone.dayAt(range.start)))
-      .where('startDate', '<=', dateOfDay(zone.dayAt(range.end)))
-      .orderBy('startDate')
-      .execute(),
+    free: cutTo(ahead, freeStretches(diary, range, now)),
+    hours: cutTo(range, workingWindows(diary, range)),
+    busy: cutTo(range, diary.busy),
+    blocks: await blocksWithin(db, specialistId, zone, range),
+    offers: await offersWithin(db, specialistId, range, clock.now()),
+    timeOff: timeOff.map(entry => ({
+      ...entry,
+      ...presentSpan(spanOfTimeOff(zone, entry)),
+    })),
+    offsets: zone.offsetsOver(range),
   };
 }
 
 function diaryObstacle(
   diary: Diary,
-  durationsMin: number[],
+  services: SlotService[],
   now: number,
 ): Obstacle | null {
   const firstDay = zoneNamed(diary.timeZone).dayAt(bookableRange(now).start);
   const hasHours =
     diary.rules.length > 0 || diary.extraHours.some(({day}) => day >= firstDay);
   if (!hasHours) return 'no_hours';
-  if (durationsMin.length === 0) return null;
-  const request = {durationMin: Math.min(...durationsMin), now};
-  if (firstSlot(diary, request) !== null) return null;
-  const cleared = {...diary, timeOff: [], blocks: [], visits: []};
-  return firstSlot(cleared, request) === null
-    ? 'service_too_long'
-    : 'no_free_time';
+  const hasSlots = (within: Diary): boolean =>
+    services.some(service => firstSlot(within, {service, now}) !== null);
+  if (services.length === 0 || hasSlots(diary)) return null;
+  const cleared = {...diary, timeOff: [], blocks: [], busy: [], visits: []};
+  return hasSlots(cleared) ? 'no_free_time' : 'service_too_long';
 }
 
 /** Why patients see no times. Empty when they see some. */
@@ -106,7 +147,7 @@ export async function findObstacles(
     .executeTakeFirstOrThrow();
   const services = await db
     .selectFrom('services')
-    .select('durationMin')
+    .select(['durationMin', 'mode'])
     .where('specialistId', '=', specialistId)
     .where('archived', '=', false)
     .$if(serviceId !== undefined, query => query.where('id', '=', serviceId!))
@@ -117,7 +158,7 @@ export async function findObstacles(
     services.length > 0 ? null : 'no_services',
     diaryObstacle(
       await readDiary(db, specialistId, now),
-      services.map(service => service.durationMin),
+      services,
       now.getTime(),
     ),
   ];

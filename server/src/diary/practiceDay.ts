@@ -26,7 +26,7 @@ export async function practiceDay(
 }
 
 /** Keeps a diary small enough to load whole. */
-export async function requireRoom(
+export async function requireUnderEntryLimit(
   db: Db,
   specialistId: string,
   endColumn: 'timeOff.endDate' | 'extraHours.date' | 'blocks.endsAt',

@@ -1,12 +1,6 @@
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
-import {
-  addBlock,
-  addTimeOff,
-  listTimeOff,
-  removeBlock,
-  removeTimeOff,
-} from './closures';
+import {addBlock, editBlock, removeBlock} from './blocks';
 import {
   addExtraHours,
   listExtraHours,
@@ -15,6 +9,7 @@ import {
   replaceRules,
 } from './hours';
 import {findObstacles, viewDiary} from './overview';
+import {addTimeOff, listTimeOff, removeTimeOff} from './timeOff';
 
 export function diaryRoutes(route: Route, ctx: Context): void {
   route('getAvailability', async ({caller}) => ({
@@ -30,8 +25,11 @@ export function diaryRoutes(route: Route, ctx: Context): void {
     removeTimeOff(ctx, caller, params.id),
   );
   route('addBlock', ({caller, body}) => addBlock(ctx, caller, body));
-  route('removeBlock', ({caller, params}) =>
-    removeBlock(ctx, caller, params.id),
+  route('editBlock', ({caller, params, body}) =>
+    editBlock(ctx, caller, params.id, body),
+  );
+  route('removeBlock', ({caller, params, query}) =>
+    removeBlock(ctx, caller, params.id, query),
   );
   route('listExtraHours', ({caller, query}) =>
     listExtraHours(ctx, caller.id, query),

@@ -1,12 +1,15 @@
+import {sql} from 'kysely';
 import {endSessions} from '../accounts/sessions';
 import {cancelLapsed} from '../appointments/cancel';
 import {cancelFutureVisits} from '../appointments/cancelFuture';
-import {isPartyOf} from '../appointments/store';
+import {idsOf, isPartyOf} from '../appointments/store';
 import {transactOnce} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {rooms} from '../platform/live';
 import {diaryChanged} from '../scheduling/diaryChanges';
+import {endEntries} from '../waitlist/store';
+import {erasePatients} from './erasePatients';
 import {ERASURE} from './tables';
 
 /** Everyone with whom the user has had an appointment. */
@@ -14,12 +17,12 @@ async function contactsOf(db: Db, user: Caller): Promise<string[]> {
   const rows = await db
     .selectFrom('appointments')
     .select(eb =>
-      eb.ref(user.role === 'patient' ? 'specialistId' : 'patientId').as('id'),
+      eb.ref(user.role === 'patient' ? 'specialistId' : 'accountId').as('id'),
     )
     .distinct()
     .where(isPartyOf(user))
     .execute();
-  return rows.map(row => row.id);
+  return rows.flatMap(row => row.id ?? []);
 }
 
 /** One transaction, so an account is either whole or gone. */
@@ -32,6 +35,14 @@ export async function deleteAccount(ctx: Context, user: Caller): Promise<void> {
     await cancelLapsed(change, [user.id]);
     await cancelFutureVisits(change, user.id, 'account_deleted', user);
     await endSessions(change, user.id);
+
+    await endEntries(change, sql`specialist_id = ${user.id}`);
+    const patients = await trx
+      .selectFrom('patients')
+      .select('id')
+      .where(user.role === 'patient' ? 'accountId' : 'ownerId', '=', user.id)
+      .execute();
+    await erasePatients(change, idsOf(patients));
 
     const {email} = await trx
       .selectFrom('users')

@@ -17,18 +17,15 @@ const rowsOf =
   ({id}) =>
     sql`delete from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
 
-const ofOwnVisits =
-  (table: keyof Tables): Fate =>
-  ({id}) => sql`
-    delete from ${sql.table(table)}
-    where appointment_id in (select id from appointments where patient_id = ${id})`;
+const WITH_PATIENTS = 'Erased with each patient, by PATIENT_ERASURE';
 
 const plansOf = (id: string): RawBuilder<unknown> =>
-  sql`select id from workout_plans where patient_id = ${id} or specialist_id = ${id}`;
+  sql`select id from workout_plans where specialist_id = ${id}`;
 
 /**
  * What deletion does to each table of the database, in this order, after the
- * future visits are cancelled and the sessions ended.
+ * future visits are cancelled, the sessions ended, and the user's patients
+ * erased: the holder and the dependants, or the practice records.
  */
 export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   sessions: 'Ended first, together with their sockets',
@@ -61,8 +58,17 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
     where sender_id = ${id}`,
   pairs: "Ids only. It holds the other party's side of the chat",
 
-  injurySurveys: ofOwnVisits('injurySurveys'),
-  surveyPhotos: ofOwnVisits('surveyPhotos'),
+  injurySurveys: WITH_PATIENTS,
+  surveyPhotos: WITH_PATIENTS,
+  patients: WITH_PATIENTS,
+  invitations: WITH_PATIENTS,
+  caseloads: rowsOf('caseloads', 'specialistId'),
+  blockedAccounts: ({id}) =>
+    sql`delete from blocked_accounts where account_id = ${id} or specialist_id = ${id}`,
+  waitlistEntries: 'Ended first, so that the times held for them pass on',
+  waitlistOffers: 'Goes with its entry',
+  waitlists: rowsOf('waitlists', 'specialistId'),
+  freedTimes: 'Goes with its waitlist',
   // Notes are their author's record, so they go with the specialist alone.
   appointments: ({id}) => sql`
     update appointments set notes = null, address = null
@@ -78,6 +84,8 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   extraHours: rowsOf('extraHours', 'specialistId'),
   timeOff: rowsOf('timeOff', 'specialistId'),
   blocks: rowsOf('blocks', 'specialistId'),
+  repeatingBlocks: rowsOf('repeatingBlocks', 'specialistId'),
+  busyTimes: rowsOf('busyTimes', 'specialistId'),
   formerEnds: rowsOf('formerEnds', 'specialistId'),
   services: ({id}) =>
     sql`update services set name = '', archived = true where specialist_id = ${id}`,
@@ -85,7 +93,7 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   specialistProfiles: ({id}) => sql`
     update specialist_profiles
     set subscription = 'none', bio = '', city = null, city_key = null,
-      address = null, lat = null, lng = null, npi = null, photo_url = null
+      address = null, lat = null, lng = null, npi = null, photo_url = null, phone = null
     where user_id = ${id}`,
   openings: 'Rewritten from the emptied diary',
   nearOpenings: 'Rewritten from the emptied diary',
@@ -98,7 +106,7 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
     update users
     set deleted_at = ${now}, email = id::text, display_name = ${DELETED_NAME},
       password_hash = null, email_verified_at = null, birth_year = null, city = null,
-      time_zone = default, suitable_times = default, push_enabled = false
+      phone = null, time_zone = default, suitable_times = default, push_enabled = false
     where id = ${id}`,
 
   settings: "The server's own",

@@ -1,9 +1,37 @@
-import type {NotificationEvent} from '@physio/contract';
-import {sql} from 'kysely';
+import {APP_BASE_PATH, type NotificationEvent} from '@physio/contract';
+import {sql, type RawBuilder} from 'kysely';
 import type {Context} from '../platform/context';
+import type {Row} from '../platform/database/schema';
 import type {Mail} from '../platform/mail';
 import {accountLetter} from './accountLetters';
-import {bookingMail, type BookingNews} from './bookingMail';
+import type {Letter} from './letter';
+import {recordLetter} from './recordLetters';
+import {visitLetter, type VisitNews} from './visitLetters';
+import {waitlistLetter, type WaitlistNews} from './waitlistLetters';
+
+const ifConfirmed = (name: string): RawBuilder<string | null> =>
+  sql`case when reader.email_verified_at is not null then ${sql.ref(name)} end`;
+
+type Entry = Pick<Row<'notifications'>, 'kind' | 'event' | 'refId'> & {
+  fromName: string | null;
+};
+
+function letterFor(entry: Entry): Letter | undefined {
+  switch (entry.kind) {
+    case 'account':
+      return accountLetter(entry.event as NotificationEvent<'account'>);
+    case 'record':
+      return recordLetter(
+        entry.event as NotificationEvent<'record'>,
+        entry.refId,
+        entry.fromName,
+      );
+    case 'waitlist':
+      return waitlistLetter(entry as Entry & WaitlistNews);
+    default:
+      return visitLetter(entry as Entry & VisitNews);
+  }
+}
 
 /** The mail for an inbox entry, or nothing if it is no longer worth sending. */
 export async function mailFor(
@@ -15,12 +43,26 @@ export async function mailFor(
     .selectFrom('notifications as entry')
     .innerJoin('users as reader', 'reader.id', 'entry.userId')
     .leftJoin('users as other', 'other.id', 'entry.fromId')
-    .select(['kind', 'event', 'startsAt', 'formerStart'])
-    .select(['reader.email', 'reader.timeZone'])
+    .leftJoin('patients as patient', 'patient.id', 'entry.patientId')
+    .leftJoin('appointments as visit', 'visit.id', 'entry.refId')
+    .select([
+      'entry.kind',
+      'event',
+      'refId',
+      'entry.startsAt',
+      'formerStart',
+      'visitIds',
+    ])
+    .select(['reader.email', 'reader.timeZone', 'visit.address', 'visit.mode'])
     .select('other.role as fromRole')
+    .select(ifConfirmed('other.displayName').as('fromName'))
+    .select(ifConfirmed('patient.displayName').as('patientName'))
     .select(
-      sql<string | null>`case when reader.email_verified_at is not null
-        then other.display_name end`.as('fromName'),
+      sql<Date | null>`(
+        select hold_expires_at from waitlist_offers offer join appointments on id = hold_id
+        where entry_id = entry.ref_id and offer.starts_at = entry.starts_at)`.as(
+        'heldUntil',
+      ),
     )
     .where('entry.id', '=', notificationId)
     // An account that is deleted, or whose address was freed, has no address.
@@ -34,12 +76,16 @@ export async function mailFor(
       )`),
     )
     .executeTakeFirst();
-  if (!entry) return undefined;
-  const appUrl = `${ctx.publicUrl()}/app/`;
-  if (entry.kind !== 'account')
-    return bookingMail(entry as BookingNews, appUrl);
-  const {subject, paragraphs} = accountLetter(
-    entry.event as NotificationEvent<'account'>,
-  );
-  return {to: entry.email, subject, text: [...paragraphs, appUrl].join('\n\n')};
+  const letter = entry && letterFor(entry);
+  if (!letter) return undefined;
+  const paragraphs = [
+    ...letter.paragraphs,
+    `Open it in the app: ${ctx.publicUrl()}${APP_BASE_PATH}${letter.path ?? ''}`,
+    'To stop these e-mails, open Settings and then Notifications in the app.',
+  ];
+  return {
+    to: entry.email,
+    subject: letter.subject,
+    text: paragraphs.join('\n\n'),
+  };
 }

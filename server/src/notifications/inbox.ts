@@ -29,6 +29,13 @@ export async function listInbox(
         .whereRef('users.id', '=', 'fromId')
         .as('fromName'),
     )
+    .select(eb =>
+      eb
+        .selectFrom('patients')
+        .select('displayName')
+        .whereRef('patients.id', '=', 'patientId')
+        .as('patientName'),
+    )
     .where('userId', '=', caller.id);
   return pageBySerial(
     query,
@@ -36,6 +43,7 @@ export async function listInbox(
     'seq',
     row => ({
       ...row,
+      visitCount: row.visitIds?.length ?? 1,
       start: row.startsAt?.toISOString() ?? null,
       sentAt: row.sentAt.toISOString(),
       readAt: row.readAt?.toISOString() ?? null,

@@ -1,6 +1,7 @@
 import type {NotificationEvent, NotificationKind} from '@physio/contract';
 import {sql} from 'kysely';
 import type {Change} from '../platform/change';
+import {isAnyOf} from '../platform/database/anyOf';
 import {rooms} from '../platform/live';
 
 type KindAndEvent = {
@@ -12,6 +13,10 @@ export type Notice = KindAndEvent & {
   refId: string;
   /** The other person, whom the inbox names. */
   fromId?: string;
+  /** The person treated, unless that is an account's holder. */
+  patientId?: string;
+  /** The visits of one course, where the entry is about several. */
+  visitIds?: string[];
   startsAt?: Date;
   formerStart?: Date;
   byMail?: boolean;
@@ -39,7 +44,8 @@ export async function notify(
       select gen_random_uuid() as id, notice.*, settings.email
       from json_to_recordset(${JSON.stringify(notices)}::text::json) as notice (
         "userId" uuid, kind text, event text, "refId" uuid, "fromId" uuid,
-        "startsAt" timestamptz, "formerStart" timestamptz, "byMail" boolean
+        "startsAt" timestamptz, "formerStart" timestamptz, "byMail" boolean,
+        "patientId" uuid, "visitIds" uuid[]
       )
       left join notification_settings settings on user_id = "userId"
       where (select deleted_at is null from users where id = "userId")
@@ -47,9 +53,10 @@ export async function notify(
         and (event <> 'workout_due' or workout_reminders is not false)
     ), written as (
       insert into notifications
-        (id, user_id, kind, event, ref_id, from_id, starts_at, former_start, sent_at)
+        (id, user_id, kind, event, ref_id, from_id, starts_at, former_start,
+          patient_id, visit_ids, sent_at)
       select id, "userId", kind, event, "refId", "fromId", "startsAt",
-        "formerStart", ${now}::timestamptz
+        "formerStart", "patientId", "visitIds", ${now}::timestamptz
       from wanted
       on conflict (user_id, ref_id) where read_at is null and kind = 'chat'
         do update set sent_at = excluded.sent_at, seq = excluded.seq
@@ -67,14 +74,31 @@ export async function notify(
 export async function markSeen(
   change: Change,
   userId: string,
-  refId: string,
+  refIds: string[],
 ): Promise<void> {
   const {numUpdatedRows} = await change.trx
     .updateTable('notifications')
     .set({readAt: change.now})
     .where('userId', '=', userId)
-    .where('refId', '=', refId)
+    .where(isAnyOf('refId', refIds))
     .where('readAt', 'is', null)
     .executeTakeFirst();
   if (numUpdatedRows > 0) inboxChanged(change, userId);
+}
+
+/** Takes back unread news of these visits that is no longer true, with its mail if that still waits. */
+export async function retract(
+  {trx}: Change,
+  visitIds: string[],
+  events: NotificationEvent[],
+): Promise<void> {
+  await trx
+    .deleteFrom('notifications')
+    .using('appointments')
+    .where(isAnyOf('appointments.id', visitIds))
+    .whereRef('userId', '=', 'accountId')
+    .whereRef('refId', '=', 'appointments.id')
+    .where('readAt', 'is', null)
+    .where('event', 'in', events)
+    .execute();
 }

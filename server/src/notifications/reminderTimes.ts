@@ -1,6 +1,7 @@
 import {VISIT_REMINDERS, WORKOUT_REMINDER_HOUR} from '@physio/contract';
 import type {Change} from '../platform/change';
 import {later} from '../platform/clock';
+import {isAnyOf} from '../platform/database/anyOf';
 import type {Row} from '../platform/database/schema';
 import {zoneNamed} from '../scheduling/zones';
 
@@ -21,13 +22,18 @@ export function remindersAhead(
 /** Call it when a visit's status or time has changed. */
 export async function planVisitReminders(
   {trx, now}: Change,
-  visit: Visit,
+  visits: Visit[],
 ): Promise<void> {
   await trx
     .deleteFrom('visitReminders')
-    .where('appointmentId', '=', visit.id)
+    .where(
+      isAnyOf(
+        'appointmentId',
+        visits.map(visit => visit.id),
+      ),
+    )
     .execute();
-  const ahead = remindersAhead(visit, now);
+  const ahead = visits.flatMap(visit => remindersAhead(visit, now));
   if (ahead.length > 0) {
     await trx.insertInto('visitReminders').values(ahead).execute();
   }

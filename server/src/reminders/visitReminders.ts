@@ -1,5 +1,6 @@
 import {partiesOf} from '../appointments/store';
 import {notify, type Notice} from '../notifications/notify';
+import {aboutVisit} from '../notifications/visitNotices';
 import {transact} from '../platform/change';
 import type {Context} from '../platform/context';
 import type {Row} from '../platform/database/schema';
@@ -7,7 +8,10 @@ import type {Row} from '../platform/database/schema';
 const BATCH = 50;
 
 type Due = Row<'visitReminders'> &
-  Pick<Row<'appointments'>, 'patientId' | 'specialistId' | 'startsAt'>;
+  Pick<
+    Row<'appointments'>,
+    'id' | 'patientId' | 'accountId' | 'specialistId' | 'startsAt'
+  >;
 
 /** After an outage, one that is over half its lead late would only mislead. */
 function isFresh({dueAt, startsAt}: Due, now: Date): boolean {
@@ -15,11 +19,19 @@ function isFresh({dueAt, startsAt}: Due, now: Date): boolean {
 }
 
 function toBothParties(due: Due): Notice[] {
-  const {event, appointmentId: refId, startsAt, patientId, specialistId} = due;
-  const reminder = {kind: 'reminder', event, refId, startsAt} as const;
+  const {event, accountId, specialistId} = due;
+  const reminder = {kind: 'reminder', event, ...aboutVisit(due)} as const;
+  const toSpecialist = {
+    ...reminder,
+    userId: specialistId,
+    fromId: accountId ?? undefined,
+  };
+  if (!accountId) return [toSpecialist];
+  // A closed app may never have learnt that the visit was confirmed, so this one is mailed too.
+  const byMail = event === 'visit_in_a_day';
   return [
-    {...reminder, userId: patientId, fromId: specialistId},
-    {...reminder, userId: specialistId, fromId: patientId},
+    {...reminder, userId: accountId, fromId: specialistId, byMail},
+    toSpecialist,
   ];
 }
 
@@ -28,7 +40,7 @@ export async function sendVisitReminders(ctx: Context): Promise<boolean> {
   const visits = await ctx.db
     .selectFrom('visitReminders')
     .innerJoin('appointments', 'id', 'appointmentId')
-    .select(['id', 'patientId', 'specialistId'])
+    .select(['id', 'accountId', 'specialistId'])
     .where('dueAt', '<=', ctx.clock.now())
     .orderBy('dueAt')
     .limit(BATCH)
@@ -43,7 +55,7 @@ export async function sendVisitReminders(ctx: Context): Promise<boolean> {
       .where(eb => eb('appointmentId', '=', eb.fn.any(eb.val(ids))))
       .where('dueAt', '<=', change.now)
       .returning(['appointmentId', 'event', 'dueAt'])
-      .returning(['patientId', 'specialistId', 'startsAt'])
+      .returning(['id', 'patientId', 'accountId', 'specialistId', 'startsAt'])
       .execute();
     const fresh = due.filter(reminder => isFresh(reminder, change.now));
     await notify(change, ...fresh.flatMap(toBothParties));

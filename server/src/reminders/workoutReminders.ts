@@ -10,6 +10,7 @@ import {notify, type Notice} from '../notifications/notify';
 import {nextWorkoutReminder} from '../notifications/reminderTimes';
 import {transact, type Change} from '../platform/change';
 import type {Context} from '../platform/context';
+import {isAnyOf} from '../platform/database/anyOf';
 import {dateOfDay} from '../scheduling/days';
 import {zoneNamed} from '../scheduling/zones';
 
@@ -23,7 +24,11 @@ interface Patient {
   lastDate: string | null;
 }
 
-type Plan = Timetable & {id: string; patientId: string; specialistId: string};
+type Plan = Timetable & {
+  id: string;
+  accountId: string | null;
+  specialistId: string;
+};
 
 /** The plans that have not ended, with their logs around today. */
 function runningPlans({trx, now}: Change, userIds: string[]): Promise<Plan[]> {
@@ -31,7 +36,9 @@ function runningPlans({trx, now}: Change, userIds: string[]): Promise<Plan[]> {
   const yesterday = dateOfDay(Math.floor(now.getTime() / DAY_MS) - 1);
   return trx
     .selectFrom('workoutPlans as plan')
-    .selectAll()
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .selectAll('plan')
+    .select('accountId')
     .select([
       sql<number>`(select count(*) from plan_items where plan_id = plan.id)`.as(
         'itemCount',
@@ -41,10 +48,10 @@ function runningPlans({trx, now}: Change, userIds: string[]): Promise<Plan[]> {
         from session_logs where plan_id = plan.id and date >= ${yesterday}
       )`.as('completedByDate'),
     ])
-    .where(sql<boolean>`patient_id = any(${userIds}::uuid[])`)
+    .where(isAnyOf('accountId', userIds))
     .where('endDate', '>=', yesterday)
     .where('archivedOn', 'is', null)
-    .orderBy('createdAt')
+    .orderBy('plan.createdAt')
     .execute();
 }
 
@@ -64,7 +71,7 @@ function takeTurn(patient: Patient, plans: Plan[], now: Date): Turn {
   const lateMs =
     now.getTime() - zone.instantAt(day, WORKOUT_REMINDER_HOUR * 60);
   const isTime = lateMs >= 0 && lateMs <= STALE_MS && today !== lastDate;
-  const own = plans.filter(plan => plan.patientId === userId);
+  const own = plans.filter(plan => plan.accountId === userId);
   const plan = isTime ? own.find(it => awaitsWorkout(it, today)) : undefined;
   const goesOn = own.some(({endDate}) => endDate >= today);
   return {

@@ -5,8 +5,9 @@ import {
   type ReviewInput,
 } from '@physio/contract';
 import {sql, type SelectQueryBuilder} from 'kysely';
-import {withOwnVisit} from '../appointments/change';
 import {requireAllowed} from '../appointments/lifecycle';
+import {emitVisitsChanged} from '../appointments/store';
+import {withOwnVisit} from '../appointments/withOwnVisit';
 import {notify} from '../notifications/notify';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
@@ -60,13 +61,14 @@ export async function createReview(
     appointmentId,
     async (change, visit) => {
       const {trx, now} = change;
-      const {patientId, specialistId} = visit;
+      const {specialistId} = visit;
       requireAllowed({action: 'review'}, visit, patient.role, now);
       const review = await trx
         .insertInto('reviews')
         .values({
           appointmentId,
-          patientId,
+          // A review is the account's, so it never names a dependant.
+          patientId: patient.id,
           specialistId,
           stars,
           text,
@@ -81,6 +83,12 @@ export async function createReview(
           'You have already reviewed this visit',
         );
       }
+      await trx
+        .updateTable('appointments')
+        .set({reviewed: true})
+        .where('id', '=', appointmentId)
+        .execute();
+      emitVisitsChanged(change, [visit]);
       await recountRatings(trx, [specialistId]);
       await notify(change, {
         userId: specialistId,

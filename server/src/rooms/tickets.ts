@@ -59,7 +59,7 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
       if (!claims) return null;
       const {userId, appointmentId, roomId} = claims;
       const visit = await readVisit(db, appointmentId);
-      const role = userId === visit.patientId ? 'patient' : 'specialist';
+      const role = userId === visit.accountId ? 'patient' : 'specialist';
       const isOpen = allowedActions(visit, role, clock.now()).includes('join');
       if (!isOpen || roomIdOf(visit) !== roomId) return null;
       const parties = await db

@@ -14,11 +14,6 @@ export function weekdayOf(day: number): number {
   return (((day + 4) % 7) + 7) % 7;
 }
 
-/** 'HH:mm' as minutes since midnight. */
-export function minuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-}
-
 const TIME_SUFFIXES = Array.from({length: DAY_MS / MINUTE_MS}, (_, minute) =>
   new Date(minute * MINUTE_MS).toISOString().slice(10),
 );

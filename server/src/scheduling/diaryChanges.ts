@@ -1,23 +1,54 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, id, MAX_WATCHED_DIARIES} from '@physio/contract';
+import {sql, type RawBuilder} from 'kysely';
 import {z} from 'zod';
 import type {Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import {rooms} from '../platform/live';
 import {writeOpenings} from './openings';
+import type {Span} from './spans';
+import type {FormerEnd} from './startCheck';
 
-/** Must follow every write that can alter a specialist's slots. */
+/** What a change has taken out of a diary. */
+export interface Vacated {
+  /** Starts that were stepped from these stay bookable. */
+  formerEnds?: FormerEnd[];
+  /** Time that has come free, which goes to the waitlist. */
+  freed?: Span[];
+}
+
+/**
+ * The one place that learns of a change to a diary. `appointments/store.ts`
+ * calls it for visits, and `editDiary` for everything else.
+ */
 export async function diaryChanged(
   change: Change,
   specialistId: string,
+  {formerEnds = [], freed = []}: Vacated = {},
 ): Promise<void> {
   const {ctx, trx, now} = change;
-  await trx
-    .updateTable('specialistProfiles')
-    .set({diaryVersion: randomUUID()})
-    .where('userId', '=', specialistId)
-    .execute();
+  const instant = (field: string): RawBuilder<Date> =>
+    sql`to_timestamp(${sql.id(field)} / 1000)`;
+  await sql`
+    with remembered as (
+      insert into former_ends (specialist_id, starts_at, ends_at, of_visit)
+      select ${specialistId}, min(${instant('start')}), ${instant('end')}, "ofVisit"
+      from json_to_recordset(${JSON.stringify(formerEnds)}::text::json)
+        as former (start float8, "end" float8, "ofVisit" boolean)
+      group by "end", "ofVisit"
+      on conflict (specialist_id, ends_at, of_visit) do update set starts_at = excluded.starts_at
+    ), awaited as (
+      update waitlists set due_at = ${now} where specialist_id = ${specialistId}
+      returning specialist_id
+    ), for_waitlist as (
+      insert into freed_times (specialist_id, starts_at, ends_at)
+      select specialist_id, ${instant('start')}, ${instant('end')}
+      from awaited, json_to_recordset(${JSON.stringify(freed)}::text::json)
+        as freed (start float8, "end" float8)
+    )
+    update specialist_profiles set diary_version = ${randomUUID()} where user_id = ${specialistId}
+  `.execute(trx);
   change.beforeCommit(`openings:${specialistId}`, () =>
     writeOpenings(trx, [specialistId], now),
   );
@@ -26,19 +57,6 @@ export async function diaryChanged(
       .to([rooms.diary(specialistId), rooms.user(specialistId)])
       .emit('diary:changed', {specialistId}),
   );
-}
-
-/** Keeps the times that were stepped from a visit or block bookable. */
-export async function rememberEnd(
-  {trx}: Change,
-  {specialistId, endsAt}: {specialistId: string; endsAt: Date},
-  of: 'visit' | 'block',
-): Promise<void> {
-  await trx
-    .insertInto('formerEnds')
-    .values({specialistId, endsAt, ofVisit: of === 'visit'})
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
 }
 
 /** An end matters only on its own date. */

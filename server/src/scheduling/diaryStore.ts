@@ -3,15 +3,24 @@ import {sql, type RawBuilder} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {later} from '../platform/clock';
 import type {Db} from '../platform/database/schema';
-import type {Diary, Visit} from './slots';
-import type {Span} from './spans';
-import type {FormerEnd} from './startCheck';
+import {
+  bookedSpans,
+  epochDay,
+  epochMs,
+  listOf,
+  MARGIN_MS,
+  patientVisits,
+  REPEAT_COLUMNS,
+  type DateRange,
+} from './diarySql';
+import {occurrencesOf, type Repeat} from './repeats';
+import type {BookedSpan, Diary} from './slots';
+import {byStart, merge, overlaps, type Span} from './spans';
+import {zoneNamed} from './zones';
 
 /** How far ahead a loaded diary reaches. Search's index covers this much. */
 export const DIARY_REACH_MS = (limits.bookingHorizonDays + 7) * DAY_MS;
 
-/** A start depends on what went before it in its window, and in any zone. */
-const MARGIN_MS = 2 * DAY_MS;
 const CACHE_LIFE_MS = 12 * HOUR_MS;
 
 export interface VersionedDiary extends Diary {
@@ -19,55 +28,64 @@ export interface VersionedDiary extends Diary {
   version: string;
 }
 
-const ms = (column: string): RawBuilder<number> =>
-  sql.raw(`date_part('epoch', ${column}) * 1000`);
-const minutes = (column: string): RawBuilder<number> =>
-  sql.raw(`date_part('epoch', ${column}) / 60`);
-const day = (column: string): RawBuilder<number> =>
-  sql.raw(`${column} - date '1970-01-01'`);
-
-/** The rows of a query as one JSON array, which is far quicker to read. */
-const listOf = <Item>(query: RawBuilder<unknown>): RawBuilder<Item[]> =>
-  sql`(select coalesce(json_agg(item), '[]') from (${query}) item)`;
-
-function visitsWhere(
-  owner: RawBuilder<unknown>,
-  from: Date,
-  to: Date,
-): RawBuilder<Visit[]> {
-  return listOf(sql`
-    select ${ms('starts_at')} as start, ${ms('ends_at')} as end,
-      round(${ms('lapses_at')}) as "lapsesAt"
-    from appointments
-    where ${owner} and status <> 'cancelled'
-      and starts_at >= ${from} and starts_at < ${to}
-    order by starts_at`);
-}
-
 /** Where the visits start that can stand in the way of a new booking. */
-export function patientRange(now: Date): {from: Date; to: Date} {
+export function patientRange(now: Date): DateRange {
   return {
     from: later(now, -limits.maxDurationMin * MINUTE_MS),
     to: later(now, DIARY_REACH_MS),
   };
 }
 
-export function patientVisits(
-  patientId: string,
-  {from, to}: {from: Date; to: Date},
-): RawBuilder<Visit[]> {
-  return visitsWhere(sql`patient_id = ${patientId}`, from, to);
-}
-
 export async function readPatientVisits(
   db: Db,
   patientId: string,
   now: Date,
-): Promise<Visit[]> {
+): Promise<BookedSpan[]> {
   const {visits} = await db
     .selectNoFrom(patientVisits(patientId, patientRange(now)).as('visits'))
     .executeTakeFirstOrThrow();
   return visits;
+}
+
+const minutes = (column: string): RawBuilder<number> =>
+  sql.raw(`date_part('epoch', ${column}) / 60`);
+
+interface StoredDiary extends Omit<VersionedDiary, 'busy'> {
+  repeats: Repeat[];
+  /** One list for each outside calendar. */
+  busyMinutes: number[][];
+}
+
+function busySpans(calendars: number[][], range: Span): Span[] {
+  const spans: Span[] = [];
+  for (const edges of calendars) {
+    for (let index = 0; index < edges.length; index += 2) {
+      const span = {
+        start: edges[index]! * MINUTE_MS,
+        end: edges[index + 1]! * MINUTE_MS,
+      };
+      if (overlaps(span, range)) spans.push(span);
+    }
+  }
+  return merge(spans);
+}
+
+function unfold(
+  {repeats, busyMinutes, ...diary}: StoredDiary,
+  range: Span,
+): VersionedDiary {
+  const zone = zoneNamed(diary.timeZone);
+  const repeated = repeats.flatMap(repeat =>
+    occurrencesOf(repeat, zone, range),
+  );
+  return {
+    ...diary,
+    blocks: [
+      ...diary.blocks,
+      ...repeated.map(({start, end}) => ({start, end})),
+    ].sort(byStart),
+    busy: busySpans(busyMinutes, range),
+  };
 }
 
 /** One statement, so that each diary agrees with its version. */
@@ -82,33 +100,57 @@ export async function loadDiaries(
     time.toISOString().slice(0, 10),
   );
   const own = sql`specialist_id = profile.user_id`;
-  const hours = sql`${minutes('start_time')} as "startMin", ${minutes('end_time')} as "endMin"`;
-  const {rows} = await sql<VersionedDiary>`
+  const hours = sql`${minutes('start_time')} as "startMin", ${minutes('end_time')} as "endMin", mode`;
+  const {rows} = await sql<StoredDiary>`
     select user_id as specialist_id, diary_version as version,
-      time_zone, buffer_min,
+      time_zone, buffer_min, marks_best_times,
       ${listOf(sql`select weekday, ${hours} from availability_rules where ${own}`)} as rules,
       ${listOf(sql`
-        select ${day('date')} as day, ${hours} from extra_hours
+        select ${epochDay('date')} as day, ${hours} from extra_hours
         where ${own} and date between ${firstDate} and ${lastDate}`)} as extra_hours,
       ${listOf(sql`
-        select ${day('start_date')} as "firstDay", ${day('end_date')} as "lastDay"
+        select ${epochDay('start_date')} as "firstDay", ${epochDay('end_date')} as "lastDay"
         from time_off
         where ${own} and end_date >= ${firstDate} and start_date <= ${lastDate}`)} as time_off,
       ${listOf(sql`
-        select ${ms('starts_at')} as start, ${ms('ends_at')} as end from blocks
+        select ${epochMs('starts_at')} as start, ${epochMs('ends_at')} as end from blocks
         where ${own} and ends_at > ${from} and starts_at < ${to}`)} as blocks,
-      ${visitsWhere(own, from, to)} as visits
+      ${listOf(sql`
+        select ${REPEAT_COLUMNS} from repeating_blocks
+        where ${own} and (last_date is null or last_date >= ${firstDate})`)} as repeats,
+      (select coalesce(json_agg(minutes), '[]') from busy_times where ${own}) as busy_minutes,
+      ${bookedSpans(own, {from, to})} as visits
     from specialist_profiles profile
     where user_id = any(${specialistIds}::uuid[])
   `.execute(db);
-  return rows;
+  return rows.map(row =>
+    unfold(row, {start: from.getTime(), end: to.getTime()}),
+  );
+}
+
+/** One diary over any range, read from the database and not kept. */
+export async function loadDiary(
+  db: Db,
+  specialistId: string,
+  range: Span,
+): Promise<VersionedDiary> {
+  const [diary] = await loadDiaries(db, [specialistId], range);
+  return diary!;
 }
 
 const cache = new LRUCache<string, {diary: VersionedDiary; loadedAt: number}>({
   maxSize: 100_000,
   sizeCalculation: ({diary}) =>
-    20 + diary.visits.length + diary.blocks.length + diary.extraHours.length,
+    20 +
+    diary.visits.length +
+    diary.blocks.length +
+    diary.busy.length +
+    diary.extraHours.length,
 });
+
+export function bookableReach(now: Date): Span {
+  return {start: now.getTime(), end: now.getTime() + DIARY_REACH_MS};
+}
 
 /** The diaries from now on, read from the database and kept for later requests. */
 export async function reloadDiaries(
@@ -117,8 +159,7 @@ export async function reloadDiaries(
   now: Date,
 ): Promise<VersionedDiary[]> {
   const loadedAt = now.getTime();
-  const range = {start: loadedAt, end: loadedAt + DIARY_REACH_MS};
-  const diaries = await loadDiaries(db, specialistIds, range);
+  const diaries = await loadDiaries(db, specialistIds, bookableReach(now));
   for (const diary of diaries) cache.set(diary.specialistId, {diary, loadedAt});
   return diaries;
 }
@@ -179,13 +220,4 @@ export async function readDiary(
     .where('userId', '=', specialistId)
     .executeTakeFirstOrThrow();
   return currentDiary(db, key, now);
-}
-
-/** For a query of profiles: those from which this start could have been stepped. */
-export function formerEndsBefore(start: Date): RawBuilder<FormerEnd[]> {
-  const margin = sql.lit(`${MARGIN_MS} ms`);
-  return listOf(sql`
-    select ${ms('ends_at')} as at, of_visit as "ofVisit" from former_ends
-    where specialist_id = specialist_profiles.user_id
-      and ends_at between ${start}::timestamptz - interval ${margin} and ${start}`);
 }

@@ -4,8 +4,8 @@ import {transact} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
-import {DIARY_REACH_MS, reloadDiaries} from './diaryStore';
-import {steppedStarts} from './slots';
+import {bookableReach, reloadDiaries} from './diaryStore';
+import {startsWithin} from './slots';
 import type {Span} from './spans';
 
 const WEEK_HOURS = 7 * 24;
@@ -82,15 +82,17 @@ export async function writeOpenings(
     .where(ofThese)
     .where(sql<boolean>`bookable and not archived`)
     .execute();
-  const range = {start: now.getTime(), end: now.getTime() + DIARY_REACH_MS};
+  const range = bookableReach(now);
   const diaries = await reloadDiaries(db, specialistIds, now);
   const indexed = services.map(service => {
     const diary = diaries.find(
       one => one.specialistId === service.specialistId,
     )!;
-    const starts = [
-      ...steppedStarts(diary, service.durationMin, range, range.start),
-    ];
+    const {slots: starts} = startsWithin(
+      diary,
+      {service, now: range.start},
+      range,
+    );
     return {
       ...service,
       weekHours: weekHoursOf(starts.map(start => ({start, end: start + 1}))),

@@ -4,14 +4,14 @@ import {toIsoMinutes} from './days';
 import type {VersionedDiary} from './diaryStore';
 import {
   bookableRange,
-  findSlots,
+  findStarts,
   firstSlot,
   holdsTime,
+  withoutVisitAt,
   type Diary,
   type SlotRequest,
 } from './slots';
 import type {Span} from './spans';
-import {withoutVisitAt} from './startCheck';
 import {zoneNamed} from './zones';
 
 interface ListRequest extends Required<SlotRequest> {
@@ -21,11 +21,13 @@ interface ListRequest extends Required<SlotRequest> {
 
 function slotList(diary: Diary, request: ListRequest): SlotList {
   const {now, range} = request;
+  const {slots, best} = findStarts(diary, request);
   const beyond: Span = {start: range.end, end: Infinity};
   const next = firstSlot(diary, {...request, range: beyond});
   return {
     timeZone: diary.timeZone,
-    slots: toIsoMinutes(findSlots(diary, request)),
+    slots: toIsoMinutes(slots),
+    best: toIsoMinutes(best),
     offsets: zoneNamed(diary.timeZone).offsetsOver({
       start: Math.floor(now / DAY_MS) * DAY_MS,
       end: bookableRange(now).end,
@@ -41,7 +43,7 @@ const replies = new LRUCache<string, Buffer>({
 
 /** All that a reply depends on. Starts are whole minutes, so edges can be too. */
 function keyOf(diary: VersionedDiary, request: ListRequest): string {
-  const {durationMin, leaving, now, range, patientVisits} = request;
+  const {service, leaving, now, range, patientVisits} = request;
   const bookable = bookableRange(now);
   return [
     diary.version,
@@ -49,7 +51,8 @@ function keyOf(diary: VersionedDiary, request: ListRequest): string {
       (count, visit) => count + Number(holdsTime(visit, now)),
       0,
     ),
-    durationMin,
+    service.durationMin,
+    service.mode,
     leaving,
     ...[range.start, range.end, bookable.start, bookable.end].map(edge =>
       Math.ceil(edge / MINUTE_MS),

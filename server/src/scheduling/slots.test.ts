@@ -1,9 +1,10 @@
+import {minuteOfDay} from '@physio/contract';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {dayNumber, toIsoMinutes} from './days';
 import cases from './slotCases.json';
-import {dayNumber, minuteOfDay, toIsoMinutes} from './days';
-import {findSlots, type Diary} from './slots';
-import {judgeStart, nearestSlots} from './startCheck';
+import {findStarts, type Diary} from './slots';
+import {isOnStep, judgePatientStart} from './startCheck';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -11,6 +12,8 @@ const DAY = 24 * HOUR;
 
 const EMPTY = {
   bufferMin: 0,
+  marksBestTimes: true,
+  busy: [],
   rules: [],
   extraHours: [],
   timeOff: [],
@@ -37,8 +40,8 @@ test.each(cases)('$name', example => {
       lapsesAt: null,
     })),
   };
-  const slots = findSlots(diary, {
-    durationMin: example.durationMin,
+  const {slots} = findStarts(diary, {
+    service: {durationMin: example.durationMin, mode: 'in_person'},
     now: Date.parse(example.now),
     range: {start: Date.parse(example.from), end: Date.parse(example.to)},
   });
@@ -92,7 +95,7 @@ function clockReadings(timeZone: string, first: number) {
 /** Walks every minute, and shares no code with the real function. */
 function naiveSlots(
   diary: Diary,
-  {durationMin, now, range, patientVisits},
+  {service: {durationMin, mode}, now, range, patientVisits},
   first: number,
 ) {
   const standing = visits =>
@@ -108,7 +111,10 @@ function naiveSlots(
     latestReading = Math.max(latestReading, reading);
     const day = Math.floor(latestReading / DAY);
     const minute = (latestReading - day * DAY) / MINUTE;
-    const within = hours => hours.startMin <= minute && minute < hours.endMin;
+    const within = hours =>
+      (hours.mode ?? mode) === mode &&
+      hours.startMin <= minute &&
+      minute < hours.endMin;
     const isFree =
       (diary.rules.some(
         rule =>
@@ -116,7 +122,9 @@ function naiveSlots(
       ) ||
         diary.extraHours.some(extra => extra.day === day && within(extra))) &&
       !diary.timeOff.some(off => off.firstDay <= day && day <= off.lastDay) &&
-      !diary.blocks.some(block => block.start <= time && time < block.end) &&
+      ![...diary.blocks, ...diary.busy].some(
+        block => block.start <= time && time < block.end,
+      ) &&
       !visits.some(
         visit => visit.start - buffer <= time && time < visit.end + buffer,
       );
@@ -161,6 +169,8 @@ const scenario = fc.constantFrom(...CLOCK_CHANGES).chain(([timeZone, date]) => {
   const span = fc
     .tuple(time, between(15, 180))
     .map(([start, min]) => ({start, end: start + min * MINUTE}));
+  const inOrder = spans => spans.toSorted((a, b) => a.start - b.start);
+  const mode = fc.constantFrom(null, null, 'in_person', 'online');
   const join = (...parts) =>
     fc.tuple(...parts).map(values => Object.assign({}, ...values));
   const visit = join(span, fc.record({lapsesAt: fc.option(time, {freq: 2})}));
@@ -169,7 +179,7 @@ const scenario = fc.constantFrom(...CLOCK_CHANGES).chain(([timeZone, date]) => {
     diary: fc.record({
       timeZone: fc.constant(timeZone),
       bufferMin: fc.oneof(fc.constant(0), between(0, 60)),
-      rules: fc.array(join(hours, fc.record({weekday: between(0, 6)})), {
+      rules: fc.array(join(hours, fc.record({weekday: between(0, 6), mode})), {
         minLength: 4,
         maxLength: 14,
       }),
@@ -180,11 +190,19 @@ const scenario = fc.constantFrom(...CLOCK_CHANGES).chain(([timeZone, date]) => {
           .map(([firstDay, more]) => ({firstDay, lastDay: firstDay + more})),
         {maxLength: 1},
       ),
-      blocks: fc.array(span, {maxLength: 5}),
-      visits: fc.array(visit, {maxLength: 10}),
+      marksBestTimes: fc.constant(true),
+      blocks: fc.array(span, {maxLength: 5}).map(inOrder),
+      busy: fc.array(span, {maxLength: 3}).map(inOrder),
+      visits: fc.array(visit, {maxLength: 10}).map(inOrder),
     }),
     request: fc.record({
-      durationMin: fc.oneof(fc.constantFrom(15, 30, 45, 60), between(15, 180)),
+      service: fc.record({
+        durationMin: fc.oneof(
+          fc.constantFrom(15, 30, 45, 60),
+          between(15, 180),
+        ),
+        mode: fc.constantFrom('in_person', 'online'),
+      }),
       now: fc.oneof(
         fc.constant(centre - 3 * DAY),
         time,
@@ -211,7 +229,9 @@ describe('over random zones, clock changes, windows and visits', () => {
         const expected = naiveSlots(diary, request, first).map(start =>
           new Date(start).toISOString(),
         );
-        expect(toIsoMinutes(findSlots(diary, request))).toEqual(expected);
+        expect(toIsoMinutes(findStarts(diary, request).slots)).toEqual(
+          expected,
+        );
         compared += expected.length;
       }),
       runs,
@@ -219,29 +239,54 @@ describe('over random zones, clock changes, windows and visits', () => {
     expect(compared).toBeGreaterThan(10_000);
   });
 
-  test('every slot on offer passes the booking check', () => {
+  test('every start that is shown passes the booking check', () => {
     fc.assert(
       fc.property(scenario, ({diary, request}) => {
-        for (const start of findSlots(diary, request)) {
-          expect(judgeStart(diary, request, [], start)).toBe('free');
+        const {slots, best} = findStarts(diary, request);
+        for (const start of [...slots, ...best]) {
+          expect(judgePatientStart(diary, request, start)).toEqual({
+            code: 'free',
+          });
+          expect(isOnStep(diary, request.service, [], start)).toBe(true);
         }
       }),
       runs,
     );
   });
 
-  test('the alternatives are the three nearest of all slots', () => {
+  test('the best times are the free starts that touch a visit or its buffer', () => {
+    let compared = 0;
     fc.assert(
-      fc.property(scenario, ({diary, request: {range, ...request}}) => {
-        const distance = start => Math.abs(start - range.end);
-        const all = [...findSlots(diary, request)].sort(
-          (a, b) => distance(a) - distance(b),
+      fc.property(scenario, ({diary: random, request}) => {
+        // The database lets no two visits overlap.
+        const visits = random.visits.filter((visit, index) =>
+          random.visits
+            .slice(0, index)
+            .every(earlier => earlier.end <= visit.start),
         );
-        expect(nearestSlots(diary, request, range.end)).toEqual(
-          all.slice(0, 3),
-        );
+        const diary = {...random, visits};
+        const buffer = diary.bufferMin * MINUTE;
+        const touching = visits
+          .filter(
+            visit => visit.lapsesAt === null || visit.lapsesAt > request.now,
+          )
+          .flatMap(visit => [
+            visit.start - buffer - request.service.durationMin * MINUTE,
+            visit.end + buffer,
+          ]);
+        const expected = [...new Set(touching)]
+          .filter(
+            start => request.range.start <= start && start < request.range.end,
+          )
+          .filter(
+            start => judgePatientStart(diary, request, start).code === 'free',
+          )
+          .sort((a, b) => a - b);
+        expect(findStarts(diary, request).best).toEqual(expected);
+        compared += expected.length;
       }),
-      {...runs, numRuns: 200},
+      runs,
     );
+    expect(compared).toBeGreaterThan(200);
   });
 });

@@ -1,4 +1,11 @@
-import {DAY_MS, HOUR_MS, limits, MINUTE_MS} from '@physio/contract';
+import {
+  DAY_MS,
+  HOUR_MS,
+  limits,
+  MINUTE_MS,
+  type Mode,
+  type Service,
+} from '@physio/contract';
 import {weekdayOf} from './days';
 import {merge, overlaps, subtract, type Span} from './spans';
 import {zoneNamed} from './zones';
@@ -7,38 +14,49 @@ import {zoneNamed} from './zones';
 export interface Hours {
   startMin: number;
   endMin: number;
+  /** Keeps them for the services of one mode. */
+  mode?: Mode | null;
 }
 
-/** An appointment that is not cancelled. */
-export interface Visit extends Span {
+/** The time of a visit or a hold that is not cancelled. */
+export interface BookedSpan extends Span {
   /** When an unpaid or unanswered one gives its time back. */
   lapsesAt: number | null;
 }
 
-/** All that slots depend on. Days count from 1970, on the practice's clock. */
+/**
+ * All that slots depend on. Days count from 1970, on the practice's clock, and
+ * each list of spans is in order of start.
+ */
 export interface Diary {
   timeZone: string;
   bufferMin: number;
+  marksBestTimes: boolean;
   rules: (Hours & {weekday: number})[];
   extraHours: (Hours & {day: number})[];
   timeOff: {firstDay: number; lastDay: number}[];
   blocks: Span[];
-  visits: Visit[];
+  /** From outside calendars. */
+  busy: Span[];
+  visits: BookedSpan[];
 }
 
+/** What slots need to know of a service. */
+export type SlotService = Pick<Service, 'durationMin' | 'mode'>;
+
 export interface SlotRequest {
-  durationMin: number;
+  service: SlotService;
   now: number;
   /** Keeps the starts within it. */
   range?: Span;
-  patientVisits?: Visit[];
+  patientVisits?: BookedSpan[];
 }
 
-export function holdsTime(visit: Visit, now: number): boolean {
+export function holdsTime(visit: BookedSpan, now: number): boolean {
   return visit.lapsesAt === null || now < visit.lapsesAt;
 }
 
-/** The starts that can be booked now. Both limits are among them. */
+/** The starts that a patient can book now. Both limits are among them. */
 export function bookableRange(now: number): Span {
   return {
     start: now + limits.minNoticeHours * HOUR_MS,
@@ -46,30 +64,48 @@ export function bookableRange(now: number): Span {
   };
 }
 
-export function windowsOn(diary: Diary, day: number): Span[] {
-  if (diary.timeOff.some(off => off.firstDay <= day && day <= off.lastDay)) {
-    return [];
-  }
+export function spanFrom(
+  start: number,
+  {durationMin}: Pick<SlotService, 'durationMin'>,
+): Span {
+  return {start, end: start + durationMin * MINUTE_MS};
+}
+
+export function isDayOff({timeOff}: Diary, day: number): boolean {
+  return timeOff.some(off => off.firstDay <= day && day <= off.lastDay);
+}
+
+function windowsOn(diary: Diary, day: number, mode?: Mode): Span[] {
+  if (isDayOff(diary, day)) return [];
   const zone = zoneNamed(diary.timeZone);
   const weekday = weekdayOf(day);
   return merge(
     [
       ...diary.rules.filter(rule => rule.weekday === weekday),
       ...diary.extraHours.filter(extra => extra.day === day),
-    ].map(({startMin, endMin}) => ({
-      start: zone.instantAt(day, startMin),
-      end: zone.instantAt(day, endMin),
-    })),
+    ]
+      .filter(hours => !mode || !hours.mode || hours.mode === mode)
+      .map(({startMin, endMin}) => ({
+        start: zone.instantAt(day, startMin),
+        end: zone.instantAt(day, endMin),
+      })),
   );
 }
 
-/** Whole windows that reach into the range, so that it moves no start. */
-export function* workingWindows(diary: Diary, range: Span): Generator<Span> {
+/**
+ * Whole windows that reach into the range, so that the range moves no start.
+ * With no mode, the hours of both modes count.
+ */
+export function* workingWindows(
+  diary: Diary,
+  range: Span,
+  mode?: Mode,
+): Generator<Span> {
   const zone = zoneNamed(diary.timeZone);
   // One day more, for a clock that goes back over midnight.
   const lastDay = zone.dayAt(range.end) + 1;
   for (let day = zone.dayAt(range.start); day <= lastDay; day++) {
-    for (const window of windowsOn(diary, day)) {
+    for (const window of windowsOn(diary, day, mode)) {
       if (overlaps(window, range)) yield window;
     }
   }
@@ -77,64 +113,94 @@ export function* workingWindows(diary: Diary, range: Span): Generator<Span> {
 
 export function bufferedVisits(diary: Diary, now: number): Span[] {
   const buffer = diary.bufferMin * MINUTE_MS;
-  return diary.visits
-    .filter(visit => holdsTime(visit, now))
-    .map(({start, end}) => ({start: start - buffer, end: end + buffer}));
+  const visits = diary.visits.filter(visit => holdsTime(visit, now));
+  return buffer === 0
+    ? visits
+    : visits.map(({start, end}) => ({
+        start: start - buffer,
+        end: end + buffer,
+      }));
 }
 
 export function freeStretches(
   diary: Diary,
   range: Span,
   now: number,
-): Generator<Span> {
-  const taken = merge([...bufferedVisits(diary, now), ...diary.blocks]);
-  return subtract(workingWindows(diary, range), taken);
-}
-
-/** Every start in the range, however near or far it is. */
-export function* steppedStarts(
-  diary: Diary,
-  durationMin: number,
-  range: Span,
-  now: number,
-): Generator<number> {
-  const step = durationMin * MINUTE_MS;
-  for (const stretch of freeStretches(diary, range, now)) {
-    for (
-      let start = stretch.start;
-      start + step <= stretch.end;
-      start += step
-    ) {
-      if (range.start <= start && start < range.end) yield start;
-    }
-  }
+  mode?: Mode,
+): Iterable<Span> {
+  return [diary.blocks, diary.busy, bufferedVisits(diary, now)].reduce<
+    Iterable<Span>
+  >(
+    (free, taken) => (taken.length > 0 ? subtract(free, taken) : free),
+    workingWindows(diary, range, mode),
+  );
 }
 
 export function isPatientBusy(
-  {durationMin, now, patientVisits = []}: SlotRequest,
+  {service, now, patientVisits = []}: SlotRequest,
   start: number,
 ): boolean {
-  const wanted = {start, end: start + durationMin * MINUTE_MS};
+  if (patientVisits.length === 0) return false;
+  const wanted = spanFrom(start, service);
   return patientVisits.some(
     visit => overlaps(visit, wanted) && holdsTime(visit, now),
   );
 }
 
-/** The starts on offer, in order. Lazy, so that the first one costs little. */
-export function* findSlots(
+export interface Starts {
+  /** Each free stretch, stepped from its start. */
+  slots: number[];
+  /** Those that touch a visit or its buffer. One that ends at a visit need not be a slot. */
+  best: number[];
+}
+
+/** The starts within a range, however near or far it is. `enough` ends the search early. */
+export function startsWithin(
   diary: Diary,
   request: SlotRequest,
-): Generator<number> {
-  const {durationMin, now} = request;
-  const bookable = bookableRange(now);
+  range: Span,
+  enough?: (found: Starts) => boolean,
+): Starts {
+  const {service, now} = request;
+  const found: Starts = {slots: [], best: []};
+  if (range.start >= range.end) return found;
+  const length = service.durationMin * MINUTE_MS;
+  const visits = diary.marksBestTimes ? bufferedVisits(diary, now) : [];
+  const keep = (list: number[], start: number): void => {
+    const isInRange = range.start <= start && start < range.end;
+    if (isInRange && !isPatientBusy(request, start)) list.push(start);
+  };
+
+  let next = 0;
+  for (const {start, end} of freeStretches(diary, range, now, service.mode)) {
+    const last = end - length;
+    if (last < start) continue;
+    for (let step = start; step <= last; step += length)
+      keep(found.slots, step);
+
+    while (next < visits.length && visits[next]!.start < start) next++;
+    const followsVisit = next > 0 && visits[next - 1]!.end === start;
+    const precedesVisit = next < visits.length && visits[next]!.start === end;
+    if (followsVisit) keep(found.best, start);
+    if (precedesVisit && !(followsVisit && last === start))
+      keep(found.best, last);
+    if (enough?.(found)) break;
+  }
+  return found;
+}
+
+/** The starts that a patient is shown, each list in order. */
+export function findStarts(
+  diary: Diary,
+  request: SlotRequest,
+  enough?: (found: Starts) => boolean,
+): Starts {
+  const bookable = bookableRange(request.now);
   const range = {
     start: Math.max(bookable.start, request.range?.start ?? -Infinity),
     end: Math.min(bookable.end, request.range?.end ?? Infinity),
   };
-  if (range.start >= range.end) return;
-  for (const start of steppedStarts(diary, durationMin, range, now)) {
-    if (!isPatientBusy(request, start)) yield start;
-  }
+  return startsWithin(diary, request, range, enough);
 }
 
 export function firstSlot(
@@ -142,8 +208,20 @@ export function firstSlot(
   request: SlotRequest,
   accepts: (start: number) => boolean = () => true,
 ): number | null {
-  for (const start of findSlots(diary, request)) {
-    if (accepts(start)) return start;
-  }
-  return null;
+  let tried = 0;
+  const {slots} = findStarts(diary, request, ({slots: found}) => {
+    while (tried < found.length && !accepts(found[tried]!)) tried++;
+    return tried < found.length;
+  });
+  return slots[tried] ?? null;
+}
+
+/** A visit does not stand in the way of its own move. */
+export function withoutVisitAt<Visit extends Span>(
+  visits: Visit[],
+  start: number | undefined,
+): Visit[] {
+  return start === undefined
+    ? visits
+    : visits.filter(visit => visit.start !== start);
 }

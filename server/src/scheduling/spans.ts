@@ -19,7 +19,7 @@ export function spanOf(row: {startsAt: Date; endsAt: Date}): Span {
 /** New spans in order, with those that touch or overlap joined. */
 export function merge(spans: Span[]): Span[] {
   const merged: Span[] = [];
-  for (const {start, end} of spans.toSorted((a, b) => a.start - b.start)) {
+  for (const {start, end} of spans.toSorted(byStart)) {
     const last = merged[merged.length - 1];
     if (last && start <= last.end) last.end = Math.max(last.end, end);
     else if (start < end) merged.push({start, end});
@@ -27,7 +27,11 @@ export function merge(spans: Span[]): Span[] {
   return merged;
 }
 
-/** What is left of each span. Both are in order, and `taken` is merged. */
+export function byStart(a: Span, b: Span): number {
+  return a.start - b.start;
+}
+
+/** What is left of each span. Both lists are in order of start, and `taken` may overlap itself. */
 export function* subtract(
   spans: Iterable<Span>,
   taken: Span[],

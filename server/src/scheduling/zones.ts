@@ -64,6 +64,20 @@ export class Zone {
     return Math.floor(this.wallTimeAt(instant) / DAY_MS);
   }
 
+  /** What the clock reads, in minutes since its midnight. */
+  minuteAt(instant: number): number {
+    return (
+      (this.wallTimeAt(instant) - this.dayAt(instant) * DAY_MS) / MINUTE_MS
+    );
+  }
+
+  /** The same time on this clock, some days later. */
+  daysAfter(instant: number, days: number): number {
+    return days === 0
+      ? instant
+      : this.instantAt(this.dayAt(instant) + days, this.minuteAt(instant));
+  }
+
   /** The first instant at which the clock reads this time, or a later one. */
   instantAt(day: number, minute: number): number {
     const wall = day * DAY_MS + minute * MINUTE_MS;

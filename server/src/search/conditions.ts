@@ -2,7 +2,7 @@ import {MINUTE_MS, type SearchQuery} from '@physio/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {weekHoursOf} from '../scheduling/openings';
 import {cityKey} from '../specialists/cityKey';
-import {hasPreference, type SuitableWindow} from './suitableWindows';
+import {hasPreference, type SuitableSpan} from './suitableSpans';
 
 // Pieces of SQL over `specialist_profiles profile` and `openings`.
 
@@ -47,7 +47,7 @@ export function profileFilter(query: SearchQuery): Sql {
 
 export function serviceFilter(
   query: SearchQuery,
-  windows: SuitableWindow[],
+  windows: SuitableSpan[],
 ): Sql {
   const {mode, currency, maxPriceMinor} = query;
   return all([
@@ -64,7 +64,7 @@ export function serviceFilter(
  * The first indexed start within a window. `width_bucket` is a binary search,
  * and `coalesce` stops at the first window that has one.
  */
-export function firstSuitableMinute(windows: SuitableWindow[]): Sql {
+export function firstSuitableMinute(windows: SuitableSpan[]): Sql {
   const tries = windows.map(({start, end, overBy}) => {
     const first = `starts[width_bucket(${minuteOf(start) - 1}, starts) + 1]`;
     const limit =

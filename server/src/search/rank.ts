@@ -1,4 +1,4 @@
-import {id, type SearchQuery, type SearchSort} from '@physio/contract';
+import {id, limits, type SearchQuery, type SearchSort} from '@physio/contract';
 import {sql} from 'kysely';
 import {z} from 'zod';
 import {planEachTime} from '../platform/database/driver';
@@ -15,7 +15,7 @@ import {
   serviceFilter,
   type Sql,
 } from './conditions';
-import {hasPreference, type SuitableWindow} from './suitableWindows';
+import {hasPreference, type SuitableSpan} from './suitableSpans';
 
 export interface Ranked {
   id: string;
@@ -24,7 +24,7 @@ export interface Ranked {
 }
 
 /** Ranks those with no free time, or no place on the map, after all others. */
-const LAST = 2 ** 31 - 1;
+const LAST = limits.maxPriceMinor + 1;
 /** How many entries of an index a shortcut looks at before it gives up. */
 const WALK_LIMIT = sql.lit(600);
 const NEARBY_KM = [30, 300];
@@ -32,18 +32,14 @@ const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 interface Search {
   query: SearchQuery;
-  windows: SuitableWindow[];
+  windows: SuitableSpan[];
   now: number;
   /** The last one shown. */
   after: Ranked;
 }
 
 /** The first free starts within the windows, of any specialist and service. */
-function nearStarts(
-  windows: SuitableWindow[],
-  now: number,
-  after: Ranked,
-): Sql {
+function nearStarts(windows: SuitableSpan[], now: number, after: Ranked): Sql {
   const spans = windows
     .filter(({start}) => start < now + NEAR_MS)
     .map(({start, end}) => ({
@@ -56,7 +52,7 @@ function nearStarts(
     select id, rank from (
       select id, rank
       from rows from (
-        json_to_recordset(${JSON.stringify(spans)}) as (opens int, beyond uuid, closes int)
+        json_to_recordset(${JSON.stringify(spans)}) as (opens bigint, beyond uuid, closes int)
       ) with ordinality span, lateral (
         select specialist_id as id, minute as rank from near_openings
         where (minute, specialist_id) > (opens, beyond) and minute < closes
@@ -75,7 +71,7 @@ function waysToRank({query, windows, now, after}: Search): Sql[] {
   const soonest = firstSuitableMinute(windows);
   const offered = serviceFilter(query, windows);
   const suitable = all([offered, needsTime && sql`${soonest} is not null`]);
-  const cursor = sql`(${Math.floor(after.rank)}::int, ${after.id}::uuid)`;
+  const cursor = sql`(${Math.floor(after.rank)}::bigint, ${after.id}::uuid)`;
 
   const byProfile = (rank: Sql, narrowing: Sql | false = false): Sql => sql`
     select user_id as id, ${rank} as rank from specialist_profiles profile
@@ -138,7 +134,7 @@ const cursorShape = z.tuple([z.number().min(-LAST).max(LAST), id]);
 export async function rankSpecialists(
   db: Db,
   query: SearchQuery,
-  windows: SuitableWindow[],
+  windows: SuitableSpan[],
   now: number,
 ): Promise<Ranked[]> {
   const [rank, lastId] = readCursor(query, cursorShape) ?? [-LAST, LOWEST_ID];

@@ -4,10 +4,10 @@ import type {Caller, Context} from '../platform/context';
 import {toPage} from '../platform/paging';
 import {currentDiaries, readPatientVisits} from '../scheduling/diaryStore';
 import {firstSlot} from '../scheduling/slots';
-import {servicesOnOffer} from '../specialists/services';
+import {liveServices} from '../specialists/services';
 import {distanceKm} from './conditions';
 import {rankSpecialists} from './rank';
-import {hasPreference, suitableWindows} from './suitableWindows';
+import {hasPreference, suitableSpans} from './suitableSpans';
 
 function matchesFilters(service: Service, query: SearchQuery): boolean {
   return (
@@ -25,7 +25,7 @@ export async function searchSpecialists(
 ): Promise<Page<SearchResult>> {
   const now = clock.now();
   const patientVisits = await readPatientVisits(db, caller.id, now);
-  const windows = suitableWindows(query, patientVisits, now.getTime());
+  const windows = suitableSpans(query, patientVisits, now.getTime());
   const {items: ids, nextCursor} = toPage(
     await rankSpecialists(db, query, windows, now.getTime()),
     query,
@@ -48,7 +48,7 @@ export async function searchSpecialists(
     .where(sql<boolean>`user_id = any(${ids}::uuid[])`)
     .orderBy(sql`array_position(${ids}::uuid[], user_id)`)
     .execute();
-  const services = await servicesOnOffer(db, ids);
+  const services = await liveServices(db, ids);
   const diaries = await currentDiaries(db, profiles, now);
   const suits = (start: number): boolean =>
     windows.some(window => window.start <= start && start < window.end);
@@ -59,8 +59,7 @@ export async function searchSpecialists(
         service.specialistId === profile.id && matchesFilters(service, query),
     );
     const openings = offered.flatMap(service => {
-      const {durationMin} = service;
-      const request = {durationMin, now: now.getTime(), patientVisits};
+      const request = {service, now: now.getTime(), patientVisits};
       const start = firstSlot(diaries[index]!, request, suits);
       return start === null ? [] : [{service, start}];
     });

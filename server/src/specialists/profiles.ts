@@ -1,10 +1,15 @@
 import type {
+  BookingSettings,
   Mode,
   ProfileInput,
   SpecialistDetail,
   SpecialistProfile,
 } from '@physio/contract';
-import {changeOffer, reshapeHours} from '../diary/editDiary';
+import {visitsAhead} from '../appointments/cancel';
+import {isReturning} from '../appointments/quotas';
+import {amend} from '../appointments/store';
+import {reshapeHours} from '../diary/coveredVisits';
+import {editDiary, withDiaryEdit} from '../diary/editDiary';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
@@ -13,7 +18,7 @@ import {rooms} from '../platform/live';
 import {requestedZone} from '../scheduling/zones';
 import {cityKey} from './cityKey';
 import {replacePhoto} from './photo';
-import {servicesOnOffer} from './services';
+import {liveServices} from './services';
 import {visibleTo} from './visibility';
 
 export async function readProfile(
@@ -59,7 +64,12 @@ export async function viewSpecialist(
       lat: null,
       lng: null,
     }),
-    services: await servicesOnOffer(db, [id]),
+    isReturning: (
+      await db
+        .selectNoFrom(isReturning(caller.id, id).as('yes'))
+        .executeTakeFirstOrThrow()
+    ).yes,
+    services: await liveServices(db, [id]),
   };
 }
 
@@ -74,13 +84,30 @@ async function requireModesInUse(
   userId: string,
   modes: Mode[],
 ): Promise<void> {
-  const services = await servicesOnOffer(db, [userId]);
+  const services = await liveServices(db, [userId]);
   const stranded = services.find(service => !modes.includes(service.mode));
   if (stranded) {
     throw invalidInput({
       modes: `The service "${stranded.name}" needs this mode. Archive it first`,
     });
   }
+}
+
+/** Gives the coming visits in person the practice's new address, and tells their patients. */
+async function moveVisitsTo(
+  change: Change,
+  specialist: Caller,
+  address: string,
+): Promise<void> {
+  const visits = (await visitsAhead(change, specialist.id)).filter(
+    visit => visit.mode === 'in_person' && visit.address !== address,
+  );
+  await amend(
+    change,
+    visits,
+    {address},
+    {kind: 'address_changed', by: specialist},
+  );
 }
 
 /** Returns the ids of the visits that a new zone leaves outside the hours. */
@@ -90,9 +117,10 @@ export function saveProfile(
   input: ProfileInput,
 ): Promise<string[]> {
   const userId = specialist.id;
-  const {specialty, bio, city, address, lat, lng, npi, bufferMin} = input;
+  const {specialty, bio, city, address, lat, lng, npi, bufferMin, phone} =
+    input;
   const values = {
-    ...{specialty, bio, city, address, lat, lng, npi, bufferMin},
+    ...{specialty, bio, city, address, lat, lng, npi, bufferMin, phone},
     modes: [...new Set(input.modes)],
     timeZone: requestedZone(input.timeZone).name,
     cityKey: city && cityKey(city),
@@ -102,7 +130,7 @@ export function saveProfile(
     profileChanged(change, userId);
     const earlier = await trx
       .selectFrom('specialistProfiles')
-      .select(['specialty', 'npi', 'photoUrl'])
+      .select(['specialty', 'npi', 'photoUrl', 'address', 'status'])
       .where('userId', '=', userId)
       .executeTakeFirst();
     const photoUrl =
@@ -123,31 +151,42 @@ export function saveProfile(
     }
     await requireModesInUse(trx, userId, input.modes);
     const needsVerifying =
+      earlier.status === 'rejected' ||
       specialty !== earlier.specialty ||
       (npi !== undefined && npi !== earlier.npi);
-    return reshapeHours(change, specialist, input, () =>
-      trx
-        .updateTable('specialistProfiles')
-        .set({
-          ...values,
-          photoUrl,
-          status: needsVerifying ? 'pending' : undefined,
-        })
-        .where('userId', '=', userId)
-        .execute(),
+    const affectedVisitIds = await withDiaryEdit(change, userId, () =>
+      reshapeHours(change, specialist, input, () =>
+        trx
+          .updateTable('specialistProfiles')
+          .set({
+            ...values,
+            photoUrl,
+            status: needsVerifying ? 'pending' : undefined,
+          })
+          .where('userId', '=', userId)
+          .execute(),
+      ),
     );
+    if (address && address !== earlier.address && !input.visitsKeepAddress)
+      await moveVisitsTo(change, specialist, address);
+    return affectedVisitIds;
   });
 }
 
-export async function setBuffer(
+export async function updateBookingSettings(
   ctx: Context,
   specialist: Caller,
-  bufferMin: number,
+  {
+    autoAccept,
+    marksBestTimes,
+    bufferMin,
+  }: Partial<BookingSettings & {bufferMin: number}>,
 ): Promise<void> {
-  await changeOffer(ctx, specialist, async change => {
+  await editDiary(ctx, specialist, async change => {
     await change.trx
       .updateTable('specialistProfiles')
-      .set({bufferMin})
+      // The id keeps the statement valid when nothing else is given.
+      .set({userId: specialist.id, autoAccept, marksBestTimes, bufferMin})
       .where('userId', '=', specialist.id)
       .execute();
     profileChanged(change, specialist.id);

@@ -1,6 +1,11 @@
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
-import {readProfile, saveProfile, setBuffer, viewSpecialist} from './profiles';
+import {
+  readProfile,
+  saveProfile,
+  updateBookingSettings,
+  viewSpecialist,
+} from './profiles';
 import {createService, listServices, updateService} from './services';
 import {setStanding, subscribe} from './standing';
 
@@ -11,7 +16,11 @@ export function specialistRoutes(route: Route, ctx: Context): void {
     return {...(await readProfile(ctx.db, caller.id)), affectedVisitIds};
   });
   route('setBuffer', async ({caller, body}) => {
-    await setBuffer(ctx, caller, body.bufferMin);
+    await updateBookingSettings(ctx, caller, body);
+    return readProfile(ctx.db, caller.id);
+  });
+  route('updateBookingSettings', async ({caller, body}) => {
+    await updateBookingSettings(ctx, caller, body);
     return readProfile(ctx.db, caller.id);
   });
   route('subscribe', async ({caller, body}) => {

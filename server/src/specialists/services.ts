@@ -6,7 +6,7 @@ import {
   type ServiceInput,
 } from '@physio/contract';
 import {sql} from 'kysely';
-import {changeOffer} from '../diary/editDiary';
+import {editDiary} from '../diary/editDiary';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput, Refusal} from '../platform/errors';
@@ -20,13 +20,15 @@ const SERVICE = [
   'durationMin',
   'priceMinor',
   'currency',
+  'audience',
   'archived',
+  'priceUnclear',
 ] as const;
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 /** Cheapest first. */
-export function servicesOnOffer(
+export function liveServices(
   db: Db,
   specialistIds: string[],
 ): Promise<Service[]> {
@@ -54,11 +56,15 @@ export async function listServices(
 }
 
 /** Judges a service as it was just written. A refusal rolls the write back. */
-async function vet(db: Db, service: Service): Promise<Service> {
+async function requireValidService(db: Db, service: Service): Promise<Service> {
   if (!CURRENCIES.has(service.currency)) {
     throw invalidInput({currency: 'Use a currency code such as EUR'});
   }
   if (service.archived) return service;
+  if (service.priceUnclear)
+    throw invalidInput({
+      priceMinor: 'Enter the price again before you restore this service',
+    });
   const {modes} = await db
     .selectFrom('specialistProfiles')
     .select('modes')
@@ -67,8 +73,8 @@ async function vet(db: Db, service: Service): Promise<Service> {
   if (!modes.includes(service.mode)) {
     throw invalidInput({mode: 'Add this mode to your profile first'});
   }
-  const onOffer = await servicesOnOffer(db, [service.specialistId]);
-  if (onOffer.length > limits.liveServices) {
+  const live = await liveServices(db, [service.specialistId]);
+  if (live.length > limits.liveServices) {
     throw new Refusal(
       'limit_reached',
       `You can offer at most ${limits.liveServices} services. Archive one first`,
@@ -82,13 +88,13 @@ export function createService(
   specialist: Caller,
   {clientId: _clientId, ...values}: ServiceInput,
 ): Promise<Service> {
-  return changeOffer(ctx, specialist, async ({trx, now}) => {
+  return editDiary(ctx, specialist, async ({trx, now}) => {
     const service = await trx
       .insertInto('services')
       .values({...values, specialistId: specialist.id, createdAt: now})
       .returning(SERVICE)
       .executeTakeFirstOrThrow();
-    return vet(trx, service);
+    return requireValidService(trx, service);
   });
 }
 
@@ -98,14 +104,18 @@ export function updateService(
   id: string,
   {clientId: _clientId, ...values}: ServiceChange,
 ): Promise<Service> {
-  return changeOffer(ctx, specialist, async ({trx}) => {
+  return editDiary(ctx, specialist, async ({trx}) => {
     const service = await trx
       .updateTable('services')
-      .set({...values, specialistId: specialist.id})
+      .set({
+        ...values,
+        priceUnclear:
+          values.priceMinor === undefined ? sql`price_unclear` : false,
+      })
       .where('id', '=', id)
       .where('specialistId', '=', specialist.id)
       .returning(SERVICE)
       .executeTakeFirst();
-    return vet(trx, found(service, 'service'));
+    return requireValidService(trx, found(service, 'service'));
   });
 }

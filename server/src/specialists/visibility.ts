@@ -8,5 +8,5 @@ import type {Caller} from '../platform/context';
 export function visibleTo(caller: Caller): RawBuilder<boolean> {
   return sql`(bookable or user_id = ${caller.id} or exists (
     select from appointments
-    where patient_id = ${caller.id} and specialist_id = user_id))`;
+    where account_id = ${caller.id} and specialist_id = user_id))`;
 }

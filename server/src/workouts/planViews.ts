@@ -7,6 +7,7 @@ import type {
   ScheduleQuery,
 } from '@physio/contract';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
+import {timeZoneOf} from '../access/patients';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
@@ -25,10 +26,22 @@ export function dateIn(timeZone: string, now: Date): string {
   return dateOfDay(zoneNamed(timeZone).dayAt(now.getTime()));
 }
 
+/** The date on a patient's calendar. */
+export async function patientsToday(
+  db: Db,
+  patientId: string,
+  now: Date,
+): Promise<string> {
+  const {timeZone} = await db
+    .selectNoFrom(timeZoneOf(patientId).as('timeZone'))
+    .executeTakeFirstOrThrow();
+  return dateIn(timeZone, now);
+}
+
 /** A condition on `workout_plans` or `session_logs`. */
 export function isPlanOf({id, role}: Caller): RawBuilder<boolean> {
   return role === 'patient'
-    ? sql`patient_id = ${id}`
+    ? sql`patient_id = any(array(select id from patients where account_id = ${id}))`
     : sql`specialist_id = ${id}`;
 }
 
@@ -38,16 +51,18 @@ export function plansOf(
   caller: Caller,
   range?: {from: string; to: string},
 ): SelectQueryBuilder<Tables, 'workoutPlans', PlanRow> {
-  const ofUser = (column: string, idColumn: string): RawBuilder<string> =>
-    sql`(select ${sql.ref(column)} from users where id = ${sql.ref(idColumn)})`;
   const inRange = range && sql`date between ${range.from} and ${range.to}`;
   const query = db
     .selectFrom('workoutPlans')
     .selectAll()
     .select([
-      ofUser('display_name', 'patient_id').as('patientName'),
-      ofUser('time_zone', 'patient_id').as('timeZone'),
-      ofUser('display_name', 'specialist_id').as('specialistName'),
+      sql<string>`(select display_name from patients where id = patient_id)`.as(
+        'patientName',
+      ),
+      timeZoneOf(sql.ref('patient_id')).as('timeZone'),
+      sql<string>`(select display_name from users where id = specialist_id)`.as(
+        'specialistName',
+      ),
       sql<number>`(
         select count(*) from plan_items where plan_id = workout_plans.id
       )`.as('itemCount'),
@@ -149,12 +164,7 @@ export async function listPlans(
   let query = plansOf(db, caller);
   if (patientId) query = query.where('patientId', '=', patientId);
   if (patientId && stage) {
-    const patient = await db
-      .selectFrom('users')
-      .select('timeZone')
-      .where('id', '=', patientId)
-      .executeTakeFirst();
-    const isActive = isActiveOn(dateIn(patient?.timeZone ?? 'UTC', now));
+    const isActive = isActiveOn(await patientsToday(db, patientId, now));
     query = query.where(isActive, '=', stage === 'active');
   }
   const page = await newestFirst(query, request, now);

@@ -1,5 +1,6 @@
 import {planLimits, type Plan, type PlanInput} from '@physio/contract';
 import {sql} from 'kysely';
+import {readOwnPatient} from '../access/patients';
 import {notify} from '../notifications/notify';
 import {planWorkoutReminders} from '../notifications/reminderTimes';
 import {transactOnce, type Change} from '../platform/change';
@@ -8,11 +9,17 @@ import type {Db} from '../platform/database/schema';
 import {found, invalidInput, Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {inLibraryOf} from './exercises';
-import {requireLinked} from './patients';
-import {dateIn, getPlan, isPlanOf, isActiveOn} from './planViews';
+import {
+  dateIn,
+  getPlan,
+  isActiveOn,
+  isPlanOf,
+  patientsToday,
+} from './planViews';
 
 export interface PlanParties {
   patientId: string;
+  accountId: string;
   specialistId: string;
 }
 
@@ -24,25 +31,34 @@ export async function lockPlan(
 ): Promise<PlanParties & {today: string}> {
   const row = await change.trx
     .selectFrom('workoutPlans')
-    .innerJoin('users', 'users.id', 'patientId')
-    .select(['patientId', 'specialistId', 'timeZone'])
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .innerJoin('users', 'users.id', 'accountId')
+    .select(['patientId', 'users.id as accountId', 'specialistId', 'timeZone'])
     .where('workoutPlans.id', '=', id)
     .where(isPlanOf(caller))
     .executeTakeFirst();
   const {timeZone, ...parties} = found(row, 'plan');
-  change.requireLocks([parties.patientId, parties.specialistId]);
+  change.requireLocks([parties.accountId, parties.specialistId]);
   return {...parties, today: dateIn(timeZone, change.now)};
 }
 
 export function announce(
   change: Change,
-  {patientId, specialistId}: PlanParties,
+  {accountId, specialistId}: PlanParties,
 ): void {
   change.afterCommit('workouts', () =>
     change.ctx.live
-      .to([rooms.user(patientId), rooms.user(specialistId)])
+      .to([rooms.user(accountId), rooms.user(specialistId)])
       .emit('workouts:changed'),
   );
+}
+
+/** Names the patient in an inbox entry, unless that is the account's holder. */
+export function dependantIn({
+  patientId,
+  accountId,
+}: PlanParties): string | undefined {
+  return patientId === accountId ? undefined : patientId;
 }
 
 async function requireInLibrary(
@@ -64,7 +80,7 @@ async function requireInLibrary(
   });
 }
 
-async function requireRoom(
+async function requireUnderPlanLimit(
   trx: Db,
   {patientId, specialistId}: PlanParties,
   today: string,
@@ -88,16 +104,27 @@ export async function createPlan(
   specialist: Caller,
   {patientId, title, startDate, endDate, weekdays, items}: PlanInput,
 ): Promise<Plan> {
-  const parties = {patientId, specialistId: specialist.id};
-  const id = await transactOnce(ctx, specialist, [patientId], async change => {
+  const id = await transactOnce(ctx, specialist, [], async change => {
     const {trx, now} = change;
-    const {timeZone} = await requireLinked(trx, specialist, patientId);
+    const {accountId} = await readOwnPatient(trx, specialist, patientId);
+    if (!accountId)
+      throw new Refusal(
+        'action_not_allowed',
+        'A practice record has no plans. Invite the patient to the app first',
+      );
+    change.requireLocks([accountId]);
+    const parties = {patientId, accountId, specialistId: specialist.id};
     await requireInLibrary(trx, specialist, items);
-    await requireRoom(trx, parties, dateIn(timeZone, now));
+    await requireUnderPlanLimit(
+      trx,
+      parties,
+      await patientsToday(trx, patientId, now),
+    );
     const plan = await trx
       .insertInto('workoutPlans')
       .values({
-        ...parties,
+        patientId,
+        specialistId: specialist.id,
         title,
         startDate,
         endDate,
@@ -112,9 +139,10 @@ export async function createPlan(
         items.map((item, position) => ({...item, position, planId: plan.id})),
       )
       .execute();
-    await planWorkoutReminders(change, patientId);
+    await planWorkoutReminders(change, accountId);
     await notify(change, {
-      userId: patientId,
+      userId: accountId,
+      patientId: dependantIn(parties),
       kind: 'workout',
       event: 'plan_assigned',
       refId: plan.id,
@@ -141,7 +169,8 @@ export async function archivePlan(
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return;
     await notify(change, {
-      userId: plan.patientId,
+      userId: plan.accountId,
+      patientId: dependantIn(plan),
       kind: 'workout',
       event: 'plan_changed',
       refId: id,

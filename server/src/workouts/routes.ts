@@ -1,11 +1,10 @@
+import {closedToShutOut} from '../access/shutOut';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {createExercise, listExercises, removeExercise} from './exercises';
-import {getPatient, listPatients} from './patients';
 import {archivePlan, createPlan} from './plans';
 import {getPlan, listPlans, listPlanSchedules} from './planViews';
 import {listSessionLogs, logSession} from './sessionLogs';
-import {listPatientSurveys} from './surveys';
 
 export function workoutRoutes(route: Route, ctx: Context): void {
   route('downloadClip', async ({params, reply}) =>
@@ -21,23 +20,19 @@ export function workoutRoutes(route: Route, ctx: Context): void {
     removeExercise(ctx, caller, params.id),
   );
 
-  route('listPlans', ({caller, query}) => listPlans(ctx, caller, query));
-  route('getPlan', ({caller, params}) => getPlan(ctx, caller, params.id));
-  route('listPlanSchedules', ({caller, query}) =>
-    listPlanSchedules(ctx, caller, query),
-  );
-  route('createPlan', ({caller, body}) => createPlan(ctx, caller, body));
-  route('archivePlan', ({caller, params}) =>
+  const planRoute = closedToShutOut(route, ctx.db);
+  planRoute('listPlans', ({caller, query}) => listPlans(ctx, caller, query));
+  planRoute('getPlan', ({caller, params}) => getPlan(ctx, caller, params.id));
+  planRoute('createPlan', ({caller, body}) => createPlan(ctx, caller, body));
+  planRoute('archivePlan', ({caller, params}) =>
     archivePlan(ctx, caller, params.id),
   );
-  route('listSessionLogs', ({caller, query}) =>
+  planRoute('listPlanSchedules', ({caller, query}) =>
+    listPlanSchedules(ctx, caller, query),
+  );
+
+  planRoute('listSessionLogs', ({caller, query}) =>
     listSessionLogs(ctx, caller, query),
   );
-  route('logSession', ({caller, body}) => logSession(ctx, caller, body));
-
-  route('listPatients', ({caller, query}) => listPatients(ctx, caller, query));
-  route('getPatient', ({caller, params}) => getPatient(ctx, caller, params.id));
-  route('listPatientSurveys', ({caller, params, query}) =>
-    listPatientSurveys(ctx, caller, params.id, query),
-  );
+  planRoute('logSession', ({caller, body}) => logSession(ctx, caller, body));
 }

@@ -14,7 +14,7 @@ import type {Caller, Context} from '../platform/context';
 import type {Db, Tables} from '../platform/database/schema';
 import {found, invalidInput} from '../platform/errors';
 import {pageSize, readCursor, toPage} from '../platform/paging';
-import {announce, lockPlan} from './plans';
+import {announce, dependantIn, lockPlan} from './plans';
 import {isPlanOf} from './planViews';
 
 function logsOf(
@@ -42,7 +42,11 @@ export async function logSession(
       throw invalidInput({date: 'This day has not come yet'});
     const saved = await change.trx
       .insertInto('sessionLogs')
-      .values({...log, patientId: patient.id, specialistId: plan.specialistId})
+      .values({
+        ...log,
+        patientId: plan.patientId,
+        specialistId: plan.specialistId,
+      })
       .returning('id')
       .executeTakeFirstOrThrow();
     await notify(change, {
@@ -51,6 +55,7 @@ export async function logSession(
       event: 'session_logged',
       refId: log.planId,
       fromId: patient.id,
+      patientId: dependantIn(plan),
     });
     announce(change, plan);
     return saved.id;

@@ -52,6 +52,7 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
     expect(await tablesWith(world, ...words)).toEqual([
       'injury_surveys',
       'messages',
+      'patients',
       'sign_in_links',
       'users',
     ]),

@@ -317,7 +317,7 @@ describe('moving', () => {
     },
   );
 
-  test("by the patient needs the specialist's word again", async ({
+  test('by either party keeps a confirmed visit confirmed', async ({
     ana,
     maya,
     request,
@@ -328,7 +328,7 @@ describe('moving', () => {
     ).toBe('confirmed');
     expect(
       (await ana.change(request, {start: at('14 10:00')})).body.status,
-    ).toBe('requested');
+    ).toBe('confirmed');
   });
 
   test('by the specialist lets the patient cancel with a refund until the start', async ({

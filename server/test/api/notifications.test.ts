@@ -43,8 +43,8 @@ test('booking news goes to the other party, and an unpaid hold is none to the sp
   await maya.change(visit, {start: at('11 11:00')});
   await ana.change(visit, {start: at('11 12:00')});
   await maya.change(visit, {status: 'cancelled'});
-  expect(await events(maya)).toEqual(['requested', 'move_requested']);
-  expect(await events(ana)).toEqual(['confirmed', 'moved', 'declined']);
+  expect(await events(maya)).toEqual(['requested', 'moved']);
+  expect(await events(ana)).toEqual(['confirmed', 'moved', 'cancelled']);
 
   const [li, tom] = [await people.specialist(), await people.patient()];
   await tom.change(await tom.book(li, at('12 09:00')), {status: 'cancelled'});
@@ -107,7 +107,7 @@ test('the inbox holds all five kinds, in pages, and only its owner reads it', as
   await read(maya, {id});
   await read(maya, {until: at('06 11:00')});
   expect(await unread(maya)).toBe(1);
-  expect(await unread(ana)).toBe(3);
+  expect(await unread(ana)).toBe(4);
   await say('One more thing');
   expect(await inbox(maya, 'chat')).toHaveLength(2);
 });

@@ -15,6 +15,12 @@ const RELEASES = fs
   .readdirSync(FOLDER)
   .flatMap(name => name.match(/^(.+)\.tar\.gz$/)?.[1] ?? []);
 
+/** A later release may allow more than an earlier one did, but never less. */
+const withMoreActions = reply =>
+  JSON.parse(JSON.stringify(reply), (key, value) =>
+    key === 'actions' ? expect.arrayContaining(value) : value,
+  );
+
 test.for(RELEASES)('the data that %s wrote opens whole', async release => {
   const backup = path.join(FOLDER, `${release}.tar.gz`);
   const record = JSON.parse(
@@ -56,7 +62,7 @@ test.for(RELEASES)('the data that %s wrote opens whole', async release => {
   }
   for (const {email, name, parts, reply} of record.reads) {
     expect(await (await signedIn(email)).ok(name, parts), name).toMatchObject(
-      reply,
+      withMoreActions(reply),
     );
   }
   for (const {email, id} of record.files) {

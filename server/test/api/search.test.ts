@@ -150,11 +150,13 @@ test('the soonest suitable time orders all matches, as each picker shows it', as
         `${new Date(slot).toLocaleString('sv', {timeZone}).replace(' ', 'T')}Z`,
       );
       const part =
-        local.getUTCHours() < 12
-          ? 'morning'
-          : local.getUTCHours() < 17
-            ? 'afternoon'
-            : 'evening';
+        local.getUTCHours() < 5
+          ? 'night'
+          : local.getUTCHours() < 12
+            ? 'morning'
+            : local.getUTCHours() < 17
+              ? 'afternoon'
+              : 'evening';
       return (
         (weekdays?.includes(local.getUTCDay()) ?? true) &&
         (dayParts?.includes(part) ?? true)

@@ -121,7 +121,7 @@ test('OpenAPI describes every endpoint of the contract', async ({world}) => {
   expect(
     paths['/appointments'].post.requestBody.content['application/json'].schema
       .required,
-  ).toContain('survey');
+  ).toContain('start');
   for (const call of Object.values(paths).flatMap(Object.values)) {
     const {status = 200} = endpoints[call.operationId];
     expect(call.responses, call.operationId).toHaveProperty(`${status}`);

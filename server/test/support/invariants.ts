@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {queryAt} from './postgres';
 
 /** Longer by `npm run prove`. */
 export const sized = (short: number, long: number) =>
@@ -6,11 +7,13 @@ export const sized = (short: number, long: number) =>
 
 export const SEED = Number(process.env.SEED ?? 20270106);
 
-const moved = (kind: string) => `(
-  select coalesce(sum(record.amount_minor), 0) from ledger_entries entry
+/** What the gateway has moved for an entry, by its own books. */
+const MOVED = `ledger_entries entry
   join test_gateway_records record on record.idempotency_key = entry.id::text
-  where entry.appointment_id = visit.id and record.kind = '${kind}' and record.status = 'succeeded'
-    and entry.status <> 'failed')`;
+    and record.status = 'succeeded'`;
+const timesMoved = (kind: string, owner: string) => `(
+  select count(*) from ${MOVED}
+  where entry.appointment_id = visit.${owner} and visit.id = any(visit_ids) and entry.kind = '${kind}')`;
 
 const tooClose = (party: string, gap: string) => `
   select id from (
@@ -35,11 +38,28 @@ const faults = (now: string, visits: string) => ({
     where record.status = 'succeeded' and entry.status is distinct from 'succeeded'`,
   'a refund that is still owed': `select id from ledger_entries where kind = 'refund' and status <> 'succeeded'`,
   'a payment status that the gateway contradicts': `
-    select id from ${visits} visit where
-      ${moved('charge')} <> case when payment_status in ('paid', 'refunded') then price_minor else 0 end
-      or ${moved('refund')} <> case when payment_status = 'refunded' then price_minor else 0 end`,
+    select id from ${visits} visit where payment_method = 'online' and (
+      ${timesMoved('charge', 'booking_id')} <> (payment_status in ('paid', 'refunded'))::int
+      or ${timesMoved('refund', 'id')} <> (payment_status = 'refunded')::int)`,
+  "an amount that is not its visits' prices": `
+    select entry.id from ${MOVED}
+    where record.amount_minor <> (select sum(price_minor) from appointments where id = any(visit_ids))`,
+  'refunds beyond their charge': `
+    select charge.reference from test_gateway_records charge
+    join test_gateway_records refund on refund.charge_reference = charge.reference
+    group by charge.reference, charge.amount_minor having sum(refund.amount_minor) > charge.amount_minor`,
+  'a time that is held with no open offer': `
+    select id from appointments where hold_reason = 'offer'
+      and not exists (select from waitlist_offers where hold_id = id and turn is not null)`,
+  'an open offer with no time held': `select entry_id from waitlist_offers where turn is not null and hold_id is null`,
+  'a time that is offered to two people at once': `
+    with open as (
+      select entry_id, specialist_id, tstzrange(starts_at, ends_at) as time
+      from waitlist_offers join waitlist_entries on id = entry_id where turn is not null)
+    select one.entry_id from open one join open other using (specialist_id)
+    where one.entry_id < other.entry_id and one.time && other.time`,
   'a priced visit that stands without payment': `
-    select id from appointments where price_minor > 0
+    select id from appointments where payment_method = 'online'
       and status in ('confirmed', 'completed', 'no_show') and payment_status <> 'paid'`,
   'a refund against the rules, or none where one is due': `
     select id from appointments where payment_status in ('paid', 'refunded')
@@ -61,4 +81,18 @@ export async function expectSoundBooks(cluster, since = 0) {
       .poll(() => cluster.query(query), {message: fault, timeout: 10_000})
       .toEqual([]);
   }
+}
+
+/** Only PostgreSQL can deadlock, and a connection reports its count at the latest when it ends. */
+export async function expectNoDeadlock(cluster) {
+  await Promise.all(cluster.servers.map(server => server.kill()));
+  const ask = async (columns: string) =>
+    (
+      await queryAt(
+        cluster.env.DATABASE_URL,
+        `select ${columns} from pg_stat_database where datname = current_database()`,
+      )
+    )[0];
+  await expect.poll(() => ask('numbackends')).toEqual({numbackends: 1});
+  expect(await ask('deadlocks::int'), 'a deadlock').toEqual({deadlocks: 0});
 }

@@ -46,6 +46,26 @@ export class Person extends Client {
     return this.ok('login', {body: {email: this.email, password: PASSWORD}});
   }
 
+  /** The events in the inbox, oldest first. */
+  async news(): Promise<string[]> {
+    const {items} = await this.ok('listNotifications', {query: {limit: 200}});
+    return items
+      .filter(({kind}) => kind !== 'account')
+      .map(({event}) => event)
+      .reverse();
+  }
+
+  /** The whole response. */
+  bookCourse(specialist, starts: string[], extra = {}) {
+    const body = {
+      clientId: randomUUID(),
+      serviceId: specialist.service.id,
+      starts,
+      survey: SURVEY,
+    };
+    return this.call('bookCourse', {body: {...body, ...extra}});
+  }
+
   appointment({id}) {
     return this.ok('getAppointment', {params: {id}});
   }
@@ -68,12 +88,34 @@ export class Specialist extends Person {
   /** The first service. */
   service;
 
+  addRecord(details = {}) {
+    return this.ok('createRecord', {
+      body: {displayName: 'Doris Pratt', ...details},
+    });
+  }
+
+  /** The whole response to a booking in the specialist's own diary. */
+  enter(patient, start: string, extra = {}) {
+    const body = {
+      clientId: randomUUID(),
+      serviceId: this.service.id,
+      patientId: patient.id,
+      start,
+    };
+    return this.call('book', {body: {...body, ...extra}});
+  }
+
   addService(details = {}) {
     return this.ok('createService', {body: {...SERVICE, ...details}});
   }
 }
 
 export class Patient extends Person {
+  addDependant(details = {}) {
+    return this.ok('addDependant', {
+      body: {displayName: 'Noah Silva', birthYear: 2019, ...details},
+    });
+  }
   tryToBook(specialist, start: string, extra = {}) {
     const serviceId = specialist.service.id;
     const body = {clientId: randomUUID(), serviceId, start, survey: SURVEY};

@@ -1,31 +1,33 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@physio/contract';
-import {expect} from 'vitest';
 import {Random} from '../../src/demo/random';
+import {editDiaryAtRandom} from './diaryTraffic';
+import {expectSoundBooks} from './invariants';
 import {comingDays, Model} from './model';
 import {EVERY_DAY, hours, SURVEY} from './people';
+import {tick} from './register';
+import {Sender} from './sender';
 
 const ZONES = ['Europe/London', 'Europe/Berlin', 'Atlantic/Azores'];
 
 /** A few small diaries and many hands. Every acknowledgement goes to the model. */
 export class Traffic {
-  readonly outcomes = new Map<string, number>();
   operations = 0;
   readonly model: Model;
-  /** Requests that got no answer, to be sent again as the app's queue would. */
-  private unanswered: (() => Promise<unknown>)[] = [];
-  private readonly random: Random;
+  readonly sender: Sender;
+  readonly random: Random;
   private specialists = [];
-  private patients = [];
+  private accounts = [];
   private prober;
 
   constructor(
-    private readonly cluster,
+    readonly cluster,
     seed: number,
     private readonly expectsCrashes = false,
   ) {
     this.random = new Random(seed);
     this.model = new Model(cluster);
+    this.sender = new Sender(cluster, this.random, expectsCrashes);
   }
 
   async setUp() {
@@ -35,47 +37,23 @@ export class Traffic {
         profile: {timeZone, bufferMin: index * 10},
         rules: hours(EVERY_DAY, '09:00', '15:00'),
       });
+      this.model.opensAt(specialist.id, '09:00', tick());
       specialist.services = [
         specialist.service,
         await specialist.addService({durationMin: 45, priceMinor: 3100}),
         await specialist.addService({durationMin: 30, priceMinor: 0}),
       ];
+      specialist.record = await specialist.addRecord();
       specialist.removable = [];
       this.specialists.push(specialist);
     }
-    this.patients = await Promise.all(
+    this.accounts = await Promise.all(
       Array.from({length: 12}, () => people.patient()),
     );
+    for (const account of this.accounts.slice(0, 4))
+      account.child = await account.addDependant();
     this.prober = await people.patient();
     return this;
-  }
-
-  private async send(
-    person,
-    name,
-    parts,
-    onSuccess = (_body): unknown => null,
-  ) {
-    let reply;
-    try {
-      reply = await person.call(
-        name,
-        parts,
-        this.random.pick(this.cluster.urls),
-      );
-    } catch (error) {
-      if (!this.expectsCrashes) throw error;
-      if (name !== 'getSlots')
-        this.unanswered.push(() => this.send(person, name, parts, onSuccess));
-      return;
-    }
-    const outcome = `${name} ${reply.body.code ?? 'ok'}`;
-    expect(
-      [200, 201, 204, 400, 402, 404, 409],
-      `${outcome}: ${reply.body.message}`,
-    ).toContain(reply.status);
-    this.outcomes.set(outcome, (this.outcomes.get(outcome) ?? 0) + 1);
-    if (reply.status < 300) await onSuccess(reply.body);
   }
 
   /** Acts on one of the first slots, where the others are competing. */
@@ -85,135 +63,187 @@ export class Traffic {
       query: {...comingDays(this.cluster), ...query},
     };
     const reach = this.random.pick([2, 6, 40]);
-    return this.send(
-      person,
-      'getSlots',
-      parts,
-      ({slots}) =>
-        slots.length > 0 && act(this.random.pick(slots.slice(0, reach))),
-    );
-  }
-
-  private book() {
-    const [patient, specialist] = [
-      this.random.pick(this.patients),
-      this.random.pick(this.specialists),
-    ];
-    const {id: serviceId} = this.random.pick(specialist.services);
-    return this.withSlot(patient, specialist, {serviceId}, start => {
-      const body = {clientId: randomUUID(), serviceId, start, survey: SURVEY};
-      const once = () =>
-        this.send(patient, 'book', {body}, visit => {
-          this.model.noteBooking(visit, patient, specialist);
-          return (
-            visit.holdExpiresAt &&
-            this.random.chance(0.6) &&
-            this.pay(visit.id, patient)
-          );
-        });
-      return Promise.all(this.random.chance(0.2) ? [once(), once()] : [once()]);
+    return this.sender.send(person, 'getSlots', parts, ({slots, best}) => {
+      const starts = [...slots, ...best].sort();
+      return starts.length > 0 && act(this.random.pick(starts.slice(0, reach)));
     });
   }
 
-  private pay(id, patient) {
-    const paymentToken = this.random.chance(0.8) ? 'test_ok' : 'test_declined';
-    return this.send(
-      patient,
-      'pay',
-      {params: {id}, body: {clientId: randomUUID(), paymentToken}},
-      this.model.note,
+  /** One visit or a course, sometimes sent twice at once, and usually paid. */
+  private reserve(actor, specialist, account, start, fields) {
+    const count = this.random.pick([1, 1, 1, 3]);
+    const starts = Array.from({length: count}, (_, day) =>
+      new Date(Date.parse(start) + day * DAY_MS).toISOString(),
+    );
+    const body = {
+      clientId: randomUUID(),
+      survey: SURVEY,
+      ...fields,
+      ...(count > 1 ? {starts} : {start}),
+    };
+    const once = () =>
+      this.sender.send(
+        actor,
+        count > 1 ? 'bookCourse' : 'book',
+        {body},
+        reply => {
+          const visits = reply.appointments ?? [reply];
+          this.model.booked(visits, starts, account, specialist);
+          return (
+            visits[0].holdExpiresAt &&
+            this.random.chance(0.7) &&
+            this.pay(visits[0].id)
+          );
+        },
+      );
+    return Promise.all(this.random.chance(0.2) ? [once(), once()] : [once()]);
+  }
+
+  private book() {
+    const [account, specialist] = [
+      this.random.pick(this.accounts),
+      this.random.pick(this.specialists),
+    ];
+    const fields = {
+      serviceId: this.random.pick(specialist.services).id,
+      patientId: this.random.chance(0.5) ? account.child?.id : undefined,
+    };
+    return this.withSlot(account, specialist, fields, start =>
+      this.reserve(account, specialist, account, start, fields),
     );
   }
 
+  /** The specialist goes for the same times as the patients, a few minutes off the steps. */
+  private bookByPhone() {
+    const specialist = this.random.pick(this.specialists);
+    const serviceId = this.random.pick(specialist.services).id;
+    const account = this.random.chance(0.3)
+      ? this.random.pick(this.accounts)
+      : null;
+    const fields = {
+      serviceId,
+      patientId: (account ?? specialist.record).id,
+      // The check on buffers holds only where none is overridden.
+      outsideHours: specialist === this.specialists[0],
+    };
+    return this.withSlot(specialist, specialist, {serviceId}, slot => {
+      const start = new Date(
+        Date.parse(slot) + this.random.pick([0, 0, 7, 20]) * 60_000,
+      ).toISOString();
+      return this.reserve(specialist, specialist, account, start, fields);
+    });
+  }
+
+  private pay(id) {
+    const {account, courseId} = this.model.visits.get(id) ?? {};
+    if (!account) return null;
+    const body = {
+      clientId: randomUUID(),
+      paymentToken: this.random.chance(0.8) ? 'test_ok' : 'test_declined',
+    };
+    return courseId
+      ? this.sender.send(
+          account,
+          'payCourse',
+          {params: {id: courseId}, body},
+          course => course.appointments.forEach(this.model.saw),
+        )
+      : this.sender.send(account, 'pay', {params: {id}, body}, this.model.saw);
+  }
+
   private touchVisit() {
-    if (this.model.promised.size === 0) return this.book();
-    const [id, {patient, specialist}] = this.random.pick([
-      ...this.model.promised,
+    const {model, random, sender} = this;
+    if (model.visits.size === 0) return this.book();
+    const [id, {account, specialist, serviceId, courseId}] = random.pick([
+      ...model.visits,
     ]);
-    const party = this.random.pick([patient, specialist]);
+    const party = random.pick([account ?? specialist, specialist]);
     const change = (person, body) =>
-      this.send(
+      sender.send(
         person,
         'changeAppointment',
         {params: {id}, body: {clientId: randomUUID(), ...body}},
-        this.model.note,
+        (visit, sentAt) => {
+          model.changed(id, body, sentAt);
+          model.saw(visit);
+        },
       );
     const move = () =>
-      this.withSlot(
-        party,
-        specialist,
-        {serviceId: specialist.service.id, movingId: id},
-        start => change(party, {start}),
+      this.withSlot(party, specialist, {serviceId, movingId: id}, start =>
+        change(party, {start}),
       );
-    return this.random.pick([
-      () => this.pay(id, patient),
+    const cancelRest = () =>
+      sender.send(
+        party,
+        'cancelCourse',
+        {params: {id: courseId}, body: {clientId: randomUUID()}},
+        course => {
+          model.mayBeCancelled(known => known.courseId === courseId);
+          course.appointments.forEach(model.saw);
+        },
+      );
+    const wait = () =>
+      account &&
+      sender.send(account, 'joinWaitlist', {
+        body: {clientId: randomUUID(), serviceId, appointmentId: id},
+      });
+    return random.pick([
+      () => this.pay(id),
       move,
       move,
+      wait,
       () => change(party, {status: 'cancelled'}),
       () =>
         Promise.all([
-          this.pay(id, patient),
-          change(party, {status: 'cancelled'}),
+          this.pay(id),
+          courseId ? cancelRest() : change(party, {status: 'cancelled'}),
         ]),
       () =>
         change(specialist, {
-          status: this.random.pick(['confirmed', 'completed', 'no_show']),
+          status: random.pick([
+            'confirmed',
+            'confirmed',
+            'completed',
+            'no_show',
+          ]),
         }),
     ])();
   }
 
-  private editDiary() {
-    const {random} = this;
-    const specialist = random.pick(this.specialists);
-    const date = new Date(this.cluster.now + random.between(1, 3) * DAY_MS)
-      .toISOString()
-      .slice(0, 10);
-    const time = (minute: number) =>
-      new Date(Date.parse(date) + minute * 60_000).toISOString();
-    const minute = 9 * 60 + random.between(0, 60) * 5;
-    const cancelVisitIds = [...this.model.promised.keys()].slice(-200);
-    const edit = {
-      clientId: randomUUID(),
-      overVisits: random.pick(['ask', 'keep', 'cancel']),
-      cancelVisitIds,
-    };
-    const add = (name, remove, body) =>
-      this.send(specialist, name, {body: {...edit, ...body}}, ({id}) =>
-        specialist.removable.push([remove, id]),
+  /** Answers an offer, or joins a waitlist for any time. */
+  private useWaitlist() {
+    const {model, random, sender} = this;
+    const account = random.pick(this.accounts);
+    return sender.send(account, 'listWaitlist', {}, ({items}) => {
+      const entry = items.find(({offer}) => offer);
+      const body = {clientId: randomUUID(), expectedStart: entry?.offer.start};
+      if (!entry) {
+        const serviceId = random.pick(
+          random.pick(this.specialists).services,
+        ).id;
+        return sender.send(account, 'joinWaitlist', {
+          body: {...body, serviceId},
+        });
+      }
+      const {id, appointmentId, offer, serviceId, patientId} = entry;
+      if (random.chance(0.3))
+        return sender.send(account, 'declineOffer', {params: {id}, body});
+      const specialist = this.specialists.find(
+        each => each.id === entry.specialistId,
       );
-    if (specialist.removable.length > 0 && random.chance(0.7)) {
-      const [name, id] = specialist.removable.pop();
-      return this.send(specialist, name, {
-        params: {id},
-        query: {clientId: randomUUID()},
-      });
-    }
-    return random.pick([
-      () =>
-        add('addBlock', 'removeBlock', {
-          start: time(minute),
-          end: time(minute + random.between(5, 90)),
-        }),
-      () =>
-        add('addTimeOff', 'removeTimeOff', {startDate: date, endDate: date}),
-      () =>
-        add('addExtraHours', 'removeExtraHours', {
-          date,
-          startTime: '15:00',
-          endTime: '17:10',
-        }),
-      () =>
-        this.send(specialist, 'putAvailability', {
-          body: {
-            ...edit,
-            rules: hours(
-              EVERY_DAY,
-              random.pick(['08:30', '09:00', '10:00']),
-              '15:00',
-            ),
-          },
-        }),
-    ])();
+      return sender.send(
+        account,
+        'acceptOffer',
+        {params: {id}, body},
+        (_, sentAt) =>
+          appointmentId
+            ? model.changed(appointmentId, {start: offer.start}, sentAt)
+            : this.reserve(account, specialist, account, offer.start, {
+                serviceId,
+                patientId,
+              }),
+      );
+    });
   }
 
   /** One random operation. */
@@ -222,8 +252,24 @@ export class Traffic {
     const dice = this.random.next();
     if (dice < 0.01 && !this.expectsCrashes)
       return this.cluster.advance(this.random.between(1, 16) * 60_000);
-    if (dice < 0.1) return this.editDiary();
-    return dice < 0.5 ? this.book() : this.touchVisit();
+    if (dice < 0.09)
+      return editDiaryAtRandom(this, this.random.pick(this.specialists));
+    if (dice < 0.19) return this.useWaitlist();
+    if (dice < 0.27) return this.bookByPhone();
+    return dice < 0.55 ? this.book() : this.touchVisit();
+  }
+
+  /** Many hands at once, and then a jump of the clock. Every check must hold afterwards. */
+  async playRound(stepsEach: number) {
+    const roundStart = this.cluster.now;
+    await Promise.all(
+      Array.from({length: 10}, async () => {
+        for (let step = 0; step < stepsEach; step++) await this.step();
+      }),
+    );
+    await this.jumpClock();
+    await this.model.expectPromisesKept();
+    await expectSoundBooks(this.cluster, roundStart);
   }
 
   async jumpClock() {
@@ -233,16 +279,21 @@ export class Traffic {
     await this.cluster.runDueWork();
   }
 
-  async sendUnansweredAgain() {
-    const again = this.unanswered;
-    this.unanswered = [];
-    await Promise.all(again.map(request => request()));
-  }
-
-  /** Has the model check one service, chosen at random. */
-  expectOffersHonoured() {
+  /** Has the model check one service, chosen at random. Returns how many starts it tried. */
+  async expectShownStartsBookable() {
     const specialist = this.random.pick(this.specialists);
-    const {id} = this.random.pick(specialist.services);
-    return this.model.expectOffersHonoured(this.prober, specialist, id);
+    // Whoever waits would be offered the times that the check gives back.
+    const {items} = await specialist.ok('listWaitlist', {query: {limit: 200}});
+    for (const {id, patientId} of items) {
+      const account = this.accounts.find(each =>
+        [each.id, each.child?.id].includes(patientId),
+      );
+      await account.call('leaveWaitlist', {params: {id}});
+    }
+    return this.model.expectShownStartsBookable(
+      this.prober,
+      specialist,
+      this.random.pick(specialist.services).id,
+    );
   }
 }

@@ -9,6 +9,10 @@ import chat from './migrations/005-chat';
 import notifications from './migrations/006-notifications';
 import moneyAndVisits from './migrations/007-money-and-visits';
 import accounts from './migrations/008-accounts';
+import patients from './migrations/009-patients';
+import hours from './migrations/010-hours';
+import courses from './migrations/011-courses';
+import waitlist from './migrations/012-waitlist';
 import type {Db} from './schema';
 
 /** In order. A released migration is never edited. */
@@ -21,6 +25,10 @@ const SCRIPTS: Record<string, string> = {
   '006-notifications': notifications,
   '007-money-and-visits': moneyAndVisits,
   '008-accounts': accounts,
+  '009-patients': patients,
+  '010-hours': hours,
+  '011-courses': courses,
+  '012-waitlist': waitlist,
 };
 
 export const MIGRATIONS = Object.keys(SCRIPTS);

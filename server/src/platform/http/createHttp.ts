@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import {limits, SERVER_TIME_HEADER} from '@physio/contract';
+import {limits, SCREEN_PATHS, SERVER_TIME_HEADER} from '@physio/contract';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Clock} from '../clock';
@@ -71,7 +71,7 @@ export async function createHttp(
   await serveOpenApi(app);
   // Gives `sendFile` to the routes of uploads and clips, which are not compressed.
   await app.register(fastifyStatic, {serve: false});
-  await serveBuild(app, '/app', config.appDir);
+  await serveBuild(app, '/app', config.appDir, Object.values(SCREEN_PATHS));
   app.get('/', {schema: {hide: true}}, (_request, reply) =>
     reply.redirect('/app/'),
   );

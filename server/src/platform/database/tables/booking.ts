@@ -1,11 +1,7 @@
 import type {
-  AppointmentEvent,
-  AppointmentStatus,
-  BodyArea,
-  CancelReason,
+  Audience,
+  AutoAccept,
   Mode,
-  PaymentMethod,
-  PaymentStatus,
   ProfileStatus,
   Role,
   Specialty,
@@ -17,7 +13,7 @@ import type {ColumnType, Generated, GeneratedAlways} from 'kysely';
 /** Written as JSON text, because the driver sends arrays as SQL arrays. */
 type Json<Value> = ColumnType<Value, string | undefined, string>;
 
-interface Owned {
+export interface Owned {
   id: Generated<string>;
   specialistId: string;
 }
@@ -39,6 +35,7 @@ export interface BookingTables {
     passwordHash: string | null;
     displayName: string;
     birthYear: number | null;
+    phone: string | null;
     city: string | null;
     timeZone: Generated<string>;
     pushEnabled: Generated<boolean>;
@@ -67,6 +64,10 @@ export interface BookingTables {
     lng: number | null;
     npi: string | null;
     photoUrl: string | null;
+    phone: string | null;
+    autoAccept: Generated<AutoAccept>;
+    marksBestTimes: Generated<boolean>;
+    shutOut: Generated<boolean>;
     bufferMin: Generated<number>;
     status: Generated<ProfileStatus>;
     subscription: Generated<SubscriptionState>;
@@ -82,94 +83,10 @@ export interface BookingTables {
     durationMin: number;
     priceMinor: number;
     currency: string;
+    audience: Generated<Audience>;
     archived: Generated<boolean>;
+    priceUnclear: Generated<boolean>;
     createdAt: Date;
-  };
-  availabilityRules: Owned & {
-    weekday: number;
-    startTime: string;
-    endTime: string;
-  };
-  extraHours: Owned & {date: string; startTime: string; endTime: string};
-  timeOff: Owned & {startDate: string; endDate: string};
-  blocks: Owned & {startsAt: Date; endsAt: Date; label: string | null};
-  formerEnds: {specialistId: string; endsAt: Date; ofVisit: boolean};
-  openings: {
-    serviceId: string;
-    specialistId: string;
-    mode: Mode;
-    durationMin: number;
-    priceMinor: number;
-    currency: string;
-    weekHours: string;
-    starts: number[];
-  };
-  nearOpenings: {minute: number; specialistId: string};
-  appointments: Owned & {
-    patientId: string;
-    serviceId: string;
-    serviceName: string;
-    mode: Mode;
-    address: string | null;
-    priceMinor: number;
-    currency: string;
-    startsAt: Date;
-    endsAt: Date;
-    status: AppointmentStatus;
-    paymentMethod: PaymentMethod;
-    paymentStatus: PaymentStatus;
-    holdExpiresAt: Date | null;
-    lapsesAt: GeneratedAlways<Date | null>;
-    movedBySpecialist: Generated<boolean>;
-    revision: Generated<number>;
-    cancelledAt: Date | null;
-    cancelledBy: string | null;
-    cancelReason: CancelReason | null;
-    notes: string | null;
-    createdAt: Date;
-  };
-  pairs: Owned & {patientId: string; linkedAt: Date};
-  injurySurveys: {
-    appointmentId: string;
-    bodyArea: BodyArea;
-    onsetDate: string;
-    pain: number;
-    description: string;
-  };
-  appointmentEvents: {
-    id: Generated<number>;
-    appointmentId: string;
-    kind: AppointmentEvent['kind'];
-    at: Date;
-    actorId: string | null;
-    actorRole: AppointmentEvent['by'];
-    fromStart: Date | null;
-    toStart: Date | null;
-  };
-  ledgerEntries: {
-    id: Generated<string>;
-    appointmentId: string;
-    kind: 'charge' | 'refund';
-    status: 'open' | 'succeeded' | 'failed';
-    amountMinor: number;
-    currency: string;
-    clientId: string | null;
-    token: string | null;
-    chargeReference: string | null;
-    reference: string | null;
-    attempts: Generated<number>;
-    dueAt: Date | null;
-    createdAt: Date;
-    settledAt: Date | null;
-  };
-  testGatewayRecords: {
-    idempotencyKey: string;
-    kind: 'charge' | 'refund';
-    status: 'succeeded' | 'declined';
-    amountMinor: number;
-    currency: string;
-    reference: Generated<string>;
-    chargeReference: string | null;
   };
   media: {
     id: string;

@@ -15,6 +15,10 @@ export interface NotificationTables {
     event: NotificationEvent;
     refId: string;
     fromId: string | null;
+    /** The person treated, unless that is an account's holder. */
+    patientId: string | null;
+    /** The visits of one course, where the entry is about several. */
+    visitIds: string[] | null;
     startsAt: Date | null;
     formerStart: Date | null;
     sentAt: Date;

@@ -1,49 +1,54 @@
 import {
-  DAY_PART_HOURS,
-  DAY_PARTS,
-  suits,
+  minuteOfDay,
+  readWindow,
+  windowsOf,
   type SearchQuery,
+  type SuitableWindow,
 } from '@physio/contract';
 import {weekdayOf} from '../scheduling/days';
-import {bookableRange, holdsTime, type Visit} from '../scheduling/slots';
+import {bookableRange, holdsTime, type BookedSpan} from '../scheduling/slots';
 import {merge, subtract, type Span} from '../scheduling/spans';
 import {requestedZone} from '../scheduling/zones';
 
 /** A visit suits the patient if it starts within one, and is over in time. */
-export interface SuitableWindow extends Span {
+export interface SuitableSpan extends Span {
   /** The start of the patient's next visit. */
   overBy: number;
 }
 
+function wantedWindows({
+  weekdays = [],
+  dayParts = [],
+  windows = [],
+}: SearchQuery): SuitableWindow[] {
+  return windowsOf({weekdays, dayParts, windows: windows.map(readWindow)});
+}
+
 export function hasPreference(query: SearchQuery): boolean {
-  return Boolean(query.weekdays?.length || query.dayParts?.length);
+  return wantedWindows(query).length > 0;
 }
 
 function preferredSpans(query: SearchQuery, range: Span): Span[] {
   const zone = requestedZone(query.timeZone!);
-  const times = {
-    weekdays: query.weekdays ?? [],
-    dayParts: query.dayParts ?? [],
-  };
+  const windows = wantedWindows(query);
   const spans: Span[] = [];
   for (let day = zone.dayAt(range.start); day <= zone.dayAt(range.end); day++) {
-    for (const part of DAY_PARTS) {
-      if (!suits(times, weekdayOf(day), part)) continue;
-      const {from, to} = DAY_PART_HOURS[part];
+    for (const {weekdays, from, to} of windows) {
+      if (!weekdays.includes(weekdayOf(day))) continue;
       spans.push({
-        start: Math.max(range.start, zone.instantAt(day, from * 60)),
-        end: Math.min(range.end, zone.instantAt(day, to * 60)),
+        start: Math.max(range.start, zone.instantAt(day, minuteOfDay(from))),
+        end: Math.min(range.end, zone.instantAt(day, minuteOfDay(to))),
       });
     }
   }
   return merge(spans);
 }
 
-export function suitableWindows(
+export function suitableSpans(
   query: SearchQuery,
-  patientVisits: Visit[],
+  patientVisits: BookedSpan[],
   now: number,
-): SuitableWindow[] {
+): SuitableSpan[] {
   const range = bookableRange(now);
   const spans = hasPreference(query) ? preferredSpans(query, range) : [range];
   const busy = merge(patientVisits.filter(visit => holdsTime(visit, now)));

@@ -1,8 +1,8 @@
 import type {Page, VisitSurvey} from '@physio/contract';
 import {sql} from 'kysely';
+import {readOwnPatient} from '../access/patients';
 import type {Caller, Context} from '../platform/context';
 import {pageByTime, type PageRequest} from '../platform/paging';
-import {requireLinked} from './patients';
 
 export async function listPatientSurveys(
   {db}: Context,
@@ -10,7 +10,7 @@ export async function listPatientSurveys(
   patientId: string,
   request: PageRequest,
 ): Promise<Page<VisitSurvey>> {
-  await requireLinked(db, specialist, patientId);
+  await readOwnPatient(db, specialist, patientId);
   const query = db
     .selectFrom('appointments')
     .innerJoin('injurySurveys', 'appointmentId', 'appointments.id')

@@ -1,24 +1,30 @@
-import {DAY_MS, limits, MINUTE_MS, type SlotQuery} from '@physio/contract';
+import {DAY_MS, limits, type SlotQuery} from '@physio/contract';
+import {sql} from 'kysely';
+import {isPatientOf} from '../access/patients';
+import {
+  asOf,
+  requireAllowed,
+  type AppointmentRow,
+} from '../appointments/lifecycle';
+import {serviceOf} from '../appointments/move';
+import {readOwnVisit} from '../appointments/store';
 import type {Caller, Context} from '../platform/context';
 import {precompiled} from '../platform/database/precompiled';
 import {invalidInput, notFound} from '../platform/errors';
-import {
-  currentDiary,
-  patientRange,
-  patientVisits,
-} from '../scheduling/diaryStore';
+import {patientVisits} from '../scheduling/diarySql';
+import {currentDiary, patientRange} from '../scheduling/diaryStore';
 import {slotReply} from '../scheduling/slotReplies';
-import {spanOf, type Span} from '../scheduling/spans';
-import {asOf, requireAllowed, type AppointmentRow} from './lifecycle';
-import {readOwnVisit} from './store';
+import type {Span} from '../scheduling/spans';
 
-const readOffer = precompiled(
+const querySlotFacts = precompiled(
   (
     db,
     given: {
       serviceId: string;
       specialistId: string;
       patientId: string;
+      /** The account or the specialist who must know the patient. */
+      userId: string;
       from: Date;
       to: Date;
     },
@@ -27,7 +33,13 @@ const readOffer = precompiled(
       .selectFrom('services')
       .innerJoin('specialistProfiles', 'userId', 'specialistId')
       .select(['specialistId', 'diaryVersion', 'bookable', 'archived'])
-      .select('durationMin')
+      .select(['durationMin', 'mode'])
+      .select(
+        sql<boolean>`(${given.patientId}::uuid = ${given.userId} or exists (
+          select from patients where id = ${given.patientId} and ${isPatientOf(given.userId)}))`.as(
+          'knowsPatient',
+        ),
+      )
       .select(patientVisits(given.patientId, given).as('ownVisits'))
       .where('id', '=', given.serviceId)
       .where('specialistId', '=', given.specialistId),
@@ -67,26 +79,29 @@ export async function listSlots(
   const moving = query.movingId
     ? await readMovable(ctx, caller, query.movingId, specialistId)
     : null;
-  const patientId = moving?.patientId ?? caller.id;
-  const [offer] = await readOffer(ctx.db, {
+  const [facts] = await querySlotFacts(ctx.db, {
     serviceId: query.serviceId,
     specialistId,
-    patientId,
+    patientId: moving?.patientId ?? query.patientId ?? caller.id,
+    userId: moving?.accountId ?? caller.id,
     ...patientRange(now),
   });
   const isPreview = caller.id === specialistId;
-  if (!offer || !(moving || isPreview || (offer.bookable && !offer.archived))) {
-    throw notFound('service on offer');
+  if (!facts || !(moving || isPreview || (facts.bookable && !facts.archived))) {
+    throw notFound('service that can be booked');
   }
+  // The gaps in another diary could tell a specialist where their patient is.
+  if (
+    !facts.knowsPatient ||
+    (query.patientId && caller.role === 'specialist' && !isPreview)
+  )
+    throw notFound('patient');
 
-  const leaving = moving && spanOf(moving);
-  return slotReply(await currentDiary(ctx.db, offer, now), {
-    durationMin: leaving
-      ? (leaving.end - leaving.start) / MINUTE_MS
-      : offer.durationMin,
+  return slotReply(await currentDiary(ctx.db, facts, now), {
+    service: moving ? serviceOf(moving) : facts,
     now: now.getTime(),
     range,
-    patientVisits: offer.ownVisits,
-    leaving: leaving?.start,
+    patientVisits: facts.ownVisits,
+    leaving: moving?.startsAt.getTime(),
   });
 }

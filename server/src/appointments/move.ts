@@ -1,0 +1,60 @@
+import {MINUTE_MS} from '@physio/contract';
+import type {Change} from '../platform/change';
+import type {Caller} from '../platform/context';
+import {spanFrom, type SlotService} from '../scheduling/slots';
+import {spanOf} from '../scheduling/spans';
+import {offeredAmong, readBookingFacts} from './bookingFacts';
+import {requireAllowed, type AppointmentRow} from './lifecycle';
+import {takeUpOffers} from './offerHolds';
+import {requireFree} from './requireFree';
+import {amend} from './store';
+
+export interface Move {
+  start: number;
+  /** A specialist's choices. */
+  durationMin?: number;
+  outsideHours?: boolean;
+}
+
+/** What slots need to know of a visit, which keeps its terms when its service changes. */
+export function serviceOf(visit: AppointmentRow): SlotService {
+  const {start, end} = spanOf(visit);
+  return {mode: visit.mode, durationMin: (end - start) / MINUTE_MS};
+}
+
+export async function move(
+  change: Change,
+  visit: AppointmentRow,
+  by: Caller,
+  {start, durationMin, outsideHours}: Move,
+): Promise<void> {
+  const {trx, now} = change;
+  requireAllowed({action: 'reschedule'}, visit, by.role, now);
+  const before = spanOf(visit);
+  const service = {...serviceOf(visit), ...(durationMin && {durationMin})};
+  const after = spanFrom(start, service);
+  if (after.start === before.start && after.end === before.end) return;
+
+  const starts = [start];
+  const facts = await readBookingFacts(trx, by, {...visit, starts}, now);
+  const offered = offeredAmong(facts, starts);
+  const leaving = [before.start, ...offered];
+  requireFree(
+    facts,
+    {by: by.role, service, starts, outsideHours, leaving},
+    now,
+  );
+  await takeUpOffers(change, visit.patientId, offered);
+  await amend(
+    change,
+    [visit],
+    {
+      startsAt: new Date(after.start),
+      endsAt: new Date(after.end),
+      address:
+        visit.mode === 'in_person' ? (facts.address ?? visit.address) : null,
+      movedBySpecialist: by.role === 'specialist',
+    },
+    {kind: 'moved', by, fromStart: visit.startsAt, toStart: new Date(start)},
+  );
+}

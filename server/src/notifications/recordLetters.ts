@@ -1,0 +1,25 @@
+import {screenPath, type NotificationEvent} from '@physio/contract';
+import type {Letter} from './letter';
+
+/** `fromName` is null until the reader's address is confirmed. */
+export function recordLetter(
+  event: NotificationEvent<'record'>,
+  refId: string,
+  fromName: string | null,
+): Letter {
+  return event === 'invitation_claimed'
+    ? {
+        subject: 'An invitation was answered',
+        paragraphs: [
+          `${fromName ?? 'A patient'} has answered your invitation. Check who they are, and approve.`,
+        ],
+        path: screenPath('Patient', {patientId: refId}),
+      }
+    : {
+        subject: 'Your appointments are in the app',
+        paragraphs: [
+          `${fromName ?? 'Your specialist'} has added the appointments that the practice booked for you.`,
+        ],
+        path: screenPath('Calendar'),
+      };
+}

@@ -1,0 +1,150 @@
+import {limits, waitlistLimits, type NotificationEvent} from '@physio/contract';
+import {
+  sql,
+  type Nullable,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from 'kysely';
+import {emitWaitlistChanged} from '../appointments/offerHolds';
+import {deleteOfferHolds, idsOf, readVisits} from '../appointments/store';
+import {markSeen, type Notice} from '../notifications/notify';
+import type {Change} from '../platform/change';
+import {isAnyOf} from '../platform/database/anyOf';
+import type {Db, Row, Tables} from '../platform/database/schema';
+
+export type EntryRow = Row<'waitlistEntries'>;
+
+/** When an entry ends by time alone. It needs its visit joined as `visit`. */
+export const ENDS_AT = sql<Date>`least(
+  entry.created_at + interval '${sql.lit(waitlistLimits.days * 24)} hours', entry.to_at,
+  visit.starts_at - interval '${sql.lit(limits.freeCancellationHours)} hours')`;
+
+/** A condition on an entry, joined as in `entriesWithVisits`. */
+export function isWaiting(now: Date): RawBuilder<boolean> {
+  return sql`(${ENDS_AT} > ${now} and lapsed_offers < ${sql.lit(waitlistLimits.offers)}
+    and case when entry.appointment_id is null then not service.archived
+      else visit.status in ('requested', 'confirmed') end
+    and not exists (select from blocked_accounts blocked
+      where blocked.specialist_id = entry.specialist_id and blocked.account_id = entry.account_id))`;
+}
+
+interface Joined {
+  entry: Tables['waitlistEntries'];
+  service: Tables['services'];
+  visit: Nullable<Tables['appointments']>;
+}
+
+export function entriesWithVisits(
+  db: Db,
+): SelectQueryBuilder<Tables & Joined, keyof Joined, object> {
+  return db
+    .selectFrom('waitlistEntries as entry')
+    .innerJoin('services as service', 'service.id', 'entry.serviceId')
+    .leftJoin(
+      'appointments as visit',
+      'visit.id',
+      'entry.appointmentId',
+    ) as never;
+}
+
+export interface OpenOffer extends EntryRow {
+  startsAt: Date;
+  endsAt: Date;
+  turn: number;
+  /** Null once the hold has lapsed. */
+  holdId: string | null;
+}
+
+export function openOffers(
+  db: Db,
+  of: RawBuilder<boolean>,
+): Promise<OpenOffer[]> {
+  return db
+    .selectFrom('waitlistEntries')
+    .innerJoin('waitlistOffers', 'entryId', 'id')
+    .selectAll('waitlistEntries')
+    .select(['startsAt', 'endsAt', 'turn', 'holdId'])
+    .where(of)
+    .where('turn', 'is not', null)
+    .$narrowType<{turn: number}>()
+    .execute();
+}
+
+/** Has due work look at a specialist's waitlist at once. */
+export async function wakeWaitlist(
+  {trx, now}: Change,
+  specialistId: string,
+): Promise<void> {
+  await trx
+    .insertInto('waitlists')
+    .values({specialistId, dueAt: now})
+    .onConflict(conflict =>
+      conflict.column('specialistId').doUpdateSet({dueAt: now}),
+    )
+    .execute();
+}
+
+/** Releases an offer's time. Unless the specialist wants it, or three have had it, the next patient is asked. */
+export async function closeOffer(
+  change: Change,
+  offer: OpenOffer,
+  {passesOn}: {passesOn: boolean},
+): Promise<void> {
+  const {trx} = change;
+  const {id, specialistId, accountId, startsAt, endsAt, turn, holdId} = offer;
+  if (holdId) await deleteOfferHolds(change, await readVisits(trx, [holdId]));
+  await trx
+    .updateTable('waitlistOffers')
+    .set({turn: null})
+    .where('entryId', '=', id)
+    .execute();
+  await wakeWaitlist(change, specialistId);
+  if (passesOn && turn < waitlistLimits.offers)
+    await trx
+      .insertInto('freedTimes')
+      .values({specialistId, startsAt, endsAt, offersMade: turn})
+      .execute();
+  await markSeen(change, accountId, [id]);
+  emitWaitlistChanged(change, [accountId, specialistId]);
+}
+
+/** Deletes entries, and passes on any time that is held for them. A specialist's lock guards their waitlist. */
+export async function endEntries(
+  change: Change,
+  which: RawBuilder<boolean>,
+): Promise<EntryRow[]> {
+  const entries = await change.trx
+    .selectFrom('waitlistEntries')
+    .selectAll()
+    .where(which)
+    .execute();
+  if (entries.length === 0) return [];
+  change.requireLocks(entries.map(entry => entry.specialistId));
+  const ofThese = isAnyOf('id', idsOf(entries));
+  for (const offer of await openOffers(change.trx, ofThese))
+    await closeOffer(change, offer, {passesOn: true});
+  await change.trx.deleteFrom('waitlistEntries').where(ofThese).execute();
+  emitWaitlistChanged(
+    change,
+    entries.flatMap(entry => [entry.accountId, entry.specialistId]),
+  );
+  return entries;
+}
+
+export function tellEntry(
+  entry: EntryRow,
+  event: NotificationEvent<'waitlist'>,
+  startsAt?: Date,
+): Notice {
+  const {id, accountId, specialistId, patientId} = entry;
+  return {
+    kind: 'waitlist',
+    event,
+    refId: id,
+    userId: accountId,
+    fromId: specialistId,
+    patientId: patientId === accountId ? undefined : patientId,
+    startsAt,
+    byMail: true,
+  };
+}
