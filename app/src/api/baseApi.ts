@@ -6,6 +6,7 @@ export const TAG_TYPES = [
   'Account',
   'Appointment',
   'AppointmentList',
+  'Blocked',
   'Diary',
   'Exercises',
   'Inbox',
@@ -20,6 +21,7 @@ export const TAG_TYPES = [
   'Slots',
   'Specialist',
   'Threads',
+  'Waitlist',
 ] as const;
 
 type TagType = (typeof TAG_TYPES)[number];

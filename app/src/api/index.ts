@@ -21,8 +21,19 @@ export {
 } from './diary/queries';
 export {serverNow} from './http/serverClock';
 export {mediaIdOf} from './media/queries';
+export {
+  useGetCourseQuery,
+  usePreviewCourseQuery,
+  useSuggestPatternsQuery,
+} from './courses/queries';
+export {
+  useListDependantsQuery,
+  usePreviewInvitationQuery,
+} from './dependants/queries';
+export {useListWaitlistInfiniteQuery} from './waitlist/queries';
+export {firstVisitOf, isBooking, startsOf} from './outbox/items';
 export type {
-  ItemName,
+  BookingItem,
   ItemOf,
   LocalFiles,
   OutboxItem,

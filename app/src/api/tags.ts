@@ -11,6 +11,7 @@ export function appointmentTags(id?: string): Tag[] {
     'Search',
     'Slots',
     'Threads',
+    'Waitlist',
   ];
 }
 
@@ -26,3 +27,12 @@ export function diaryTags(id?: string): Tag[] {
 }
 
 export const ACCOUNT_TAGS: Tag[] = ['Account', 'Slots', 'Specialist'];
+
+/** A patient's name shows in their visits and plans too. */
+export const PATIENT_TAGS: Tag[] = [
+  'Patients',
+  'Appointment',
+  'AppointmentList',
+  'Plans',
+  'Waitlist',
+];

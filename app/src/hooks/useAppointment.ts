@@ -4,6 +4,7 @@ import {newestCopy} from '@/api/appointments/cached';
 import {appointmentsApi} from '@/api/appointments/queries';
 import {isGone, type QueryResult} from './queryResult';
 import {useAppSelector} from './useAppSelector';
+import {useCurrentVisit} from './useCurrentVisit';
 import {useRefetchAtChange} from './useRefetchAtChange';
 
 /** One visit, kept current. A visit seen in any list opens at once, offline too. */
@@ -13,9 +14,10 @@ export function useAppointment(
   const {error, isFetching, refetch} = appointmentsApi.useGetAppointmentQuery(
     id ?? skipToken,
   );
-  const data = useAppSelector(state =>
+  const cached = useAppSelector(state =>
     id && !isGone(error) ? newestCopy(state.api.queries, id) : undefined,
   );
-  useRefetchAtChange([data]);
+  useRefetchAtChange([cached]);
+  const data = useCurrentVisit(cached);
   return {data, currentData: data, error, isFetching, refetch};
 }

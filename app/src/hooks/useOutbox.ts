@@ -1,15 +1,15 @@
-import type {ItemName, ItemOf, OutboxItem} from '@/api';
+import type {WriteName, ItemOf, OutboxItem} from '@/api';
 import {outbox} from '@/store/sync';
 import {useObservable} from './useObservable';
 
-export interface OutboxFilter<Name extends ItemName = ItemName> {
+export interface OutboxFilter<Name extends WriteName = WriteName> {
   names?: readonly Name[];
   appointmentId?: string;
   status?: OutboxItem['status'];
 }
 
 /** Writes that wait, or whose late outcome has not been dismissed. Oldest first. */
-export function useOutbox<Name extends ItemName = ItemName>({
+export function useOutbox<Name extends WriteName = WriteName>({
   names,
   appointmentId,
   status,

@@ -1,4 +1,4 @@
-import {DAY_MS} from '@physio/contract';
+import {currencyDigits, DAY_MS} from '@physio/contract';
 import {
   deviceLocale,
   deviceTimeZone,
@@ -177,14 +177,6 @@ export function formatDistance(kilometres: number): string {
     maximumFractionDigits: value < 10 ? 1 : 0,
   }).format(value);
   return i18n.t(metric ? 'format.kilometres' : 'format.miles', {distance});
-}
-
-/** Decimal places of the currency's minor unit: 2 for GBP, 0 for JPY. */
-export function currencyDigits(currency: string): number {
-  return (
-    numberFormatter({style: 'currency', currency}).resolvedOptions()
-      .maximumFractionDigits ?? 2
-  );
 }
 
 /** "£48" or "£45.50" */

@@ -1,5 +1,5 @@
-import {limits} from '@physio/contract';
-import {currencyDigits, formatNumber, formatPrice} from './format';
+import {currencyDigits, limits} from '@physio/contract';
+import {formatNumber, formatPrice} from './format';
 import {i18n} from './index';
 
 export type PriceProblem =

@@ -6,14 +6,14 @@ import {
   useIsFocused,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement} from 'react';
+import {useMemo, type ComponentType, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TabBar} from '@/components/kit';
-import {useChatWatch} from '@/hooks/useChatWatch';
 import {useReminderTaps} from '@/hooks/inbox/useReminderTaps';
+import {useChatWatch} from '@/hooks/useChatWatch';
 import {useTheme} from '@/themes';
-import {linking} from './linking';
+import {linkingFor} from './linking';
 import {tabRouteName, type Routes} from './routes';
 import {SCREENS, SHELLS, TAB_ICONS} from './shells';
 
@@ -26,7 +26,6 @@ function TabStack({names}: {names: (keyof Routes)[]}): ReactElement {
   const look = useIsFocused() ? 'flex-1' : 'flex-1 web:invisible';
   return (
     <View className={look}>
-      {' '}
       <Stack.Navigator screenOptions={NO_HEADER}>
         {names.map(name => (
           <Stack.Screen
@@ -53,6 +52,7 @@ export function Shell({role, isNew}: Props): ReactElement {
   const {scheme, colors} = useTheme();
   const {tabs, opensOn, afterOnboarding, pushed} = SHELLS[role];
   const reminderTaps = useReminderTaps();
+  const linking = useMemo(() => linkingFor(SHELLS[role]), [role]);
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',

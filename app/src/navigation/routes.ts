@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   StackActions,
   useNavigation,
   type NavigationProp,
@@ -38,7 +39,23 @@ export type Routes = TabRoutes & {
   };
   Payment: {appointmentId: string};
   Confirmation: {appointmentId: string};
-  Appointment: {appointmentId: string};
+  Appointment: {appointmentId: string; open?: 'review'};
+  Survey: {appointmentId: string};
+  Course: {courseId: string};
+  CoursePlanner: {
+    specialistId: string;
+    serviceId: string;
+    /** The first time on each weekday, joined by commas. */
+    starts?: string;
+    patientId?: string;
+    /** Adds visits to this course. */
+    courseId?: string;
+    /** Adds one visit, in place of this cancelled one. */
+    replacesId?: string;
+    againFromId?: string;
+  };
+  Dependants: undefined;
+  Invitation: {token: string};
   ServiceForm: {serviceId?: string} | undefined;
   Inbox: undefined;
   NotificationSettings: undefined;
@@ -67,6 +84,15 @@ export function tabRouteName(tab: TabName): string {
   return `${tab}Tab`;
 }
 
+/** Shows the first screen of a tab, from any screen. */
+export function showTab(tab: TabName, params?: object): CommonActions.Action {
+  return CommonActions.navigate(tabRouteName(tab), {
+    screen: tab,
+    params,
+    pop: true,
+  });
+}
+
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();
 }
@@ -81,6 +107,6 @@ export function useOpenTab(): <Tab extends TabName>(
     const tabs = navigation.getParent<NavigationProp<ParamListBase>>();
     if (navigation.getState().index > 0)
       navigation.dispatch(StackActions.popToTop());
-    tabs.navigate(tabRouteName(tab), {screen: tab, params, pop: true});
+    tabs.dispatch(showTab(tab, params));
   };
 }

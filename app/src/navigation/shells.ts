@@ -44,7 +44,7 @@ import {WorkoutsScreen} from '@/screens/workouts/WorkoutsScreen';
 import type {Routes, ScreenProps, TabName} from './routes';
 
 export const SCREENS: {
-  [Name in keyof Routes]: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes]?: ComponentType<ScreenProps<Name>>;
 } = {
   Home: HomeScreen,
   Search: SearchScreen,
@@ -92,12 +92,14 @@ export const TAB_ICONS: Record<TabName, Glyph> = {
   Library: Dumbbell,
 };
 
-interface ShellPlan {
+export interface ShellPlan {
   tabs: TabName[];
   opensOn: TabName;
   afterOnboarding: TabName;
   /** Registered in the stack of every tab. */
   pushed: (keyof Routes)[];
+  /** The tab in which a link opens a screen, where that is not `opensOn`. */
+  linkedUnder: Partial<Record<keyof Routes, TabName>>;
 }
 
 const SHARED = [
@@ -119,6 +121,7 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
     tabs: ['Search', 'Calendar', 'Home', 'Workouts', 'Chat'],
     opensOn: 'Home',
     afterOnboarding: 'Home',
+    linkedUnder: {Thread: 'Chat', Plan: 'Workouts', Player: 'Workouts'},
     pushed: [
       ...SHARED,
       'Specialist',
@@ -132,6 +135,15 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
     tabs: ['Patients', 'Library', 'Calendar', 'Services', 'Chat'],
     opensOn: 'Calendar',
     afterOnboarding: 'Services',
+    linkedUnder: {
+      Thread: 'Chat',
+      Patient: 'Patients',
+      Plan: 'Patients',
+      PlanBuilder: 'Patients',
+      Exercise: 'Library',
+      ExerciseForm: 'Library',
+      ServiceForm: 'Services',
+    },
     pushed: [
       ...SHARED,
       'EditPractice',

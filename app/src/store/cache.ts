@@ -1,14 +1,18 @@
-import type {Appointment, User} from '@physio/contract';
+import type {
+  Appointment,
+  Availability,
+  Course,
+  ShownNotificationSettings,
+  SpecialistProfile,
+  User,
+} from '@physio/contract';
 import {accountApi} from '@/api/account/queries';
 import {appointmentsApi} from '@/api/appointments/queries';
 import {baseApi, type Tag} from '@/api/baseApi';
+import {coursesApi} from '@/api/courses/queries';
 import {diaryApi} from '@/api/diary/queries';
 import {inboxApi} from '@/api/inbox/queries';
-import {STALE_TAGS} from '@/api/outbox/staleTags';
-import type {OutboxItem} from '@/api/outbox/types';
-import {cacheMessage} from './chat';
 import {cacheOwnerChanged, persistor, store} from './store';
-import {cacheSessionLog} from './workouts';
 
 export function refetch(tags: readonly Tag[]): void {
   store.dispatch(baseApi.util.invalidateTags([...tags]));
@@ -56,49 +60,35 @@ export function cacheAppointment(value: Appointment): void {
   );
 }
 
-function cacheReply(item: OutboxItem): void {
-  if (!item.reply) return;
-  switch (item.name) {
-    case 'book':
-    case 'changeAppointment':
-    case 'attachPhoto':
-    case 'removePhoto':
-      return cacheAppointment(item.reply);
-    case 'sendMessage':
-      return cacheMessage(item.reply);
-    case 'logSession':
-      return cacheSessionLog(item.reply);
-    case 'updateMe':
-      return cacheUser(item.reply);
-    case 'putMyProfile':
-    case 'setBuffer':
-      store.dispatch(
-        accountApi.util.upsertQueryEntries([
-          {endpointName: 'getMyProfile', arg: undefined, value: item.reply},
-        ]),
-      );
-      return;
-    case 'updateNotificationSettings':
-      store.dispatch(
-        inboxApi.util.upsertQueryEntries([
-          {
-            endpointName: 'getNotificationSettings',
-            arg: undefined,
-            value: item.reply,
-          },
-        ]),
-      );
-      return;
-    case 'putAvailability':
-      store.dispatch(
-        diaryApi.util.upsertQueryEntries([
-          {endpointName: 'getAvailability', arg: undefined, value: item.reply},
-        ]),
-      );
-  }
+export function cacheCourse(value: Course): void {
+  value.appointments.forEach(cacheAppointment);
+  store.dispatch(
+    coursesApi.util.upsertQueryEntries([
+      {endpointName: 'getCourse', arg: value.id, value},
+    ]),
+  );
 }
 
-export function cacheOutcome(item: OutboxItem): void {
-  cacheReply(item);
-  refetch(STALE_TAGS[item.name]);
+export function cacheProfile(value: SpecialistProfile): void {
+  store.dispatch(
+    accountApi.util.upsertQueryEntries([
+      {endpointName: 'getMyProfile', arg: undefined, value},
+    ]),
+  );
+}
+
+export function cacheSettings(value: ShownNotificationSettings): void {
+  store.dispatch(
+    inboxApi.util.upsertQueryEntries([
+      {endpointName: 'getNotificationSettings', arg: undefined, value},
+    ]),
+  );
+}
+
+export function cacheAvailability(value: Availability): void {
+  store.dispatch(
+    diaryApi.util.upsertQueryEntries([
+      {endpointName: 'getAvailability', arg: undefined, value},
+    ]),
+  );
 }

@@ -3,8 +3,6 @@ import {QueryStatus, type InfiniteData} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
 import {shortened, type Conversation} from '@/api/chat/conversation';
 import {isGone} from '@/api/http/replies';
-import {INBOX_KEPT_RESULTS} from '@/api/inbox/cacheRules';
-import {WORKOUT_KEPT_RESULTS} from '@/api/workouts/cacheRules';
 
 export type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 
@@ -21,15 +19,29 @@ const KEPT_RESULTS: Record<string, number> = {
   listTimeOff: 1,
   listExtraHours: 1,
   getBookability: 3,
-  ...WORKOUT_KEPT_RESULTS,
+  listDependants: 1,
+  listWaitlist: 1,
+  listMyPlans: 1,
+  listExercises: 1,
+  listPatients: 1,
+  listPlanSchedules: 3,
+  getPatient: 10,
+  listActivePlans: 10,
+  listEndedPlans: 10,
+  getPlan: 10,
+  listSessionLogs: 10,
+  listPatientSurveys: 10,
   listAppointments: 24,
   listWaitingVisits: 1,
   getUnreadChats: 1,
   listThreads: 1,
   getConversation: 30,
   findThread: 30,
-  ...INBOX_KEPT_RESULTS,
+  getNotificationSettings: 1,
+  countUnreadNotifications: 1,
+  listNotifications: 1,
   getAppointment: 40,
+  getCourse: 3,
   getDiary: 24,
   searchSpecialists: 5,
   getSpecialist: 20,

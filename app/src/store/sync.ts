@@ -8,8 +8,9 @@ import {deliver} from '@/api/outbox/deliver';
 import {Outbox} from '@/api/outbox/Outbox';
 import type {OutboxItem} from '@/api/outbox/types';
 import {onNetworkChange} from '@/lib/network';
-import {cacheOutcome, refetch} from './cache';
+import {refetch} from './cache';
 import {cacheMessage, cacheReceipt} from './chat';
+import {cacheOutcome, endsQuietly} from './writes';
 
 const PROBE_MS = 5000;
 
@@ -18,6 +19,7 @@ export const lateOutcome = new Observable<OutboxItem | null>(null);
 
 export const outbox = new Outbox({
   deliver: (item, isWanted) => deliver(item, liveLink, isWanted),
+  endsQuietly,
   onSettled(item, late) {
     cacheOutcome(item);
     if (late) lateOutcome.set(item);

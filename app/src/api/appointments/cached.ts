@@ -1,4 +1,4 @@
-import type {Appointment, AppointmentPage} from '@physio/contract';
+import type {Appointment, AppointmentPage, Course} from '@physio/contract';
 import type {baseApi} from '../baseApi';
 import {uniqueItems} from '../uniqueItems';
 
@@ -13,6 +13,8 @@ function visitsIn({
       return [data as Appointment];
     case 'listAppointments':
       return data as Appointment[];
+    case 'getCourse':
+      return (data as Course).appointments;
     case 'listWaitingVisits':
       return uniqueItems((data as {pages: AppointmentPage[]}).pages);
     default:

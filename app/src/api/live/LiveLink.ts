@@ -16,7 +16,7 @@ import {serverAddress} from '@/lib/serverAddress';
 import {TAG_TYPES, type Tag} from '../baseApi';
 import {call} from '../call';
 import {signedOut, tokenKeeper} from '../session/TokenKeeper';
-import {ACCOUNT_TAGS, appointmentTags, diaryTags} from '../tags';
+import {ACCOUNT_TAGS, appointmentTags, diaryTags, PATIENT_TAGS} from '../tags';
 
 const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 30_000;
@@ -61,6 +61,8 @@ export class LiveLink {
     socket.on('account:changed', () => onStale(ACCOUNT_TAGS));
     socket.on('workouts:changed', () => onStale(['Plans', 'Patients']));
     socket.on('inbox:changed', () => onStale(['Inbox']));
+    socket.on('patients:changed', () => onStale(PATIENT_TAGS));
+    socket.on('waitlist:changed', () => onStale(['Waitlist', 'Diary']));
     socket.on('diary:changed', event => onStale(diaryTags(event.specialistId)));
     socket.on('appointment:changed', event =>
       onStale(appointmentTags(event.appointmentId)),

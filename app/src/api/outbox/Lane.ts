@@ -28,7 +28,10 @@ export class Lane {
     let step: Step;
     do {
       this.woken = false;
-      step = await this.step();
+      step = await this.step().catch((error: unknown) => {
+        console.warn('A step of the outbox failed', error);
+        return 'stalled' as const;
+      });
       if (step !== 'stalled') this.stalls = 0;
     } while (step === 'advanced' || this.woken);
     this.running = false;

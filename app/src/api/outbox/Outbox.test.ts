@@ -46,7 +46,9 @@ const opened: Outbox[] = [];
 async function start(userId = 'ana') {
   const deliver = jest.fn().mockResolvedValue(UNREACHABLE);
   const onSettled = jest.fn();
-  const outbox = new Outbox({deliver, onSettled});
+  const endsQuietly = item =>
+    item.name === 'sendMessage' || item.files.length > 0;
+  const outbox = new Outbox({deliver, onSettled, endsQuietly});
   opened.push(outbox);
   await outbox.open(userId);
   await pass(0);
@@ -364,5 +366,45 @@ it('puts added fields in the body, or in the query of a DELETE', () => {
   });
   expect(withFields(change, {clientId: 'c'}).request).toEqual({
     body: {bufferMin: 5, clientId: 'c'},
+  });
+});
+
+describe("a fault of the app's own", () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => jest.mocked(console.warn).mockRestore());
+
+  it('in sending one write sets that write aside, and the next goes out', async () => {
+    const {outbox, deliver, states} = await start();
+    deliver.mockImplementation(async item => {
+      if (item.summary === 'A') throw new Error('Broken');
+      return VISIT;
+    });
+    await outbox.add(booking('A'));
+    await outbox.add(booking('B'));
+    await pass(60_000);
+    expect(states()).toEqual(['A refused', 'B done']);
+  });
+
+  it('in showing a reply neither repeats the write nor stops the queue', async () => {
+    const {outbox, deliver, onSettled, sent} = await start();
+    deliver.mockResolvedValue(VISIT);
+    onSettled.mockImplementationOnce(() => {
+      throw new Error('Broken');
+    });
+    await outbox.add(booking('A'));
+    await outbox.add(booking('B'));
+    await pass(60_000);
+    expect(sent()).toEqual(['A', 'B']);
+  });
+
+  it('anywhere else only delays the queue', async () => {
+    const {outbox, deliver, states} = await start();
+    deliver.mockResolvedValue(VISIT);
+    jest.mocked(hasNetwork).mockImplementationOnce(() => {
+      throw new Error('Broken');
+    });
+    await outbox.add(booking('A'));
+    await pass(1000);
+    expect(states()).toEqual(['A done']);
   });
 });

@@ -1,14 +1,7 @@
 import {Observable, type Result} from '@physio/client';
 import {i18n} from '@/i18n';
 import {hasNetwork} from '@/lib/network';
-import {
-  endsQuietly,
-  followUps,
-  freshProgress,
-  kindOf,
-  withFields,
-  type Kind,
-} from './items';
+import {followUps, freshProgress, kindOf, withFields, type Kind} from './items';
 import {Lane, type Step} from './Lane';
 import {keepOnly, removeItem, saveItem} from './storage';
 import type {OutboxItem, Outcome} from './types';
@@ -20,6 +13,8 @@ interface Ports {
     item: OutboxItem,
     isWanted: () => boolean,
   ) => Promise<Result<unknown> | null>;
+  /** Whether the item can go, unseen, once the server has done it. */
+  endsQuietly: (item: OutboxItem) => boolean;
   /** The server did or refused the item. `late`: its screen no longer waits. */
   onSettled: (item: OutboxItem, late: boolean) => void;
 }
@@ -32,6 +27,11 @@ interface Caller {
 
 // The item lives on in memory, and repeating a stored one later changes nothing.
 const ignoreStorageFault = (): undefined => undefined;
+
+function appFault(error: unknown): Result<never> {
+  console.warn('A write could not be sent', error);
+  return {error: {code: 'internal_error', message: i18n.t('sync:appFault')}};
+}
 
 /** One user's writes: stored first, then sent in order until the server answers. */
 export class Outbox {
@@ -146,7 +146,8 @@ export class Outbox {
     const isWanted = (): boolean =>
       this.owner === owner && this.find(item.clientId) !== undefined;
     if (!isWanted()) return 'advanced';
-    const result = await this.ports.deliver(item, isWanted);
+    // A fault of the app's own counts as a server's does, so the item stands aside in the end.
+    const result = await this.ports.deliver(item, isWanted).catch(appFault);
     if (!result || this.owner !== owner) return 'advanced';
     const after = afterAttempt(item, result, hadNetwork);
     if (after.status !== 'waiting') {
@@ -161,13 +162,18 @@ export class Outbox {
   private async settle(item: OutboxItem): Promise<void> {
     const {clientId, reply, error} = item;
     const caller = this.callers.get(clientId);
-    this.ports.onSettled(item, !caller);
+    try {
+      this.ports.onSettled(item, !caller);
+    } catch (fault) {
+      // The server has answered, so sending the item again would mend nothing.
+      console.warn('The reply to a write could not be shown', fault);
+    }
     // Withdrawn in mid-flight and too late: the user must learn that it was done.
     if (!error && !this.find(clientId)) this.show(item);
     for (const next of followUps(item)) await this.add(next);
     const seen = error
       ? caller?.showsRefusal()
-      : caller !== undefined || endsQuietly(item);
+      : caller !== undefined || this.ports.endsQuietly(item);
     // The files of a refusal on show go back to its form, for another try.
     const files = error && seen ? [] : item.files;
     const surveyPhotos = error && !seen ? item.surveyPhotos : undefined;

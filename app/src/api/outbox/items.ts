@@ -1,8 +1,9 @@
 import type {RequestParts} from '@physio/client';
-import {endpoints} from '@physio/contract';
+import {endpoints, type Appointment, type Course} from '@physio/contract';
 import {v4 as uuid, v5 as derivedUuid} from 'uuid';
 import {i18n} from '@/i18n';
 import type {
+  BookingItem,
   LocalFiles,
   OutboxItem,
   WriteItem,
@@ -64,10 +65,30 @@ export function photoItem(
   );
 }
 
+export function isBooking(item: OutboxItem): item is BookingItem {
+  return item.name === 'book' || item.name === 'bookCourse';
+}
+
+export function startsOf({name, request}: BookingItem): string[] {
+  return name === 'book' ? [request.body.start] : request.body.starts;
+}
+
+/** The visit that holds a booking's survey and takes its payment. */
+export function firstVisitOf(
+  reply: Appointment | Course | undefined,
+): Appointment | undefined {
+  if (!reply || !('appointments' in reply)) return reply;
+  // Visits that were added to a course follow those of earlier bookings.
+  return reply.appointments
+    .filter(visit => visit.id === visit.bookingId)
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .at(-1);
+}
+
 /** The photos of a booking that was made. A repeated booking gives the same items. */
 export function followUps(item: OutboxItem): OutboxItem[] {
-  if (item.name !== 'book' || !item.reply) return [];
-  const {id} = item.reply;
+  const id = isBooking(item) ? firstVisitOf(item.reply)?.id : undefined;
+  if (id === undefined) return [];
   return (item.surveyPhotos ?? []).map((uri, index) =>
     photoItem(uri, id, derivedUuid(`photo ${index}`, item.clientId)),
   );
@@ -84,14 +105,6 @@ export function kindOf(item: OutboxItem): Kind {
 /** The files on this device that the item still needs. */
 export function filesOf({files = [], surveyPhotos = []}: OutboxItem): string[] {
   return [...files.map(file => file.uri), ...surveyPhotos];
-}
-
-/** Its own screen shows how it ended well, so nobody has to dismiss it. */
-export function endsQuietly(item: OutboxItem): boolean {
-  return (
-    ['sendMessage', 'logSession'].includes(item.name) ||
-    Boolean(item.files?.length)
-  );
 }
 
 /** Adds fields to a write's body, or to its query where it can have no body. */

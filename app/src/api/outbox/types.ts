@@ -1,23 +1,9 @@
 import type {Reply, RequestOf} from '@physio/client';
-import type {ApiError, EndpointName, Endpoints} from '@physio/contract';
+import type {ApiError} from '@physio/contract';
+import {WRITES} from '@/store/writes';
 
-type Changing = {
-  [Name in EndpointName]: Endpoints[Name] extends
-    {method: 'GET'} | {access: 'public' | readonly ['admin']}
-    ? never
-    : Name;
-}[EndpointName];
-
-/** These need a connection, and a file is uploaded as part of the write that uses it. */
-export type WriteName = Exclude<
-  Changing,
-  | 'pay'
-  | 'setPassword'
-  | 'deleteAccount'
-  | 'joinRoom'
-  | 'uploadMedia'
-  | 'readThread'
->;
+/** Any other call that changes something needs a connection. */
+export type WriteName = keyof typeof WRITES;
 
 /** The outbox adds the clientId, and a media id for each of the file `Fields`. */
 export type WriteRequest<
@@ -79,6 +65,6 @@ export type WriteItem<Names extends WriteName = WriteName> = {
 }[Names];
 
 export type OutboxItem = WriteItem;
-export type ItemName = OutboxItem['name'];
-export type ItemOf<Name extends ItemName> = Extract<OutboxItem, {name: Name}>;
+export type ItemOf<Name extends WriteName> = Extract<OutboxItem, {name: Name}>;
+export type BookingItem = ItemOf<'book' | 'bookCourse'>;
 export type PhotoItem = ItemOf<'attachPhoto'>;

@@ -3,8 +3,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, Text, Touchable} from '@/components/kit';
+import {
+  courseNote,
+  dependantNote,
+  otherPartyName,
+} from '@/domain/appointment/parties';
+import {phaseOf} from '@/domain/appointment/visitState';
 import {formatDateTimeRange, formatTimeRange, joinParts} from '@/i18n/format';
-import {otherPartyName} from '@/domain/appointment/standing';
 import {StatusBadge} from './StatusBadge';
 
 interface Props {
@@ -32,8 +37,8 @@ export function AppointmentRow({
   children,
 }: Props): ReactElement {
   const {t} = useTranslation(['appointment', 'common']);
-  const {start, end, status, mode, survey, serviceName} = appointment;
-  const isSettled = status !== 'requested' && status !== 'confirmed';
+  const {start, end, mode, survey, serviceName} = appointment;
+  const isSettled = ['over', 'off'].includes(phaseOf(appointment));
   const formatWhen = showDate ? formatDateTimeRange : formatTimeRange;
   const facts = [
     viewer === 'patient' || !survey
@@ -42,7 +47,9 @@ export function AppointmentRow({
           area: t(`common:bodyArea.${survey.bodyArea}`),
           pain: survey.pain,
         }),
-    ...(mode === 'online' ? [t('row.online')] : []),
+    mode === 'online' && t('row.online'),
+    courseNote(appointment),
+    dependantNote(appointment, viewer),
   ];
 
   return (
@@ -56,7 +63,7 @@ export function AppointmentRow({
           <Text variant="detail">{joinParts(...facts)}</Text>
         </View>
         <View className="items-end gap-1">
-          <StatusBadge appointment={appointment} viewer={viewer} />
+          <StatusBadge appointment={appointment} />
           {waiting && <Badge tone="warning" label={t('row.waiting')} />}
         </View>
       </Touchable>

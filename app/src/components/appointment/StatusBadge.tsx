@@ -1,16 +1,16 @@
-import type {Appointment, AppRole} from '@physio/contract';
+import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '@/components/kit';
-import {standingOf, toneOf} from '@/domain/appointment/standing';
+import {stateOf, toneOf} from '@/domain/appointment/visitState';
+import {useCurrentVisit} from '@/hooks/useCurrentVisit';
 
-interface Props {
+export function StatusBadge({
+  appointment,
+}: {
   appointment: Appointment;
-  viewer: AppRole;
-}
-
-export function StatusBadge({appointment, viewer}: Props): ReactElement {
+}): ReactElement {
   const {t} = useTranslation('appointment');
-  const standing = standingOf(appointment, viewer);
-  return <Badge label={t(`standing.${standing}`)} tone={toneOf(standing)} />;
+  const visit = useCurrentVisit(appointment);
+  return <Badge label={t(`state.${stateOf(visit)}`)} tone={toneOf(visit)} />;
 }

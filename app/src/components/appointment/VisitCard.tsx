@@ -1,17 +1,19 @@
 import type {Appointment, AppRole} from '@physio/contract';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Video from 'lucide-react-native/icons/video';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Divider, ListRow, Text} from '@/components/kit';
-import {formatPrice} from '@/i18n/format';
-import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
 import {PracticeMap} from '@/components/specialist/PracticeMap';
 import {formatSpan} from '@/domain/appointment/formatSpan';
-import {paymentStandingOf} from '@/domain/appointment/standing';
+import {describeMoney} from '@/domain/appointment/money';
+import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
+import {useAppNavigation} from '@/navigation/routes';
 import {OtherPartyRow} from './OtherPartyRow';
+import {PhoneRow} from './PhoneRow';
 import {StatusBadge} from './StatusBadge';
 
 interface Props {
@@ -23,22 +25,39 @@ interface Props {
 
 function PaymentRow({appointment, viewer}: Props): ReactElement {
   const {t} = useTranslation('appointment');
-  const {priceMinor, currency, refundOnCancel, freeCancelUntil, actions} =
-    appointment;
-  const standing = paymentStandingOf(appointment);
-  const state = t(`payment.${standing}`);
-  const price = formatPrice(priceMinor, currency);
+  const {refundOnCancel, freeCancelUntil, actions} = appointment;
   const refundable =
     viewer === 'patient' && refundOnCancel && actions.includes('cancel');
   return (
     <ListRow
       icon={CreditCard}
-      label={standing === 'free' ? state : t('payment.line', {state, price})}
+      label={describeMoney(appointment)}
       detail={
         refundable
           ? t('payment.freeUntil', {when: formatStart(freeCancelUntil)})
           : undefined
       }
+    />
+  );
+}
+
+function CourseRow({
+  appointment,
+}: Pick<Props, 'appointment'>): ReactElement | null {
+  const {t} = useTranslation('appointment');
+  const navigation = useAppNavigation();
+  const {course} = appointment;
+  if (!course) return null;
+  return (
+    <ListRow
+      icon={Repeat}
+      label={
+        course.number
+          ? t('course.row', {number: course.number, size: course.size})
+          : t('course.part')
+      }
+      detail={t('course.all')}
+      onPress={() => navigation.navigate('Course', {courseId: course.id})}
     />
   );
 }
@@ -56,7 +75,7 @@ export function VisitCard({
   return (
     <Card className="gap-2">
       <View className="items-start gap-1.5 pb-1">
-        <StatusBadge appointment={appointment} viewer={viewer} />
+        <StatusBadge appointment={appointment} />
         <View>
           <Text variant="heading">{formatSpan(start, end)}</Text>
           {practiceNote !== undefined && (
@@ -67,6 +86,7 @@ export function VisitCard({
       <Divider />
       <View>
         <OtherPartyRow appointment={appointment} viewer={viewer} />
+        <CourseRow appointment={appointment} />
         <ListRow
           icon={inPerson ? MapPin : Video}
           label={t(`mode.${mode}`)}
@@ -75,6 +95,7 @@ export function VisitCard({
         {inPerson && viewer === 'patient' && (
           <PracticeMap specialistId={appointment.specialistId} />
         )}
+        <PhoneRow phone={appointment.otherPhone} />
         <PaymentRow appointment={appointment} viewer={viewer} />
       </View>
       {children}

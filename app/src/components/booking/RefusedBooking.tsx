@@ -36,7 +36,7 @@ export function RefusedBooking({item}: Props): ReactElement {
 
   function openPicker(): void {
     if (specialistId === undefined) return;
-    draftAnswers(survey);
+    draftAnswers(survey ?? {});
     if (hasPhotos) showToast(t('queued.photosDropped'), 'warning');
     void dismissWrite(item);
     navigation.navigate('Specialist', {specialistId, serviceId});

@@ -18,6 +18,7 @@ interface Props {
   variant?: keyof typeof variants;
   color?: ColorToken;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton({

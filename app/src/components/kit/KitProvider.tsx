@@ -6,6 +6,7 @@ import {ThemeProvider} from '@/themes';
 import {KeyboardProvider} from './keyboard';
 import {ConfirmProvider} from './overlays/confirm';
 import {Toaster} from './overlays/toast';
+import {TapShield} from './Touchable/TapShield';
 
 /** Everything that the kit's components need above them. */
 export function KitProvider({
@@ -22,6 +23,7 @@ export function KitProvider({
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

@@ -3,7 +3,7 @@ import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider, ListRow, Sheet} from '@/components/kit';
-import {describeTimes} from '@/domain/picker/suitableTimes';
+import {describeTimes} from '@/domain/picker/describeTimes';
 import {useSuitableTimes} from '@/hooks/picker/useSuitableTimes';
 import {SuitableTimesForm} from './SuitableTimesForm';
 

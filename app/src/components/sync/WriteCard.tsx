@@ -3,7 +3,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {OutboxItem} from '@/api';
+import {StatusBadge} from '@/components/appointment/StatusBadge';
 import {Badge, Button, Card, Text, type ButtonProps} from '@/components/kit';
+import {formatStart} from '@/domain/picker/practiceClock';
 import {
   dismissWrite,
   retryWrite,
@@ -12,9 +14,7 @@ import {
   useWithdraw,
 } from '@/hooks';
 import {formatTime} from '@/i18n/format';
-import {StatusBadge} from '@/components/appointment/StatusBadge';
-import {formatStart} from '@/domain/picker/practiceClock';
-import {typedText} from '@/domain/sync/typedText';
+import {typedText} from '@/store/writes';
 
 const tones = {
   waiting: 'warning',
@@ -56,7 +56,7 @@ export function WriteCard({item, children}: Props): ReactElement {
     <Card role="group" aria-label={summary} className="gap-2">
       <View className="flex-row flex-wrap gap-2">
         <Badge tone={tones[state]} label={t(`status.${state}`)} />
-        {booked && <StatusBadge appointment={booked} viewer="patient" />}
+        {booked && <StatusBadge appointment={booked} />}
       </View>
       <View className="gap-0.5">
         <Text variant="strong">{summary}</Text>

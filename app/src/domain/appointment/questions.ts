@@ -1,9 +1,9 @@
 import {limits, type Appointment, type AppRole} from '@physio/contract';
 import type {useConfirm} from '@/components/kit';
-import {i18n} from '@/i18n';
-import {formatPrice} from '@/i18n/format';
 import {formatStart} from '@/domain/picker/practiceClock';
-import {otherPartyName} from './standing';
+import {i18n} from '@/i18n';
+import {formatVisitPrice} from './money';
+import {otherPartyName} from './parties';
 
 type Question = Parameters<ReturnType<typeof useConfirm>>[0];
 
@@ -21,18 +21,26 @@ function about(
   return consequence ? `${visit}\n${consequence}` : visit;
 }
 
-function forfeits({paymentStatus, refundOnCancel}: Appointment): boolean {
-  return paymentStatus === 'paid' && !refundOnCancel;
+function forfeits({
+  paymentMethod,
+  paymentStatus,
+  refundOnCancel,
+}: Appointment): boolean {
+  return (
+    paymentMethod === 'online' && paymentStatus === 'paid' && !refundOnCancel
+  );
 }
 
 function refundTerms(
   appointment: Appointment,
   viewer: AppRole,
 ): string | undefined {
-  const price = formatPrice(appointment.priceMinor, appointment.currency);
+  const price = formatVisitPrice(appointment);
   if (appointment.refundOnCancel) return t(`ask.refund.${viewer}`, {price});
   if (forfeits(appointment))
     return t('ask.noRefund', {price, hours: limits.freeCancellationHours});
+  if (appointment.paymentStatus === 'paid')
+    return t(`ask.toReturn.${viewer}`, {price});
   return appointment.priceMinor > 0 ? t('ask.nothingPaid') : undefined;
 }
 
@@ -42,9 +50,13 @@ export function cancelQuestion(
   viewer: AppRole,
   action: 'cancel' | 'decline',
 ): Question {
+  const extent = appointment.course ? t(`ask.ofCourse.${action}`) : undefined;
+  const consequences = [extent, refundTerms(appointment, viewer)].filter(
+    Boolean,
+  );
   return {
     title: t(`ask.${action}`),
-    message: about(appointment, viewer, refundTerms(appointment, viewer)),
+    message: about(appointment, viewer, consequences.join(' ')),
     confirmLabel: forfeits(appointment)
       ? t('ask.cancelWithoutRefund')
       : t(`action.${action}`),
@@ -66,6 +78,16 @@ export function noShowQuestion(appointment: Appointment): Question {
     title: t('ask.no_show'),
     message: about(appointment, 'specialist', t('ask.correctable')),
     confirmLabel: t('action.no_show'),
+    cancelLabel: t('ask.notNow'),
+    danger: true,
+  };
+}
+
+export function blockQuestion({accountName: name}: Appointment): Question {
+  return {
+    title: t('ask.block', {name}),
+    message: t('ask.blockMessage'),
+    confirmLabel: t('action.block_account'),
     cancelLabel: t('ask.notNow'),
     danger: true,
   };

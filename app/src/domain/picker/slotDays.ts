@@ -1,15 +1,19 @@
 import {
-  dayPartOf,
-  suits,
+  DAY_PART_TIMES,
+  DAY_PARTS,
+  minuteOfDay,
+  windowsOf,
   type DayPart,
   type SuitableTimes,
 } from '@physio/contract';
-import dayjs from 'dayjs';
 import {dayOf} from '@/components/kit';
+import {suitsStart} from './suitableTimes';
 
 export interface Slot {
   start: string;
   part: DayPart;
+  /** It lies next to another visit, and so keeps the specialist's day compact. */
+  isBest: boolean;
 }
 
 /** The days that have a slot, in order, on the device's clock. */
@@ -22,22 +26,32 @@ export interface DayAim {
   to: string;
 }
 
-export function groupByDay(starts: readonly string[]): SlotDays {
+/** For the picker's headings. The small hours are listed before the morning's times. */
+function partOf(start: string): DayPart {
+  const minute = new Date(start).getHours() * 60;
+  return DAY_PARTS.find(part => minute < minuteOfDay(DAY_PART_TIMES[part].to))!;
+}
+
+/** Takes the starts in order. */
+export function groupByDay(
+  starts: readonly string[],
+  best: ReadonlySet<string>,
+): SlotDays {
   const days = new Map<string, Slot[]>();
   for (const start of starts) {
     const day = dayOf(start);
     const slots = days.get(day) ?? [];
-    slots.push({start, part: dayPartOf(new Date(start).getHours())});
+    slots.push({start, part: partOf(start), isBest: best.has(start)});
     days.set(day, slots);
   }
   return days;
 }
 
 export function keepSuitable(days: SlotDays, times: SuitableTimes): SlotDays {
+  const windows = windowsOf(times);
   const kept = new Map<string, Slot[]>();
   for (const [day, slots] of days) {
-    const weekday = dayjs(day).day();
-    const suitable = slots.filter(slot => suits(times, weekday, slot.part));
+    const suitable = slots.filter(slot => suitsStart(windows, slot.start));
     if (suitable.length > 0) kept.set(day, suitable);
   }
   return kept;

@@ -2,10 +2,12 @@ import type {Appointment} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '@/components/kit';
 import type {DirectAction} from '@/domain/appointment/actionLayout';
+import {phaseOf, stateOf} from '@/domain/appointment/visitState';
 import {useOneAtATime} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
 import {addToCalendar} from './addToCalendar';
 import {joinRoom} from './joinRoom';
+import {useBlockAccount} from './useBlockAccount';
 import {useStatusChange} from './useStatusChange';
 
 export interface AppointmentActions {
@@ -19,13 +21,14 @@ export function useAppointmentActions(): AppointmentActions {
   const {t} = useTranslation('appointment');
   const navigation = useAppNavigation();
   const changeStatus = useStatusChange();
+  const blockAccount = useBlockAccount();
   const [running, start] = useOneAtATime<string>();
 
   async function perform(
     action: DirectAction,
     appointment: Appointment,
   ): Promise<void> {
-    const {id, specialistId, serviceId, status} = appointment;
+    const {id, specialistId, serviceId} = appointment;
     switch (action) {
       case 'pay':
         return navigation.navigate('Payment', {appointmentId: id});
@@ -34,9 +37,13 @@ export function useAppointmentActions(): AppointmentActions {
       case 'book_again':
         // A visit that fell through needs the whole picker, not its usual time.
         return navigation.navigate(
-          status === 'cancelled' ? 'Specialist' : 'Booking',
+          phaseOf(appointment) === 'off' ? 'Specialist' : 'Booking',
           {specialistId, serviceId, againFromId: id},
         );
+      case 'fill_survey':
+        return navigation.navigate('Survey', {appointmentId: id});
+      case 'block_account':
+        return blockAccount(appointment);
       case 'add_to_calendar':
         return addToCalendar(id);
       case 'join':
@@ -46,11 +53,19 @@ export function useAppointmentActions(): AppointmentActions {
     }
   }
 
-  function labelOf(action: DirectAction, {status}: Appointment): string {
-    if (action === 'book_again' && status === 'cancelled')
+  function labelOf(action: DirectAction, visit: Appointment): string {
+    const [state, phase] = [stateOf(visit), phaseOf(visit)];
+    if (action === 'book_again' && phase === 'off')
       return t('action.pickAnother');
-    if (action === 'complete' && status === 'no_show')
+    if (action === 'book_again' && phase === 'booked')
+      return t('action.bookAnother');
+    if (action === 'pay' && state === 'paymentUnsettled')
+      return t('action.seePayment');
+    if (action === 'complete' && state === 'no_show')
       return t('action.correct');
+    if (action === 'undo_mark' && state === 'no_show')
+      return t('action.undoNoShow');
+    if (action === 'confirm' && visit.course) return t('action.confirmCourse');
     return t(`action.${action}`);
   }
 

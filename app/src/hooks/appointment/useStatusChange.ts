@@ -2,25 +2,28 @@ import type {Appointment, AppointmentChange} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
 import type {Outcome} from '@/api';
 import {useConfirm} from '@/components/kit';
-import {announce, useWrite} from '@/hooks';
-import {formatStart} from '@/domain/picker/practiceClock';
+import {otherPartyName} from '@/domain/appointment/parties';
 import {
   cancelQuestion,
   lostRefundQuestion,
   noShowQuestion,
 } from '@/domain/appointment/questions';
-import {otherPartyName} from '@/domain/appointment/standing';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {announce, useWrite} from '@/hooks';
 import {useViewer} from './useViewer';
 
-const STATUS_AFTER = {
-  confirm: 'confirmed',
-  decline: 'cancelled',
-  cancel: 'cancelled',
-  complete: 'completed',
-  no_show: 'no_show',
-} as const satisfies Record<string, AppointmentChange['status']>;
+const CHANGES = {
+  confirm: {status: 'confirmed'},
+  decline: {status: 'cancelled'},
+  cancel: {status: 'cancelled'},
+  complete: {status: 'completed'},
+  no_show: {status: 'no_show'},
+  undo_mark: {status: 'confirmed'},
+  mark_paid: {paidAtVisit: true},
+  undo_paid: {paidAtVisit: false},
+} as const satisfies Record<string, AppointmentChange>;
 
-export type StatusAction = keyof typeof STATUS_AFTER;
+export type StatusAction = keyof typeof CHANGES;
 
 /** Asks where the change is hard to undo, sends it, and says what came of it. */
 export function useStatusChange(): (
@@ -38,10 +41,12 @@ export function useStatusChange(): (
     expectRefund?: boolean,
   ): Promise<Outcome<Appointment>> {
     const {id, start} = appointment;
-    const status = STATUS_AFTER[action];
     return write(
       'changeAppointment',
-      {params: {id}, body: {status, expectedStart: start, expectRefund}},
+      {
+        params: {id},
+        body: {...CHANGES[action], expectedStart: start, expectRefund},
+      },
       {
         summary: t('summary', {
           action: t(`action.${action}`),

@@ -9,7 +9,15 @@ export interface Month extends DiaryView {
   visits: Appointment[];
 }
 
-const NO_DIARY: DiaryView = {free: [], blocks: [], timeOff: []};
+const NO_DIARY: DiaryView = {
+  free: [],
+  hours: [],
+  blocks: [],
+  busy: [],
+  offers: [],
+  timeOff: [],
+  offsets: [],
+};
 
 /** The day's month, widened to whole weeks so that any week strip is covered. */
 export function datesAround(day: string): {from: string; to: string} {

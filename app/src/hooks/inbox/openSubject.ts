@@ -1,17 +1,22 @@
 import type {InboxEntry} from '@physio/contract';
 import type {NavigationProp} from '@react-navigation/native';
 import type {Subject} from '@/lib/push/types';
-import type {Routes} from '@/navigation/routes';
+import {showTab, type Routes} from '@/navigation/routes';
 
 export function openSubject(
-  navigation: Pick<NavigationProp<Routes>, 'navigate'>,
-  {kind, refId, event, fromId}: Subject & Partial<InboxEntry>,
+  navigation: Pick<NavigationProp<Routes>, 'navigate' | 'dispatch'>,
+  {kind, refId, event, fromId, patientId}: Subject & Partial<InboxEntry>,
 ): void {
   if (event === 'session_logged' && fromId)
-    navigation.navigate('Patient', {patientId: fromId});
+    navigation.navigate('Patient', {patientId: patientId ?? fromId});
+  else if (event === 'invitation_claimed')
+    navigation.navigate('Patient', {patientId: refId});
+  else if (kind === 'record' || kind === 'waitlist')
+    navigation.dispatch(showTab('Home'));
   else if (kind === 'workout') navigation.navigate('Plan', {planId: refId});
   else if (kind === 'chat') navigation.navigate('Thread', {threadId: refId});
-  else if (event === 'prices_to_check') navigation.navigate('Services');
+  else if (event === 'prices_to_check')
+    navigation.dispatch(showTab('Services'));
   else if (kind === 'account') navigation.navigate('Settings');
   else if (kind === 'review') navigation.navigate('Reviews');
   else navigation.navigate('Appointment', {appointmentId: refId});

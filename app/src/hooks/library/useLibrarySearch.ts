@@ -1,7 +1,11 @@
-import {BODY_AREAS, type BodyArea, type Exercise} from '@physio/contract';
+import {
+  BODY_AREAS,
+  matchesWords,
+  type BodyArea,
+  type Exercise,
+} from '@physio/contract';
 import {useState} from 'react';
 import {useListExercisesQuery} from '@/api/workouts/queries';
-import {matchesWords} from '@/components/kit';
 import type {QueryResult} from '@/hooks';
 import {i18n} from '@/i18n';
 

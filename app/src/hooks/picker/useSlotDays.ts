@@ -16,6 +16,8 @@ import {groupByDay, type SlotDays} from '@/domain/picker/slotDays';
 export interface SlotSource {
   specialistId: string;
   serviceId: string;
+  /** Whose own visits to leave out. The account's holder unless given. */
+  patientId?: string;
   /** The visit being moved. Its present start is not offered. */
   moving?: {id: string; start: string};
 }
@@ -36,7 +38,7 @@ const midnight = (day: string): string => dayjs(day).toISOString();
 
 /** Free times by day, kept current while the diary changes and time passes. */
 export function useSlotDays(source: SlotSource): LoadedDays {
-  const {specialistId, serviceId, moving} = source;
+  const {specialistId, serviceId, patientId, moving} = source;
   const now = useServerNow(MINUTE_MS);
   const today = dayOf(now);
   const lastDay = dayOf(now + limits.bookingHorizonDays * DAY_MS);
@@ -47,6 +49,7 @@ export function useSlotDays(source: SlotSource): LoadedDays {
   const request = {
     specialistId,
     serviceId,
+    patientId,
     movingId: moving?.id,
     from: midnight(today),
   };
@@ -60,12 +63,19 @@ export function useSlotDays(source: SlotSource): LoadedDays {
   const isComplete = all.currentData !== undefined || list?.nextSlot === null;
 
   const earliest = now + limits.minNoticeHours * HOUR_MS;
-  const firstOpen = list?.slots.findIndex(at => Date.parse(at) >= earliest);
+  const starts = useMemo(
+    () => [...new Set([...(list?.slots ?? []), ...(list?.best ?? [])])].sort(),
+    [list],
+  );
+  const firstOpen = starts.findIndex(at => Date.parse(at) >= earliest);
   const movingFrom = moving && Date.parse(moving.start);
   const days = useMemo(() => {
-    const open = !list || firstOpen === -1 ? [] : list.slots.slice(firstOpen);
-    return groupByDay(open.filter(start => Date.parse(start) !== movingFrom));
-  }, [list, firstOpen, movingFrom]);
+    const open = firstOpen === -1 ? [] : starts.slice(firstOpen);
+    return groupByDay(
+      open.filter(start => Date.parse(start) !== movingFrom),
+      new Set(list?.best),
+    );
+  }, [list, starts, firstOpen, movingFrom]);
 
   return {
     days,

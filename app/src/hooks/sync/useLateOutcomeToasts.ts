@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {endsQuietly} from '@/api/outbox/items';
 import {showToast} from '@/components/kit';
 import {lateOutcome} from '@/store/sync';
+import {endsQuietly} from '@/store/writes';
 
 /** Tells, on whatever screen is open, how a write that had waited ended. */
 export function useLateOutcomeToasts(): void {

@@ -91,6 +91,7 @@ export const practiceSchema = z
         ...values,
         lat: parseDecimal(values.lat),
         lng: parseDecimal(values.lng),
+        phone: undefined,
       }) as z.input<typeof profileInput>,
   )
   .pipe(profileInput);

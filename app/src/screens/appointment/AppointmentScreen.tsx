@@ -1,28 +1,28 @@
 import type {Appointment} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ButtonProps} from '@/components/kit';
-import {useAppointment} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
+import {AppointmentPage} from '@/components/appointment/AppointmentPage';
+import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
+import {VisitCard} from '@/components/appointment/VisitCard';
 import {MessageButton} from '@/components/chat/MessageButton';
-import {formatStart} from '@/domain/picker/practiceClock';
+import type {ButtonProps} from '@/components/kit';
 import {WriteCard} from '@/components/sync/WriteCard';
 import {
   layOutActions,
   type ShownAction,
 } from '@/domain/appointment/actionLayout';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {useAppointment} from '@/hooks';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {useViewer} from '@/hooks/appointment/useViewer';
+import type {ScreenProps} from '@/navigation/routes';
 import {ActionButtons} from './components/ActionButtons';
-import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {HistoryCard} from './components/HistoryCard';
 import {NotesCard} from './components/NotesCard';
 import {ReviewSheet} from './components/ReviewSheet';
-import {StandingNotice} from './components/StandingNotice';
+import {StateNotice} from './components/StateNotice';
 import {SurveyCard} from './components/SurveyCard';
-import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
-import {VisitCard} from '@/components/appointment/VisitCard';
-import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
 import {outdatesActions, useUnsentChanges} from './useUnsentChanges';
-import {useViewer} from '@/hooks/appointment/useViewer';
 
 export function AppointmentScreen({
   route,
@@ -33,10 +33,13 @@ export function AppointmentScreen({
   const viewer = useViewer();
   const actions = useAppointmentActions();
   const unsent = useUnsentChanges(appointmentId);
-  const [reviewing, setReviewing] = useState(false);
+  const [reviewing, setReviewing] = useState(route.params.open === 'review');
   const visit = query.currentData;
   const layout =
     visit && !unsent.some(outdatesActions) ? layOutActions(visit) : undefined;
+
+  const otherAccountId =
+    viewer === 'patient' ? visit?.specialistId : visit?.accountId;
 
   function buttonFor(
     action: ShownAction,
@@ -66,21 +69,15 @@ export function AppointmentScreen({
           {unsent.map(item => (
             <WriteCard key={item.clientId} item={item} />
           ))}
-          <StandingNotice appointment={appointment} viewer={viewer} />
+          <StateNotice appointment={appointment} viewer={viewer} />
           <VisitCard appointment={appointment} viewer={viewer}>
-            <MessageButton
-              otherUserId={
-                viewer === 'patient'
-                  ? appointment.specialistId
-                  : appointment.patientId
-              }
-            />
+            {otherAccountId && <MessageButton otherUserId={otherAccountId} />}
             <ActionButtons
               actions={layout?.others ?? []}
               buttonFor={action => buttonFor(action, appointment)}
             />
           </VisitCard>
-          <SurveyCard survey={appointment.survey} viewer={viewer}>
+          <SurveyCard appointment={appointment} viewer={viewer}>
             <SurveyPhotos editing appointment={appointment} />
           </SurveyCard>
           <NotesCard key={`notes-${appointmentId}`} appointment={appointment} />
@@ -88,7 +85,7 @@ export function AppointmentScreen({
           <ReviewSheet
             key={`review-${appointmentId}`}
             appointment={appointment}
-            open={reviewing}
+            open={reviewing && appointment.actions.includes('review')}
             onClose={() => setReviewing(false)}
           />
         </>

@@ -4,7 +4,7 @@ import {useOutbox} from '@/hooks';
 /** The outbox's writes about one visit, photos aside. */
 export function useUnsentChanges(appointmentId: string): OutboxItem[] {
   return useOutbox({
-    names: ['changeAppointment', 'removePhoto', 'createReview'],
+    names: ['changeAppointment', 'fillSurvey', 'removePhoto', 'createReview'],
   }).filter(
     item =>
       appointmentId ===
@@ -19,6 +19,7 @@ export function outdatesActions(item: OutboxItem): boolean {
   return (
     item.status === 'waiting' &&
     (item.name === 'createReview' ||
+      item.name === 'fillSurvey' ||
       (item.name === 'changeAppointment' &&
         item.request.body?.notes === undefined))
   );

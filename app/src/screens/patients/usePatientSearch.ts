@@ -1,10 +1,10 @@
-import {limits, type LinkedPatient} from '@physio/contract';
+import {limits, matchesWords, type LinkedPatient} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {
   useListPatientsInfiniteQuery,
   useSearchPatientsInfiniteQuery,
 } from '@/api/workouts/queries';
-import {matchesWords, type Rows} from '@/components/kit';
+import type {Rows} from '@/components/kit';
 import {useOffline, usePagedRows, type QueryResult} from '@/hooks';
 
 interface PatientSearch {

@@ -42,7 +42,7 @@ test('every filter has a label and reaches the query', () => {
     currency: 'GBP',
     maxPriceMinor: 4550,
     minRating: 4.5,
-    weekdays: [1],
+    windows: ['1_00:00_24:00'],
     timeZone: 'Europe/London',
     sort: 'soonest',
   });

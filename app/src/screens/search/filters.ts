@@ -1,14 +1,16 @@
-import type {
-  Mode,
-  SearchQuery,
-  SearchSort,
-  Specialty,
-  SuitableTimes,
+import {
+  windowInQuery,
+  windowsOf,
+  type Mode,
+  type SearchQuery,
+  type SearchSort,
+  type Specialty,
+  type SuitableTimes,
 } from '@physio/contract';
+import {isAnyTime} from '@/domain/picker/suitableTimes';
 import {i18n} from '@/i18n';
 import {formatDistance, formatNumber, formatPrice} from '@/i18n/format';
 import {deviceTimeZone} from '@/lib/locale';
-import {isAnyTime, tidyTimes} from '@/domain/picker/suitableTimes';
 
 export interface Filters {
   specialty?: Specialty;
@@ -113,15 +115,16 @@ export function toSearchQuery(
 ): SearchQuery {
   const {filters, sort, position} = criteria;
   const {price, ...plain} = filters;
-  const {weekdays, dayParts} = tidyTimes(times);
+  const windows = isAnyTime(times)
+    ? undefined
+    : windowsOf(times).map(windowInQuery);
   return {
     ...plain,
     ...(needsPosition(criteria) && position),
     currency: price?.currency,
     maxPriceMinor: price?.maxMinor,
-    weekdays: weekdays.length > 0 ? weekdays : undefined,
-    dayParts: dayParts.length > 0 ? dayParts : undefined,
-    timeZone: isAnyTime(times) ? undefined : deviceTimeZone(),
+    windows,
+    timeZone: windows && deviceTimeZone(),
     sort,
   };
 }

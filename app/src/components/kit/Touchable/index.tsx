@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {classes} from '../classes';
 import {spaceKeyProps} from './spaceKey';
+import {shieldTap} from './TapShield';
 import type {TouchableProps} from './types';
 
 /** The base of every control: a role, pressed feedback and a dimmed disabled state. */
@@ -9,6 +10,7 @@ export function Touchable({
   role = 'button',
   className,
   disabled,
+  repeatable = false,
   onPress,
   ...rest
 }: TouchableProps): ReactElement {
@@ -16,7 +18,10 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={event => {
+        if (!repeatable) shieldTap(event);
+        onPress();
+      }}
       className={classes(
         'active:opacity-70',
         disabled === true && !rest['aria-busy'] && 'opacity-50',

@@ -5,5 +5,7 @@ export interface TouchableProps extends Omit<
   'onPress' | 'role'
 > {
   role?: Role;
+  /** Every tap counts, however quick, as on an arrow or a plus. */
+  repeatable?: boolean;
   onPress: () => void;
 }

@@ -27,6 +27,7 @@ export function Pager({title, previous, next}: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <ArrowButton
+        repeatable
         variant="well"
         icon={ChevronLeft}
         {...previous}
@@ -36,6 +37,7 @@ export function Pager({title, previous, next}: Props): ReactElement {
         {title}
       </Text>
       <ArrowButton
+        repeatable
         variant="well"
         icon={ChevronRight}
         {...next}

@@ -1,9 +1,9 @@
+import {matchesWords} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceRow} from '../choices/ChoiceRow';
 import type {Option, OptionValue} from '../choices/option';
-import {matchesWords} from '../matchesWords';
 import {Text} from '../Text';
 import {SearchField} from './SearchField';
 

@@ -29,6 +29,9 @@ function renderNews({
 
 const config: ToastConfig = {news: renderNews};
 
+/** A toast lies under a page's header, and leaves Back in view. */
+const HEADER_HEIGHT = 64;
+
 // A change of user leaves a moment with no Toaster, and news of it must wait.
 let toasters = 0;
 let waiting: (() => void) | undefined;
@@ -45,7 +48,9 @@ export function Toaster(): ReactElement {
     };
   }, []);
   // With no type, the library parks its own toast off screen, wider than a small phone.
-  return <Toast type="news" config={config} topOffset={insets.top + 12} />;
+  return (
+    <Toast type="news" config={config} topOffset={insets.top + HEADER_HEIGHT} />
+  );
 }
 
 export function showToast(message: string, tone: Tone = 'success'): void {

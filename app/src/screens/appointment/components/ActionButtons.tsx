@@ -3,7 +3,12 @@ import {View} from 'react-native';
 import {Button, type ButtonProps} from '@/components/kit';
 import type {ShownAction} from '@/domain/appointment/actionLayout';
 
-const DESTRUCTIVE: readonly ShownAction[] = ['cancel', 'decline', 'no_show'];
+const DESTRUCTIVE: readonly ShownAction[] = [
+  'cancel',
+  'decline',
+  'no_show',
+  'block_account',
+];
 
 interface Props {
   actions: readonly ShownAction[];

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetHistoryInfiniteQuery} from '@/api';
 import {Section, ShortList, Text} from '@/components/kit';
-import {usePagedRows} from '@/hooks';
-import {formatStart} from '@/domain/picker/practiceClock';
 import {QueryState} from '@/components/sync/QueryState';
-import {otherPartyName} from '@/domain/appointment/standing';
+import {otherPartyName} from '@/domain/appointment/parties';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {usePagedRows} from '@/hooks';
 
 interface Props {
   appointment: Appointment;

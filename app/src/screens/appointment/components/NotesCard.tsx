@@ -5,9 +5,11 @@ import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import type {Outcome} from '@/api';
+import {WriteSheet} from '@/components/appointment/WriteSheet';
 import {Badge, Button, FormTextField, Section, Text} from '@/components/kit';
 import {useOutbox, useWrite} from '@/hooks';
-import {WriteSheet} from '@/components/appointment/WriteSheet';
+import {joinNotes} from '../joinNotes';
 
 const notesForm = z.object({notes: appointmentChange.shape.notes.unwrap()});
 
@@ -33,6 +35,24 @@ export function NotesCard({appointment}: Props): ReactElement | null {
     .flatMap(item => item.request.body?.notes ?? [])
     .at(-1);
   const notes = unsent ?? appointment.notes ?? '';
+  // The notes that the open form began from, which a save must still find.
+  const [basis, setBasis] = useState(notes);
+
+  async function save(body: {notes: string}): Promise<Outcome<Appointment>> {
+    const outcome = await write(
+      'changeAppointment',
+      {params: {id}, body: {...body, expectedNotes: basis}},
+      {summary: t('notes.summary', {name: patientName})},
+    );
+    if (outcome.status !== 'refused' || outcome.error.notes === undefined)
+      return outcome;
+    const theirs = outcome.error.notes;
+    setBasis(theirs);
+    form.setValue('notes', joinNotes(basis, theirs, body.notes), {
+      shouldDirty: true,
+    });
+    return {...outcome, error: {...outcome.error, message: t('notes.joined')}};
+  }
   const editable = actions.includes('edit_notes');
   if (!editable && notes === '') return null;
 
@@ -53,6 +73,7 @@ export function NotesCard({appointment}: Props): ReactElement | null {
           label={t(notes === '' ? 'notes.add' : 'notes.edit')}
           onPress={() => {
             form.reset({notes});
+            setBasis(notes);
             setEditing(true);
           }}
         />
@@ -65,13 +86,7 @@ export function NotesCard({appointment}: Props): ReactElement | null {
         form={form}
         submitLabel={t('notes.save')}
         doneMessage={t('notes.saved')}
-        send={body =>
-          write(
-            'changeAppointment',
-            {params: {id}, body},
-            {summary: t('notes.summary', {name: patientName})},
-          )
-        }>
+        send={save}>
         <FormTextField
           multiline
           counter

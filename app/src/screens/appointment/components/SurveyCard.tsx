@@ -1,4 +1,4 @@
-import {painScore, type AppRole, type Survey} from '@physio/contract';
+import {painScore, type Appointment, type AppRole} from '@physio/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,18 +6,27 @@ import {Card, Field, Section, Text} from '@/components/kit';
 import {formatDateWithYear} from '@/i18n/format';
 
 interface Props {
-  survey: Survey | null;
+  appointment: Appointment;
   viewer: AppRole;
   /** The photos. */
   children: ReactNode;
 }
 
-export function SurveyCard({survey, viewer, children}: Props): ReactElement {
+export function SurveyCard({
+  appointment,
+  viewer,
+  children,
+}: Props): ReactElement | null {
   const {t} = useTranslation(['appointment', 'common', 'erasure']);
+  const {survey, patientKind, patientErased} = appointment;
+  // Nobody can fill in a practice record's survey.
+  if (!survey && patientKind === 'record') return null;
   if (!survey)
     return (
       <Section title={t(`survey.${viewer}`)}>
-        <Text color="muted">{t('erasure:surveyErased')}</Text>
+        <Text color="muted">
+          {t(patientErased ? 'erasure:surveyErased' : 'survey.none')}
+        </Text>
       </Section>
     );
   const answers = {

@@ -10,10 +10,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, classes, Icon, Text, type Glyph} from '@/components/kit';
 import {toneSurfaces} from '@/components/kit/tones';
-import {formatPrice} from '@/i18n/format';
-import {outcomeOf, type Outcome} from '../outcome';
+import {moneyStateOf} from '@/domain/appointment/money';
+import {phaseOf, stateOf} from '@/domain/appointment/visitState';
 
-const LOOKS: Record<Outcome, {icon: Glyph; tone: Tone}> = {
+const LOOKS = {
   paid: {icon: Check, tone: 'success'},
   confirmed: {icon: Check, tone: 'success'},
   requested: {icon: Hourglass, tone: 'info'},
@@ -22,7 +22,18 @@ const LOOKS: Record<Outcome, {icon: Glyph; tone: Tone}> = {
   lateCharge: {icon: TimerOff, tone: 'warning'},
   cancelled: {icon: CalendarX, tone: 'neutral'},
   over: {icon: CalendarCheck, tone: 'neutral'},
-};
+} satisfies Record<string, {icon: Glyph; tone: Tone}>;
+
+function outcomeOf(visit: Appointment): keyof typeof LOOKS {
+  const [state, money] = [stateOf(visit), moneyStateOf(visit)];
+  if (state === 'requested') return state;
+  if (state === 'holdExpired')
+    return money === 'notCharged' ? 'expired' : 'lateCharge';
+  const booked = money === 'paid' ? 'paid' : 'confirmed';
+  return ({held: 'unpaid', booked, over: 'over', off: 'cancelled'} as const)[
+    phaseOf(visit)
+  ];
+}
 
 interface Props {
   appointment: Appointment;
@@ -54,7 +65,7 @@ export function OutcomeCard({appointment}: Props): ReactElement {
       <Text variant="detail" className="text-center">
         {t(`outcome.${outcome}.message`, {
           name: appointment.specialistName,
-          price: formatPrice(appointment.priceMinor, appointment.currency),
+          count: appointment.course?.size ?? 1,
         })}
       </Text>
     </Card>

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useListWaitingVisitsInfiniteQuery} from '@/api';
-import {Card, ShowAllButton, Steady, Text} from '@/components/kit';
+import {Card, ShowAllButton, Text} from '@/components/kit';
 import {usePagedRows, useRefetchAtChange} from '@/hooks';
 import {joinParts} from '@/i18n/format';
 import {NeedsActionRow} from './NeedsActionRow';
@@ -11,12 +11,8 @@ import {NeedsActionRow} from './NeedsActionRow';
 /** More would push the day itself off the screen. */
 const ROWS_AT_FIRST = 2;
 
-function renderRow(visit: Appointment, index: number): ReactElement {
-  return (
-    <Steady key={visit.id} showing={String(index)}>
-      <NeedsActionRow visit={visit} />
-    </Steady>
-  );
+function renderRow(visit: Appointment): ReactElement {
+  return <NeedsActionRow key={visit.id} visit={visit} />;
 }
 
 /** Requests to answer and then past visits to mark. Nothing while there are none. */
@@ -56,11 +52,7 @@ export function NeedsAction(): ReactElement | null {
           renderRow={renderRow}
         />
       </View>
-      <Steady
-        showing={rows.data.map(visit => visit.id).join()}
-        className="gap-1">
-        {rows.data.slice(0, ROWS_AT_FIRST).map(renderRow)}
-      </Steady>
+      {rows.data.slice(0, ROWS_AT_FIRST).map(renderRow)}
     </Card>
   );
 }

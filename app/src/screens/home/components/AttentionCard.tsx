@@ -2,10 +2,10 @@ import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/kit';
-import {formatPrice, formatTime} from '@/i18n/format';
-import {paymentStandingOf} from '@/domain/appointment/standing';
-import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {describeMoney} from '@/domain/appointment/money';
 import {formatStart} from '@/domain/picker/practiceClock';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {formatTime} from '@/i18n/format';
 import {VisitSummary} from './VisitSummary';
 
 const NEXT_STEPS = ['pay', 'book_again'] as const;
@@ -22,10 +22,6 @@ export function AttentionCard({visit, first}: Props): ReactElement {
   const {buttonFor} = useAppointmentActions();
   const {holdExpiresAt, cancelReason, specialistName: name} = visit;
   const step = NEXT_STEPS.find(action => visit.actions.includes(action));
-  const money = t('appointment:payment.line', {
-    state: t(`appointment:payment.${paymentStandingOf(visit)}`),
-    price: formatPrice(visit.priceMinor, visit.currency),
-  });
 
   return (
     <VisitSummary
@@ -40,7 +36,7 @@ export function AttentionCard({visit, first}: Props): ReactElement {
         cancelReason
           ? t(`appointment:notice.patient.${cancelReason}`, {name})
           : t('attention.line', {name, service: visit.serviceName}),
-        visit.paymentMethod === 'online' ? money : undefined,
+        visit.paymentMethod === 'online' ? describeMoney(visit) : undefined,
       ]}
       lead={
         step && (

@@ -34,7 +34,7 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
         visit={visit}
         label={t('next.title')}
         title={formatStart(start)}
-        badge={<StatusBadge appointment={visit} viewer="patient" />}
+        badge={<StatusBadge appointment={visit} />}
         lines={[
           practiceTimeNote(start, visit.practiceOffsetMin),
           t('next.line', {name, place}),

@@ -6,9 +6,11 @@ import {
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,7 +23,7 @@ import {
   Text,
   type Glyph,
 } from '@/components/kit';
-import {formatDateTime, formatTime} from '@/i18n/format';
+import {formatDateTime, formatTime, joinParts} from '@/i18n/format';
 
 const ICONS: Record<NotificationKind, Glyph> = {
   booking: CalendarDays,
@@ -29,6 +31,8 @@ const ICONS: Record<NotificationKind, Glyph> = {
   workout: Dumbbell,
   chat: MessageCircle,
   review: Star,
+  waitlist: Hourglass,
+  record: UserRoundCheck,
   account: UserRound,
 };
 
@@ -44,7 +48,16 @@ export const EntryCard = memo(function EntryCard({
   onOpen,
 }: Props): ReactElement {
   const {t} = useTranslation(['inbox', 'account']);
-  const {kind, event, fromName, start, sentAt, readAt} = entry;
+  const {
+    kind,
+    event,
+    fromName,
+    patientName,
+    visitCount,
+    start,
+    sentAt,
+    readAt,
+  } = entry;
   const isNew = readAt === null;
   const words = isAccountEvent(event)
     ? (`account:events.${event}` as const)
@@ -61,10 +74,14 @@ export const EntryCard = memo(function EntryCard({
       <View className="flex-1 gap-0.5">
         <Text variant={isNew ? 'strong' : 'body'}>{t(`${words}.title`)}</Text>
         <Text variant="detail">
-          {t(`${words}.detail`, {
-            name: fromName ?? '',
-            start: start ? formatDateTime(start) : '',
-          })}
+          {joinParts(
+            t(`${words}.detail`, {
+              name: fromName ?? '',
+              start: start ? formatDateTime(start) : '',
+            }),
+            visitCount > 1 && t('visitCount', {count: visitCount}),
+            patientName !== null && t('forPatient', {name: patientName}),
+          )}
         </Text>
         <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           <Text variant="caption">

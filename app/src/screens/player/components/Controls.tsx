@@ -2,7 +2,8 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, Steady, type ButtonProps} from '@/components/kit';
+import {View} from 'react-native';
+import {Button, IconButton, type ButtonProps} from '@/components/kit';
 import {isDone, type Session, type Step} from '../session';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 
 export function Controls({session, onStep}: Props): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
-  const {items, index, setsDone, timer} = session;
+  const {items, index, timer} = session;
   const done = isDone(session, index);
   const goOn = (): void => onStep({type: 'goTo', index: index + 1});
 
@@ -32,9 +33,7 @@ export function Controls({session, onStep}: Props): ReactElement {
   }
 
   return (
-    <Steady
-      showing={[index, setsDone[index], timer?.kind].join()}
-      className="flex-row items-center gap-2.5">
+    <View className="flex-row items-center gap-2.5">
       <IconButton
         variant="well"
         icon={SkipBack}
@@ -49,6 +48,6 @@ export function Controls({session, onStep}: Props): ReactElement {
         label={t(done ? 'player.next' : 'player.skip')}
         onPress={goOn}
       />
-    </Steady>
+    </View>
   );
 }

@@ -1,18 +1,18 @@
 import {
   HOUR_MS,
-  MINUTE_MS,
-  dayPartOf,
   limits,
-  suits,
+  MINUTE_MS,
+  windowsOf,
   type SearchResult,
   type SuitableTimes,
 } from '@physio/contract';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, PageList, dayOf} from '@/components/kit';
+import {Banner, dayOf, PageList} from '@/components/kit';
+import {QueryState} from '@/components/sync/QueryState';
+import {suitsStart} from '@/domain/picker/suitableTimes';
 import {useServerNow} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
-import {QueryState} from '@/components/sync/QueryState';
 import type {SearchResults} from '../useSearchResults';
 import {ResultCard} from './ResultCard';
 
@@ -52,7 +52,7 @@ export function ResultList({
     const start = new Date(earliestSlot ?? 0);
     return (
       start.getTime() >= now + limits.minNoticeHours * HOUR_MS &&
-      suits(times, start.getDay(), dayPartOf(start.getHours()))
+      suitsStart(windowsOf(times), start.getTime())
     );
   }
 

@@ -2,6 +2,7 @@ import type {Context, ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {FullWindowOverlay} from 'react-native-screens';
+import {TapShield} from '../../Touchable/TapShield';
 import type {LayerProps} from './types';
 
 // As in a Modal, a list in here is not nested in the page that scrolls behind it.
@@ -21,6 +22,7 @@ export function Layer({label, onDismiss, children}: LayerProps): ReactElement {
           className="flex-1">
           <OuterScroll value={null}>{children}</OuterScroll>
         </View>
+        <TapShield />
       </GestureHandlerRootView>
     </FullWindowOverlay>
   );

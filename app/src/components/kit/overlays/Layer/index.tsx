@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Modal} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ThemeScope} from '@/themes';
+import {TapShield} from '../../Touchable/TapShield';
 import type {LayerProps} from './types';
 import {useCovered} from './useCovered';
 
@@ -18,6 +19,7 @@ export function Layer({label, onDismiss, children}: LayerProps): ReactElement {
       onRequestClose={onDismiss}>
       <GestureHandlerRootView>
         <ThemeScope>{children}</ThemeScope>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );
