@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import type {Db, Row} from '../platform/database/schema';
-import type {Mail} from '../platform/mail';
+import {readFailure, type Mail} from '../platform/mail';
 import {mailFor} from './entryMail';
 
 type Claim = Row<'mailOutbox'>;
@@ -12,7 +12,7 @@ type Claim = Row<'mailOutbox'>;
 export const CLAIM_MS = 15 * MINUTE_MS;
 export const FIRST_MAIL_RETRY_MS = 30_000;
 const LONGEST_RETRY_MS = HOUR_MS;
-const GIVE_UP_MS = 3 * DAY_MS;
+export const GIVE_UP_MS = 3 * DAY_MS;
 
 export function claimMail(db: Db, now: Date): Promise<Claim | undefined> {
   return db
@@ -46,23 +46,21 @@ async function isStale(
   return !fresh;
 }
 
-/** The fields of nodemailer's errors that cannot hold an address. */
-interface SmtpFailure {
-  code?: string;
-  command?: string;
-  responseCode?: number;
+export function retryTime(now: Date, attempts: number): Date {
+  const waitMs = FIRST_MAIL_RETRY_MS * 2 ** (attempts - 1);
+  return later(now, Math.min(waitMs, LONGEST_RETRY_MS));
 }
 
 /** False if the mail should be tried again. */
-async function attempt(ctx: Context, mail: Mail): Promise<boolean> {
+export async function deliver(ctx: Context, mail: Mail): Promise<boolean> {
   try {
     await ctx.sendMail?.(mail);
     return true;
   } catch (error) {
-    const {code, command, responseCode = 0} = error as SmtpFailure;
-    ctx.log.warn({code, command, responseCode}, 'a mail was not accepted');
-    const isBadAddress = command === 'RCPT TO' && responseCode >= 500;
-    return isBadAddress;
+    const {fault, ...codes} = readFailure(error);
+    const level = fault === 'settings' ? 'error' : 'warn';
+    ctx.log[level]({fault, ...codes}, 'a mail was not accepted');
+    return fault === 'address';
   }
 }
 
@@ -74,17 +72,16 @@ export async function sendDueMail(ctx: Context): Promise<boolean> {
   const mail = (await isStale(db, claim, clock.now()))
     ? undefined
     : await mailFor(ctx, claim.notificationId, claim.attempts > 1);
-  if (!mail || (await attempt(ctx, mail))) {
+  if (!mail || (await deliver(ctx, mail))) {
     await db
       .deleteFrom('mailOutbox')
       .where('notificationId', '=', claim.notificationId)
       .execute();
     return true;
   }
-  const waitMs = FIRST_MAIL_RETRY_MS * 2 ** (claim.attempts - 1);
   await db
     .updateTable('mailOutbox')
-    .set({dueAt: later(clock.now(), Math.min(waitMs, LONGEST_RETRY_MS))})
+    .set({dueAt: retryTime(clock.now(), claim.attempts)})
     .where('notificationId', '=', claim.notificationId)
     .execute();
   return false;

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {createTransport} from 'nodemailer';
+import {createTransport, type NodemailerError} from 'nodemailer';
 import type {Clock} from './clock';
 import type {Config} from './config';
 
@@ -14,6 +14,31 @@ export interface Mail {
 
 /** Throws unless the mail was accepted. */
 export type SendMail = (mail: Mail) => Promise<void>;
+
+/** What may be logged of a failure. A mail server's own words may quote the address. */
+export interface MailFailure {
+  /** `settings` is any lasting refusal that does not blame the recipient. */
+  fault: 'address' | 'settings' | 'passing';
+  code?: string;
+  command?: string;
+  responseCode?: number;
+  /** The enhanced status code of RFC 3463, such as 5.7.1. */
+  status?: string;
+}
+
+/** No such mailbox or domain, bad syntax, moved, takes no mail, and disabled. */
+const BAD_RECIPIENT = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
+
+/** Servers also refuse relaying and senders at RCPT TO, often with a bare 550. */
+export function readFailure(error: unknown): MailFailure {
+  const {code, command, responseCode, response} = error as NodemailerError;
+  const status = response?.match(/^\d{3}[ -](\d\.\d{1,3}\.\d{1,3})\b/)?.[1];
+  const codes = {code, command, responseCode, status};
+  if ((responseCode ?? 0) < 500) return {fault: 'passing', ...codes};
+  const isBadRecipient =
+    command === 'RCPT TO' && BAD_RECIPIENT.includes(status ?? '');
+  return {fault: isBadRecipient ? 'address' : 'settings', ...codes};
+}
 
 export function mailDir({dataDir}: Config): string {
   return path.join(dataDir, 'mail');

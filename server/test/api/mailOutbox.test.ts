@@ -1,4 +1,5 @@
-import {expect} from 'vitest';
+import {DAY_MS} from '@physio/contract';
+import {expect, onTestFinished, vi} from 'vitest';
 import {
   CLAIM_MS,
   claimMail,
@@ -19,10 +20,8 @@ test('the other party is mailed in their own zone, once, with no health details,
   const ana = await people.patient({
     name: '<b>Ana</b>',
     timeZone: 'America/New_York',
+    confirmed: false,
   });
-  await world.query(
-    `update users set email_verified_at = created_at where id = '${maya.id}'`,
-  );
   const visit = await ana.book(maya, at('11 10:00'));
   await maya.change(visit, {status: 'confirmed'});
   await maya.change(visit, {start: at('11 15:00')});
@@ -31,7 +30,7 @@ test('the other party is mailed in their own zone, once, with no health details,
   await Promise.all([1, 2, 3].map(() => world.runDueWork()));
 
   const mail = Object.fromEntries(office.mails.map(it => [it.subject, it]));
-  expect(office.mails).toHaveLength(4);
+  expect(office.mails, "four, and Ana's code").toHaveLength(5);
   expect(mail).toMatchObject({
     'New appointment request': {to: maya.email, html: false},
     'Your appointment is confirmed': {to: ana.email},
@@ -98,3 +97,30 @@ test('no mail waits for an unknown address, a user who said no, or a server with
   expect(await waiting(world)).toEqual([]);
   expect((await maya.ok('getNotificationSettings')).sendsMail).toBe(false);
 });
+
+test.for([
+  ['554 5.7.1 Relay access denied', 'error', 2],
+  ['550 relay not permitted', 'error', 2],
+  ['550 5.1.8 Sender address rejected', 'error', 2],
+  ['452 4.2.2 Mailbox full', 'warn', 2],
+  ['550 5.1.1 User unknown', 'warn', 0],
+  ['556 5.1.10 Domain has null MX', 'warn', 0],
+] as const)(
+  '"%s" at RCPT TO is logged at level %s, and %i mails arrive once it is put right',
+  async ([reply, level, arriving], {people, world}) => {
+    const office = await postOffice(world);
+    const log = vi.spyOn(world.ctx.log, level).mockReturnValue();
+    onTestFinished(() => log.mockRestore());
+    const [maya, ana] = [await people.specialist(), await people.patient()];
+    office.refusal = `${reply} <${ana.email}>`;
+    await ana.bookAndPay(maya, at('11 10:00'));
+    for (const _mail of [1, 2]) await sendDueMail(world.ctx);
+    expect(log).toHaveBeenCalledTimes(2);
+    expect(JSON.stringify(log.mock.calls)).not.toContain(ana.email);
+
+    office.refusal = '';
+    world.clock.advance(DAY_MS);
+    await world.runDueWork();
+    expect(office.mails).toHaveLength(arriving);
+  },
+);
