@@ -5,16 +5,32 @@ import {limits} from './limits';
 import {suitableTimes} from './suitableTimes';
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as ana@example.com';
+// Many scripts spell a domain with combining marks, joiners or a middle dot.
+const DOMAIN_LABEL = /^([\p{L}\p{M}\p{N}·・-]|\u200C|\u200D)+$/u;
+
+function hasDomainName(address: string): boolean {
+  const labels = address.replace(/^.*@/, '').split('.');
+  return labels.length > 1 && labels.every(label => DOMAIN_LABEL.test(label));
+}
+
+/** The server also takes a domain's Unicode and punycode spellings as one. */
 export const email = z
   .string(EMAIL_MESSAGE)
   .trim()
   .normalize('NFC')
   .toLowerCase()
-  .max(254, EMAIL_MESSAGE)
-  .regex(
-    /^[^\s\p{C}@",;:<>()[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u,
-    EMAIL_MESSAGE,
-  );
+  // Keyboards for Chinese and Japanese type these for @ and the dot.
+  .overwrite(value =>
+    value
+      .replace('＠', '@')
+      .replace(/@.*/, domain => domain.replace(/[。．｡]/g, '.')),
+  )
+  .max(254, {error: EMAIL_MESSAGE, abort: true})
+  .regex(/^[^\s\p{C}@",;:<>()[\]\\]+@[^\s@]+$/u, {
+    error: EMAIL_MESSAGE,
+    abort: true,
+  })
+  .refine(hasDomainName, EMAIL_MESSAGE);
 
 const password = z
   .string('Enter your password')
@@ -31,6 +47,11 @@ const newPassword = password.min(
 
 export const displayName = line(limits.nameChars).min(1, 'Enter your name');
 
+/** A specialist's new name needs a new check. Mending capitals makes no new name. */
+export function isNewName(name: string, formerName: string): boolean {
+  return name.toLowerCase() !== formerName.toLowerCase();
+}
+
 export const birthYear = z
   .int('Enter the year that you were born, such as 1975')
   .min(1900)
@@ -39,7 +60,11 @@ export const birthYear = z
 export const user = z.object({
   id: idOut,
   role: z.enum(ROLES),
-  email: z.string(),
+  /** Null once an admin has freed the address. */
+  email: z.string().nullable(),
+  emailConfirmed: z.boolean(),
+  /** The address is unconfirmed, and this server can mail a code. */
+  needsCode: z.boolean(),
   displayName: z.string(),
   birthYear: z.number().nullable(),
   city: z.string().nullable(),
@@ -114,7 +139,7 @@ export const accountEndpoints = {
   register: {
     method: 'POST',
     path: '/auth/register',
-    summary: 'Create an account',
+    summary: 'Create an account, and mail a code that confirms its address',
     access: 'public',
     body: registration,
     reply: session,
@@ -155,7 +180,8 @@ export const accountEndpoints = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the signed-in user',
+    summary:
+      "Change the signed-in user. A specialist's new name waits for verification.",
     access: APP_ROLES,
     body: userChange,
     reply: user,
@@ -171,7 +197,7 @@ export const accountEndpoints = {
     method: 'PUT',
     path: '/me/password',
     summary:
-      'Set a password and end all other sessions. It needs the current one, except just after a sign-in link.',
+      'Set a password and end all other sessions, sign-in links and room tickets. It needs the current one, except just after a sign-in link.',
     access: APP_ROLES,
     body: passwordChange,
     status: 204,

@@ -1,8 +1,6 @@
 import {z} from 'zod';
-import {birthYear, email, registration, session} from './accounts';
-import {APP_ROLES, type Endpoint} from './endpoint';
-import {line} from './fields';
-import {limits} from './limits';
+import {email, registration, session} from './accounts';
+import type {Endpoint} from './endpoint';
 
 export const SIGN_IN_LINK_MIN = 15;
 
@@ -25,34 +23,22 @@ const linkRequest = z.object({email});
 /** What someone with no account gives, besides the link. */
 export const newcomer = registration.pick({role: true, displayName: true});
 
-/** What an account's maker knows, and someone who only reads its mail does not. */
-export const makerAnswers = z.object({
-  /** A specialist whom the patient has booked, or a patient of the specialist. */
-  contactName: line(limits.nameChars).min(1, 'Enter their full name'),
-  /** For a patient's account. */
-  birthYear: birthYear.optional(),
-});
-export type MakerAnswers = z.output<typeof makerAnswers>;
-
-const linkSignIn = newcomer.partial().extend({
-  token,
-  answers: makerAnswers.optional(),
-  /** In place of `answers`: someone else made the account, so it loses the address. */
-  startAfresh: z.boolean().optional(),
-});
+const linkSignIn = newcomer.partial().extend({token});
 export type LinkSignIn = z.output<typeof linkSignIn>;
 
 const linkPreview = z.object({
-  email: z.string(),
+  /** Null for an admin's link to an account with no address. */
+  email: z.string().nullable(),
   isNew: z.boolean(),
-  /** The account's role, if the link opens it only together with `answers`. */
-  questionsFor: z.enum(APP_ROLES).nullable(),
 });
 export type LinkPreview = z.output<typeof linkPreview>;
 
 const linkSession = session.extend({
-  /** `dropped`: the address was unverified, so its password and sessions ended. */
-  password: z.enum(['none', 'kept', 'dropped']),
+  /**
+   * `dropped`: the address was unconfirmed, so its password and sessions ended.
+   * `needed`: an admin's link has opened an account that has none.
+   */
+  password: z.enum(['none', 'kept', 'dropped', 'needed']),
 });
 export type LinkSession = z.output<typeof linkSession>;
 
@@ -78,7 +64,7 @@ export const signInLinkEndpoints = {
     method: 'POST',
     path: '/auth/link/session',
     summary:
-      'Spend a link. An address with no account needs a role and a name too. An unconfirmed account with appointments needs answers, or startAfresh with a role and a name.',
+      'Spend a link. An address with no account needs a role and a name too. A mailed link gets 403 for an unconfirmed account with visits or a verified profile.',
     access: 'public',
     body: linkSignIn,
     reply: linkSession,

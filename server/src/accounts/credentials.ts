@@ -9,8 +9,10 @@ import {transact} from '../platform/change';
 import type {Context, Identity} from '../platform/context';
 import {invalidInput, Refusal} from '../platform/errors';
 import {forgive, RATE_LIMITS, spend} from '../platform/rateLimit';
+import {storedSpelling} from './emails';
+import {endLinks} from './links';
 import {hashPassword, passwordMatches} from './passwords';
-import {endSessions, signedOut, type Proof} from './sessions';
+import {closeRoomSeats, endSessions, signedOut, type Proof} from './sessions';
 
 /** The caller of a signed-in route, with their session. */
 export function identityOf(request: FastifyRequest): Identity {
@@ -19,8 +21,9 @@ export function identityOf(request: FastifyRequest): Identity {
 
 export async function checkCredentials(
   ctx: Context,
-  {email, password}: Credentials,
+  {email: typed, password}: Credentials,
 ): Promise<Proof & {userId: string}> {
+  const email = await storedSpelling(ctx.db, typed);
   await spend(ctx, RATE_LIMITS.passwords, email);
   const user = await ctx.db
     .selectFrom('users')
@@ -101,6 +104,8 @@ export async function setPassword(
       .returning('id')
       .executeTakeFirstOrThrow(signedOut);
     await endSessions(change, id, sessionId);
+    await endLinks(change.trx, id);
+    change.afterCommit('own seats', () => closeRoomSeats(ctx, [sessionId]));
     return change.trx
       .updateTable('users')
       .set({passwordHash})

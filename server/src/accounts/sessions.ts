@@ -2,11 +2,14 @@ import {createHash, createHmac, randomBytes, randomUUID} from 'node:crypto';
 import {
   DAY_MS,
   id as idField,
+  ROOM_NAMESPACE,
+  type RoomServerEvents,
   type AccessClaims,
   type Session,
 } from '@physio/contract';
 import {createSigner, createVerifier} from 'fast-jwt';
 import {sql, type RawBuilder} from 'kysely';
+import type {Namespace} from 'socket.io';
 import type {Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Authenticate, Context} from '../platform/context';
@@ -47,6 +50,19 @@ const findSession = precompiled((db, {sid}: {sid: string}) =>
   db.selectFrom('sessions').select('id').where('id', '=', sid),
 );
 
+/** Ends the calls that were joined with these sessions' tickets. */
+export function closeRoomSeats({live}: Context, sessionIds: string[]): void {
+  const calls = live.of(
+    ROOM_NAMESPACE,
+  ) as unknown as Namespace<RoomServerEvents>;
+  calls.to(sessionIds.map(rooms.session)).emit('closed');
+}
+
+function dropSockets(ctx: Context, sessionIds: string[]): void {
+  ctx.live.in(sessionIds.map(rooms.session)).disconnectSockets(true);
+  closeRoomSeats(ctx, sessionIds);
+}
+
 export async function createSessions(ctx: Context): Promise<Sessions> {
   const {db, clock} = ctx;
   const key = await settle(db, 'token_key', randomBytes(32).toString('hex'));
@@ -64,7 +80,7 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
     userId: string,
     refreshToken: string,
   ): Promise<Session> {
-    const user = await readUser(db, userId);
+    const user = await readUser(ctx, userId);
     const exp = Math.floor(clock.now().getTime() / 1000) + ACCESS_TOKEN_SEC;
     const claims: AccessClaims = {sub: userId, sid, role: user.role, exp};
     return {accessToken: sign(claims), refreshToken, user};
@@ -88,7 +104,7 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
       .where(eb => eb.or({refreshHash: hash, spentHash: hash}))
       .returning('id')
       .executeTakeFirst();
-    if (ended) ctx.live.in(rooms.session(id)).disconnectSockets(true);
+    if (ended) dropSockets(ctx, [id]);
   }
 
   return {
@@ -169,11 +185,8 @@ export async function endSessions(
     .execute();
   // An empty list of rooms would mean every socket.
   if (ended.length === 0) return;
-  change.afterCommit(`sessions:${userId}`, () =>
-    change.ctx.live
-      .in(ended.map(({id}) => rooms.session(id)))
-      .disconnectSockets(true),
-  );
+  const ids = ended.map(({id}) => id);
+  change.afterCommit(`sessions:${userId}`, () => dropSockets(change.ctx, ids));
 }
 
 export async function forgetIdleSessions({db, clock}: Context): Promise<void> {

@@ -1,24 +1,37 @@
-import type {Credentials, Role, User, UserChange} from '@physio/contract';
+import {
+  isNewName,
+  type Credentials,
+  type Role,
+  type User,
+  type UserChange,
+} from '@physio/contract';
 import {planWorkoutReminders} from '../notifications/reminderTimes';
 import {transactOnce} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
-import type {Db} from '../platform/database/schema';
-import {invalidInput, Refusal} from '../platform/errors';
-import {rooms} from '../platform/live';
+import {invalidInput} from '../platform/errors';
 import {requestedZone} from '../scheduling/zones';
+import {accountChanged} from './accountChanged';
+import {EMAIL, emailTaken, storedSpelling} from './emails';
 import {hashPassword} from './passwords';
+import {reviewNewName} from './verification';
 
-export async function readUser(db: Db, id: string): Promise<User> {
-  const {profileId, createdAt, ...user} = await db
+export async function readUser(
+  {db, sendMail}: Context,
+  id: string,
+): Promise<User> {
+  const {profileId, createdAt, emailVerifiedAt, ...user} = await db
     .selectFrom('users')
     .leftJoin('specialistProfiles as profile', 'profile.userId', 'users.id')
-    .select(['id', 'role', 'email', 'displayName', 'birthYear', 'users.city'])
+    .select(['id', 'role', 'displayName', 'birthYear', 'users.city'])
     .select(['users.timeZone', 'pushEnabled', 'suitableTimes', 'createdAt'])
+    .select([EMAIL.as('email'), 'emailVerifiedAt'])
     .select('profile.userId as profileId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return {
     ...user,
+    emailConfirmed: emailVerifiedAt !== null,
+    needsCode: !emailVerifiedAt && sendMail !== null && user.role !== 'admin',
     onboarded: (user.role === 'patient' ? user.birthYear : profileId) !== null,
     createdAt: createdAt.toISOString(),
   };
@@ -32,6 +45,7 @@ export async function createUser(
     .insertInto('users')
     .values({
       ...details,
+      email: await storedSpelling(db, details.email),
       passwordHash: await hashPassword(password),
       createdAt: clock.now(),
     })
@@ -39,8 +53,7 @@ export async function createUser(
     .returning('id')
     .executeTakeFirst();
   if (!user) {
-    const message = 'This address already has an account. Sign in instead';
-    throw new Refusal('email_taken', message, {fields: {email: message}});
+    throw emailTaken('This address already has an account. Sign in instead');
   }
   return user.id;
 }
@@ -53,6 +66,16 @@ export async function updateUser(
   await transactOnce(ctx, caller, [], async change => {
     if ((details.birthYear ?? 0) > change.now.getUTCFullYear()) {
       throw invalidInput({birthYear: 'This year is in the future'});
+    }
+    if (details.displayName && caller.role === 'specialist') {
+      const {displayName} = await change.trx
+        .selectFrom('users')
+        .select('displayName')
+        .where('id', '=', caller.id)
+        .executeTakeFirstOrThrow();
+      if (isNewName(details.displayName, displayName)) {
+        await reviewNewName(change, caller.id, displayName);
+      }
     }
     await change.trx
       .updateTable('users')
@@ -68,8 +91,6 @@ export async function updateUser(
     if (timeZone && caller.role === 'patient') {
       await planWorkoutReminders(change, caller.id);
     }
-    change.afterCommit('account', () =>
-      ctx.live.to(rooms.user(caller.id)).emit('account:changed'),
-    );
+    accountChanged(change, caller.id);
   });
 }

@@ -9,6 +9,7 @@ test.for([
   ['TRUSTED_PROXIES', '127.0.0.1, proxy'],
   ['ICE_SERVERS', 'stun:stun.clinic.example'],
   ['RATE_LIMIT', 'no'],
+  ['CONTACT', 'Reception\n0113 496 0123'],
 ])('a bad %s stops the start, by name', ([name, value]) => {
   expect(() => readConfig('production', {[name]: value}, 'dist')).toThrow(name);
 });

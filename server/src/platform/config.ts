@@ -19,6 +19,8 @@ export interface Config {
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** Whom to ask when locked out. Anyone can read it. */
+  contact: string | null;
   /** STUN and TURN servers for online visits, as WebRTC takes them. */
   iceServers: z.output<typeof iceServers>;
   databaseUrl?: string;
@@ -68,6 +70,11 @@ const settings = z.object({
     .url({protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://'})
     .optional(),
   MAIL_FROM: z.string().optional(),
+  CONTACT: z
+    .string()
+    .trim()
+    .regex(/^\P{Cc}{1,200}$/u, 'must be one line of at most 200 characters')
+    .optional(),
   ICE_SERVERS: z.string().default('[]'),
   DATABASE_URL: z
     .string()
@@ -128,6 +135,7 @@ export function readConfig(
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? 'Physio Booking <demo@demo.test>',
+    contact: values.CONTACT ?? (mode === 'demo' ? 'admin@demo.test' : null),
     iceServers: parseIceServers(values.ICE_SERVERS),
     databaseUrl: values.DATABASE_URL,
     paymentGateway: values.PAYMENT_GATEWAY,

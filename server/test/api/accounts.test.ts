@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {expect, onTestFinished} from 'vitest';
+import {expect} from 'vitest';
 import {Client} from '../support/client';
+import {limitRates, mailbox} from '../support/mailbox';
 import {PASSWORD} from '../support/people';
 import {refusal, test as base} from '../support/useWorld';
 
@@ -39,6 +40,32 @@ test('an address is one account, whatever its case or outer spaces', async ({
   ).toMatch(/^\$argon2id\$/);
 });
 
+test.for([
+  ['asha@उदाहरण.test', 'asha@xn--p1b6ci4b4b3a.test', 'asha@उदाहरण.test'],
+  ['Jo@XN--BCHEREI-N2A.test', 'jo@bu\u0308cherei.test', 'jo@bücherei.test'],
+  ['li＠例え。ｔｅｓｔ', 'li@xn--r8jz45g.test', 'li@例え.test'],
+  [
+    'ali@نامه\u200Cای.test',
+    'ali@xn--mgba3gch31f060k.test',
+    'ali@نامه\u200Cای.test',
+  ],
+])(
+  '%s and %s are one account, which gets its mail',
+  async ([first, second, email], {world, stranger}) => {
+    const mail = await mailbox(world);
+    const {user} = await stranger.ok('register', {
+      body: {...ANA, email: first},
+    });
+    expect(user.email).toBe(email);
+    expect(
+      await stranger.call('register', {body: {...ANA, email: second}}),
+    ).toMatchObject(refusal(409, 'email_taken'));
+    expect((await mail.login(second, PASSWORD)).body.user.id).toBe(user.id);
+    expect((await mail.signIn(second)).id).toBe(user.id);
+    expect(await mail.mailsTo(email)).toHaveLength(2);
+  },
+);
+
 test('a wrong password and an unknown address get the same answer', async ({
   stranger,
   ana,
@@ -55,6 +82,10 @@ test('a wrong password and an unknown address get the same answer', async ({
 test.for([
   {role: 'admin'},
   {email: 'ana@'},
+  {email: 'ana@example'},
+  {email: 'ana@example.test.'},
+  {email: 'ana@example..test'},
+  {email: 'ana@example.test\nBcc: eve@example.test'},
   {password: 'short'},
   {displayName: '  '},
 ])('registering with %j is refused', async (fault, {stranger}) => {
@@ -131,8 +162,7 @@ test('guessing passwords is cut short for 15 minutes', async ({
   stranger,
   ana,
 }) => {
-  world.ctx.config.rateLimit = true;
-  onTestFinished(() => void (world.ctx.config.rateLimit = false));
+  limitRates(world);
   const signIn = password =>
     stranger.call('login', {body: {email: ana.email, password}});
   for (let count = 0; count < 10; count++)

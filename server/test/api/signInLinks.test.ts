@@ -1,8 +1,8 @@
-import {DAY_MS, MINUTE_MS, tokenInLink} from '@physio/contract';
-import {expect, onTestFinished, vi} from 'vitest';
+import {HOUR_MS, MINUTE_MS, tokenInLink} from '@physio/contract';
+import {expect} from 'vitest';
 import {Client} from '../support/client';
+import {limitRates, mailbox} from '../support/mailbox';
 import {PASSWORD} from '../support/people';
-import {postOffice} from '../support/postOffice';
 import {listenAs} from '../support/sockets';
 import {at, test as base, refusal} from '../support/useWorld';
 
@@ -10,30 +10,8 @@ const DEAD = refusal(401, 'wrong_credentials');
 const NEW_PASSWORD = 'a brand new password';
 
 const test = base.extend({
-  async links({world}, provide) {
-    const {mails} = await postOffice(world);
-    const visitor = new Client(world.url);
-    const ask = (email: string) =>
-      visitor.call('requestSignInLink', {body: {email}});
-    const spend = (token: string, more = {}) =>
-      visitor.call('signInByLink', {body: {token, ...more}});
-    async function tokenFor(email: string) {
-      const before = mails.length;
-      await ask(email);
-      await vi.waitUntil(() => mails.length > before, {timeout: 10_000});
-      return tokenInLink(mails.at(-1).text);
-    }
-    async function signIn(email: string) {
-      const client = new Client(world.url);
-      client.session = (await spend(await tokenFor(email))).body;
-      return client;
-    }
-    await provide({mails, visitor, ask, spend, tokenFor, signIn});
-  },
+  links: ({world}, provide) => mailbox(world).then(provide),
 });
-
-const login = (client, email: string, password: string) =>
-  client.call('login', {body: {email, password}});
 
 test('a link is stored hashed, survives being fetched, and works once within 15 minutes', async ({
   links,
@@ -42,7 +20,7 @@ test('a link is stored hashed, survives being fetched, and works once within 15 
 }) => {
   const {email, id} = await people.patient();
   const token = await links.tokenFor(email);
-  const [mail] = links.mails;
+  const [mail] = links.office.mails;
   expect(mail).toMatchObject({to: email, html: false});
   expect(mail.text).toContain(`${world.url}/app/#token=${token}`);
   const stored = await world.query('select * from sign_in_links');
@@ -52,7 +30,6 @@ test('a link is stored hashed, survives being fetched, and works once within 15 
   expect(await links.visitor.ok('previewSignInLink', {body: {token}})).toEqual({
     email,
     isNew: false,
-    questionsFor: null,
   });
   world.clock.advance(15 * MINUTE_MS - 1);
   const tries = await Promise.all([1, 2, 3].map(() => links.spend(token)));
@@ -73,24 +50,23 @@ test('every address gets the same reply, which waits for no mail, and an admin g
 }) => {
   const [ana, admin] = [await people.patient(), await people.admin()];
   const addresses = [admin.email, ana.email, 'nobody@example.test'];
-  const stuck = vi.fn(_mail => new Promise<void>(() => {}));
-  world.ctx.sendMail = stuck;
   for (const email of addresses) {
     const {status, body} = await links.ask(email);
     expect([status, body.length]).toEqual([204, 0]);
   }
-  await expect
-    .poll(() => stuck.mock.calls.map(([mail]) => mail.to))
-    .toEqual(addresses.slice(1));
+  expect(links.office.calls).toBe(0);
+  await world.runDueWork();
+  const {mails} = links.office;
+  expect(mails.map(mail => mail.to)).toEqual(addresses.slice(1));
 
-  const [anas, nobodys] = stuck.mock.calls.map(([{text}]) => tokenInLink(text));
+  const [anas, nobodys] = mails.map(({text}) => tokenInLink(text));
   await world.query(`
     update users set email = 'nobody@example.test' where role = 'admin'`);
   expect(await links.spend(nobodys)).toMatchObject(DEAD);
   await world.query(`
     update users set deleted_at = created_at where role = 'patient'`);
   expect(await links.spend(anas)).toMatchObject(DEAD);
-  expect(await login(links.visitor, ana.email, PASSWORD)).toMatchObject(DEAD);
+  expect(await links.login(ana.email, PASSWORD)).toMatchObject(DEAD);
 
   world.ctx.sendMail = null;
   expect((await links.ask(ana.email)).status).toBe(409);
@@ -100,12 +76,16 @@ test('link requests are limited for each address, registered or not', async ({
   links,
   world,
 }) => {
-  world.ctx.sendMail = async () => {};
-  world.ctx.config.rateLimit = true;
-  onTestFinished(() => void (world.ctx.config.rateLimit = false));
+  limitRates(world);
   const statuses = [];
   for (let count = 0; count < 6; count++)
-    statuses.push((await links.ask('tom@example.test')).status);
+    statuses.push(
+      (
+        await links.ask(
+          count % 2 ? 'tom@bücherei.test' : 'tom@xn--bcherei-n2a.test',
+        )
+      ).status,
+    );
   expect(statuses).toEqual([204, 204, 204, 204, 204, 429]);
   expect((await links.ask('li@example.test')).status).toBe(204);
 });
@@ -129,7 +109,7 @@ test("the owner's first link shuts out whoever registered the address, and later
   people,
 }) => {
   const [squatter, bystander] = [
-    await people.patient(),
+    await people.patient({confirmed: false}),
     await people.patient(),
   ];
   const {email} = squatter;
@@ -139,7 +119,7 @@ test("the owner's first link shuts out whoever registered the address, and later
   ];
   const token = await links.tokenFor(email);
   const [racing, {body: session}] = await Promise.all([
-    login(links.visitor, email, PASSWORD),
+    links.login(email, PASSWORD),
     links.spend(token),
   ]);
   expect(session.password).toBe('dropped');
@@ -147,115 +127,72 @@ test("the owner's first link shuts out whoever registered the address, and later
   expect((await squatter.call('getMe')).status).toBe(401);
   squatter.session = racing.body;
   expect((await squatter.send('getMe')).status).toBe(401);
-  expect(await login(links.visitor, email, PASSWORD)).toMatchObject(DEAD);
+  expect(await links.login(email, PASSWORD)).toMatchObject(DEAD);
 
   const owner = Object.assign(new Client(squatter.url), {session});
   await owner.ok('setPassword', {body: {password: NEW_PASSWORD}});
   expect((await links.signIn(email)).session.password).toBe('kept');
   await owner.ok('getMe');
-  expect((await login(links.visitor, email, NEW_PASSWORD)).status).toBe(200);
+  expect((await links.login(email, NEW_PASSWORD)).status).toBe(200);
   await spared.watch();
 });
 
-test('a mailbox alone does not open an unconfirmed account with visits, but what its patient knows does', async ({
+test('a link never opens an unconfirmed account with visits or a verified profile', async ({
   links,
   people,
-  world,
 }) => {
-  const maya = await people.specialist({name: 'Dr. Maya Okáfor-Lind'});
-  const ana = await people.patient();
-  const visit = await ana.book(maya, at('20 10:00'));
-  const token = await links.tokenFor(ana.email);
-  expect(
-    await links.visitor.ok('previewSignInLink', {body: {token}}),
-  ).toMatchObject({questionsFor: 'patient'});
-  for (const more of [
-    {},
-    {role: 'patient', displayName: 'Ana'},
-    {startAfresh: true},
-  ])
-    expect((await links.spend(token, more)).status).toBe(400);
-
-  world.ctx.config.rateLimit = true;
-  onTestFinished(() => void (world.ctx.config.rateLimit = false));
-  const right = {contactName: 'maya okafor', birthYear: 1980};
-  for (const wrong of [
-    {birthYear: 1981},
-    {birthYear: undefined},
-    {contactName: 'Ana Silva'},
-    {contactName: 'Maya Maya'},
-    {contactName: 'Tom Reyes Maya Okafor'},
-  ])
-    expect(
-      await links.spend(token, {answers: {...right, ...wrong}}),
-    ).toMatchObject(refusal(403, 'forbidden'));
-  expect(await links.spend(token, {answers: right})).toMatchObject(
-    refusal(409, 'limit_reached'),
-  );
-  await ana.appointment(visit);
-
-  world.clock.advance(30 * DAY_MS);
-  const {body} = await links.spend(await links.tokenFor(ana.email), {
-    answers: right,
+  const maya = await people.specialist({confirmed: false});
+  const ana = await people.patient({confirmed: false});
+  const code = await links.codeFor(ana.email);
+  const refused = refusal(403, 'forbidden', {
+    message: expect.stringContaining('ask admin@demo.test'),
   });
-  expect(body).toMatchObject({password: 'dropped', user: {id: ana.id}});
-  expect((await links.signIn(ana.email)).id).toBe(ana.id);
-});
-
-test('a specialist names a patient who was treated or booked first, not one who booked just now', async ({
-  links,
-  people,
-  world,
-}) => {
-  const [maya, noor] = [await people.specialist(), await people.specialist()];
-  const ana = await people.patient();
-  const tom = await people.patient({name: 'Tom Reyes'});
-  const stranger = await people.patient({name: 'Eve Moss'});
-  await ana.bookAndPay(noor, at('20 09:00'));
-  await ana.bookAndPay(maya, at('20 10:00'));
-  world.clock.advance(MINUTE_MS);
-  const treated = await tom.bookAndPay(maya, at('11 10:00'));
-  await stranger.bookAndPay(maya, at('12 10:00'));
-  world.clock.advance(Date.parse(treated.end) - world.clock.now().getTime());
-  await maya.change(treated, {status: 'completed'});
-
-  const answer = async ({email}, contactName: string) =>
-    (await links.spend(await links.tokenFor(email), {answers: {contactName}}))
-      .status;
-  expect(await answer(maya, 'Eve Moss')).toBe(403);
-  expect(await answer(maya, 'Tom Reyes')).toBe(200);
-  expect(await answer(noor, 'Ana Silva')).toBe(200);
-});
-
-test("an address's owner can start afresh, which shuts out whoever used it and shows nothing of theirs", async ({
-  links,
-  people,
-  world,
-}) => {
-  const [maya, ana] = [await people.specialist(), await people.patient()];
-  const visit = await ana.bookAndPay(maya, at('20 10:00'));
-  async function startAfresh({email, id}) {
-    const owner = new Client(world.url);
-    const newcomer = {startAfresh: true, role: 'patient', displayName: 'Owner'};
-    const token = await links.tokenFor(email);
-    owner.session = (await links.spend(token, newcomer)).body;
-    expect(owner.session.user).toMatchObject({email, displayName: 'Owner'});
-    expect(owner.id).not.toBe(id);
-    expect((await owner.ok('listAppointments')).items).toEqual([]);
-    expect(await login(links.visitor, email, PASSWORD)).toMatchObject(DEAD);
-  }
-
-  await startAfresh(ana);
-  expect((await ana.call('getMe')).status).toBe(401);
-  expect((await maya.appointment(visit)).status).toBe('confirmed');
-  await startAfresh(maya);
-  const tom = await people.patient();
-  expect(await tom.tryToBook(maya, at('21 10:00'))).toMatchObject(
-    refusal(409, 'not_bookable'),
+  expect(await links.spend(await links.tokenFor(maya.email))).toMatchObject(
+    refused,
   );
+
+  const token = await links.tokenFor(ana.email);
+  const visit = await ana.bookAndPay(maya, at('20 10:00'));
+  expect(
+    await links.visitor.call('previewSignInLink', {body: {token}}),
+  ).toMatchObject(refused);
+  for (const more of [
+    {answers: {contactName: 'Maya Okafor', birthYear: 1980}},
+    {startAfresh: true, role: 'patient', displayName: 'Owner'},
+  ])
+    expect(await links.spend(token, more)).toMatchObject(refused);
+  await people.judge(maya, {status: 'pending'});
+  expect(await links.spend(await links.tokenFor(maya.email))).toMatchObject(
+    refused,
+  );
+  expect((await ana.appointment(visit)).status).toBe('confirmed');
+
+  await ana.ok('confirmEmail', {body: {code}});
+  expect((await links.enter(token)).id).toBe(ana.id);
+});
+
+test('a link that meets a 451 is mailed later with its whole life, but not after an hour', async ({
+  links,
+  people,
+  world,
+}) => {
+  const [ana, tom] = [await people.patient(), await people.patient()];
+  links.office.refusal = '451 4.7.1 Try again later';
+  await links.ask(tom.email);
+  world.clock.advance(HOUR_MS - 10 * MINUTE_MS);
+  await links.ask(ana.email);
+  await links.ask(ana.email);
   await world.runDueWork();
-  expect(links.mails, 'the two links alone').toHaveLength(2);
-  expect(await world.query('select from mail_outbox')).toEqual([]);
+  await world.runDueWork();
+  expect(links.office).toMatchObject({calls: 2, mails: []});
+
+  links.office.refusal = '';
+  world.clock.advance(10 * MINUTE_MS);
+  await world.runDueWork();
+  expect(links.office.mails).toMatchObject([{to: ana.email}]);
+  world.clock.advance(14 * MINUTE_MS);
+  const token = tokenInLink(links.office.mails[0].text);
+  expect((await links.enter(token)).id).toBe(ana.id);
 });
 
 test('a new password needs the current one or a fresh link, and ends the other sessions', async ({
@@ -263,7 +200,7 @@ test('a new password needs the current one or a fresh link, and ends the other s
   people,
   world,
 }) => {
-  const ana = await people.patient();
+  const ana = await people.patient({confirmed: false});
   const set = (client, currentPassword?: string) =>
     client.call('setPassword', {
       body: {currentPassword, password: NEW_PASSWORD},
