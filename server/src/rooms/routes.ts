@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import {identityOf} from '../accounts/credentials';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {serveSignalling} from './signalling';
@@ -10,7 +11,9 @@ export async function roomRoutes(
   ctx: Context,
 ): Promise<void> {
   const tickets = await createTickets(ctx);
-  route('joinRoom', ({caller, params}) => tickets.issue(caller, params.id));
+  route('joinRoom', ({request, params}) =>
+    tickets.issue(identityOf(request), params.id),
+  );
 
   const {adapter} = serveSignalling(ctx, tickets);
   // The database's listener is released only when every namespace has closed.

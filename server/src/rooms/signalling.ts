@@ -7,6 +7,7 @@ import {
 } from '@physio/contract';
 import type {Namespace} from 'socket.io';
 import type {Context} from '../platform/context';
+import {rooms} from '../platform/live';
 import type {Seat, Tickets} from './tickets';
 
 type RoomNamespace = Namespace<
@@ -39,22 +40,24 @@ export function serveSignalling(
   });
 
   namespace.on('connection', socket => {
-    const {roomId, role, otherName} = socket.data.seat;
+    const {roomId, role, otherName, sessionId} = socket.data.seat;
     const ownSeat = `${roomId}:${role}`;
     const otherSeat = `${roomId}:${role === 'patient' ? 'specialist' : 'patient'}`;
 
     function dismissIfClosed(): void {
       seatFor(socket.handshake.auth.ticket).then(seat => {
-        if (seat) return;
-        socket.emit('closed');
-        socket.disconnect(true);
+        if (!seat) socket.emit('closed');
       }, warn);
     }
 
     socket.to(ownSeat).disconnectSockets(true);
-    void socket.join(ownSeat);
+    void socket.join([ownSeat, rooms.session(sessionId)]);
     socket.emit('admitted', {role, otherName, iceServers: config.iceServers});
 
+    // Any process may close a seat, and a drop sent from there could overtake the news.
+    socket.onAnyOutgoing(event => {
+      if (event === 'closed') setImmediate(() => socket.disconnect(true));
+    });
     socket.on('signal', input => {
       const {data: signal} = roomSignal.safeParse(input);
       if (signal) socket.to(otherSeat).emit('signal', signal, socket.id);

@@ -1,17 +1,21 @@
 import {randomBytes} from 'node:crypto';
 import type {AppRole, Endpoints, ReplyOf} from '@physio/contract';
 import {createSigner, createVerifier} from 'fast-jwt';
+import {digest} from '../accounts/sessions';
 import {
   allowedActions,
   requireAllowed,
   roomIdOf,
 } from '../appointments/lifecycle';
 import {partiesOf, readOwnVisit, readVisit} from '../appointments/store';
-import type {Caller, Context} from '../platform/context';
+import type {Context, Identity} from '../platform/context';
 import {settle} from '../platform/settings';
 
 interface Claims {
   userId: string;
+  sessionId: string;
+  /** Stands for the password at the time, so that a new one ends the ticket. */
+  stamp: string | undefined;
   appointmentId: string;
   roomId: string;
 }
@@ -21,11 +25,12 @@ export interface Seat {
   roomId: string;
   role: AppRole;
   otherName: string;
+  sessionId: string;
 }
 
 export interface Tickets {
-  issue(caller: Caller, id: string): Promise<ReplyOf<Endpoints['joinRoom']>>;
-  /** Null unless the visit, as it stands now, lets the ticket's holder in. */
+  issue(caller: Identity, id: string): Promise<ReplyOf<Endpoints['joinRoom']>>;
+  /** Null unless the visit and the session, as they stand now, let the ticket's holder in. */
   seatFor(ticket: unknown): Promise<Seat | null>;
 }
 
@@ -44,20 +49,34 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
     }
   }
 
+  /** Undefined once the session has ended. */
+  async function stampOf(sessionId: string): Promise<string | undefined> {
+    const session = await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select('passwordHash')
+      .where('sessions.id', '=', sessionId)
+      .executeTakeFirst();
+    return session && digest(`${key}:${session.passwordHash}`);
+  }
+
   return {
     async issue(caller, appointmentId) {
       const visit = await readOwnVisit(db, caller, appointmentId);
       requireAllowed({action: 'join'}, visit, caller.role, clock.now());
       const roomId = roomIdOf(visit)!;
-      const claims: Claims = {userId: caller.id, appointmentId, roomId};
+      const {id: userId, sessionId} = caller;
+      const stamp = await stampOf(sessionId);
+      const claims: Claims = {userId, sessionId, stamp, appointmentId, roomId};
       // Browsers send a fragment to no one, so the ticket reaches no log.
       return {roomId, joinUrl: `${ctx.publicUrl()}/app/room/#${sign(claims)}`};
     },
 
     async seatFor(ticket) {
       const claims = readClaims(ticket);
-      if (!claims) return null;
-      const {userId, appointmentId, roomId} = claims;
+      if (!claims?.stamp) return null;
+      const {userId, sessionId, stamp, appointmentId, roomId} = claims;
+      if (stamp !== (await stampOf(sessionId))) return null;
       const visit = await readVisit(db, appointmentId);
       const role = userId === visit.patientId ? 'patient' : 'specialist';
       const isOpen = allowedActions(visit, role, clock.now()).includes('join');
@@ -69,7 +88,7 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
         .execute();
       if (parties.some(party => party.deletedAt)) return null;
       const other = parties.find(party => party.id !== userId)!;
-      return {roomId, role, otherName: other.displayName};
+      return {roomId, role, otherName: other.displayName, sessionId};
     },
   };
 }

@@ -134,6 +134,37 @@ test('a ticket ends with a move, a cancellation or a deleted account', async ({
   for (const ticket of tickets) await expectClosed(world, ticket);
 });
 
+test('a new password or a sign-out ends the tickets and calls that came before it', async ({
+  world,
+  people,
+}) => {
+  const [maya, ana] = [await people.specialist(ONLINE), await people.patient()];
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  await travel(world, at('11 09:55'), ana, maya);
+  const onBorrowedPhone = await ticketOf(ana, visit);
+  ana.session = await ana.signIn();
+  const onOwnPhone = await ticketOf(ana, visit);
+  const mayas = await ticketOf(maya, visit);
+  const [intruder, specialist] = [
+    await enter(world, onBorrowedPhone),
+    await enter(world, mayas),
+  ];
+
+  await ana.ok('setPassword', {
+    body: {currentPassword: PASSWORD, password: PASSWORD},
+  });
+  await eventually(() => intruder.socket.connected).toBe(false);
+  expect(intruder.heard).toEqual([['closed']]);
+  for (const ticket of [onBorrowedPhone, onOwnPhone])
+    await expectClosed(world, ticket);
+  await enter(world, await ticketOf(ana, visit));
+  expect(specialist.socket.connected).toBe(true);
+
+  await maya.ok('logout', {body: {refreshToken: maya.session.refreshToken}});
+  await eventually(() => specialist.socket.connected).toBe(false);
+  await expectClosed(world, mayas);
+});
+
 test('signals reach the other seat only, on any server, and a second tab takes the seat', async ({
   world: first,
 }) => {
