@@ -1,6 +1,17 @@
 import {z} from 'zod';
+import {user} from './accounts';
+import {OBSTACLES} from './diary';
 import type {Endpoint} from './endpoint';
-import {byId, id, idOut, instantOut, line, pageOf, pageQuery} from './fields';
+import {
+  byId,
+  id,
+  idOut,
+  instantOut,
+  line,
+  pageOf,
+  pageQuery,
+  text,
+} from './fields';
 import {review} from './reviews';
 import {
   profileStatus,
@@ -12,8 +23,11 @@ import {
 export const MAX_ADMIN_SEARCH_CHARS = 254;
 
 export const specialistDossier = specialistProfile.extend({
-  email: z.string(),
-  createdAt: instantOut,
+  ...user.pick({email: true, needsCode: true, createdAt: true}).shape,
+  /** The name under which the profile was last verified, until it is verified again. */
+  formerName: z.string().nullable(),
+  /** Why patients see no times. Empty when the specialist can be booked. */
+  obstacles: z.array(z.enum(OBSTACLES)),
 });
 export type SpecialistDossier = z.output<typeof specialistDossier>;
 
@@ -24,16 +38,35 @@ export const dossierQuery = pageQuery.extend({
 });
 export type DossierQuery = z.output<typeof dossierQuery>;
 
+const reason = text(500);
+
+/** The back office asks for a reason, which the API lets be left out. */
+export const rejection = z.object({
+  reason: reason.min(1, 'Say what is wrong, so that they can correct it'),
+});
+
 export const judgement = z
   .object({
     status: profileStatus.optional(),
     subscription: subscriptionState.optional(),
+    /** With a rejection. The specialist reads it. */
+    reason: reason.optional(),
     /** What the admin checked. If the profile differs by now, nothing is done. */
-    seen: z.object({specialty, npi: z.string().max(10).nullable()}).optional(),
+    seen: z
+      .object({
+        specialty,
+        npi: z.string().max(10).nullable(),
+        displayName: z.string().optional(),
+      })
+      .optional(),
   })
   .refine(change => change.status ?? change.subscription, {
     path: ['status'],
     error: 'Give a status or a subscription',
+  })
+  .refine(({status, reason}) => !reason || status === 'rejected', {
+    path: ['reason'],
+    error: 'Only a rejection takes a reason',
   });
 export type Judgement = z.output<typeof judgement>;
 
@@ -63,9 +96,19 @@ export const adminAction = z.object({
     'subscription_past_due',
     'review_hidden',
     'review_restored',
+    'email_corrected',
+    'email_freed',
+    'link_issued',
   ]),
-  specialistId: idOut,
-  specialistName: z.string(),
+  /** For a decision on a profile or a review. */
+  specialistId: idOut.nullable(),
+  specialistName: z.string().nullable(),
+  reason: z.string().nullable(),
+  /** For help with an account. The addresses go when the account is deleted. */
+  accountId: idOut.nullable(),
+  accountName: z.string().nullable(),
+  formerEmail: z.string().nullable(),
+  email: z.string().nullable(),
   review: review.pick({id: true, stars: true, text: true}).nullable(),
 });
 export type AdminAction = z.output<typeof adminAction>;
@@ -83,11 +126,11 @@ export const backOfficeEndpoints = {
     method: 'PATCH',
     path: '/admin/specialists/:id',
     summary:
-      'Verify or reject a profile, or set its subscription. Rejection cancels and refunds future visits.',
+      'Verify or reject a profile, or set its subscription, and tell the specialist. Rejection cancels and refunds future visits.',
     access: ['admin'],
     params: byId,
     body: judgement,
-    reply: specialistProfile,
+    reply: specialistDossier,
   },
   listModeratedReviews: {
     method: 'GET',

@@ -10,8 +10,11 @@ export async function listAdminActions(
   const query = db
     .selectFrom('adminActions as action')
     .innerJoin('users as admin', 'admin.id', 'adminId')
-    .innerJoin('users as specialist', 'specialist.id', 'specialistId')
-    .select(['action.id', 'at', 'kind', 'specialistId'])
+    .leftJoin('users as specialist', 'specialist.id', 'specialistId')
+    .leftJoin('users as account', 'account.id', 'accountId')
+    .select(['action.id', 'at', 'kind', 'specialistId', 'reason'])
+    .select(['accountId', 'formerEmail', 'action.email'])
+    .select('account.displayName as accountName')
     .select('admin.email as adminEmail')
     .select('specialist.displayName as specialistName')
     .select(eb =>

@@ -1,12 +1,9 @@
-import type {AdminAction} from '@physio/contract';
+import type {Insertable} from 'kysely';
 import type {Change} from '../platform/change';
 import type {Caller} from '../platform/context';
+import type {Tables} from '../platform/database/schema';
 
-interface Action {
-  kind: AdminAction['kind'];
-  specialistId: string;
-  reviewId?: string;
-}
+type Action = Omit<Insertable<Tables['adminActions']>, 'id' | 'at' | 'adminId'>;
 
 /** Part of the change itself, so that neither can commit without the other. */
 export async function recordAdminAction(
