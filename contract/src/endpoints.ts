@@ -1,8 +1,10 @@
 import {accountEndpoints} from './accounts';
+import {adminAccountEndpoints} from './adminAccounts';
 import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
 import {chatEndpoints} from './chat';
 import {diaryEndpoints} from './diaryEndpoints';
+import {emailConfirmationEndpoints} from './emailConfirmation';
 import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
 import {notificationEndpoints} from './notifications';
@@ -19,6 +21,7 @@ import {workoutEndpoints} from './workouts';
 export const endpoints = {
   ...serverEndpoints,
   ...accountEndpoints,
+  ...emailConfirmationEndpoints,
   ...specialistEndpoints,
   ...serviceEndpoints,
   ...diaryEndpoints,
@@ -29,6 +32,7 @@ export const endpoints = {
   ...reviewEndpoints,
   ...signInLinkEndpoints,
   ...backOfficeEndpoints,
+  ...adminAccountEndpoints,
   ...erasureEndpoints,
   ...workoutEndpoints,
   ...chatEndpoints,

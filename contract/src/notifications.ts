@@ -76,6 +76,8 @@ export const inboxEntry = z.object({
   fromName: z.string().nullable(),
   /** The visit's start when this was sent. */
   start: instantOut.nullable(),
+  /** The admin's words, with `profile_rejected`. */
+  reason: z.string().nullable(),
   sentAt: instantOut,
   readAt: instantOut.nullable(),
 });

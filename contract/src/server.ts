@@ -15,6 +15,8 @@ export const serverFeatures = z.object({
   subscriptions: z.enum(['local', 'by_admin']),
   /** False on a server that cannot send mail. */
   signInLinks: z.boolean(),
+  /** Whom to ask when locked out. */
+  contact: z.string().nullable(),
 });
 export type ServerFeatures = z.output<typeof serverFeatures>;
 

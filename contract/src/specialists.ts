@@ -118,6 +118,8 @@ export const specialistProfile = publicProfile.extend({
   npi: z.string().nullable(),
   bufferMin: z.number(),
   status: profileStatus,
+  /** The admin's words, from a rejection until the next verification. */
+  rejectionReason: z.string().nullable(),
   subscription: subscriptionState,
 });
 export type SpecialistProfile = z.output<typeof specialistProfile>;

@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '@physio/contract';
+import {ACCOUNT_JOBS} from './accounts/jobs';
 import {forgetExpiredLinks} from './accounts/linkRequests';
 import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
@@ -25,6 +26,7 @@ const JOBS: Job[] = [
   {name: 'old receipts', everyMs: HOUR_MS, run: forgetOldReceipts},
   {name: 'old visit ends', everyMs: HOUR_MS, run: forgetOldEnds},
   {name: 'old inbox entries', everyMs: HOUR_MS, run: forgetOldEntries},
+  ...ACCOUNT_JOBS,
   ...NOTIFICATION_JOBS,
 ];
 

@@ -32,8 +32,11 @@ const plansOf = (id: string): RawBuilder<unknown> =>
  */
 export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   sessions: 'Ended first, together with their sockets',
-  signInLinks: ({email}) =>
-    sql`delete from sign_in_links where email = ${email}`,
+  signInLinks: ({id, email}) =>
+    sql`delete from sign_in_links where email = ${email} or user_id = ${id}`,
+  emailCodes: rowsOf('emailCodes', 'userId'),
+  accessMail: ({id, email}) =>
+    sql`delete from access_mail where email = ${email} or user_id = ${id}`,
   rateLimits: ({id, email}) => sql`
     delete from rate_limits
     where substr(key, strpos(key, ':') + 1) in (${id}, ${email})`,
@@ -72,7 +75,10 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   testGatewayRecords: "The demo gateway's own books",
   reviews: ({id}) =>
     sql`update reviews set patient_id = null where patient_id = ${id}`,
-  adminActions: 'Ids only. Names are joined when it is read',
+  // Names are joined when the record is read.
+  adminActions: ({id}) => sql`
+    update admin_actions set reason = null, former_email = null, email = null
+    where specialist_id = ${id} or account_id = ${id}`,
 
   availabilityRules: rowsOf('availabilityRules', 'specialistId'),
   extraHours: rowsOf('extraHours', 'specialistId'),
@@ -85,7 +91,8 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   specialistProfiles: ({id}) => sql`
     update specialist_profiles
     set subscription = 'none', bio = '', city = null, city_key = null,
-      address = null, lat = null, lng = null, npi = null, photo_url = null
+      address = null, lat = null, lng = null, npi = null, photo_url = null,
+      rejection_reason = null, former_name = null
     where user_id = ${id}`,
   openings: 'Rewritten from the emptied diary',
   nearOpenings: 'Rewritten from the emptied diary',

@@ -1,4 +1,3 @@
-import type {NotificationEvent} from '@physio/contract';
 import {sql} from 'kysely';
 import type {Context} from '../platform/context';
 import type {Mail} from '../platform/mail';
@@ -38,8 +37,8 @@ export async function mailFor(
   const appUrl = `${ctx.publicUrl()}/app/`;
   if (entry.kind !== 'account')
     return bookingMail(entry as BookingNews, appUrl);
-  const {subject, paragraphs} = accountLetter(
-    entry.event as NotificationEvent<'account'>,
-  );
+  const letter = await accountLetter(ctx.db, notificationId);
+  if (!letter) return undefined;
+  const {subject, paragraphs} = letter;
   return {to: entry.email, subject, text: [...paragraphs, appUrl].join('\n\n')};
 }

@@ -10,6 +10,7 @@ import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import {found} from '../platform/errors';
 import {pageBySerial, type PageRequest} from '../platform/paging';
+import {REJECTION_REASON} from './accountLetters';
 import {inboxChanged} from './notify';
 
 const KEPT_MS = 365 * DAY_MS;
@@ -22,6 +23,7 @@ export async function listInbox(
   const query = db
     .selectFrom('notifications')
     .selectAll()
+    .select(REJECTION_REASON.as('reason'))
     .select(eb =>
       eb
         .selectFrom('users')

@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {registration, type Credentials} from '@physio/contract';
 import type {Updateable} from 'kysely';
+import {storedSpelling} from '../accounts/emails';
 import {hashPassword} from '../accounts/passwords';
 import {createUser} from '../accounts/users';
 import type {Tables} from '../platform/database/schema';
@@ -56,7 +57,7 @@ async function changeAdmin(
     const {id} = await trx
       .updateTable('users')
       .set(values)
-      .where('email', '=', email)
+      .where('email', '=', await storedSpelling(trx, email))
       .where('role', '=', 'admin')
       .returning('id')
       .executeTakeFirstOrThrow(

@@ -16,5 +16,6 @@ export function platformRoutes(route: Route, ctx: Context): void {
           subscriptions: 'by_admin',
         } as const)),
     signInLinks: ctx.sendMail !== null,
+    contact: ctx.config.contact,
   }));
 }

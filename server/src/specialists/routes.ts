@@ -2,7 +2,7 @@ import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {readProfile, saveProfile, setBuffer, viewSpecialist} from './profiles';
 import {createService, listServices, updateService} from './services';
-import {setStanding, subscribe} from './standing';
+import {subscribe} from './standing';
 
 export function specialistRoutes(route: Route, ctx: Context): void {
   route('getMyProfile', ({caller}) => readProfile(ctx.db, caller.id));
@@ -21,10 +21,6 @@ export function specialistRoutes(route: Route, ctx: Context): void {
   route('getSpecialist', ({caller, params}) =>
     viewSpecialist(ctx, caller, params.id),
   );
-  route('judgeSpecialist', async ({caller, params, body}) => {
-    await setStanding(ctx, caller, params.id, body);
-    return readProfile(ctx.db, params.id);
-  });
   route('listMyServices', ({caller, query}) =>
     listServices(ctx, caller.id, query),
   );
