@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {expect, vi} from 'vitest';
+import {sendDueAccessMail} from '../../src/accounts/accessMail';
 import {ERASURE} from '../../src/erasure/tables';
 import {mediaDir} from '../../src/media/files';
 import {transactOnce} from '../../src/platform/change';
@@ -46,10 +47,14 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
   await ana.ok('createReview', {
     body: {appointmentId: past.id, stars: 4, text: 'Very thorough'},
   });
+  // The first link is mailed, and the second still waits.
+  await ana.ok('requestSignInLink', {body: {email: ana.email}});
+  await sendDueAccessMail(world.ctx);
   await ana.ok('requestSignInLink', {body: {email: ana.email}});
   const words = ['anasecret', 'Silva', ana.email];
   await vi.waitFor(async () =>
     expect(await tablesWith(world, ...words)).toEqual([
+      'access_mail',
       'injury_surveys',
       'messages',
       'sign_in_links',

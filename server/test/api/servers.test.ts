@@ -26,6 +26,7 @@ test('production takes no test cards or local receipts, and keeps its data from 
     payments: 'at_visit',
     subscriptions: 'by_admin',
     signInLinks: false,
+    contact: null,
   });
   expect(
     (await maya.call('subscribe', {body: {receipt: 'local'}})).status,

@@ -81,6 +81,14 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
 
     ['getMe', ana, SIGNED_IN],
     ['updateMe', ana, APP_USERS, {body: {city: 'York'}}],
+    ['requestEmailCode', ana, APP_USERS, {body: {}}],
+    ['confirmEmail', ana, APP_USERS, {body: {code: '123456'}}],
+    [
+      'changeEmail',
+      ana,
+      APP_USERS,
+      caller => ({body: {email: caller.email ?? newEmail()}}),
+    ],
     ['getPasswordStatus', ana, APP_USERS],
     ['getMyProfile', maya, SPECIALISTS],
     ['putMyProfile', maya, SPECIALISTS, {body: PROFILE}],
@@ -269,6 +277,14 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ['judgeSpecialist', admin, ADMINS, of(maya, {body: {status: 'verified'}})],
     ['listModeratedReviews', admin, ADMINS],
     ['moderateReview', admin, ADMINS, of(cast.review, {body: {hidden: false}})],
+    ['listAccounts', admin, ADMINS, {query: {search: cast.pending.email}}],
+    [
+      'setAccountEmail',
+      admin,
+      ADMINS,
+      of(cast.pending, {body: {email: newEmail()}}),
+    ],
+    ['issueSignInLink', admin, ADMINS, of(cast.pending)],
     ['listAdminActions', admin, ADMINS],
 
     [

@@ -20,6 +20,8 @@ export class ServerProcess {
       execArgv: [],
       env: {...process.env, ...this.env, CLOCK: new Date(now).toISOString()},
     });
+    // Each question that is still open has a listener.
+    this.child.setMaxListeners(0);
     this.exited = once(this.child, 'exit');
     this.url = await this.answer('ready');
   }
@@ -79,12 +81,16 @@ export class Cluster {
       await fs.rm(env.DATA_DIR, {recursive: true, force: true});
     });
     await Promise.all(servers.map(server => server.start(cluster.now)));
-    cluster.people = new People(servers[0].url, async () => {
-      const admin = new Person(servers[0].url);
-      admin.email = await servers[0].ask('addAdmin');
-      admin.session = await admin.signIn();
-      return admin;
-    });
+    cluster.people = new People(
+      servers[0].url,
+      async () => {
+        const admin = new Person(servers[0].url);
+        admin.email = await servers[0].ask('addAdmin');
+        admin.session = await admin.signIn();
+        return admin;
+      },
+      text => cluster.query(text),
+    );
     return cluster;
   }
 

@@ -104,6 +104,7 @@ export class People {
   constructor(
     private readonly url: string,
     private readonly makeAdmin: () => Promise<Client>,
+    private readonly query: (text: string) => Promise<unknown>,
   ) {}
 
   private adminClient?: Promise<Client>;
@@ -112,9 +113,19 @@ export class People {
     return (this.adminClient ??= this.makeAdmin());
   }
 
-  async patient({name = 'Ana Silva', ...details} = {}) {
+  /** Empties the new inbox and, in place of the mailed code, confirms the address. */
+  private settle({id}, confirmed: boolean) {
+    return this.query(`
+      with mail as (delete from access_mail where user_id = '${id}' and ${confirmed}),
+        codes as (delete from email_codes where user_id = '${id}' and ${confirmed}),
+        news as (delete from notifications where user_id = '${id}')
+      update users set email_verified_at = created_at where id = '${id}' and ${confirmed}`);
+  }
+
+  async patient({name = 'Ana Silva', confirmed = true, ...details} = {}) {
     const patient = await new Patient(this.url).register('patient', name);
     await patient.ok('updateMe', {body: {birthYear: 1980, ...details}});
+    await this.settle(patient, confirmed);
     return patient;
   }
 
@@ -126,6 +137,7 @@ export class People {
     rules = hours(EVERY_DAY, '09:00', '17:00'),
     verified = true,
     subscribed = true,
+    confirmed = true,
   } = {}) {
     const specialist = await new Specialist(this.url).register(
       'specialist',
@@ -137,6 +149,7 @@ export class People {
     if (subscribed)
       await specialist.ok('subscribe', {body: {receipt: 'local'}});
     if (verified) await this.judge(specialist, {status: 'verified'});
+    await this.settle(specialist, confirmed);
     return specialist;
   }
 

@@ -7,18 +7,28 @@ import {createMailer} from '../../src/platform/mail';
 
 /** Points the server's mail at an SMTP server on loopback. */
 export async function postOffice({ctx}) {
-  const office = {isDown: false, unknown: '', calls: 0, mails: []};
-  const refuse = (responseCode: number) =>
-    Object.assign(new Error('No'), {responseCode});
+  const office = {isDown: false, unknown: '', refusal: '', calls: 0, mails: []};
+  const refuse = (reply: string) =>
+    reply
+      ? Object.assign(new Error(reply.slice(4)), {
+          responseCode: parseInt(reply),
+        })
+      : undefined;
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect(_session, done) {
       office.calls++;
-      done(office.isDown ? refuse(421) : undefined);
+      done(refuse(office.isDown && '421 Closed'));
     },
     onRcptTo: ({address}, _session, done) =>
-      done(address === office.unknown ? refuse(550) : undefined),
+      done(
+        refuse(
+          address === office.unknown
+            ? '550 5.1.1 No such user'
+            : office.refusal,
+        ),
+      ),
     async onData(stream, {envelope}, done) {
       const {subject, text, html} = await simpleParser(stream);
       office.mails.push({to: envelope.rcptTo[0].address, subject, text, html});

@@ -86,7 +86,11 @@ export class World {
   }
 
   private forgetPeople() {
-    this.people = new People(this.url, () => addAdmin(this.ctx, this.url));
+    this.people = new People(
+      this.url,
+      () => addAdmin(this.ctx, this.url),
+      text => this.query(text),
+    );
   }
 
   async query(text: string) {
