@@ -1,16 +1,10 @@
-import type {Page} from '@playwright/test';
 import {uploadPicture} from '../server/test/support/files';
 import {completedVisit} from '../server/test/support/linkedPair';
-import {PROFILE} from '../server/test/support/people';
+import {EVERY_DAY, hours, PROFILE} from '../server/test/support/people';
 import {button, mentioned, sheet} from './steps/controls';
 import {openSearch} from './steps/finding';
-import {expect, PASSWORD, test} from './support/fixtures';
-
-async function signIn(office: Page, {email}) {
-  await office.getByLabel('E-mail address').fill(email);
-  await office.getByLabel('Password').fill(PASSWORD);
-  await button(office, 'Sign in').click();
-}
+import {openBackOffice} from './steps/office';
+import {expect, test} from './support/fixtures';
 
 const DESK = {viewport: {width: 1100, height: 800}};
 
@@ -21,16 +15,19 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
 }) => {
   const [admin, ana] = [await people.admin(), await people.patient()];
   const bio = '<b>Knees</b> & <img src=x onerror=alert(1)>';
-  const maya = await people.specialist({verified: false, subscribed: false});
+  const maya = await people.specialist({
+    verified: false,
+    subscribed: false,
+    rules: [],
+  });
   const profile = {...PROFILE, bio, photoId: (await uploadPicture(maya)).id};
   await maya.ok('putMyProfile', {body: profile});
   const office = await open(null, DESK);
-  await office.goto(`${world.url}/backoffice`);
-  await signIn(office, ana);
+  await openBackOffice(office, ana);
   await expect(office.getByRole('alert')).toContainText(
     "not an admin's account",
   );
-  await signIn(office, admin);
+  await openBackOffice(office, admin);
 
   const dossier = office.getByRole('article', {
     name: 'Maya Okafor',
@@ -41,8 +38,11 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
     'naturalWidth',
     0,
   );
-  await dossier.getByLabel('Subscription').selectOption('Active');
-  await expect(dossier.getByLabel('Subscription')).toHaveValue('active');
+  await dossier.getByLabel('Subscription').press('ArrowDown');
+  await expect(dossier).toContainText('Not saved');
+  expect((await maya.ok('getMyProfile')).subscription).toBe('none');
+  await button(dossier, 'Save').click();
+  await expect(dossier).not.toContainText('no active subscription');
   expect((await ana.ok('searchSpecialists')).items).toEqual([]);
 
   await maya.ok('putMyProfile', {body: {...PROFILE, npi: '1234567893'}});
@@ -53,6 +53,12 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
   await expect(dossier).toContainText('1234567893');
   await button(office, 'Verify').click();
   await expect(office.getByText('No one is waiting')).toBeVisible();
+  await expect(office.getByRole('status')).toContainText(
+    'Patients cannot book them: no working hours.',
+  );
+  await maya.ok('putAvailability', {
+    body: {rules: hours(EVERY_DAY, '09:00', '17:00')},
+  });
 
   // The hours that pass also end the admin's access token.
   for (const [start, stars, text] of [
@@ -82,6 +88,10 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
   const question = sheet(office, 'Reject Maya Okafor?');
   await expect(question).toContainText('cancelled and refunded');
   await button(question, 'Reject').click();
+  await expect(question).toContainText('Say what is wrong');
+  await question.getByLabel('Reason').fill('Not in the register');
+  await button(question, 'Reject').click();
+  await expect(dossier).toContainText('Not in the register');
   await expect(dossier).toContainText('Rejected');
   await expect
     .poll(() => ana.appointment(visit))

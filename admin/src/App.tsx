@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {api} from './api/queries';
 import {session, signOut} from './api/session';
 import {Toast} from './components/Toast';
+import {AccountsPage} from './pages/AccountsPage';
 import {RecordPage} from './pages/RecordPage';
 import {ReviewsPage} from './pages/ReviewsPage';
 import {SignInPage} from './pages/SignInPage';
 import {SpecialistsPage} from './pages/SpecialistsPage';
 
-const SECTIONS = ['specialists', 'reviews', 'record'] as const;
+const SECTIONS = ['specialists', 'accounts', 'reviews', 'record'] as const;
 
 function onHashChange(listener: () => void): () => void {
   addEventListener('hashchange', listener);
@@ -29,7 +30,10 @@ export function App(): ReactElement {
     <ApiProvider api={api}>
       <header className="row">
         <h1 className="grow">{t('title')}</h1>
-        <button className="on-page" title={admin.email} onClick={signOut}>
+        <button
+          className="on-page"
+          title={admin.email ?? undefined}
+          onClick={signOut}>
           {t('signOut')}
         </button>
       </header>
@@ -42,6 +46,7 @@ export function App(): ReactElement {
       </nav>
       <main className="stack">
         {section === 'specialists' && <SpecialistsPage />}
+        {section === 'accounts' && <AccountsPage />}
         {section === 'reviews' && <ReviewsPage specialistId={id} />}
         {section === 'record' && <RecordPage />}
       </main>

@@ -1,13 +1,16 @@
 import type {Failure} from '@physio/client';
 import type {
+  AccountQuery,
+  AccountSummary,
   AdminAction,
   DossierQuery,
+  EmailDecision,
+  IssuedLink,
   Judgement,
   ModeratedReview,
   ModerationQuery,
   Page,
   SpecialistDossier,
-  SpecialistProfile,
 } from '@physio/contract';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {call} from './session';
@@ -34,6 +37,11 @@ export const api = createApi({
       ...paged,
       queryFn: ({queryArg, pageParam: cursor}) =>
         call('listDossiers', {query: {...queryArg, cursor}}),
+    }),
+    accounts: build.infiniteQuery<Page<AccountSummary>, AccountQuery, string>({
+      ...paged,
+      queryFn: ({queryArg, pageParam: cursor}) =>
+        call('listAccounts', {query: {...queryArg, cursor}}),
     }),
     reviews: build.infiniteQuery<
       Page<ModeratedReview>,
@@ -62,9 +70,16 @@ export const api = createApi({
         if (loaded) URL.revokeObjectURL(loaded.data);
       },
     }),
-    judge: build.mutation<SpecialistProfile, Judgement & {id: string}>({
+    judge: build.mutation<SpecialistDossier, Judgement & {id: string}>({
       queryFn: ({id, ...body}) => call('judgeSpecialist', {params: {id}, body}),
       invalidatesTags: ['List'],
+    }),
+    setEmail: build.mutation<AccountSummary, EmailDecision & {id: string}>({
+      queryFn: ({id, ...body}) => call('setAccountEmail', {params: {id}, body}),
+      invalidatesTags: ['List'],
+    }),
+    issueLink: build.mutation<IssuedLink, string>({
+      queryFn: id => call('issueSignInLink', {params: {id}}),
     }),
     moderate: build.mutation<ModeratedReview, {id: string; hidden: boolean}>({
       queryFn: ({id, ...body}) => call('moderateReview', {params: {id}, body}),

@@ -1,12 +1,12 @@
-import {
-  subscriptionState,
-  type Judgement,
-  type SpecialistDossier,
-} from '@physio/contract';
-import type {ReactElement} from 'react';
+import type {Judgement, SpecialistDossier} from '@physio/contract';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../api/queries';
-import {RejectButton} from './RejectButton';
+import {describeBookability} from '../describeBookability';
+import {Dialog} from './Dialog';
+import {DialogButtons} from './DialogButtons';
+import {RejectDialog} from './RejectDialog';
+import {SubscriptionForm} from './SubscriptionForm';
 import {announce} from './Toast';
 
 export function Decisions({
@@ -16,57 +16,69 @@ export function Decisions({
 }): ReactElement {
   const {t} = useTranslation();
   const [judge, {isLoading}] = api.useJudgeMutation();
+  const [asking, setAsking] = useState<'reject' | 'verify'>();
   const {id, displayName: name, status, subscription, specialty, npi} = dossier;
+  const close = (): void => setAsking(undefined);
 
-  function decide(judgement: Judgement, success: string): void {
-    void judge({id, ...judgement}).then(result => announce(result, success));
+  async function decide(
+    judgement: Judgement,
+    outcome: 'verified' | 'subscriptionSet',
+  ): Promise<void> {
+    const result = await judge({id, ...judgement});
+    const bookability = result.data && describeBookability(result.data);
+    announce(result, t(`specialists.${outcome}`, {name, bookability}));
   }
 
   function verify(): void {
-    const outcome =
-      subscription === 'active' ? 'verified' : 'verifiedUnsubscribed';
-    decide(
-      {status: 'verified', seen: {specialty, npi}},
-      t(`specialists.${outcome}`, {name}),
-    );
+    close();
+    const seen = {specialty, npi, displayName: name};
+    void decide({status: 'verified', seen}, 'verified');
   }
 
   return (
     <div className="row decisions">
-      <label className="row grow muted">
-        {t('subscription.label')}
-        <select
-          value={subscription}
-          disabled={isLoading}
-          onChange={({target}) =>
-            decide(
-              {subscription: subscriptionState.parse(target.value)},
-              t('specialists.subscriptionSet', {name}),
-            )
-          }>
-          {subscriptionState.options.map(state => (
-            <option key={state} value={state}>
-              {t(`subscription.${state}`)}
-            </option>
-          ))}
-        </select>
-      </label>
+      <SubscriptionForm
+        key={subscription}
+        saved={subscription}
+        busy={isLoading}
+        onSave={chosen =>
+          void decide({subscription: chosen}, 'subscriptionSet')
+        }
+      />
       <div className="row">
         {status !== 'rejected' && (
-          <RejectButton
-            name={name}
+          <button
+            className="danger"
             disabled={isLoading}
-            onConfirm={() =>
-              decide({status: 'rejected'}, t('specialists.rejected', {name}))
-            }
-          />
+            onClick={() => setAsking('reject')}>
+            {t('specialists.reject')}
+          </button>
         )}
-        {status !== 'verified' && (
-          <button className="filled" disabled={isLoading} onClick={verify}>
+        {status !== 'verified' && dossier.email !== null && (
+          <button
+            className="filled"
+            disabled={isLoading}
+            onClick={dossier.needsCode ? () => setAsking('verify') : verify}>
             {t('specialists.verify')}
           </button>
         )}
       </div>
+      {asking === 'reject' && (
+        <RejectDialog dossier={dossier} onClose={close} />
+      )}
+      {asking === 'verify' && (
+        <Dialog
+          title={t('specialists.verifyTitle', {name})}
+          message={t('specialists.verifyMessage')}
+          onClose={close}>
+          <DialogButtons
+            action={t('specialists.verifyAnyway')}
+            busy={isLoading}
+            onCancel={close}
+            onConfirm={verify}
+          />
+        </Dialog>
+      )}
     </div>
   );
 }

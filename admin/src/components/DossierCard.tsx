@@ -3,8 +3,10 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../api/queries';
+import {describeBookability} from '../describeBookability';
 import {formatDateTime, formatRating} from '../format';
 import {Decisions} from './Decisions';
+import {Facts} from './Facts';
 
 const TONES = {pending: 'warning', verified: 'success', rejected: 'danger'};
 
@@ -28,6 +30,16 @@ export function DossierCard({
     ['joined', formatDateTime(dossier.createdAt)],
     ['bio', dossier.bio],
   ] as const;
+  const {email, needsCode, formerName, rejectionReason: reason} = dossier;
+  const warnings = [
+    formerName &&
+      formerName !== name &&
+      t('specialists.formerName', {name: formerName}),
+    reason && t('specialists.lastRejection', {reason}),
+    email === null
+      ? t('specialists.noEmail')
+      : needsCode && t('specialists.unconfirmed'),
+  ].filter(warning => typeof warning === 'string');
 
   return (
     <article className="card stack" aria-label={name}>
@@ -61,16 +73,19 @@ export function DossierCard({
           {t(`status.${status}`)}
         </span>
       </div>
-      <dl>
-        {facts.map(([fact, value]) => (
-          <div key={fact} className={fact === 'bio' ? 'wide' : undefined}>
-            <dt>{t(`specialists.${fact}`)}</dt>
-            <dd className={value ? 'written' : 'muted'}>
-              {value || t('specialists.notGiven')}
-            </dd>
-          </div>
-        ))}
-      </dl>
+      {warnings.map(warning => (
+        <p key={warning} className="banner warning written">
+          {warning}
+        </p>
+      ))}
+      <Facts
+        facts={facts.map(([fact, value]) => ({
+          label: t(`specialists.${fact}`),
+          value,
+          wide: fact === 'bio',
+        }))}
+      />
+      <p className="muted">{describeBookability(dossier)}</p>
       <Decisions dossier={dossier} />
     </article>
   );

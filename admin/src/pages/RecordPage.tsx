@@ -9,12 +9,34 @@ export function RecordPage(): ReactElement {
   const query = api.useActionsInfiniteQuery();
   return (
     <PagedList query={query} empty={t('record.empty')}>
-      {({kind, specialistName: name, adminEmail, at, review}) => (
+      {({
+        kind,
+        adminEmail,
+        at,
+        review,
+        reason,
+        formerEmail,
+        email,
+        ...whose
+      }) => (
         <article className="card">
-          <h2 className="small">{t(`record.${kind}`, {name})}</h2>
+          <h2 className="small">
+            {t(`record.${kind}`, {
+              name: whose.specialistName ?? whose.accountName,
+            })}
+          </h2>
           <p className="muted">
             {adminEmail} • {formatDateTime(at)}
           </p>
+          {(formerEmail ?? email) && (
+            <blockquote className="written">
+              {t('record.emails', {
+                from: formerEmail ?? t('record.noEmail'),
+                to: email ?? t('record.noEmail'),
+              })}
+            </blockquote>
+          )}
+          {reason && <blockquote className="written">{reason}</blockquote>}
           {review && (
             <blockquote className="written">
               {t('reviews.stars', {count: review.stars})} •{' '}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {signIn} from '../api/session';
+import {Field} from '../components/Field';
 
 const FIELDS = [
   {name: 'email', autoComplete: 'username'},
@@ -27,21 +28,19 @@ export function SignInPage(): ReactElement {
       <form className="card stack" noValidate onSubmit={submit}>
         <h2>{t('title')}</h2>
         {FIELDS.map(({name, autoComplete}) => (
-          <div key={name}>
-            <label className="field">
-              {t(`signIn.${name}`)}
+          <Field
+            key={name}
+            label={t(`signIn.${name}`)}
+            error={errors[name]?.message}>
+            {aria => (
               <input
                 type={name}
                 autoComplete={autoComplete}
-                aria-invalid={name in errors}
-                aria-describedby={`${name}-error`}
+                {...aria}
                 {...register(name)}
               />
-            </label>
-            <p id={`${name}-error`} className="field-error">
-              {errors[name]?.message}
-            </p>
-          </div>
+            )}
+          </Field>
         ))}
         {errors.root && (
           <p className="banner danger" role="alert">

@@ -50,7 +50,7 @@ blockquote {
   border-top: 1px solid var(--neutral-soft);
 }
 
-.decisions label {
+.decisions .subscription {
   flex-basis: 14rem;
 }
 

@@ -1,6 +1,7 @@
 button,
 input,
-select {
+select,
+textarea {
   min-height: 44px;
   padding: 0 16px;
   border: 0;
@@ -9,6 +10,12 @@ select {
   background: var(--well);
   font: inherit;
   font-size: 1rem;
+}
+
+textarea {
+  padding-block: 10px;
+  border-radius: 16px;
+  resize: vertical;
 }
 
 /* Keeps the arrow off the rounded edge. */
@@ -76,7 +83,8 @@ button:disabled {
   font-size: 0.8125rem;
 }
 
-.field input {
+.field input,
+.field textarea {
   width: 100%;
 }
 

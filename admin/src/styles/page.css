@@ -123,6 +123,15 @@ dialog {
   text-align: center;
 }
 
+dialog button.grow {
+  padding-inline: 12px;
+}
+
+dialog .field,
+dialog .field-error {
+  text-align: start;
+}
+
 dialog::backdrop {
   background: var(--scrim);
 }
