@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {picture} from '../server/test/support/files';
+import {enterCode} from './steps/code';
 import {
   button,
   card,
@@ -11,39 +12,47 @@ import {
 } from './steps/controls';
 import {expectCached, stored} from './steps/device';
 import {mailedLink} from './steps/link';
+import {openBackOffice} from './steps/office';
 import {expect, test} from './support/fixtures';
 
 const photos = (page: Page) =>
   page.locator('[style*="data:image/jpeg"]').filter({visible: true});
 
-test('a forgotten password is replaced through a link, which works once', async ({
+test("a mailed link does not open an unconfirmed account with a visit, and an admin's link does, once", async ({
   open,
   people,
   world,
 }) => {
-  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const [ana, maya] = [
+    await people.patient({confirmed: false}),
+    await people.specialist(),
+  ];
   await ana.book(maya, '2027-01-11T10:00:00.000Z');
   const page = await open();
   await press(page, 'E-mail me a sign-in link');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
-  const link = await mailedLink(page, world, ana.email);
+  await page.goto(await mailedLink(page, world, ana.email));
+  await expect(page.getByText('A link cannot open this account')).toBeVisible();
+  await press(page, 'Continue');
+  await expect(page.getByText('Locked out? Ask admin@demo.test')).toBeVisible();
+
+  const office = await openBackOffice(await open(), await people.admin());
+  await office.getByRole('link', {name: 'Accounts'}).click();
+  await office.getByRole('searchbox').fill('silva');
+  await press(office, 'Issue a sign-in link');
+  await press(office, 'Issue link');
+  const link = await field(office, 'Link').inputValue();
 
   await page.goto(link);
   await expect(
     button(page, 'Open in the phone app', {exact: true}),
   ).toBeVisible();
   expect(page.url()).not.toContain('token');
-  await press(page, 'I did not make this account');
-  await expect(page.getByText('You get a new, empty account')).toBeVisible();
-  await press(page, 'It is my account after all');
-  await field(page, "Your specialist's full name").fill('Maya Okafor');
-  await field(page, 'Year of birth').fill('1980');
   await press(page, 'Sign in');
-  await expect(
-    page.getByText('Your old password no longer works'),
-  ).toBeVisible();
   await field(page, 'New password').fill('my new password');
   await press(page, 'Save password');
+  await enterCode(page);
+  await expect(field(page, 'Code')).toBeHidden();
   await expect(heading(page, 'Home')).toBeVisible();
 
   await page.goto(link);

@@ -1,6 +1,15 @@
 import type {Page} from '@playwright/test';
 import {MONDAY_AT_TEN} from './steps/booking';
-import {button, card, field, heading, press, tab} from './steps/controls';
+import {enterCode} from './steps/code';
+import {
+  button,
+  card,
+  field,
+  heading,
+  press,
+  sheet,
+  tab,
+} from './steps/controls';
 import {cutOffServer, expectCached, stored} from './steps/device';
 import {expect, PASSWORD, test} from './support/fixtures';
 
@@ -36,6 +45,9 @@ test('check 1: a new patient sees the empty prompts and no appointments', async 
 }) => {
   const page = await open();
   await signUp(page, /Patient/, 'Ana Silva', ' Ana@Example.test ');
+  await expect(page.getByText('ana@example.test')).toBeVisible();
+  await expect(field(page, 'Code')).toBeFocused();
+  await enterCode(page);
   await field(page, 'Year of birth').fill('1975');
   await press(page, 'Continue');
 
@@ -49,12 +61,13 @@ test('check 1: a new patient sees the empty prompts and no appointments', async 
   ).toBeVisible();
 });
 
-test('a specialist signs up, describes the practice and lands on Services', async ({
+test('a specialist puts the code off until the review, corrects the address and lands on Services', async ({
   open,
   world,
 }) => {
   const page = await open(null, {timezoneId: 'Europe/Lisbon'});
-  await signUp(page, /Specialist/, 'Maya Okafor', 'maya@example.test');
+  await signUp(page, /Specialist/, 'Maya Okafor', 'maya@exmaple.test');
+  await press(page, 'Not now');
   await button(page, /^Specialty/).click();
   await page.getByRole('radio', {name: 'Osteopath'}).click();
   await press(page, 'Continue');
@@ -70,6 +83,16 @@ test('a specialist signs up, describes the practice and lands on Services', asyn
   await field(page, 'Latitude').fill('48,137');
   await field(page, 'Longitude').fill(' 11.576');
   await press(page, 'Continue');
+  await press(sheet(page), 'Not now');
+  await expect(sheet(page)).toBeHidden();
+  expect(await world.query('select from specialist_profiles')).toEqual([]);
+
+  await press(page, 'Continue');
+  await press(page, 'Change the address');
+  await field(page, 'E-mail').fill('maya@example.test');
+  await press(page, 'Save address');
+  await expect(sheet(page)).toContainText('maya@example.test');
+  await enterCode(page);
 
   await expect(
     page.getByRole('tab', {name: 'Services', selected: true}),
@@ -200,6 +223,31 @@ test('signing out asks about unsent writes, ends the session and wipes the devic
   await signIn(page, tom.email);
   await expect(page.getByText('No appointments')).toBeVisible();
   expect((await ana.ok('getMe')).displayName).toBe('Ana Silva');
+});
+
+test('a verified specialist is warned before a new name, and reads why it was rejected', async ({
+  open,
+  people,
+}) => {
+  const maya = await people.specialist();
+  const page = await open(maya);
+  await press(page, 'Settings');
+  await press(page, 'Personal details');
+  await field(page, 'Full name').fill('Eva Novak');
+  await press(page, 'Save');
+  await expect(page.getByText('A new name needs a new check')).toBeVisible();
+  expect((await maya.ok('getMyProfile')).status).toBe('verified');
+  await press(page, 'Save anyway');
+  await expect(page.getByText('Awaiting verification')).toBeVisible();
+
+  await press(page, 'Back');
+  await tab(page, 'Services').click();
+  await people.judge(maya, {status: 'rejected', reason: 'Use your own name'});
+  await expect(page.getByText('Use your own name')).toBeVisible();
+  await expect(button(page, 'Correct my profile')).toBeVisible();
+  await expect(
+    page.getByText('once an administrator has checked'),
+  ).toBeHidden();
 });
 
 test('a change of zone asks about the visits that it leaves outside the hours', async ({

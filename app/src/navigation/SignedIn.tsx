@@ -3,6 +3,8 @@ import {useState, type ReactElement} from 'react';
 import {useGetMeQuery} from '@/api/account/queries';
 import {MeContext} from '@/hooks/useMe';
 import {AccountLoadingScreen} from '@/screens/account/AccountLoadingScreen';
+import {EmailPrompt} from '@/screens/account/components/EmailPrompt';
+import {ConfirmEmailScreen} from '@/screens/account/ConfirmEmailScreen';
 import {OnboardingScreen} from '@/screens/account/OnboardingScreen';
 import {useMonthsAhead} from '@/hooks/calendar/useMonth';
 import {useDeviceZone} from '@/hooks/inbox/useDeviceZone';
@@ -23,6 +25,7 @@ export function SignedIn({role}: {role: AppRole}): ReactElement {
   const query = useGetMeQuery();
   const me = query.currentData;
   const [isNew, setIsNew] = useState(false);
+  const [codePutOff, setCodePutOff] = useState(false);
   if (me?.onboarded === false && !isNew) setIsNew(true);
   useLateOutcomeToasts();
 
@@ -33,7 +36,10 @@ export function SignedIn({role}: {role: AppRole}): ReactElement {
         <>
           <Shell role={role} isNew={isNew} />
           <DeviceUpkeep />
+          {!codePutOff && <EmailPrompt />}
         </>
+      ) : me.needsCode && !codePutOff ? (
+        <ConfirmEmailScreen onPutOff={() => setCodePutOff(true)} />
       ) : (
         <OnboardingScreen role={role} />
       )}

@@ -1,5 +1,11 @@
 import {Observable, type Failure, type Result} from '@physio/client';
-import type {Credentials, Registration, Session} from '@physio/contract';
+import type {
+  Credentials,
+  EmailChange,
+  Registration,
+  Session,
+  User,
+} from '@physio/contract';
 import {call} from '@/api/call';
 import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
 import {downloads} from '@/api/videos/Downloads';
@@ -75,6 +81,21 @@ export async function signIn(body: Credentials): Promise<Failure | null> {
 
 export async function signUp(body: Registration): Promise<Failure | null> {
   return enter(await call('register', {body}));
+}
+
+function keepUser({data, error}: Result<User>): Failure | null {
+  if (data) cacheUser(data);
+  return error ?? null;
+}
+
+export async function confirmEmail(body: {
+  code: string;
+}): Promise<Failure | null> {
+  return keepUser(await call('confirmEmail', {body}));
+}
+
+export async function changeEmail(body: EmailChange): Promise<Failure | null> {
+  return keepUser(await call('changeEmail', {body}));
 }
 
 export async function signOut(): Promise<void> {

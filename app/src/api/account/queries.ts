@@ -1,4 +1,5 @@
 import type {
+  CodeStatus,
   LinkPreview,
   PasswordStatus,
   ServerFeatures,
@@ -23,6 +24,12 @@ export const accountApi = baseApi.injectEndpoints({
       providesTags: ['Account'],
       keepUnusedDataFor: 0,
     }),
+    /** Makes sure that a code has gone to this address. A repeat mails nothing. */
+    emailCode: build.query<CodeStatus, string>({
+      queryFn: () => call('requestEmailCode', {body: {}}),
+      providesTags: ['Server'],
+      keepUnusedDataFor: 0,
+    }),
     previewSignInLink: build.query<LinkPreview, string>({
       queryFn: token => call('previewSignInLink', {body: {token}}),
       keepUnusedDataFor: 0,
@@ -35,6 +42,7 @@ export const accountApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useEmailCodeQuery,
   useGetMeQuery,
   useGetMyProfileQuery,
   useGetFeaturesQuery,

@@ -1,4 +1,3 @@
-import {SIGN_IN_LINK_MIN} from '@physio/contract';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,13 +12,15 @@ import {LinkForm} from './components/LinkForm';
 export function LinkScreen({token}: {token: string}): ReactElement {
   const {t} = useTranslation(['account', 'common']);
   const query = usePreviewSignInLinkQuery(token);
-  if (query.error?.code === 'wrong_credentials')
+  const {code, message} = query.error ?? {};
+  const isDead = code === 'wrong_credentials';
+  if (isDead || code === 'forbidden')
     return (
       <EntrancePage>
         <EmptyState
           icon={Unlink}
-          title={t('link.deadTitle')}
-          message={t('link.dead', {minutes: SIGN_IN_LINK_MIN})}
+          title={t(isDead ? 'link.deadTitle' : 'link.guardedTitle')}
+          message={isDead ? t('link.dead') : message}
           action={{label: t('common:continue'), onPress: leaveLink}}
         />
       </EntrancePage>

@@ -1,6 +1,7 @@
 import type {AppRole} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAddressConfirmation} from '@/components/account/useAddressConfirmation';
 import {useRefusal, useWrite} from '@/hooks';
 import {OnboardingPage} from './components/OnboardingPage';
 import {PersonFields} from './components/PersonFields';
@@ -37,7 +38,9 @@ function SpecialistOnboarding(): ReactElement {
   const form = usePracticeForm();
   const savePractice = useSavePractice(form);
   const refusal = useRefusal(form);
+  const {confirm, sheet} = useAddressConfirmation('review');
   const save = form.handleSubmit(async body => {
+    if (!(await confirm())) return;
     const outcome = await savePractice(body);
     if (outcome.status === 'refused') refusal.show(outcome.error);
   });
@@ -49,6 +52,7 @@ function SpecialistOnboarding(): ReactElement {
       onSave={save}>
       <PhotoField form={form} />
       <PracticeFields form={form} />
+      {sheet}
     </OnboardingPage>
   );
 }

@@ -8,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmailBanner} from '@/components/account/EmailBanner';
 import {Card, Divider, ListRow, Page} from '@/components/kit';
 import {useMe} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
@@ -50,6 +51,7 @@ export function SettingsScreen({
       onBack={() => navigation.goBack()}
       banner={<OfflineBanner />}>
       <AccountCard />
+      <EmailBanner />
       <NotificationsOffHint />
       <WaitingWrites />
       <Card padding="rows">

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {WhomToAsk} from '@/components/account/WhomToAsk';
 import {Banner, Card, Segmented, Text} from '@/components/kit';
 import {AccessForm, type AccessMode} from './components/AccessForm';
 import {EntrancePage} from './components/EntrancePage';
@@ -27,6 +28,7 @@ export function WelcomeScreen({expired}: {expired: boolean}): ReactElement {
           onChange={setMode}
         />
         <AccessForm mode={mode} />
+        <WhomToAsk />
       </Card>
     </EntrancePage>
   );

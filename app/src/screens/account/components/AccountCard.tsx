@@ -23,7 +23,7 @@ export function AccountCard(): ReactElement {
       <SpecialistAvatar name={displayName} photoUrl={profile?.photoUrl} />
       <View className="flex-1">
         <Text variant="heading">{displayName}</Text>
-        <Text variant="detail">{email}</Text>
+        {email !== null && <Text variant="detail">{email}</Text>}
         {profile && (
           <Badge
             className="mt-1.5 self-start"

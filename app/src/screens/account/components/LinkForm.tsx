@@ -6,7 +6,7 @@ import {
   type LinkSignIn,
 } from '@physio/contract';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,7 +15,6 @@ import {Banner, Button, Card, Text} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {passToPhoneApp} from '@/lib/signInLink';
 import {leaveLink, signInByLink} from '@/store/signInLink';
-import {LinkAnswersForm} from './LinkAnswersForm';
 import {NewcomerFields} from './NewcomerFields';
 import {SignOutWarning} from './SignOutWarning';
 
@@ -28,12 +27,9 @@ interface Values {
 export function LinkForm({
   token,
   email,
-  isNew: hasNoAccount,
-  questionsFor,
+  isNew,
 }: LinkPreview & {token: string}): ReactElement {
   const {t} = useTranslation(['account', 'common']);
-  const [startAfresh, setStartAfresh] = useState(false);
-  const isNew = hasNoAccount || startAfresh;
   const form = useForm<Values, unknown, Omit<LinkSignIn, 'token'>>({
     resolver: zodResolver(
       z
@@ -44,7 +40,7 @@ export function LinkForm({
   });
   const refusal = useRefusal(form);
   const submit = form.handleSubmit(async details => {
-    const failure = await signInByLink({...details, token, startAfresh});
+    const failure = await signInByLink({...details, token});
     if (failure) refusal.show(failure);
   });
 
@@ -75,7 +71,6 @@ export function LinkForm({
           </Text>
         </>
       )}
-      {startAfresh && <Banner tone="warning" message={t('link.afresh')} />}
       {isNew && (
         <NewcomerFields
           control={form.control}
@@ -83,27 +78,12 @@ export function LinkForm({
         />
       )}
       <SignOutWarning entering={email} />
-      {questionsFor && !startAfresh ? (
-        <LinkAnswersForm token={token} role={questionsFor} />
-      ) : (
-        <>
-          {refusal.message && (
-            <Banner tone="danger" message={refusal.message} />
-          )}
-          <Button
-            label={t(`welcome.submit.${isNew ? 'signUp' : 'signIn'}`)}
-            busy={form.formState.isSubmitting}
-            onPress={() => void submit()}
-          />
-        </>
-      )}
-      {questionsFor && (
-        <Button
-          variant="neutral"
-          label={t(startAfresh ? 'link.mine' : 'link.notMine')}
-          onPress={() => setStartAfresh(!startAfresh)}
-        />
-      )}
+      {refusal.message && <Banner tone="danger" message={refusal.message} />}
+      <Button
+        label={t(`welcome.submit.${isNew ? 'signUp' : 'signIn'}`)}
+        busy={form.formState.isSubmitting}
+        onPress={() => void submit()}
+      />
       <Button variant="ghost" label={t('common:cancel')} onPress={leaveLink} />
     </Card>
   );

@@ -9,12 +9,12 @@ import {viewer} from '@/store/session';
 export function SignOutWarning({
   entering,
 }: {
-  entering: string;
+  entering: string | null;
 }): ReactElement | null {
   const {t} = useTranslation('account');
   const signedIn = useObservable(viewer).status === 'signedIn';
   const email = useGetMeQuery(undefined, {skip: !signedIn}).data?.email;
-  if (!signedIn || email === entering) return null;
+  if (!signedIn || (email && email === entering)) return null;
   return (
     <Banner
       tone="warning"

@@ -1,4 +1,4 @@
-import {limits, type Service} from '@physio/contract';
+import type {Service} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetBookabilityQuery} from '@/api';
@@ -6,6 +6,7 @@ import {Banner, Button, Section} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
 import {QueryState} from '@/components/sync/QueryState';
 import {useObstacleFixes} from '@/hooks/services/useObstacleFixes';
+import {useObstacleWords} from '@/hooks/services/useObstacleWords';
 import {Step} from './Step';
 
 /** What is still needed before patients can book, each with its fix. */
@@ -14,11 +15,12 @@ export function BookabilityCard({
 }: {
   offered: readonly Service[];
 }): ReactElement {
-  const {t} = useTranslation(['services', 'search']);
+  const {t} = useTranslation('services');
   const navigation = useAppNavigation();
   const query = useGetBookabilityQuery({});
   const [shortest] = [...offered].sort((a, b) => a.durationMin - b.durationMin);
   const fixes = useObstacleFixes(shortest?.id);
+  const wordsFor = useObstacleWords();
 
   return (
     <QueryState query={query}>
@@ -41,20 +43,18 @@ export function BookabilityCard({
         return (
           steps.length > 0 && (
             <Section title={t('bookable.title')}>
-              {steps.map(obstacle => (
-                <Step
-                  key={obstacle}
-                  title={t(`search:preview.obstacle.${obstacle}.title`)}
-                  message={t(`search:preview.obstacle.${obstacle}.message`, {
-                    days: limits.bookingHorizonDays,
-                  })}>
-                  <Button
-                    variant="tinted"
-                    label={t(`search:preview.obstacle.${obstacle}.fix`)}
-                    onPress={fixes[obstacle]}
-                  />
-                </Step>
-              ))}
+              {steps.map(obstacle => {
+                const {fix, ...words} = wordsFor(obstacle);
+                return (
+                  <Step key={obstacle} {...words}>
+                    <Button
+                      variant="tinted"
+                      label={fix}
+                      onPress={fixes[obstacle]}
+                    />
+                  </Step>
+                );
+              })}
             </Section>
           )
         );

@@ -1,0 +1,103 @@
+import {MONDAY_AT_TEN} from '../steps/booking';
+import {enterCode} from '../steps/code';
+import {button, field, heading, press, sheet, tab} from '../steps/controls';
+import {mailedLink} from '../steps/link';
+import {openBackOffice} from '../steps/office';
+import {expect, PASSWORD, test} from '../support/fixtures';
+import {inspect} from './inspect';
+
+test('an unconfirmed account with a visit', async ({open, people, world}) => {
+  const ana = await people.patient({confirmed: false});
+  await ana.book(await people.specialist(), MONDAY_AT_TEN);
+  const stranger = await open();
+  await stranger.goto(await mailedLink(stranger, world, ana.email));
+  await stranger.getByText('A link cannot open this account').waitFor();
+  await inspect(stranger, 'account-link-refused');
+
+  const page = await open(ana);
+  await page.getByText('here is your code').waitFor();
+  await inspect(page, 'account-code');
+  await press(page, 'Not now');
+  await press(page, 'Settings');
+  await inspect(page, 'account-unconfirmed');
+  await press(page, 'Password');
+  await button(page, 'Save password').waitFor();
+  await inspect(page, 'account-password-unconfirmed');
+  await press(page, 'Enter the code');
+  await press(page, 'Change the address');
+  await field(page, 'E-mail').fill('ana@bücherei.test');
+  await press(page, 'Save address');
+  await field(sheet(page), 'Current password').fill(PASSWORD);
+  await inspect(page, 'account-correct');
+  await press(page, 'Save address');
+  await field(page, 'Code').fill('000 000');
+  await page.getByText('4 tries left').waitFor();
+  await expect(field(page, 'Code')).toBeFocused();
+  await inspect(page, 'account-wrong-code');
+  await enterCode(page);
+  await expect(sheet(page)).toBeHidden();
+});
+
+test("an admin's help", async ({open, people}) => {
+  const maya = await people.specialist({name: 'Maya Lind'});
+  await (await people.patient()).bookAndPay(maya, MONDAY_AT_TEN);
+  await maya.ok('updateMe', {body: {displayName: 'Maya Okafor'}});
+  const phone = await open(maya);
+  const office = await openBackOffice(await open(), await people.admin());
+  await office.getByRole('link', {name: 'Accounts'}).click();
+  await office.getByRole('searchbox').fill('okafor');
+  await button(office, 'Free address').scrollIntoViewIfNeeded();
+  await inspect(office, 'office-accounts');
+  await press(office, 'Issue a sign-in link');
+  await inspect(office, 'office-issue');
+  await press(office, 'Issue link');
+  await button(office, 'Copy link').waitFor();
+  await inspect(office, 'office-link');
+  await press(office, 'Done');
+  await press(office, 'Free address');
+  await inspect(office, 'office-free');
+  await press(sheet(office), 'Free address');
+  await sheet(phone, 'Add your e-mail address').waitFor();
+  await inspect(phone, 'account-freed');
+  await press(phone, 'Not now');
+  await press(phone, 'Settings');
+  await press(phone, 'Sign out');
+  await inspect(phone, 'account-no-way-back');
+  await press(phone, 'Stay signed in');
+  await press(phone, 'Add one');
+
+  await press(office, 'Give an address');
+  await office.getByLabel('E-mail address', {exact: true}).fill('maya@');
+  await press(office, 'Save address');
+  await inspect(office, 'office-correct');
+  await office
+    .getByLabel('E-mail address', {exact: true})
+    .fill('maya@example.test');
+  await press(office, 'Save address');
+  await office.getByRole('link', {name: 'Specialists'}).click();
+  await office.getByLabel('Subscription').selectOption('Past due');
+  await inspect(office, 'office-renamed');
+  await press(office, 'Verify');
+  await inspect(office, 'office-verify');
+  await press(office, 'Cancel');
+  await press(office, 'Reject');
+  await office.getByLabel('Reason').fill('The name does not match the NPI.');
+  await press(sheet(office), 'Reject');
+  await office.getByRole('link', {name: 'Record'}).click();
+  await heading(office, 'Rejected Maya Okafor').waitFor();
+  await inspect(office, 'office-account-record');
+
+  await enterCode(phone);
+  await press(phone, 'Back');
+  await press(phone, /^Inbox/);
+  await button(phone, /not approved/).waitFor();
+  await inspect(phone, 'account-inbox');
+  await button(phone, /not approved/).click();
+  await button(phone, 'Correct my profile').waitFor();
+  await inspect(phone, 'account-rejected-preview');
+  await press(phone, 'Back');
+  await press(phone, 'Back');
+  await tab(phone, 'Services').click();
+  await button(phone, 'Correct my profile').waitFor();
+  await inspect(phone, 'account-rejected');
+});
