@@ -10,15 +10,15 @@ export async function mailedLink(page: Page, world: World, email: string) {
   await field(page, 'E-mail').fill(email);
   await button(page, 'E-mail me a sign-in link').click();
   await expect(page.getByText('Check your inbox')).toBeVisible();
+  await world.runDueWork();
   const folder = mailDir(world.ctx.config);
-  let link = '';
-  await expect(async () => {
-    const mails = await Promise.all(
-      (await fs.readdir(folder)).map(name =>
-        fs.readFile(path.join(folder, name), 'utf8'),
-      ),
-    );
-    [link] = /http\S+/.exec(mails.find(mail => mail.includes(email)));
-  }).toPass({intervals: [50]});
-  return link;
+  const mails = await Promise.all(
+    (await fs.readdir(folder)).map(name =>
+      fs.readFile(path.join(folder, name), 'utf8'),
+    ),
+  );
+  const links = mails.filter(
+    mail => mail.includes(email) && mail.includes('#token='),
+  );
+  return /http\S+/.exec(links.at(-1))[0];
 }

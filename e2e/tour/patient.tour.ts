@@ -3,6 +3,7 @@ import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Patient} from '../../server/test/support/people';
 import type {World} from '../../server/test/support/world';
 import {fillSurvey, payWith} from '../steps/booking';
+import {enterCode} from '../steps/code';
 import {button, press, sheet, tab} from '../steps/controls';
 import {stored} from '../steps/device';
 import {openProfile, times} from '../steps/finding';
@@ -70,6 +71,8 @@ test('a newcomer', async ({open}) => {
   await page.getByRole('textbox', {name: 'E-mail'}).fill('new@example.test');
   await page.getByLabel(/^Password/).fill(PASSWORD);
   await press(page, 'Create account');
+  await visit(page, 'Confirm your e-mail', 'code');
+  await enterCode(page);
   await page.getByLabel('Year of birth').fill('1951');
   await inspect(page, 'patient-onboarding');
   await press(page, 'Continue');

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Client} from '../../server/test/support/client';
+import {enterCode} from '../steps/code';
 import {button, field, press, sheet, tab} from '../steps/controls';
 import {agenda} from '../steps/diary';
 import {day} from '../steps/finding';
@@ -150,6 +151,7 @@ test('a new specialist', async ({open}) => {
   await field(page, 'E-mail').fill('maya@example.test');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Create account');
+  await enterCode(page);
   await press(page, /^Specialty/);
   await page.getByRole('radio', {name: 'Pediatric physiotherapist'}).click();
   await look(page, 'onboarding');
@@ -180,6 +182,7 @@ test('the back office', async ({open, world}) => {
   await inspect(page, 'office-decisions');
   await press(page, 'Reject');
   await inspect(page, 'office-reject');
+  await page.getByLabel('Reason').fill('The NPI is not in the registry.');
   await press(page.getByRole('dialog'), 'Reject');
   for (const name of ['Reviews', 'Record']) {
     await page.getByRole('link', {name, exact: true}).click();

@@ -13,7 +13,7 @@ import {baseApi} from '@/api/baseApi';
 import {keptQueries, type Queries} from './keptQueries';
 
 /** Raise it when a cached reply changes shape. Older caches are then dropped. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 export const cacheOwnerChanged = createAction<string | null>('cacheOwner/set');
 

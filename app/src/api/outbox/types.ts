@@ -13,6 +13,9 @@ export type WriteName = Exclude<
   Changing,
   | 'pay'
   | 'setPassword'
+  | 'requestEmailCode'
+  | 'confirmEmail'
+  | 'changeEmail'
   | 'deleteAccount'
   | 'joinRoom'
   | 'uploadMedia'

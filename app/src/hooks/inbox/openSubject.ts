@@ -12,6 +12,10 @@ export function openSubject(
   else if (kind === 'workout') navigation.navigate('Plan', {planId: refId});
   else if (kind === 'chat') navigation.navigate('Thread', {threadId: refId});
   else if (event === 'prices_to_check') navigation.navigate('Services');
+  else if (event?.startsWith('profile_')) navigation.navigate('SlotPreview');
+  else if (event?.startsWith('subscription_'))
+    navigation.navigate('Subscription');
+  else if (event === 'link_issued') navigation.navigate('Password');
   else if (kind === 'account') navigation.navigate('Settings');
   else if (kind === 'review') navigation.navigate('Reviews');
   else navigation.navigate('Appointment', {appointmentId: refId});

@@ -31,7 +31,7 @@ export function DeletionForm({
   onRefused,
 }: Props): ReactElement {
   const {t} = useTranslation('erasure');
-  const {email} = useMe();
+  const {email, displayName} = useMe();
   const confirm = useConfirm();
   const form = useForm({
     resolver: zodResolver(asksPassword ? withPassword : deletionInput),
@@ -43,7 +43,7 @@ export function DeletionForm({
   const submit = form.handleSubmit(async body => {
     const agreed = await confirm({
       title: t('question.title'),
-      message: t('question.message', {email}),
+      message: t('question.message', {email: email ?? displayName}),
       confirmLabel: t('question.confirm'),
       cancelLabel: t('question.cancel'),
       danger: true,

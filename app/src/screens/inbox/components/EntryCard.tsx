@@ -66,6 +66,7 @@ export const EntryCard = memo(function EntryCard({
             start: start ? formatDateTime(start) : '',
           })}
         </Text>
+        {entry.reason && <Text>{entry.reason}</Text>}
         <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           <Text variant="caption">
             {dayOf(sentAt) === today

@@ -1,10 +1,10 @@
-import {limits, type Obstacle} from '@physio/contract';
+import type {Obstacle} from '@physio/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, Icon, Text} from '@/components/kit';
 import {useObstacleFixes} from '@/hooks/services/useObstacleFixes';
+import {useObstacleWords} from '@/hooks/services/useObstacleWords';
 
 interface Props {
   obstacle: Obstacle;
@@ -13,22 +13,18 @@ interface Props {
 
 /** Why patients see no times, and the way to put it right. */
 export function ObstacleCard({obstacle, serviceId}: Props): ReactElement {
-  const {t} = useTranslation('search');
+  const {title, message, fix} = useObstacleWords()(obstacle);
   const fixes = useObstacleFixes(serviceId);
   return (
     <Card className="flex-row gap-2.5">
       <Icon icon={TriangleAlert} color="warning" />
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="strong">{t(`preview.obstacle.${obstacle}.title`)}</Text>
-        <Text variant="detail">
-          {t(`preview.obstacle.${obstacle}.message`, {
-            days: limits.bookingHorizonDays,
-          })}
-        </Text>
+        <Text variant="strong">{title}</Text>
+        <Text variant="detail">{message}</Text>
         <Button
           variant="tinted"
           className="mt-2"
-          label={t(`preview.obstacle.${obstacle}.fix`)}
+          label={fix}
           onPress={fixes[obstacle]}
         />
       </View>
