@@ -1,10 +1,12 @@
 import {accountEndpoints} from './accounts';
+import {adminAccountEndpoints} from './adminAccounts';
 import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
 import {blockedAccountEndpoints} from './blockedAccounts';
 import {chatEndpoints} from './chat';
 import {courseEndpoints} from './courses';
 import {diaryEndpoints} from './diaryEndpoints';
+import {emailConfirmationEndpoints} from './emailConfirmation';
 import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
 import {notificationEndpoints} from './notifications';
@@ -23,6 +25,7 @@ import {workoutEndpoints} from './workouts';
 export const endpoints = {
   ...serverEndpoints,
   ...accountEndpoints,
+  ...emailConfirmationEndpoints,
   ...specialistEndpoints,
   ...serviceEndpoints,
   ...diaryEndpoints,
@@ -37,6 +40,7 @@ export const endpoints = {
   ...reviewEndpoints,
   ...signInLinkEndpoints,
   ...backOfficeEndpoints,
+  ...adminAccountEndpoints,
   ...erasureEndpoints,
   ...workoutEndpoints,
   ...chatEndpoints,

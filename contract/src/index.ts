@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './adminAccounts';
 export * from './appointmentInputs';
 export * from './appointments';
 export * from './backOffice';
@@ -7,6 +8,7 @@ export * from './chat';
 export * from './courses';
 export * from './currencies';
 export * from './diary';
+export * from './emailConfirmation';
 export * from './endpoint';
 export * from './endpoints';
 export * from './erasure';

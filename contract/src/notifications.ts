@@ -92,6 +92,8 @@ export const inboxEntry = z.object({
   visitCount: z.number(),
   /** The visit's start when this was sent. */
   start: instantOut.nullable(),
+  /** The admin's words, with `profile_rejected`. */
+  reason: z.string().nullable(),
   sentAt: instantOut,
   readAt: instantOut.nullable(),
 });

@@ -1,5 +1,6 @@
 import type {ModeratedReview, ModerationQuery, Page} from '@physio/contract';
 import {sql, type SelectQueryBuilder} from 'kysely';
+import {accountChanged} from '../accounts/accountChanged';
 import {transact} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Tables} from '../platform/database/schema';
@@ -12,7 +13,6 @@ import {
   type AuthoredReview,
 } from '../reviews/reviews';
 import {recordAdminAction} from '../specialists/adminRecord';
-import {profileChanged} from '../specialists/profiles';
 
 type NamedReview = AuthoredReview & {specialistName: string};
 
@@ -61,7 +61,7 @@ export async function moderateReview(
     await recountRatings(change.trx, [specialistId]);
     const kind = hidden ? 'review_hidden' : 'review_restored';
     await recordAdminAction(change, admin, {kind, specialistId, reviewId});
-    profileChanged(change, specialistId);
+    accountChanged(change, specialistId);
   });
   return present({...review, hidden});
 }

@@ -18,8 +18,6 @@ type Entry = Pick<Row<'notifications'>, 'kind' | 'event' | 'refId'> & {
 
 function letterFor(entry: Entry): Letter | undefined {
   switch (entry.kind) {
-    case 'account':
-      return accountLetter(entry.event as NotificationEvent<'account'>);
     case 'record':
       return recordLetter(
         entry.event as NotificationEvent<'record'>,
@@ -76,12 +74,20 @@ export async function mailFor(
       )`),
     )
     .executeTakeFirst();
-  const letter = entry && letterFor(entry);
+  if (!entry) return undefined;
+  const letter =
+    entry.kind === 'account'
+      ? await accountLetter(ctx.db, notificationId)
+      : letterFor(entry);
   if (!letter) return undefined;
   const paragraphs = [
     ...letter.paragraphs,
     `Open it in the app: ${ctx.publicUrl()}${APP_BASE_PATH}${letter.path ?? ''}`,
-    'To stop these e-mails, open Settings and then Notifications in the app.',
+    ...(entry.kind === 'account'
+      ? []
+      : [
+          'To stop these e-mails, open Settings and then Notifications in the app.',
+        ]),
   ];
   return {
     to: entry.email,

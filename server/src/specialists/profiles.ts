@@ -5,6 +5,7 @@ import type {
   SpecialistDetail,
   SpecialistProfile,
 } from '@physio/contract';
+import {accountChanged} from '../accounts/accountChanged';
 import {visitsAhead} from '../appointments/cancel';
 import {isReturning} from '../appointments/quotas';
 import {amend} from '../appointments/store';
@@ -14,7 +15,6 @@ import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput, notFound} from '../platform/errors';
-import {rooms} from '../platform/live';
 import {requestedZone} from '../scheduling/zones';
 import {cityKey} from './cityKey';
 import {replacePhoto} from './photo';
@@ -73,12 +73,6 @@ export async function viewSpecialist(
   };
 }
 
-export function profileChanged(change: Change, userId: string): void {
-  change.afterCommit(`account:${userId}`, () =>
-    change.ctx.live.to(rooms.user(userId)).emit('account:changed'),
-  );
-}
-
 async function requireModesInUse(
   db: Db,
   userId: string,
@@ -127,7 +121,7 @@ export function saveProfile(
   };
   return transactOnce(ctx, specialist, [], async change => {
     const {trx} = change;
-    profileChanged(change, userId);
+    accountChanged(change, userId);
     const earlier = await trx
       .selectFrom('specialistProfiles')
       .select(['specialty', 'npi', 'photoUrl', 'address', 'status'])
@@ -189,6 +183,6 @@ export async function updateBookingSettings(
       .set({userId: specialist.id, autoAccept, marksBestTimes, bufferMin})
       .where('userId', '=', specialist.id)
       .execute();
-    profileChanged(change, specialist.id);
+    accountChanged(change, specialist.id);
   });
 }

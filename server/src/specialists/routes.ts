@@ -7,7 +7,7 @@ import {
   viewSpecialist,
 } from './profiles';
 import {createService, listServices, updateService} from './services';
-import {setStanding, subscribe} from './standing';
+import {subscribe} from './standing';
 
 export function specialistRoutes(route: Route, ctx: Context): void {
   route('getMyProfile', ({caller}) => readProfile(ctx.db, caller.id));
@@ -30,10 +30,6 @@ export function specialistRoutes(route: Route, ctx: Context): void {
   route('getSpecialist', ({caller, params}) =>
     viewSpecialist(ctx, caller, params.id),
   );
-  route('judgeSpecialist', async ({caller, params, body}) => {
-    await setStanding(ctx, caller, params.id, body);
-    return readProfile(ctx.db, params.id);
-  });
   route('listMyServices', ({caller, query}) =>
     listServices(ctx, caller.id, query),
   );

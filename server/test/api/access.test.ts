@@ -1,4 +1,4 @@
-import {endpoints} from '@physio/contract';
+import {endpoints, SCREEN_PATHS} from '@physio/contract';
 import {expect} from 'vitest';
 import {accessTable} from '../support/accessTable';
 import {Client} from '../support/client';
@@ -12,6 +12,7 @@ const PAGES = [
   '/openapi.json',
   '/app',
   '/app/*',
+  ...Object.values(SCREEN_PATHS).map(path => `/app/${path}`),
   '/backoffice',
   '/backoffice/*',
 ];
@@ -45,12 +46,17 @@ test('every route, tried by outsiders against the records of a linked pair', asy
   );
   // Holds last 15 minutes, so the pair's own has ended by now.
   const hold = await ana.book(maya, pair.hold.start);
+  const asker = await people.patient({name: 'Kim Lee'});
+  await asker.book(maya, '2027-01-12T14:00:00Z');
   const admin = await people.admin();
   const table = accessTable(world, {
     ...pair,
     hold,
     call,
     admin,
+    asker,
+    entered: (await maya.enter(ana, '2027-01-12T12:00:00Z')).body,
+    twin: await maya.addRecord(),
     bystander: await people.specialist({name: 'Eva Novak'}),
     pending: await people.specialist({name: 'Li Wen', verified: false}),
     review: await ana.ok('createReview', {
@@ -89,7 +95,16 @@ test('every route, tried by outsiders against the records of a linked pair', asy
   const pairsView = () =>
     Promise.all(privateReads.map(row => attempt(row[1], row)));
   const secrets = new RegExp(
-    ['secret', 'Silva', ana.id, ana.email, call.id, hold.id]
+    [
+      'secret',
+      'Silva',
+      '900123',
+      '496 0999',
+      ana.id,
+      ana.email,
+      call.id,
+      hold.id,
+    ]
       .concat(
         [
           'past',
@@ -98,6 +113,12 @@ test('every route, tried by outsiders against the records of a linked pair', asy
           'timeOff',
           'block',
           'extraHours',
+          'weekly',
+          'child',
+          'course',
+          'entry',
+          'record',
+          'phoned',
           'video',
           'exercise',
           'plan',

@@ -28,10 +28,120 @@ type Attempt = [
   request?: Parts | ((caller) => unknown),
 ];
 
+const of = ({id}, more = {}) => ({params: {id}, ...more});
+
+/** Dependants, practice records, courses, the waitlist and blocked accounts. */
+function diaryRows(world, cast): [EndpointName, ...Attempt][] {
+  const {ana, maya, child, record, course, entry} = cast;
+  const serviceId = maya.service.id;
+  const once = (body = {}) => ({body: {clientId: randomUUID(), ...body}});
+  const forChild = {serviceId, patientId: child.id};
+  const starts = ['2027-02-08T10:00:00Z', '2027-02-15T10:00:00Z'];
+  const invitation = {body: {token: cast.invitation.url.split('/').at(-1)}};
+  const NOT_THEIRS = [401, 404, 404, 403];
+
+  /** Frees a time in the entry's range, so that its owner has an offer to answer. */
+  const offered = (hour: number) => async caller => {
+    if (caller === ana || caller === maya) {
+      const {body} = await maya.enter(record, `2027-01-19T${hour}:00:00Z`);
+      await maya.change(body, {status: 'cancelled'});
+      await world.runDueWork();
+    }
+    return of(entry, caller.session?.user.role === 'specialist' ? {} : once());
+  };
+
+  return [
+    ['listDependants', ana, PATIENTS],
+    [
+      'addDependant',
+      ana,
+      PATIENTS,
+      {body: {displayName: 'Mia', birthYear: 2020}},
+    ],
+    ['updateDependant', ana, HIDDEN, of(child, {body: {birthYear: 2018}})],
+    ['getSlots', ana, HIDDEN, of(maya, {query: forChild})],
+    ['listAppointments', ana, APP_USERS, {query: {patientId: child.id}}],
+    [
+      'book',
+      ana,
+      NOT_THEIRS,
+      once({...forChild, start: '2027-02-09T10:00:00Z', survey: SURVEY}),
+    ],
+
+    ['createRecord', maya, SPECIALISTS, {body: {displayName: 'Doris Pratt'}}],
+    ['getPatient', maya, HIDDEN, of(record)],
+    ['getPatient', maya, HIDDEN, of(child)],
+    ['getAppointment', maya, HIDDEN, of(cast.phoned)],
+    ['updateRecord', maya, HIDDEN, of(record, {body: {birthYear: 1950}})],
+    [
+      'book',
+      maya,
+      NOT_THEIRS,
+      once({
+        serviceId,
+        patientId: record.id,
+        start: '2027-02-09T12:00:00Z',
+        survey: SURVEY,
+      }),
+    ],
+    ['previewInvitation', ana, PATIENTS, invitation],
+    [
+      'claimInvitation',
+      ana,
+      OWN_PATIENT,
+      {body: {...invitation.body, patientId: child.id}},
+    ],
+    ['withdrawInvitation', maya, HIDDEN, of(record)],
+    ['inviteRecord', maya, HIDDEN, of(record)],
+
+    [
+      'previewCourse',
+      ana,
+      NOT_THEIRS,
+      {body: {...forChild, firstStarts: [starts[0]], count: 2}},
+    ],
+    [
+      'suggestPatterns',
+      ana,
+      OWN_PATIENT,
+      {query: {...forChild, perWeek: 1, count: 2}},
+    ],
+    [
+      'bookCourse',
+      ana,
+      NOT_THEIRS,
+      once({...forChild, starts, survey: SURVEY, courseId: course.id}),
+    ],
+    ['getCourse', ana, HIDDEN, of(course)],
+    ['getCourseCalendarFile', ana, HIDDEN, of(course)],
+    ['payCourse', ana, HIDDEN, of(course, once({paymentToken: 'test_ok'}))],
+    ['cancelCourse', ana, HIDDEN, of(course, once())],
+
+    [
+      'joinWaitlist',
+      ana,
+      OWN_PATIENT,
+      once({serviceId, appointmentId: cast.visit.id}),
+    ],
+    ['listWaitlist', maya, APP_USERS],
+    ['declineOffer', ana, HIDDEN, offered(12)],
+    ['withdrawOffer', maya, HIDDEN, offered(14)],
+    ['acceptOffer', ana, HIDDEN, offered(16)],
+    ['leaveWaitlist', ana, HIDDEN, of(entry)],
+
+    ['mergeRecord', maya, HIDDEN, of(cast.twin, {body: {intoId: record.id}})],
+    ['eraseRecord', maya, HIDDEN, of(record)],
+    ['eraseDependant', ana, HIDDEN, of(child)],
+
+    ['listBlockedAccounts', maya, SPECIALISTS],
+    ['blockAccount', maya, OWN_SPECIALIST, {body: {accountId: cast.asker.id}}],
+    ['unblockAccount', maya, HIDDEN, of(cast.asker)],
+  ];
+}
+
 /** Every endpoint, in an order in which the owners' requests all succeed. */
 export function accessTable(world, cast): [EndpointName, ...Attempt][] {
   const {ana, maya, bystander, admin, past, visit, hold, plan, thread} = cast;
-  const of = ({id}, more = {}) => ({params: {id}, ...more});
   const aboutAna = {query: {patientId: ana.id}};
   const days = {from: '2027-01-06', to: '2027-01-21'};
   const serviceId = maya.service.id;
@@ -81,6 +191,14 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
 
     ['getMe', ana, SIGNED_IN],
     ['updateMe', ana, APP_USERS, {body: {city: 'York'}}],
+    ['requestEmailCode', ana, APP_USERS, {body: {}}],
+    ['confirmEmail', ana, APP_USERS, {body: {code: '123456'}}],
+    [
+      'changeEmail',
+      ana,
+      APP_USERS,
+      caller => ({body: {email: caller.email ?? newEmail()}}),
+    ],
     ['getPasswordStatus', ana, APP_USERS],
     ['getMyProfile', maya, SPECIALISTS],
     ['putMyProfile', maya, SPECIALISTS, {body: PROFILE}],
@@ -91,6 +209,7 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
       {body: {...PROFILE, photoId: cast.unusedPhoto.id}},
     ],
     ['setBuffer', maya, SPECIALISTS, {body: {bufferMin: 0}}],
+    ['updateBookingSettings', maya, SPECIALISTS, {body: {autoAccept: 'never'}}],
     ['subscribe', maya, SPECIALISTS, {body: {receipt: 'local'}}],
     ['listMyServices', maya, SPECIALISTS],
     ['createService', maya, SPECIALISTS, {body: SERVICE}],
@@ -124,6 +243,18 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
       SPECIALISTS,
       {body: {start: visit.start, end: visit.end}},
     ],
+    [
+      'editBlock',
+      maya,
+      HIDDEN,
+      of(cast.weekly, {
+        body: {
+          start: cast.weekly.start,
+          end: cast.weekly.end,
+          repeat: {everyWeeks: 2},
+        },
+      }),
+    ],
     ['removeBlock', maya, HIDDEN, of(cast.block)],
     ['listExtraHours', maya, SPECIALISTS],
     [
@@ -151,7 +282,11 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ['getHistory', ana, HIDDEN, of(visit)],
     ['getCalendarFile', ana, HIDDEN, of(visit)],
     ['getRebooking', ana, HIDDEN, of(past)],
+    ['getNextVisitOptions', maya, HIDDEN, of(past)],
+    ['dismissNotice', ana, HIDDEN, of(visit)],
+    ['fillSurvey', ana, HIDDEN, of(cast.entered, {body: SURVEY})],
     ['joinRoom', ana, HIDDEN, of(cast.call)],
+    ...diaryRows(world, cast),
     [
       'pay',
       ana,
@@ -169,7 +304,8 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     [
       'book',
       ana,
-      PATIENTS,
+      // A specialist must name the patient.
+      [401, OK, 400, 403],
       caller => ({
         body: {
           clientId: randomUUID(),
@@ -269,6 +405,14 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ['judgeSpecialist', admin, ADMINS, of(maya, {body: {status: 'verified'}})],
     ['listModeratedReviews', admin, ADMINS],
     ['moderateReview', admin, ADMINS, of(cast.review, {body: {hidden: false}})],
+    ['listAccounts', admin, ADMINS, {query: {search: cast.pending.email}}],
+    [
+      'setAccountEmail',
+      admin,
+      ADMINS,
+      of(cast.pending, {body: {email: newEmail()}}),
+    ],
+    ['issueSignInLink', admin, ADMINS, of(cast.pending)],
     ['listAdminActions', admin, ADMINS],
 
     [

@@ -41,6 +41,7 @@ export async function linkedPair(world) {
   const ana = await world.people.patient({
     name: 'Ana Silva',
     city: 'anasecret town',
+    phone: '07700 900123',
   });
   const maya = await world.people.specialist({
     profile: {npi: '1234567893', lat: 53.79915, lng: -1.54712},
@@ -72,6 +73,37 @@ export async function linkedPair(world) {
   const extraHours = await maya.ok('addExtraHours', {
     body: {date: '2027-01-14', startTime: '18:00', endTime: '19:00'},
   });
+
+  const weekly = await maya.ok('addBlock', {
+    body: {
+      start: '2027-01-14T12:00:00Z',
+      end: '2027-01-14T13:00:00Z',
+      label: 'mayasecret meeting',
+      repeat: {everyWeeks: 1},
+    },
+  });
+
+  const child = await ana.addDependant({displayName: 'anasecret child'});
+  const {body: course} = await ana.bookCourse(
+    maya,
+    ['2027-01-18T14:00:00Z', '2027-01-25T14:00:00Z'],
+    {...survey, patientId: child.id},
+  );
+  await ana.pay(course.appointments[0]);
+  const entry = await ana.ok('joinWaitlist', {
+    body: {
+      clientId: randomUUID(),
+      serviceId: maya.service.id,
+      from: '2027-01-19T00:00:00Z',
+      to: '2027-01-20T00:00:00Z',
+    },
+  });
+  const record = await maya.addRecord({
+    displayName: 'mayasecret record',
+    phone: '0113 496 0999',
+  });
+  const {body: phoned} = await maya.enter(record, '2027-01-19T10:00:00Z');
+  const invitation = await maya.ok('inviteRecord', {params: {id: record.id}});
 
   const video = await uploadVideo(world, maya);
   const exercise = await maya.ok('createExercise', {
@@ -114,6 +146,13 @@ export async function linkedPair(world) {
     timeOff,
     block,
     extraHours,
+    weekly,
+    child,
+    course,
+    entry,
+    record,
+    phoned,
+    invitation,
     video,
     exercise,
     plan,

@@ -1,6 +1,6 @@
 import type {Reply, RequestOf} from '@physio/client';
 import type {ApiError} from '@physio/contract';
-import {WRITES} from '@/store/writes';
+import type {WRITES} from '@/store/writes';
 
 /** Any other call that changes something needs a connection. */
 export type WriteName = keyof typeof WRITES;
