@@ -1,13 +1,43 @@
 import {z} from 'zod';
 import type {Context} from '../platform/context';
+import {describeThrown} from '../platform/errors';
 import type {GatewayOutcome, PaymentGateway} from '../platform/gateway';
 import type {LedgerEntry} from './ledger';
 
 const TIMEOUT_MS = 10_000;
 
+/** PostgreSQL's text holds neither a NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const ESCAPED = 'physio-booking-json:';
+
+/** The money has moved, so the answer counts whatever its reference holds. */
+function toStored(reference: string): string {
+  return UNSTORABLE.test(reference) || reference.startsWith(ESCAPED)
+    ? ESCAPED + JSON.stringify(reference)
+    : reference;
+}
+
+function fromStored(reference: string): string {
+  return reference.startsWith(ESCAPED)
+    ? (JSON.parse(reference.slice(ESCAPED.length)) as string)
+    : reference;
+}
+
 const answer = z
-  .object({status: z.enum(['succeeded', 'declined']), reference: z.string()})
+  .object({
+    status: z.enum(['succeeded', 'declined']),
+    reference: z.string().transform(toStored),
+  })
   .nullable();
+
+/** A vendor's error may quote the card's token, which no log may hold. */
+function loggable(thrown: unknown, {token}: LedgerEntry): Error {
+  const redact = (text = ''): string =>
+    token ? text.replaceAll(token, '[token]') : text;
+  const error = new Error(redact(describeThrown(thrown)));
+  error.stack = redact(thrown instanceof Error ? thrown.stack : '');
+  return error;
+}
 
 /** `unknown`: the call failed, so the money may or may not have moved. */
 export type GatewayAnswer = GatewayOutcome | 'never_received' | 'unknown';
@@ -25,8 +55,11 @@ async function ask(
     });
     const outcome = await Promise.race([call(gateway), timeout]);
     return answer.parse(outcome) ?? 'never_received';
-  } catch (err) {
-    log.error({err, ledgerEntry: entry.id}, 'the payment gateway failed');
+  } catch (thrown) {
+    log.error(
+      {err: loggable(thrown, entry), ledgerEntry: entry.id},
+      'the payment gateway failed',
+    );
     return 'unknown';
   } finally {
     clearTimeout(timer);
@@ -43,7 +76,10 @@ export function submit(
   return ask(ctx, entry, gateway =>
     entry.kind === 'charge'
       ? gateway.charge({...request, token: entry.token!})
-      : gateway.refund({...request, chargeReference: entry.chargeReference!}),
+      : gateway.refund({
+          ...request,
+          chargeReference: fromStored(entry.chargeReference!),
+        }),
   );
 }
 

@@ -3,7 +3,7 @@ import {pathToFileURL} from 'node:url';
 import {z} from 'zod';
 import type {Config} from '../platform/config';
 import type {Db} from '../platform/database/schema';
-import {OperatorError} from '../platform/errors';
+import {describeThrown, OperatorError} from '../platform/errors';
 import type {PaymentGateway} from '../platform/gateway';
 import {createTestGateway} from './testGateway';
 
@@ -20,8 +20,10 @@ export async function loadGateway(
   if (!paymentGateway) return null;
   const module = (await import(
     pathToFileURL(path.resolve(paymentGateway)).href
-  ).catch((error: Error) => {
-    throw new OperatorError(`PAYMENT_GATEWAY did not load: ${error.message}`);
+  ).catch((error: unknown) => {
+    throw new OperatorError(
+      `PAYMENT_GATEWAY did not load: ${describeThrown(error)}`,
+    );
   })) as {default: PaymentGateway};
   if (!gatewayModule.safeParse(module).success) {
     throw new OperatorError(

@@ -5,10 +5,13 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Clock} from '../clock';
 import type {Config} from '../config';
-import {notFound} from '../errors';
+import {describeThrown, notFound} from '../errors';
 import {serveBuild} from './builtFiles';
 import {replyWithError} from './errorReplies';
 import {serveOpenApi} from './openApi';
+
+/** A silent client is then cut off. The app gives a transfer up after 90 s. */
+const SILENCE_MS = 120_000;
 
 function acceptOnlyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -28,6 +31,7 @@ export async function createHttp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: limits.jsonBodyBytes,
+    connectionTimeout: SILENCE_MS,
     trustProxy: config.trustedProxies ?? false,
     frameworkErrors: replyWithError,
     logger: {
@@ -36,7 +40,11 @@ export async function createHttp(
       // Queries and a database error's details can hold places and health data.
       serializers: {
         req: ({method, routeOptions}) => ({method, url: routeOptions.url}),
-        err: ({name, message, stack = ''}) => ({type: name, message, stack}),
+        err: (thrown: unknown) => {
+          const {name = typeof thrown, stack = ''} =
+            thrown instanceof Error ? thrown : {};
+          return {type: name, message: describeThrown(thrown), stack};
+        },
       },
     },
   });
