@@ -22,7 +22,7 @@ export const serverEndpoints = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: '200 while the database answers',
+    summary: '200 while the database answers and takes writes',
     access: 'public',
     reply: z.object({status: z.literal('ok')}),
   },

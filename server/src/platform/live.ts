@@ -2,7 +2,7 @@ import type {Server as HttpServer} from 'node:http';
 import type {ClientEvents, Role, ServerEvents} from '@physio/contract';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyBaseLogger} from 'fastify';
-import type {Pool} from 'pg';
+import type {Pool, PoolClient} from 'pg';
 import {Server, type Socket} from 'socket.io';
 
 interface SocketData {
@@ -50,6 +50,19 @@ function dropSocketsAfterGaps(live: LiveServer, pool: Pool): void {
   });
 }
 
+/**
+ * The adapter never returns a listening connection that it has lost. Each
+ * outage would take a place in the pool for good, and keep it from closing.
+ */
+function returningLostClients(pool: Pool): Pool {
+  async function connect(): Promise<PoolClient> {
+    const client = await pool.connect();
+    // The adapter removes this listener before it returns the client itself.
+    return client.once('end', () => client.release(true));
+  }
+  return {connect, query: pool.query.bind(pool)} as Pool;
+}
+
 /** With a shared pool, events reach the sockets of every server process. */
 export function createLiveServer(
   server: HttpServer,
@@ -66,7 +79,7 @@ export function createLiveServer(
   if (sharedPool) {
     dropSocketsAfterGaps(live, sharedPool);
     live.adapter(
-      createAdapter(sharedPool, {
+      createAdapter(returningLostClients(sharedPool), {
         errorHandler: (err: Error) => log.warn({err}, 'live event not shared'),
       }),
     );

@@ -1,10 +1,10 @@
-import {sql} from 'kysely';
 import type {Context} from './context';
+import {checkHealth} from './database/health';
 import type {Route} from './http/router';
 
 export function platformRoutes(route: Route, ctx: Context): void {
   route('health', async () => {
-    await sql`select`.execute(ctx.db);
+    await checkHealth(ctx.db);
     return {status: 'ok' as const};
   });
 

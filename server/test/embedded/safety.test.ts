@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {expect, onTestFinished, vi} from 'vitest';
 import {openDatabase} from '../../src/platform/database/open';
 import {tidyEmbedded} from '../../src/platform/database/upkeep';
+import {newDataDir} from '../support/folders';
 import {at, test} from '../support/useWorld';
 
 test('a booking reaches the disk before it is acknowledged, and a read syncs nothing', async ({
@@ -36,4 +37,15 @@ test('upkeep stops a table that is rewritten from growing', async ({world}) => {
     await tidyEmbedded(world.ctx.db);
   }
   expect(await size()).toBeLessThan(before * 3);
+});
+
+test('a damaged database is named in one line, and its lock is let go', async () => {
+  const dataDir = await newDataDir({});
+  onTestFinished(() => fs.rmSync(dataDir, {recursive: true}));
+  fs.writeFileSync(`${dataDir}/database/global/pg_control`, Buffer.alloc(8192));
+  for (const _attempt of [1, 2]) {
+    await expect(openDatabase({dataDir})).rejects.toThrow(
+      /^The database in \S+ failed: database files are incompatible.*$/,
+    );
+  }
 });

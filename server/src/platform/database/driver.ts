@@ -6,12 +6,18 @@ import {
   type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
+import {DiskFull} from '../disk';
+import {describeThrown, OperatorError} from '../errors';
 import type {Db, Tables} from './schema';
 
 export class DatabaseUnavailable extends Error {
   constructor(cause: unknown) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    super(`the database does not answer (${reason})`, {cause});
+    super(
+      cause instanceof OperatorError
+        ? cause.message
+        : `the database is not available (${describeThrown(cause)})`,
+      {cause},
+    );
   }
 }
 
@@ -50,39 +56,60 @@ export function sqlState(error: unknown): string | undefined {
     : undefined;
 }
 
-/** Lost connections, exhausted resources, time-outs and shutdowns. */
-const OUTAGE_STATES = /^(08|53|57|25P03)/;
+/** Lost connections, spent resources, time-outs, shutdowns and failing disks. */
+const OUTAGE_STATES = /^(08|53|57|25P03|58030)/;
+const READ_ONLY_STATE = '25006';
+const DISK_FULL_STATE = '53100';
 
-function rethrow(error: unknown): never {
-  const state = sqlState(error);
-  throw state && !OUTAGE_STATES.test(state)
-    ? error
-    : new DatabaseUnavailable(error);
+export interface Connection {
+  query(config: pg.QueryConfig): Promise<pg.QueryResult>;
+  release(discard?: boolean): void;
 }
 
-function adapt(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client
-      .query({text, values, name: statementName(text, values)})
-      .catch(rethrow);
-  return {
-    // Kysely's other signature is for cursors, which nothing here uses.
-    query: query as unknown as PostgresPoolClient['query'],
-    release: discard => client.release(discard),
-  };
+export interface Connections {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
 }
 
-export function createDb(pool: pg.Pool): Db {
-  return new Kysely<Tables>({
+/** Databases that refused a write for lack of space, until one is seen to fit. */
+export const foundDiskFull = new WeakSet<Db>();
+
+/** `place` tells the operator where to look when the disk is full. */
+export function createDb(connections: Connections, place: string): Db {
+  function rethrow(error: unknown): never {
+    const state = sqlState(error);
+    if (state === DISK_FULL_STATE) {
+      foundDiskFull.add(db);
+      throw new DatabaseUnavailable(new DiskFull(place, error));
+    }
+    const isOutage =
+      !state || state === READ_ONLY_STATE || OUTAGE_STATES.test(state);
+    throw isOutage ? new DatabaseUnavailable(error) : error;
+  }
+
+  function adapt(connection: Connection): PostgresPoolClient {
+    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      connection
+        .query({text, values, name: statementName(text, values)})
+        .catch(rethrow);
+    return {
+      // Kysely's other signature is for cursors, which nothing here uses.
+      query: query as unknown as PostgresPoolClient['query'],
+      release: discard => connection.release(discard),
+    };
+  }
+
+  const db = new Kysely<Tables>({
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
     dialect: new PostgresDialect({
       pool: {
         connect: () =>
-          pool.connect().then(adapt, (error: unknown) => {
+          connections.connect().then(adapt, (error: unknown) => {
             throw new DatabaseUnavailable(error);
           }),
-        end: () => pool.end(),
+        end: () => connections.end(),
       },
     }),
   });
+  return db;
 }

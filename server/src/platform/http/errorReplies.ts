@@ -1,12 +1,13 @@
 import {ERROR_STATUS} from '@physio/contract';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {DatabaseUnavailable} from '../database/driver';
+import {DiskFull} from '../disk';
 import {invalidInput, Refusal} from '../errors';
 import {RateLimited} from '../rateLimit';
 
 export function toRefusal(error: Error & Partial<FastifyError>): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable) {
+  if (error instanceof DatabaseUnavailable || error instanceof DiskFull) {
     return new Refusal('unavailable', 'The server is busy. Try again shortly');
   }
   if (error.validation) {
