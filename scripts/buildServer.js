@@ -1,7 +1,9 @@
 import {rmSync} from 'node:fs';
+import {writeBlankCluster} from './blankCluster.js';
 import {bundle} from './bundle.js';
 
 const outdir = 'dist/server';
 
 rmSync(outdir, {recursive: true, force: true});
 await bundle({entryPoints: ['server/src/cli.ts'], outdir});
+await writeBlankCluster(`${outdir}/blank-cluster.tar.gz`);

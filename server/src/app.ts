@@ -16,8 +16,7 @@ import {loadGateway} from './payments/loadGateway';
 import {systemClock, type Clock} from './platform/clock';
 import type {Config} from './platform/config';
 import type {Context} from './platform/context';
-import {migrate} from './platform/database/migrate';
-import {openDatabase, type Database} from './platform/database/open';
+import {openForServing, type Database} from './platform/database/open';
 import {createHttp} from './platform/http/createHttp';
 import {createRouter} from './platform/http/router';
 import {createLiveServer} from './platform/live';
@@ -45,7 +44,6 @@ async function assemble(
   database: Database,
 ): Promise<App> {
   const {db} = database;
-  await migrate(db);
   await claimData(db, config.mode);
   await storeBuiltInExercises(db);
   const gateway = await loadGateway(config, db);
@@ -100,7 +98,7 @@ export async function buildApp(
   config: Config,
   clock: Clock = systemClock,
 ): Promise<App> {
-  const database = await openDatabase(config);
+  const database = await openForServing(config);
   return assemble(config, clock, database).catch(async (error: unknown) => {
     await database.close();
     throw error;
