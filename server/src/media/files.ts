@@ -27,7 +27,13 @@ export async function storeFile(
   content: Buffer,
 ): Promise<void> {
   await makeMediaDir(place);
-  await fs.writeFile(mediaPath(place, id), content, {mode: 0o600, flush: true});
+  await fs
+    .writeFile(mediaPath(place, id), content, {mode: 0o600, flush: true})
+    .catch(async (error: unknown) => {
+      // No row will name what was written, so nothing else would delete it.
+      await removeFile(place, id);
+      throw error;
+    });
 }
 
 /** The same for a file that is already on this disk. */

@@ -6,6 +6,7 @@ import {pipeline} from 'node:stream/promises';
 import {DAY_MS} from '@physio/contract';
 import type {FastifyRequest} from 'fastify';
 import type {Context} from '../platform/context';
+import {requireRoom, writingTo} from '../platform/disk';
 import {invalidInput, Refusal} from '../platform/errors';
 
 export interface SizeLimit {
@@ -49,6 +50,10 @@ async function receive(
 ): Promise<IncomingFile> {
   const declaredBytes = Number(request.headers['content-length']);
   if (declaredBytes > limit.bytes + ENVELOPE_BYTES) throw tooLarge(limit);
+  // The last of the disk is kept for bookings.
+  await requireRoom(path.dirname(target), declaredBytes || 0);
+  // The parser would wait for ever for a client that has left already.
+  if (request.raw.destroyed) throw noFile();
   const part = await request
     .file({limits: {fileSize: limit.bytes}})
     .catch(() => undefined);
@@ -87,11 +92,13 @@ export async function withIncomingFile<Result>(
   limit: SizeLimit,
   use: (file: IncomingFile) => Promise<Result>,
 ): Promise<Result> {
-  await fs.mkdir(incomingDir(ctx), {recursive: true, mode: 0o700});
   const name = `${ctx.clock.now().getTime()}-${randomUUID()}`;
   const target = path.join(incomingDir(ctx), name);
   try {
-    return await use(await receive(request, limit, target));
+    return await writingTo(ctx.config.dataDir, async () => {
+      await fs.mkdir(incomingDir(ctx), {recursive: true, mode: 0o700});
+      return use(await receive(request, limit, target));
+    });
   } finally {
     // Many clients read the reply only once they have sent everything.
     request.raw.unpipe().resume();

@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import {limits, MAX_VIDEO_BYTES, type Media} from '@physio/contract';
 import type {FastifyInstance} from 'fastify';
@@ -45,7 +44,7 @@ async function saveUpload(
   if (isVideo && takesVideos(owner))
     return saveVideo(ctx, owner, path, await cleanVideo(path));
   if (bytes > IMAGE_LIMIT.bytes) throw tooLarge(IMAGE_LIMIT);
-  return saveImage(ctx, owner, await cleanImage(await fs.readFile(path)));
+  return saveImage(ctx, owner, await cleanImage(path));
 }
 
 export async function mediaRoutes(

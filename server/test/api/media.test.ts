@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import sharp from 'sharp';
-import {expect} from 'vitest';
+import {expect, onTestFinished, vi} from 'vitest';
 import {mediaPath} from '../../src/media/files';
+import {DATABASE_ROOM_MB} from '../../src/platform/disk';
 import {formWith, picture, uploadPicture} from '../support/files';
 import {at, refusal, test as base} from '../support/useWorld';
 
@@ -55,12 +56,63 @@ test.for([
     415,
   ],
   ['too many pixels', () => picture(8000, 7000).png().toBuffer(), 413],
+  ['too long a side', () => picture(20_001, 2).png().toBuffer(), 413],
   ['too many bytes', async () => Buffer.alloc(10 * 1024 * 1024 + 1), 413],
 ] as const)('%s is refused', async ([, make, status], {world, ana}) => {
   expect(
     (await ana.call('uploadMedia', {body: formWith(await make())})).status,
   ).toBe(status);
   expect(await world.query('select id from media')).toEqual([]);
+});
+
+test('large images are decoded one at a time, and a small one passes them', async ({
+  ana,
+}) => {
+  const [large, small] = await Promise.all(
+    [picture(1601, 10), picture(1600, 10)].map(image => image.png().toBuffer()),
+  );
+  const upload = image => ana.ok('uploadMedia', {body: formWith(image)});
+  const {toBuffer, metadata} = sharp.prototype;
+  let measured = 0;
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  onTestFinished(() => {
+    release();
+    vi.restoreAllMocks();
+  });
+  vi.spyOn(sharp.prototype, 'metadata').mockImplementation(function () {
+    return metadata.call(this).finally(() => measured++);
+  });
+  const decode = vi
+    .spyOn(sharp.prototype, 'toBuffer')
+    .mockImplementationOnce(function () {
+      return released.then(() => toBuffer.call(this));
+    });
+
+  const uploads = [large, large, large].map(upload);
+  await expect.poll(() => measured, {timeout: 20_000}).toBe(3);
+  await upload(small);
+  expect(decode).toHaveBeenCalledTimes(2);
+  release();
+  await Promise.all(uploads);
+  expect(decode).toHaveBeenCalledTimes(4);
+});
+
+test('uploads leave the last of the disk to bookings', async ({
+  people,
+  ana,
+}) => {
+  const maya = await people.specialist();
+  const disk = await fs.promises.statfs('.');
+  const statfs = vi
+    .spyOn(fs.promises, 'statfs')
+    .mockResolvedValue({...disk, bsize: 1024 * 1024, bavail: DATABASE_ROOM_MB});
+  onTestFinished(() => statfs.mockRestore());
+  const body = formWith(await picture().jpeg().toBuffer());
+  expect(await ana.call('uploadMedia', {body})).toMatchObject(
+    refusal(503, 'unavailable'),
+  );
+  expect((await ana.tryToBook(maya, at('11 10:00'))).status).toBe(201);
 });
 
 test('a request with no file names the field', async ({ana}) => {
