@@ -1,4 +1,4 @@
 // Held at 1.5.1, which has no types, because 1.6 crashes Node 20 as it loads.
 declare module 'fs-native-extensions' {
-  export function tryLock(fd: number): boolean;
+  export function tryLock(fd: number, options?: {shared: boolean}): boolean;
 }
