@@ -1,8 +1,5 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
 import {sql} from 'kysely';
 import {z} from 'zod';
-import type {Config} from '../platform/config';
 import type {Db} from '../platform/database/schema';
 
 // A backup is a .tar.gz of manifest.json, tables/<name>.ndjson and media/<id>.
@@ -19,21 +16,8 @@ export type Manifest = z.output<typeof manifest>;
 export const MANIFEST_FILE = 'manifest.json';
 export const ROWS_PER_BATCH = 2000;
 
-export function tableFile(staging: string, table: string): string {
-  return path.join(staging, 'tables', `${table}.ndjson`);
-}
-
-/** Inside the data folder, which only its owner can read. */
-export async function withStaging(
-  {dataDir}: Pick<Config, 'dataDir'>,
-  work: (staging: string) => Promise<void>,
-): Promise<void> {
-  const staging = await fs.mkdtemp(path.join(dataDir, 'staging-'));
-  try {
-    await work(staging);
-  } finally {
-    await fs.rm(staging, {recursive: true, force: true});
-  }
+export function tableEntry(table: string): string {
+  return `tables/${table}.ndjson`;
 }
 
 export interface StoredTable {

@@ -7,10 +7,12 @@ import {json} from 'node:stream/consumers';
 import {systemClock} from '../platform/clock';
 import type {Config} from '../platform/config';
 import type {Context} from '../platform/context';
-import {openDatabase} from '../platform/database/open';
+import {openDatabase, openPostgres} from '../platform/database/open';
+import {writingTo} from '../platform/disk';
 import {DatabaseInUse, OperatorError} from '../platform/errors';
 import {createAdmin, removeAdmin, resetAdminPassword} from './admins';
 import {backUp, type Site} from './backup';
+import {explainFailure} from './failures';
 
 /** Commands that need the database, and may run beside a server. */
 const OPERATIONS = {
@@ -22,6 +24,12 @@ const OPERATIONS = {
 
 type Name = keyof typeof OPERATIONS;
 type Argument<N extends Name> = Parameters<(typeof OPERATIONS)[N]>[1];
+type Result<N extends Name> = Awaited<ReturnType<(typeof OPERATIONS)[N]>>;
+
+interface Reply {
+  result?: unknown;
+  error?: string;
+}
 
 interface Request {
   name: Name;
@@ -57,14 +65,16 @@ export async function serveOperations(
     return async () => {};
   }
   await fs.rm(path.dirname(file), {recursive: true, force: true});
-  await fs.mkdir(path.dirname(file), {mode: 0o700});
+  await writingTo(ctx.config.dataDir, () =>
+    fs.mkdir(path.dirname(file), {mode: 0o700}),
+  );
   const server = net.createServer({allowHalfOpen: true}, socket => {
     socket.on('error', err => ctx.log.warn({err}, 'a command went away'));
     void json(socket.iterator({destroyOnReturn: false}))
       .then(request => perform(ctx, request as Request))
       .then(
-        () => ({}),
-        (error: Error) => ({error: error.message}),
+        (result): Reply => ({result}),
+        (error: unknown): Reply => ({error: explainFailure(error)}),
       )
       .then(reply => socket.end(JSON.stringify(reply)));
   });
@@ -72,21 +82,33 @@ export async function serveOperations(
   return async () => void (await once(server.close(), 'close'));
 }
 
-async function askServer(config: Config, request: Request): Promise<void> {
+async function askServer(config: Config, request: Request): Promise<unknown> {
   const file = socketPath(config);
   if (!fitsSocket(file)) throw new OperatorError(PATH_TOO_LONG);
   const socket = net.connect(file).end(JSON.stringify(request));
   const reply = (await json(socket).catch((cause: Error) => ({
     error: `The running server did not answer: ${cause.message}`,
-  }))) as {error?: string};
+  }))) as Reply;
   if (reply.error) throw new OperatorError(reply.error);
+  return reply.result;
+}
+
+async function performAlone(
+  config: Config,
+  request: Request,
+): Promise<unknown> {
+  // With PostgreSQL, a command must not create a DATA_DIR that was not meant.
+  const {db, close} = config.databaseUrl
+    ? openPostgres(config.databaseUrl)
+    : await openDatabase(config);
+  return perform({config, db, clock: systemClock}, request).finally(close);
 }
 
 export async function operate<N extends Name>(
   config: Config,
   name: N,
   argument: Argument<N>,
-): Promise<void> {
+): Promise<Result<N>> {
   if (
     !config.databaseUrl &&
     !existsSync(path.join(config.dataDir, 'database'))
@@ -96,11 +118,9 @@ export async function operate<N extends Name>(
     );
   }
   const request = {name, argument};
-  try {
-    const {db, close} = await openDatabase(config);
-    await perform({config, db, clock: systemClock}, request).finally(close);
-  } catch (error) {
+  const result = await performAlone(config, request).catch((error: unknown) => {
     if (!(error instanceof DatabaseInUse)) throw error;
-    await askServer(config, request);
-  }
+    return askServer(config, request);
+  });
+  return result as Result<N>;
 }
