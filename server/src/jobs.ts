@@ -5,6 +5,7 @@ import {sweepLapsed} from './appointments/cancel';
 import {reconcileLedger} from './appointments/pay';
 import {deleteDiscarded} from './media/uploads';
 import {forgetOldEntries} from './notifications/inbox';
+import {sweepStaging} from './operations/staging';
 import {forgetOldReceipts} from './platform/change';
 import type {Config} from './platform/config';
 import {tidyEmbedded} from './platform/database/upkeep';
@@ -19,6 +20,7 @@ const JOBS: Job[] = [
   {name: 'open ledger entries', everyMs: 1000, run: reconcileLedger},
   {name: 'index of free time', everyMs: 10_000, run: extendOpenings},
   {name: 'discarded uploads', everyMs: MINUTE_MS, run: deleteDiscarded},
+  {name: 'abandoned staging', everyMs: MINUTE_MS, run: sweepStaging},
   {name: 'old rate counts', everyMs: 10 * MINUTE_MS, run: forgetOldCounts},
   {name: 'idle sessions', everyMs: HOUR_MS, run: forgetIdleSessions},
   {name: 'expired sign-in links', everyMs: MINUTE_MS, run: forgetExpiredLinks},

@@ -6,6 +6,7 @@ import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, Refusal} from '../platform/errors';
+import {unlessFilesAreHeld} from './fileHold';
 import {adoptFile, mediaUrl, removeFile, storeFile} from './files';
 import {deleteAbandoned} from './incoming';
 
@@ -115,15 +116,13 @@ export async function discardUpload(
     .execute();
 }
 
-/** No one else deletes a file until this transaction ends. Uploads go on. */
-export async function holdFiles(trx: Db): Promise<void> {
-  await sql`lock table media in share update exclusive mode`.execute(trx);
-}
-
 export async function deleteDiscarded(ctx: Context): Promise<boolean> {
   await deleteAbandoned(ctx);
+  return unlessFilesAreHeld(ctx.config, () => deleteBatch(ctx));
+}
+
+function deleteBatch(ctx: Context): Promise<boolean> {
   return ctx.db.transaction().execute(async trx => {
-    await holdFiles(trx);
     const files = await trx
       .selectFrom('media')
       .select('id')
