@@ -1,8 +1,13 @@
 import type {App} from './app';
 import {jobsFor} from './jobs';
 import {serveOperations} from './operations/control';
+import {forgetUnfinishedRestore} from './operations/restore';
 import {startJobs} from './platform/dueWork';
 import {OperatorError} from './platform/errors';
+import {closeWithin} from './platform/http/connections';
+
+/** How long clients have, at a stop, to finish sending and receiving. */
+const GRACE_MS = 8000;
 
 export interface RunningServer {
   url: string;
@@ -12,18 +17,26 @@ export interface RunningServer {
 
 export async function listen({http, ctx}: App): Promise<RunningServer> {
   const {host, port} = ctx.config;
-  const url = await http.listen({host, port}).catch(async (error: Error) => {
+  const closeHttp = closeWithin(http, GRACE_MS);
+  let backgroundStopped: Promise<unknown> | undefined;
+  // Hooks that are added later run earlier, so the database closes after this.
+  http.addHook('onClose', async () => void (await backgroundStopped));
+  try {
+    await forgetUnfinishedRestore(ctx.db);
+    const url = await http.listen({host, port}).catch((error: Error) => {
+      throw new OperatorError(`Check HOST and PORT: ${error.message}`);
+    });
+    const stopControl = await serveOperations(ctx);
+    const stopJobs = startJobs(ctx, jobsFor(ctx.config));
+    return {
+      url,
+      stop() {
+        backgroundStopped = Promise.all([stopControl(), stopJobs()]);
+        return closeHttp();
+      },
+    };
+  } catch (error) {
     await http.close();
-    throw new OperatorError(`Check HOST and PORT: ${error.message}`);
-  });
-  const stopJobs = startJobs(ctx, jobsFor(ctx.config));
-  const stopControl = await serveOperations(ctx);
-  return {
-    url,
-    async stop() {
-      await stopControl();
-      await stopJobs();
-      await http.close();
-    },
-  };
+    throw error;
+  }
 }
