@@ -45,7 +45,9 @@ export async function spend(
     .onConflict(conflict =>
       conflict.column('key').doUpdateSet({
         count: sql`case when ${isOver} then 1 else rate_limits.count + 1 end`,
-        resetsAt: sql`case when ${isOver} then excluded.resets_at else rate_limits.resets_at end`,
+        // After the clock has stepped back, the stored end is too far off.
+        resetsAt: sql`case when ${isOver} then excluded.resets_at
+          else least(rate_limits.resets_at, excluded.resets_at) end`,
       }),
     )
     .returning(['count', 'resetsAt'])

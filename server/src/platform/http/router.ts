@@ -12,8 +12,7 @@ import {
 } from '@physio/contract';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {Authenticate, Caller, Context} from '../context';
-import {notFound, Refusal} from '../errors';
-import {RATE_LIMITS, spend} from '../rateLimit';
+import {createAdmission} from './admission';
 import {finishBeforeClose} from './unfinished';
 
 interface Input<E> {
@@ -60,27 +59,7 @@ export function createRouter(
 ): Route {
   app.decorateRequest('caller', null);
   const finish = finishBeforeClose(app);
-
-  async function admit(
-    {access, method, path, params}: Endpoint,
-    request: FastifyRequest,
-  ): Promise<void> {
-    const writes = method !== 'GET';
-    if (access === 'public') {
-      if (writes) await spend(ctx, RATE_LIMITS.signedOut, request.ip);
-      return;
-    }
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const caller = await authenticate(token);
-    if (!access.includes(caller.role)) {
-      // Whether someone else's record exists is not for this caller to know.
-      throw params && !path.startsWith('/admin')
-        ? notFound('record')
-        : new Refusal('forbidden', 'Your account cannot do this');
-    }
-    if (writes) await spend(ctx, RATE_LIMITS.writes, caller.id);
-    request.setDecorator('caller', caller);
-  }
+  const {admit, countReply} = createAdmission(ctx, authenticate);
 
   return (name, handler) => {
     const endpoint: Endpoint = endpoints[name];
@@ -100,7 +79,13 @@ export function createRouter(
           '4xx': apiError,
         },
       },
-      onRequest: request => finish(admit(endpoint, request)),
+      async onRequest(request) {
+        request.setDecorator('caller', await finish(admit(endpoint, request)));
+      },
+      onSend(request, _reply, payload, done) {
+        countReply(request, payload);
+        done();
+      },
       async handler(request, reply) {
         const identity = request.getDecorator<Caller | null>('caller');
         const receipt = method === 'GET' ? undefined : receiptOf(name, request);
