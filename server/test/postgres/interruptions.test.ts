@@ -156,6 +156,8 @@ async function restoreTarget(world, folder: string) {
   // A restore and `listen` go by the real time.
   world.clock.set(Date.now());
   await world.people.specialist();
+  // A new profile is due anyway, and one that has been in use is not.
+  await world.runDueWork();
   const file = path.join(folder, 'monday.tgz');
   await backUp(world.ctx, file);
   const env = {...(await databaseEnv()), DATA_DIR: path.join(folder, 'data')};
@@ -167,7 +169,9 @@ async function serveAndSearch(config) {
   const server = await listen(await buildApp(config));
   onTestFinished(() => server.stop());
   const ana = await new Patient(server.url).register('patient', 'Ana Silva');
-  return async () => (await ana.ok('searchSpecialists')).items;
+  // With no filter, Search lists even those who have no free time in its index.
+  const query = {timeZone: 'Europe/London', dayParts: 'morning'};
+  return async () => (await ana.ok('searchSpecialists', {query})).items;
 }
 
 test('what a killed restore unpacked is swept, but not while it runs', async ({
