@@ -18,8 +18,7 @@ import {loadGateway} from './payments/loadGateway';
 import {systemClock, type Clock} from './platform/clock';
 import type {Config} from './platform/config';
 import type {Context} from './platform/context';
-import {migrate} from './platform/database/migrate';
-import {openDatabase, type Database} from './platform/database/open';
+import {openForServing, type Database} from './platform/database/open';
 import {createHttp} from './platform/http/createHttp';
 import {createRouter} from './platform/http/router';
 import {createLiveServer} from './platform/live';
@@ -48,7 +47,6 @@ async function assemble(
   database: Database,
 ): Promise<App> {
   const {db} = database;
-  await migrate(db);
   await claimData(db, config.mode);
   await storeBuiltInExercises(db);
   const gateway = await loadGateway(config, db);
@@ -106,7 +104,7 @@ export async function buildApp(
   config: Config,
   clock: Clock = systemClock,
 ): Promise<App> {
-  const database = await openDatabase(config);
+  const database = await openForServing(config);
   return assemble(config, clock, database).catch(async (error: unknown) => {
     await database.close();
     throw error;

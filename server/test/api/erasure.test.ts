@@ -43,7 +43,8 @@ test('deletion has an answer for every table of the database', async ({
 test('a deleted patient leaves no words or files, and the specialist keeps a record', async ({
   world,
 }) => {
-  const {ana, maya, past, visit, hold, photo, thread} = await linkedPair(world);
+  const {ana, maya, past, visit, hold, photo, thread, course, record, phoned} =
+    await linkedPair(world);
   await ana.ok('createReview', {
     body: {appointmentId: past.id, stars: 4, text: 'Very thorough'},
   });
@@ -51,7 +52,7 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
   await ana.ok('requestSignInLink', {body: {email: ana.email}});
   await sendDueAccessMail(world.ctx);
   await ana.ok('requestSignInLink', {body: {email: ana.email}});
-  const words = ['anasecret', 'Silva', ana.email];
+  const words = ['anasecret', 'Silva', '900123', ana.email];
   await vi.waitFor(async () =>
     expect(await tablesWith(world, ...words)).toEqual([
       'access_mail',
@@ -88,6 +89,7 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
     'messages',
     'notifications',
     'pairs',
+    'patients',
     'users',
   ]);
   expect(
@@ -106,6 +108,19 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
     },
     {id: visit.id, cancelReason: 'account_deleted', paymentStatus: 'refunded'},
     {id: hold.id, cancelReason: 'account_deleted', paymentStatus: 'none'},
+    {
+      id: course.appointments[0].id,
+      patientErased: true,
+      survey: null,
+      paymentStatus: 'refunded',
+    },
+    {id: phoned.id, status: 'confirmed'},
+    {
+      id: course.appointments[1].id,
+      patientErased: true,
+      survey: null,
+      paymentStatus: 'refunded',
+    },
   ]);
   expect(
     (await maya.ok('listReviews', {params: {id: maya.id}})).items,
@@ -113,7 +128,9 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
   expect(
     (await maya.ok('listMessages', {params: {id: thread.id}})).items,
   ).toMatchObject([{text: null, imageUrl: null}, {text: 'mayasecret message'}]);
-  expect((await maya.ok('listPatients')).items).toEqual([]);
+  expect((await maya.ok('listPatients')).items).toMatchObject([
+    {id: record.id},
+  ]);
   expect((await maya.call('createPlan', {body: planFor(ana)})).status).toBe(
     404,
   );
@@ -139,6 +156,7 @@ test('a deleted specialist cannot be found, booked or revived, and the patient i
     'Leeds',
     '1234567893',
     '53.79915',
+    '496 0999',
     portrait.id,
     video.id,
   ];
@@ -148,6 +166,8 @@ test('a deleted specialist cannot be found, booked or revived, and the patient i
     'exercises',
     'media',
     'messages',
+    'patients',
+    'repeating_blocks',
     'specialist_profiles',
     'users',
     'workout_plans',
@@ -163,6 +183,7 @@ test('a deleted specialist cannot be found, booked or revived, and the patient i
     'messages',
     'notifications',
     'pairs',
+    'patients',
     'services',
     'specialist_profiles',
     'users',

@@ -146,7 +146,7 @@ export class People {
   constructor(
     private readonly url: string,
     private readonly makeAdmin: () => Promise<Client>,
-    private readonly query: (text: string) => Promise<unknown>,
+    private readonly query?: (text: string) => Promise<unknown>,
   ) {}
 
   private adminClient?: Promise<Client>;
