@@ -157,7 +157,7 @@ export class People {
 
   /** Empties the new inbox and, in place of the mailed code, confirms the address. */
   private settle({id}, confirmed: boolean) {
-    return this.query(`
+    return this.query?.(`
       with mail as (delete from access_mail where user_id = '${id}' and ${confirmed}),
         codes as (delete from email_codes where user_id = '${id}' and ${confirmed}),
         news as (delete from notifications where user_id = '${id}')
