@@ -44,6 +44,7 @@ export {usePageInset} from './page/insets';
 export {Page} from './page/Page';
 export {PageList} from './page/PageList';
 export {TabBar} from './page/TabBar';
+export {QrCode} from './QrCode';
 export {Rating} from './Rating';
 export {Section} from './Section';
 export {ShortList} from './ShortList';
