@@ -62,7 +62,10 @@ function format(
 ): string {
   const timeZone =
     typeof when === 'string' && PLAIN_DAY.test(when) ? 'UTC' : zone;
-  return dateFormatter({...options, timeZone}).format(new Date(when));
+  // The month grids and the date fields are Gregorian, whatever the locale's own calendar.
+  return dateFormatter({...options, timeZone, calendar: 'gregory'}).format(
+    new Date(when),
+  );
 }
 
 function clockOptions(): Intl.DateTimeFormatOptions {
@@ -84,6 +87,16 @@ export function formatLongDate(when: When, zone?: string): string {
 /** "13 Jan 2027" */
 export function formatDateWithYear(when: When, zone?: string): string {
   return format(when, {day: 'numeric', month: 'short', year: 'numeric'}, zone);
+}
+
+/** "13" for a 'YYYY-MM-DD' day, in the digits that the locale's dates have. */
+export function formatDayNumber(day: string): string {
+  return formatNumber(Number(day.slice(-2)));
+}
+
+/** "13 Jan" */
+export function formatDayAndMonth(when: When): string {
+  return format(when, {day: 'numeric', month: 'short'});
 }
 
 /** "January 2027" */

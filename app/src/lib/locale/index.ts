@@ -5,6 +5,7 @@ import {
   uses24HourClock,
   usesMetricSystem,
 } from 'react-native-localize';
+import {getWeekStartByLocale} from 'weekstart';
 
 // Read on every call: a traveller's zone changes while the app is open.
 
@@ -30,4 +31,9 @@ export function deviceUses24HourClock(): boolean {
 
 export function deviceUsesMetricSystem(): boolean {
   return usesMetricSystem();
+}
+
+/** The weekday on which the locale's weeks begin. 0 is Sunday. */
+export function deviceFirstWeekday(): number {
+  return getWeekStartByLocale(deviceLocale());
 }

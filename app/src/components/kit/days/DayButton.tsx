@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatLongDate, formatWeekday} from '@/i18n/format';
+import {formatDayNumber, formatLongDate, formatWeekday} from '@/i18n/format';
 import {classes} from '../classes';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -85,7 +85,7 @@ const DayFace = memo(function DayFace({
           color={selected ? 'onFill' : color}
           weight={dimmed ? 'regular' : 'medium'}
           maxFontSizeMultiplier={1.4}>
-          {dayjs(day).date()}
+          {formatDayNumber(day)}
         </Text>
       </View>
       <View className="h-1.5 flex-row gap-[3px]">

@@ -5,7 +5,7 @@ import {Calendar, type DateData} from 'react-native-calendars';
 import {formatMonth, formatWeekday} from '@/i18n/format';
 import {Text} from '../Text';
 import {DayButton, type DayChoice} from './DayButton';
-import {WEEKDAYS, monthStart} from './days';
+import {FIRST_WEEKDAY, monthStart, WEEKDAYS} from './days';
 import {Pager} from './Pager';
 
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 2};
@@ -74,7 +74,7 @@ export function MonthCalendar({
           <Calendar
             hideExtraDays
             initialDate={first}
-            firstDay={WEEKDAYS[0]}
+            firstDay={FIRST_WEEKDAY}
             customHeader={WeekdayNames}
             dayComponent={Cell}
             theme={THEME}

@@ -1,10 +1,16 @@
 import dayjs from 'dayjs';
+import {deviceFirstWeekday} from '@/lib/locale';
 
 // A day is a 'YYYY-MM-DD' string, so days compare as text.
 const PATTERN = 'YYYY-MM-DD';
 
-/** Weekday numbers in the order shown, where 0 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+export const FIRST_WEEKDAY = deviceFirstWeekday();
+
+/** Weekday numbers in the order of the locale's week, where 0 is Sunday. */
+export const WEEKDAYS: readonly number[] = Array.from(
+  {length: 7},
+  (_, index) => (FIRST_WEEKDAY + index) % 7,
+);
 
 /** The day on which an instant falls in the device's zone; today unless given. */
 export function dayOf(instant?: string | number | Date): string {
@@ -21,7 +27,7 @@ export function monthStart(day: string, offset = 0): string {
 }
 
 export function weekStart(day: string): string {
-  return addDays(day, -((dayjs(day).day() - WEEKDAYS[0] + 7) % 7));
+  return addDays(day, -((dayjs(day).day() - FIRST_WEEKDAY + 7) % 7));
 }
 
 export function weekOf(day: string): string[] {
