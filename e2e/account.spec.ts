@@ -8,6 +8,7 @@ import {
   heading,
   press,
   sheet,
+  shown,
   tab,
 } from './steps/controls';
 import {cutOffServer, expectCached, stored} from './steps/device';
@@ -155,7 +156,7 @@ test('a session that the server ended signs out, and its unsent write goes after
 
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await signIn(page, ana.email);
-  await expect(page.getByText('Ana Costa')).toBeVisible();
+  await expect(shown(page, 'Ana Costa')).toBeVisible();
 });
 
 test('a cold start with the server unreachable reads the cache, and catches up later', async ({
@@ -183,11 +184,11 @@ test('a cold start with the server unreachable reads the cache, and catches up l
   await renameOffline(page, 'Ana Costa');
 
   await page.reload();
-  await expect(page.getByText('Not sent yet', {exact: true})).toBeVisible();
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
   await page.unrouteAll();
-  await expect(page.getByText('Ana Costa')).toBeVisible();
-  await expect(page.getByText('Sent', {exact: true})).toBeVisible();
-  await expect(page.getByText('You are offline')).toBeHidden();
+  await expect(shown(page, 'Ana Costa')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
+  await expect(page.getByText('You are offline')).toHaveCount(0);
 });
 
 test('signing out asks about unsent writes, ends the session and wipes the device', async ({

@@ -188,3 +188,31 @@ test("the specialist confirms, marks and takes notes, and the patient's screen f
   await expect(patient.getByText(/Meniscus|notes/i)).toHaveCount(0);
   expect((await maya.appointment(visit)).notes).toBe('Meniscus?');
 });
+
+test('notes saved on two devices are both kept, and a completed visit can be undone', async ({
+  people,
+  open,
+  travelTo,
+}) => {
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const visit = await ana.bookAndPay(maya, '2027-01-06T12:00:00Z');
+  await maya.change(visit, {notes: 'Left knee.'});
+  await travelTo('2027-01-06T13:00:00Z');
+  const page = await open(maya, {at: `visits/${visit.id}`});
+  await button(page, 'Edit notes').click();
+  const notes = page.getByRole('textbox', {name: 'Notes'});
+  await notes.fill('Left knee. Swollen.');
+  await maya.change(visit, {notes: 'Left knee. Uses a stick.'});
+  await button(page, 'Save notes').click();
+  await expect(notes).toHaveValue('Left knee. Uses a stick.\n\nSwollen.');
+  await button(page, 'Save notes').click();
+  await expect(notes).toBeHidden();
+
+  await button(page, 'Mark completed').dblclick();
+  await button(page, 'Undo completed').click();
+  await expect(button(page, 'Mark completed')).toBeVisible();
+  expect(await maya.appointment(visit)).toMatchObject({
+    status: 'confirmed',
+    notes: 'Left knee. Uses a stick.\n\nSwollen.',
+  });
+});

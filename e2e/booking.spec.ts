@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
 import {
+  bookingAt,
   description,
   fillSurvey,
   MONDAY_AT_TEN,
@@ -12,13 +13,16 @@ import {
   button,
   card,
   chooseFile,
+  expectToast,
+  mentioned,
+  press,
   region,
   sheet,
   shown,
   tab,
 } from './steps/controls';
 import {expectCached, stored} from './steps/device';
-import {time, times} from './steps/finding';
+import {day, openProfile, time, times} from './steps/finding';
 import {expect, hours, SURVEY, test} from './support/fixtures';
 
 const rules = hours([1], '09:00', '13:00');
@@ -27,10 +31,8 @@ const APPROVED = '4242 4242 4242 4242';
 
 const visitsOf = async person => (await person.ok('listAppointments')).items;
 
-async function readyToBook(open, patient) {
-  const page = await open(patient);
-  await expect(shown(page, 'No appointments')).toBeVisible();
-  await pickMonday(page);
+async function readyToBook(open, patient, specialist) {
+  const page = await open(patient, {at: bookingAt(specialist)});
   await fillSurvey(page);
   return page;
 }
@@ -53,8 +55,8 @@ test('check 3: of two patients who book at the same moment, one is confirmed and
 }) => {
   const maya = await people.specialist({rules});
   const pages = [
-    await readyToBook(open, await people.patient()),
-    await readyToBook(open, await people.patient({name: 'Tom Reyes'})),
+    await readyToBook(open, await people.patient(), maya),
+    await readyToBook(open, await people.patient({name: 'Tom Reyes'}), maya),
   ];
   const bothSent = Promise.all(
     pages.map(page => page.waitForRequest(sent => sent.method() === 'POST')),
@@ -99,7 +101,7 @@ test('check 4: a visit paid with a test card is confirmed, and stands in both ca
   page.on('request', request => sent.push(request.postData() ?? ''));
   await pickMonday(page);
   await button(page, 'Book and pay').click();
-  await expect(shown(page, 'Choose a body area')).toBeVisible();
+  await expect(shown(page, 'Choose a body area').first()).toBeInViewport();
   await expect(shown(page, /^Choose your pain/)).toBeVisible();
   await fillSurvey(page);
   await button(page, 'Book and pay').dblclick();
@@ -132,15 +134,17 @@ test('check 4: a visit paid with a test card is confirmed, and stands in both ca
   await expect(shown(diary, 'Fell off my bike.')).toBeVisible();
 });
 
-test('the survey outlives a trip back to all times and a restart, and a new price is asked about', async ({
+test('the survey outlives a trip back to all times and a restart, and new terms are asked about', async ({
   people,
   open,
 }) => {
   const maya = await people.specialist({rules});
   const ana = await people.patient();
-  const page = await readyToBook(open, ana);
+  const page = await readyToBook(open, ana, maya);
   await (await people.patient()).book(maya, MONDAY_AT_TEN);
-  await button(page, 'Book and pay').click();
+  await expect(
+    mentioned(page, 'Mon 11 Jan, 10:00 is no longer free'),
+  ).toBeVisible();
   await button(page, 'See all times').click();
   await expect(times(page)).toHaveText(['09:00', '11:00', '12:00']);
   await time(page, '12:00').click();
@@ -149,7 +153,9 @@ test('the survey outlives a trip back to all times and a restart, and a new pric
 
   await expect.poll(() => stored(page)).toContain('Fell off my bike.');
   await page.reload();
-  await pickMonday(page, '12:00');
+  await expect(
+    mentioned(page, 'Your answers from earlier today'),
+  ).toBeVisible();
   await expect(description(page)).toHaveValue('Fell off my bike.');
 
   await maya.ok('updateService', {
@@ -161,7 +167,15 @@ test('the survey outlives a trip back to all times and a restart, and a new pric
     'now costs £55, not £48',
   );
   expect(await visitsOf(ana)).toEqual([]);
+  await maya.ok('updateService', {
+    params: {id: maya.service.id},
+    body: {durationMin: 30, mode: 'online'},
+  });
   await button(page, 'Book for £55').click();
+  await expect(sheet(page, 'This service has changed')).toContainText(
+    'It is now 30 min • Online • £55. You chose 1 h • In person • £55.',
+  );
+  await button(page, 'Book it as it is now').click();
   await expect(button(page, 'Pay £55')).toBeVisible();
 });
 
@@ -199,7 +213,7 @@ test('a hold that runs out leads back to the picker with the answers kept', asyn
   travelTo,
 }) => {
   const ana = await people.patient();
-  const visit = await ana.book(await people.specialist({rules}), MONDAY_AT_TEN);
+  const visit = await ana.book(await people.specialist(), MONDAY_AT_TEN);
   const page = await open(ana);
   await button(page, 'Pay now').click();
   await expect(page.getByRole('timer')).toBeVisible();
@@ -208,6 +222,7 @@ test('a hold that runs out leads back to the picker with the answers kept', asyn
   await expect(shown(page, 'The hold has ended')).toBeVisible();
   await expect(shown(page, 'Not charged • £48')).toBeVisible();
   await button(page, 'Pick another time').click();
+  await expect(day(page, 'Monday 11 January')).toBeChecked();
   await time(page, '10:00').click();
   await button(page, 'Continue').click();
   await expect(description(page)).toHaveValue(SURVEY.description);
@@ -270,7 +285,7 @@ test('a booking sent with the network cut waits, and arrives exactly once', asyn
   open,
 }) => {
   const maya = await people.specialist({rules});
-  const page = await readyToBook(open, await people.patient());
+  const page = await readyToBook(open, await people.patient(), maya);
   await expectCached(page, 'listAppointments({"from":"2026-12-28');
   await page.context().setOffline(true);
   await button(page, 'Book and pay').click();
@@ -290,7 +305,9 @@ test('a booking sent with the network cut waits, and arrives exactly once', asyn
     route => route.fetch().then(() => route.abort()),
     {times: 1},
   );
-  await page.context().setOffline(false);
+  await expectToast(page, 'Pay by 09:1', () =>
+    page.context().setOffline(false),
+  );
   await expect(queued).toContainText(/Awaiting payment.*Pay by 09:1\d/);
   await button(page, 'Go to payment').click();
   await payWith(page, APPROVED);
@@ -304,7 +321,7 @@ test('a waiting booking that loses its time moves to another with its survey and
 }) => {
   const maya = await people.specialist({rules, service: FREE});
   const ana = await people.patient();
-  const page = await readyToBook(open, ana);
+  const page = await readyToBook(open, ana, maya);
   await choosePhoto(page, await picture('teal'));
   await expect(button(page, 'View photo 1')).toBeVisible();
   await page.context().setOffline(true);
@@ -327,7 +344,7 @@ test('a failed upload costs no slot, and the specialist sees the photos after a 
   open,
 }) => {
   const maya = await people.specialist({rules, service: FREE});
-  const page = await readyToBook(open, await people.patient());
+  const page = await readyToBook(open, await people.patient(), maya);
   await choosePhoto(page, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toContainText('could not be read');
   for (const [index, colour] of ['teal', 'gold', 'plum'].entries()) {
@@ -390,4 +407,89 @@ test('booking again holds the usual time in three taps from Home, one of them fo
     paymentStatus: 'pending',
     survey: {...SURVEY, pain: 5},
   });
+});
+
+test('a double tap on Continue books nothing, and a photo never follows its answers to another specialist', async ({
+  people,
+  open,
+}) => {
+  const maya = await people.specialist({rules, service: FREE});
+  const tom = await people.specialist({
+    name: 'Tom Reyes',
+    rules,
+    service: FREE,
+  });
+  const ana = await people.patient();
+  const page = await readyToBook(open, ana, maya);
+  await choosePhoto(page, await picture('teal'));
+  await expect(button(page, 'View photo 1')).toBeVisible();
+  await button(page, 'Back').click();
+  await openProfile(page, 'Tom Reyes');
+  await time(page, '11:00').click();
+  await button(page, 'Continue').dblclick({delay: 60});
+
+  await expect(
+    mentioned(page, 'You wrote these answers for another specialist'),
+  ).toBeVisible();
+  await expect(description(page)).toHaveValue('Fell off my bike.');
+  await expect(button(page, 'View photo 1')).toBeHidden();
+  expect(await visitsOf(ana)).toEqual([]);
+  await button(page, 'Book visit').click();
+  await expect(shown(page, 'Request sent')).toBeVisible();
+  await expect(region(page, 'Photos')).toBeHidden();
+  expect(await visitsOf(tom)).toMatchObject([{survey: {photoUrls: []}}]);
+});
+
+test('offline, one time is queued once, and withdrawing it keeps the answers', async ({
+  people,
+  open,
+}) => {
+  await people.specialist({rules});
+  const page = await open(await people.patient());
+  await pickMonday(page);
+  await fillSurvey(page);
+  await page.context().setOffline(true);
+  await button(page, 'Book and pay').click();
+  await pickMonday(page);
+  await fillSurvey(page);
+  await expectToast(page, 'You have already booked that time', () =>
+    button(page, 'Book and pay').click(),
+  );
+  await expect(card(page, /^Follow-up visit with Maya/)).toHaveCount(1);
+
+  await button(page, /^Withdraw/).click();
+  await press(sheet(page, 'Withdraw this?'), 'Withdraw');
+  await pickMonday(page, '11:00');
+  await expect(description(page)).toHaveValue('Fell off my bike.');
+});
+
+test('Payment and Home follow a charge whose answer comes late, and an expired hold offers no Pay offline', async ({
+  people,
+  open,
+  world,
+  travelTo,
+}) => {
+  const ana = await people.patient();
+  const maya = await people.specialist({
+    service: {priceMinor: 8_000_000, currency: 'COP'},
+  });
+  const visit = await ana.book(maya, MONDAY_AT_TEN);
+  const {gateway} = world.ctx;
+  const silence = () => Promise.reject(new Error('No answer'));
+  world.ctx.gateway = {charge: silence, lookUp: silence, refund: silence};
+  const page = await open(ana, {at: `visits/${visit.id}/pay`});
+  await button(page, /^Test card that is declined/).click();
+  await button(page, /^Pay COP\s80,000$/).click();
+  await expect(shown(page, 'The payment is still being checked')).toBeVisible();
+  const home = await open(ana);
+  await expect(button(home, 'See payment')).toBeVisible();
+
+  world.ctx.gateway = gateway;
+  await travelTo('2027-01-06T09:05:00Z');
+  await expect(page.getByRole('alert')).toContainText('Card declined');
+  await expect(button(home, 'Pay now')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.clock.fastForward('11:00');
+  await expect(shown(page, 'The hold has ended')).toBeVisible();
 });

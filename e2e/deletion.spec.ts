@@ -68,9 +68,10 @@ test("a specialist's deletion shows on the patient's Home", async ({
   await expect(mentioned(phone, 'mayasecret plan')).toBeVisible();
 
   await maya.ok('deleteAccount', {body: {currentPassword: PASSWORD}});
-  const notice = card(phone, 'Your visit will not take place');
+  const notice = card(phone, 'Your visit will not take place').first();
   await expect(notice).toContainText('The specialist has closed their account');
   await expect(notice).toContainText('Refunded • £48');
   await expect(mentioned(phone, 'mayasecret plan')).toBeHidden();
   await expect(button(phone, /Book again|Pick another time/)).toBeHidden();
+  await expect(button(notice, 'Find another specialist')).toBeVisible();
 });

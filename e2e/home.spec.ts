@@ -1,4 +1,4 @@
-import {button, card, heading} from './steps/controls';
+import {button, card, heading, sheet} from './steps/controls';
 import {expectLive} from './steps/device';
 import {expect, test} from './support/fixtures';
 
@@ -52,4 +52,38 @@ test('Home stays live after the socket ends with its token, and offers the last 
   await expect(page.getByRole('textbox', {name: /What happened/})).toHaveValue(
     'Twisted it on the stairs.',
   );
+});
+
+test('each cancelled visit keeps its notice until it is made up for or dismissed, and a completed one asks for a review', async ({
+  open,
+  people,
+  travelTo,
+}) => {
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const seen = await ana.bookAndPay(maya, '2027-01-06T12:00:00Z');
+  for (const date of [11, 12, 13])
+    await ana.bookAndPay(maya, `2027-01-${date}T10:00:00Z`);
+  await maya.ok('addTimeOff', {
+    body: {
+      startDate: '2027-01-11',
+      endDate: '2027-01-13',
+      overVisits: 'cancel',
+      cancelVisitIds: (await ana.ok('listAppointments')).items
+        .slice(1)
+        .map(({id}) => id),
+    },
+  });
+  await travelTo('2027-01-06T14:00:00Z');
+  await maya.change(seen, {status: 'completed'});
+  const page = await open(ana);
+  const notices = card(page, 'Your visit will not take place');
+  await expect(notices).toHaveCount(3);
+
+  await ana.bookAndPay(maya, '2027-01-14T10:00:00Z');
+  await expect(notices).toHaveCount(2);
+  await button(page, 'Dismiss the notice about Mon 11 Jan').click();
+  await expect(notices).toHaveText([/Tue 12 Jan/]);
+
+  await button(page, 'Leave a review').click();
+  await expect(sheet(page, 'Review Maya Okafor')).toBeVisible();
 });

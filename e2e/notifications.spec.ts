@@ -98,7 +98,7 @@ test('with notifications denied the inbox still works, Settings says so, and the
   await ana.bookAndPay(maya, MONDAY_AT_TEN);
   await ana.bookAndPay(maya, '2027-01-12T10:00:00Z');
 
-  const monday = button(page, /^New paid appointment.*Mon 11 Jan, 11:00/);
+  const monday = button(page, /^New appointment.*Mon 11 Jan, 11:00/);
   await expect(monday).toContainText('Unread');
   await monday.click();
   await expect(heading(page, 'Appointment')).toBeVisible();

@@ -138,9 +138,9 @@ test('a patient in New York sees both clocks in the picker, the confirmation and
   });
   await openProfile(page);
   await expect(times(page)).toHaveText([
-    '04:0009:00',
-    '05:0010:00',
-    '06:0011:00',
+    '04:0009:00at the practice',
+    '05:0010:00at the practice',
+    '06:0011:00at the practice',
   ]);
   await time(page, '06:00 11:00 at the practice').click();
   await button(page, 'Continue').click();

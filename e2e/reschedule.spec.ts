@@ -20,7 +20,7 @@ test('a patient who loses the race keeps the old time, then takes a near one', a
   });
   const page = await open(patient);
   await button(page, 'Reschedule').click();
-  await expect(page.getByText('goes back to requested')).toBeVisible();
+  await expect(page.getByText('The visit stays confirmed')).toBeVisible();
   await expect(times(page)).toHaveText(['09:00', '11:00', '12:00']);
 
   await time(page, '12:00').click();
@@ -46,7 +46,7 @@ test('a patient who loses the race keeps the old time, then takes a near one', a
   expect(await patient.appointment(visit)).toMatchObject({
     start: '2027-01-11T11:00:00.000Z',
     durationMin: 60,
-    status: 'requested',
+    status: 'confirmed',
   });
 });
 
@@ -97,4 +97,15 @@ test('a specialist moves a visit, and it stays confirmed', async ({
     start: '2027-01-07T09:00:00.000Z',
     status: 'confirmed',
   });
+});
+
+test('the picker opens on the day of a visit five weeks ahead', async ({
+  people,
+  open,
+}) => {
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  const visit = await ana.bookAndPay(maya, '2027-02-11T10:00:00Z');
+  const page = await open(ana, {at: `visits/${visit.id}/move`});
+  await expect(time(page, '11:00')).toBeVisible();
+  await expect(day(page, 'Thursday 11 February')).toBeChecked();
 });

@@ -43,6 +43,7 @@ export type RequestOf<
 
 interface FileReplies {
   getCalendarFile: string;
+  getCourseCalendarFile: string;
   downloadMedia: Blob;
 }
 

@@ -14,6 +14,10 @@ export async function pickMonday(page: Page, at = '10:00') {
   await button(page, 'Continue').click();
 }
 
+/** The path of the Booking screen for a specialist's first service. */
+export const bookingAt = ({id, service}, start = MONDAY_AT_TEN) =>
+  `specialists/${id}/book/${service.id}?start=${start}`;
+
 export async function fillSurvey(page: Page) {
   await button(page, /^Body area/).click();
   await page.getByRole('radio', {name: 'Shoulder'}).click();
@@ -24,7 +28,7 @@ export async function fillSurvey(page: Page) {
 
 export async function payWith(page: Page, card: string) {
   await page.getByRole('textbox', {name: 'Card number'}).fill(card);
-  await button(page, /^Pay £/).click();
+  await button(page, /^Pay [£C]/).click();
 }
 
 /** From the calendar's first week, which is the one before that Monday. */

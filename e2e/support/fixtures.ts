@@ -27,8 +27,11 @@ interface Fixtures {
   /** The real server, emptied for each test. Its clock starts on Wed 6 Jan 2027, 09:00 UTC. */
   world: World;
   people: People;
-  /** The app on a phone of its own, signed in if a person is given. */
-  open(person?: Person | null, options?: BrowserContextOptions): Promise<Page>;
+  /** The app on a phone of its own, signed in if a person is given. `at` is a screen's path. */
+  open(
+    person?: Person | null,
+    options?: BrowserContextOptions & {at?: string},
+  ): Promise<Page>;
   /** Moves the server's and every phone's clock, and runs due work. */
   travelTo(time: string): Promise<void>;
   phones: BrowserContext[];
@@ -61,7 +64,7 @@ export const test = base.extend<Fixtures, {server: World}>({
 
   async open({browser, world, phones}, provide) {
     const crashes: Error[] = [];
-    await provide(async (person, options) => {
+    await provide(async (person, {at = '', ...options} = {}) => {
       const phone = await browser.newContext({
         ...PHONE,
         storageState: storageWith(world.url, await person?.signIn()),
@@ -71,7 +74,7 @@ export const test = base.extend<Fixtures, {server: World}>({
       await phone.clock.setSystemTime(world.clock.now());
       const page = await phone.newPage();
       page.on('pageerror', error => crashes.push(error));
-      await page.goto(`${world.url}/app/`);
+      await page.goto(`${world.url}/app/${at}`);
       return page;
     });
     expect(crashes, 'uncaught errors in the app').toEqual([]);

@@ -1,6 +1,10 @@
 import {useRef, useState} from 'react';
 
-type Start<Name> = (name: Name, task: () => Promise<unknown>) => Promise<void>;
+/** Resolves with the task's result, or with nothing if it was not run. */
+type Start<Name> = <Result>(
+  name: Name,
+  task: () => Promise<Result>,
+) => Promise<Result | undefined>;
 
 /** Runs a task unless one is running, so that a double tap acts once. */
 export function useOneAtATime<Name>(): [Name | undefined, Start<Name>] {
@@ -9,11 +13,11 @@ export function useOneAtATime<Name>(): [Name | undefined, Start<Name>] {
   const locked = useRef(false);
 
   const start: Start<Name> = async (name, task) => {
-    if (locked.current) return;
+    if (locked.current) return undefined;
     locked.current = true;
     setRunning(name);
     try {
-      await task();
+      return await task();
     } finally {
       locked.current = false;
       setRunning(undefined);

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {OutboxItem} from '@/api';
-import {useConfirm} from '@/components/kit';
+import {isBooking, type OutboxItem} from '@/api';
+import {showToast, useConfirm} from '@/components/kit';
+import {redraftSurvey} from '@/hooks/booking/surveyDraft';
 import {outbox} from '@/store/sync';
 
 /** Asks, then takes a waiting write out of the outbox. */
@@ -19,6 +20,18 @@ export function useWithdraw(): (item: OutboxItem) => Promise<void> {
     });
     // It may have gone out while the question was open; its outcome must then stay.
     const item = outbox.items.get().find(it => it.clientId === clientId);
-    if (confirmed && item?.status === 'waiting') await outbox.remove(clientId);
+    if (!confirmed || item?.status !== 'waiting') return;
+    if (isBooking(item) && item.request.body.survey) {
+      redraftSurvey(item);
+      showToast(
+        t(
+          item.surveyPhotos?.length
+            ? 'withdraw.answersButNoPhotos'
+            : 'withdraw.answersKept',
+        ),
+        'info',
+      );
+    }
+    await outbox.remove(clientId);
   };
 }

@@ -15,7 +15,8 @@ type TabRoutes = {
   Home: undefined;
   Search: undefined;
   Calendar:
-    {date?: string; view?: 'day' | 'month' | 'hours' | 'timeOff'} | undefined;
+    | {date?: string; view?: 'day' | 'month' | 'coming' | 'hours' | 'timeOff'}
+    | undefined;
   Services: undefined;
   Workouts: undefined;
   Chat: undefined;
@@ -27,13 +28,24 @@ export type Routes = TabRoutes & {
   Settings: undefined;
   EditProfile: undefined;
   EditPractice: undefined;
-  Specialist: {specialistId: string; serviceId?: string; againFromId?: string};
-  Reschedule: {appointmentId: string};
+  Specialist: {
+    specialistId: string;
+    serviceId?: string;
+    againFromId?: string;
+    patientId?: string;
+    /** The day on which the picker opens. */
+    date?: string;
+  };
+  Reschedule: {appointmentId: string; start?: string};
   SlotPreview: {serviceId?: string} | undefined;
   Booking: {
     specialistId: string;
     serviceId: string;
     start?: string;
+    /** The visits of a course, joined by commas, in place of `start`. */
+    starts?: string;
+    courseId?: string;
+    patientId?: string;
     /** Prefills from that visit. With no start, offers its rebooking suggestions. */
     againFromId?: string;
   };
@@ -47,7 +59,12 @@ export type Routes = TabRoutes & {
     serviceId: string;
     /** The first time on each weekday, joined by commas. */
     starts?: string;
+    count?: string;
+    /** Starts that a booking has just failed to get, joined by commas. */
+    lost?: string;
     patientId?: string;
+    /** For a specialist, in place of the service's length. */
+    durationMin?: string;
     /** Adds visits to this course. */
     courseId?: string;
     /** Adds one visit, in place of this cancelled one. */

@@ -17,10 +17,15 @@ import {AppointmentScreen} from '@/screens/appointment/AppointmentScreen';
 import {BookingScreen} from '@/screens/booking/BookingScreen';
 import {ConfirmationScreen} from '@/screens/booking/ConfirmationScreen';
 import {PaymentScreen} from '@/screens/booking/PaymentScreen';
+import {SurveyScreen} from '@/screens/booking/SurveyScreen';
 import {CalendarScreen} from '@/screens/calendar/CalendarScreen';
 import {ChatScreen} from '@/screens/chat/ChatScreen';
 import {ThreadScreen} from '@/screens/chat/ThreadScreen';
+import {CoursePlannerScreen} from '@/screens/course/CoursePlannerScreen';
+import {CourseScreen} from '@/screens/course/CourseScreen';
 import {DeleteAccountScreen} from '@/screens/erasure/DeleteAccountScreen';
+import {DependantsScreen} from '@/screens/family/DependantsScreen';
+import {InvitationScreen} from '@/screens/family/InvitationScreen';
 import {HomeScreen} from '@/screens/home/HomeScreen';
 import {InboxScreen} from '@/screens/inbox/InboxScreen';
 import {NotificationSettingsScreen} from '@/screens/inbox/NotificationSettingsScreen';
@@ -44,7 +49,7 @@ import {WorkoutsScreen} from '@/screens/workouts/WorkoutsScreen';
 import type {Routes, ScreenProps, TabName} from './routes';
 
 export const SCREENS: {
-  [Name in keyof Routes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes]: ComponentType<ScreenProps<Name>>;
 } = {
   Home: HomeScreen,
   Search: SearchScreen,
@@ -60,6 +65,11 @@ export const SCREENS: {
   Payment: PaymentScreen,
   Confirmation: ConfirmationScreen,
   Appointment: AppointmentScreen,
+  Survey: SurveyScreen,
+  Course: CourseScreen,
+  CoursePlanner: CoursePlannerScreen,
+  Dependants: DependantsScreen,
+  Invitation: InvitationScreen,
   ServiceForm: ServiceFormScreen,
   Workouts: WorkoutsScreen,
   Chat: ChatScreen,
@@ -107,6 +117,8 @@ const SHARED = [
   'EditProfile',
   'Appointment',
   'Reschedule',
+  'Course',
+  'CoursePlanner',
   'Appearance',
   'Password',
   'DeleteAccount',
@@ -128,6 +140,9 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       'Booking',
       'Payment',
       'Confirmation',
+      'Survey',
+      'Dependants',
+      'Invitation',
       'Player',
     ],
   },

@@ -9,6 +9,9 @@ const storedDrafts = z.object({
   survey: z
     .object({
       date: z.string(),
+      /** Whom the answers were written for, and about. */
+      specialistId: z.string().optional(),
+      patientId: z.string().optional(),
       /** The visit that the answers were prefilled from. */
       againFromId: z.string().optional(),
       answers: z
@@ -32,6 +35,14 @@ const storedDrafts = z.object({
 });
 export type Drafts = z.output<typeof storedDrafts>;
 
+/** Photos are for the eyes of the specialist for whom they were chosen. */
+export interface DraftPhotos {
+  specialistId?: string;
+  uris: readonly string[];
+}
+
+export const NO_PHOTOS: DraftPhotos = {uris: []};
+
 const storage = createAsyncStorage('drafts');
 const KEY = 'drafts';
 
@@ -39,7 +50,7 @@ const KEY = 'drafts';
 export const drafts = new Observable<Drafts>({});
 
 /** Not stored: a booking under way may already have handed the files to the outbox. */
-export const draftPhotos = new Observable<readonly string[]>([]);
+export const draftPhotos = new Observable<DraftPhotos>(NO_PHOTOS);
 
 export function changeDrafts(change: Omit<Drafts, 'owner'>): void {
   if (drafts.get().owner === undefined) return;
@@ -60,7 +71,7 @@ async function read(): Promise<Drafts | undefined> {
 export async function giveDraftsTo(userId: string | null): Promise<void> {
   const owner = userId ?? undefined;
   drafts.set({owner});
-  draftPhotos.set([]);
+  draftPhotos.set(NO_PHOTOS);
   const stored = owner === undefined ? undefined : await read();
   if (drafts.get().owner !== owner) return;
   if (stored && stored.owner === owner) drafts.set(stored);

@@ -4,20 +4,20 @@ import type {Outcome} from '@/api';
 import {Banner, Button, Sheet} from '@/components/kit';
 import {announce, useConfirmDiscard, useOneAtATime, useRefusal} from '@/hooks';
 
-interface Props<Values extends FieldValues> {
+interface Props<Values extends FieldValues, Output> {
   open: boolean;
   onClose: () => void;
   title: string;
   message: string;
-  form: UseFormReturn<Values>;
+  form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   doneMessage: string;
-  send: (values: Values) => Promise<Outcome<unknown>>;
+  send: (values: Output) => Promise<Outcome<unknown>>;
   children: ReactNode;
 }
 
 /** A form in a sheet that stays open on a refusal, and asks before losing input. */
-export function WriteSheet<Values extends FieldValues>({
+export function WriteSheet<Values extends FieldValues, Output>({
   form,
   submitLabel,
   doneMessage,
@@ -25,7 +25,7 @@ export function WriteSheet<Values extends FieldValues>({
   onClose,
   children,
   ...sheet
-}: Props<Values>): ReactElement {
+}: Props<Values, Output>): ReactElement {
   const refusal = useRefusal(form);
   const confirmDiscard = useConfirmDiscard();
   const [busy, start] = useOneAtATime<true>();

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {OutboxItem} from '@/api';
+import {firstVisitOf, isBooking, type OutboxItem} from '@/api';
 import {Button} from '@/components/kit';
 import {dismissWrite, useAppointment} from '@/hooks';
 import {useShowBooked} from '@/hooks/booking/useShowBooked';
@@ -14,10 +14,10 @@ interface Props {
 export function BookingWriteActions({item}: Props): ReactElement | null {
   const {t} = useTranslation('booking');
   const showBooked = useShowBooked();
-  const reply = item.name === 'book' ? item.reply : undefined;
+  const reply = isBooking(item) ? firstVisitOf(item.reply) : undefined;
   // The reply is as old as the delivery, and the hold may have ended since.
   const booked = useAppointment(reply?.id).currentData ?? reply;
-  if (item.name !== 'book') return null;
+  if (!isBooking(item)) return null;
   const {status, mayHaveArrived} = item;
   if (status === 'refused' && !mayHaveArrived)
     return <RefusedBooking item={item} />;

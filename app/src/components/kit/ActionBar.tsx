@@ -9,10 +9,17 @@ interface Props {
   title?: string;
   detail?: string;
   action: ButtonProps;
+  /** A lesser choice beside the action. */
+  secondary?: ButtonProps;
 }
 
 /** The screen's main action, for Page's `footer`. */
-export function ActionBar({title, detail, action}: Props): ReactElement {
+export function ActionBar({
+  title,
+  detail,
+  action,
+  secondary,
+}: Props): ReactElement {
   return (
     <View
       className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-line bg-card p-1.5"
@@ -23,7 +30,10 @@ export function ActionBar({title, detail, action}: Props): ReactElement {
           {detail !== undefined && <Text variant="caption">{detail}</Text>}
         </View>
       )}
-      <Button className="grow" {...action} />
+      <View className="grow flex-row items-center gap-1">
+        {secondary && <Button variant="ghost" {...secondary} />}
+        <Button className="shrink grow" {...action} />
+      </View>
     </View>
   );
 }

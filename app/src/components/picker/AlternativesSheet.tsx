@@ -5,6 +5,7 @@ import {Banner, Button, ChoiceRow, dayOf, Sheet} from '@/components/kit';
 import {describeShift} from '@/domain/picker/describeShift';
 import type {LostTime} from '@/domain/picker/lostTime';
 import {formatStart, formatStartTime} from '@/domain/picker/practiceClock';
+import {useUnsuitedNote} from '@/hooks/picker/useUnsuitedNote';
 
 interface Props {
   /** The sheet is open while this is set. */
@@ -28,6 +29,7 @@ export function AlternativesSheet({
   onClose,
 }: Props): ReactElement | null {
   const {t} = useTranslation('search');
+  const unsuitedNote = useUnsuitedNote();
   const [picked, setPicked] = useState<string>();
   // The content outlives `lost` while the sheet slides away.
   const [shown, setShown] = useState(lost);
@@ -59,6 +61,7 @@ export function AlternativesSheet({
               <ChoiceRow
                 key={start}
                 label={formatStart(start)}
+                detail={unsuitedNote(start)}
                 aside={describeShift(wanted, start)}
                 selected={start === chosen}
                 disabled={busy}

@@ -9,6 +9,7 @@ export interface BarContent {
   /** Stands above the bar, where it cannot be missed. */
   warning?: string;
   action: ButtonProps;
+  secondary?: ButtonProps;
 }
 
 interface Props {
@@ -21,11 +22,11 @@ export function ChosenTimeBar({chosen, content}: Props): ReactElement | null {
   const {start, notice} = chosen;
   if (notice !== null) return <Banner tone="warning" message={notice} />;
   if (start === null) return null;
-  const {detail, warning, action} = content(start);
+  const {warning, ...bar} = content(start);
   return (
     <View pointerEvents="box-none" className="gap-1.5">
       {warning !== undefined && <Banner tone="warning" message={warning} />}
-      <ActionBar title={formatStart(start)} detail={detail} action={action} />
+      <ActionBar title={formatStart(start)} {...bar} />
     </View>
   );
 }

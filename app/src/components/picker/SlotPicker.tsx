@@ -1,10 +1,16 @@
-import {memo, useEffect, useMemo, type ReactElement} from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, DayStrip, dayOf} from '@/components/kit';
-import {useMe} from '@/hooks';
+import {Card, dayOf, DayStrip} from '@/components/kit';
 import {QueryState} from '@/components/sync/QueryState';
 import {keepSuitable} from '@/domain/picker/slotDays';
 import {keyOfTimes} from '@/domain/picker/suitableTimes';
+import {useMe} from '@/hooks';
 import {useShownDay} from '@/hooks/picker/useShownDay';
 import {useSlotDays, type SlotSource} from '@/hooks/picker/useSlotDays';
 import {useTimeView} from '@/hooks/picker/useTimeView';
@@ -17,6 +23,10 @@ import {TimeViewChoice} from './TimeViewChoice';
 interface Props extends SlotSource {
   value: string | null;
   onChange: (start: string) => void;
+  /** The day to show first. Today unless given. */
+  opensOn?: string;
+  /** Stands under the news that no suitable time is left. */
+  whenFull?: ReactNode;
   /** The chosen time is no longer on offer. */
   onVanish?: (start: string) => void;
 }
@@ -29,6 +39,8 @@ export const SlotPicker = memo(function SlotPicker({
   value,
   onChange,
   onVanish,
+  opensOn,
+  whenFull,
   ...source
 }: Props): ReactElement {
   const {t} = useTranslation('search');
@@ -41,7 +53,7 @@ export const SlotPicker = memo(function SlotPicker({
     loaded,
     days,
     keyOfTimes(times),
-    source.moving && dayOf(source.moving.start),
+    opensOn,
   );
 
   useEffect(() => {
@@ -97,6 +109,7 @@ export const SlotPicker = memo(function SlotPicker({
                 onDay={show}
               />
             )}
+            {days.size === 0 && whenFull}
             {(hiddenCount > 0 || hidesDays) && (
               <HiddenTimes
                 count={hiddenCount}

@@ -16,6 +16,7 @@ export function SuitableTimesSheet({open, onClose}: SheetProps): ReactElement {
   const {t} = useTranslation('search');
   return (
     <Sheet
+      tall
       open={open}
       title={t('suitable.title')}
       message={t('suitable.message')}

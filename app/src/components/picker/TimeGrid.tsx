@@ -1,5 +1,5 @@
 import {DAY_PARTS, type ClockOffset} from '@physio/contract';
-import type {ReactElement} from 'react';
+import {useId, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -10,7 +10,7 @@ import {
   practiceTime,
 } from '@/domain/picker/practiceClock';
 import type {Slot} from '@/domain/picker/slotDays';
-import {DayTimes, TimeTile} from './TimeTile';
+import {BestMark, DayTimes, TimeTile} from './TimeTile';
 
 // "14:30" fits four to a row; "10:15 AM" and "Thu 09:00" need a third of it.
 const SHORT_LABEL_CHARS = 5;
@@ -36,9 +36,11 @@ export function TimeGrid({
     if (slot) onChange(slot.start);
   });
 
-  const tiles = slots.map(({start, part}, place) => ({
+  const legendId = useId();
+  const tiles = slots.map(({start, part, isBest}, place) => ({
     start,
     part,
+    isBest,
     place,
     time: formatStartTime(start),
     practiceTime: practiceTime(start, offsetAt(offsets, start)),
@@ -72,6 +74,7 @@ export function TimeGrid({
                     twoClocks={tile.practiceTime !== undefined}
                     wide={isWide}
                     selected={tile.start === value}
+                    bestLegendId={tile.isBest ? legendId : undefined}
                     onPress={choose}
                   />
                 ))}
@@ -79,6 +82,14 @@ export function TimeGrid({
           </View>
         ))}
       </DayTimes>
+      {tiles.some(tile => tile.isBest) && (
+        <View className="flex-row items-center gap-2">
+          <BestMark />
+          <Text id={legendId} variant="caption" className="flex-1">
+            {t('picker.best')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

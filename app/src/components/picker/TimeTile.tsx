@@ -12,23 +12,24 @@ interface Clocks {
 /** The day's times, by place. A change of day then rewrites only the digits. */
 export const DayTimes = createContext<readonly Clocks[]>([]);
 
-function Time({place}: Pick<Props, 'place'>): string | undefined {
-  return useContext(DayTimes)[place]?.time;
+function Digits({
+  place,
+  clock,
+}: {
+  place: number;
+  clock: keyof Clocks;
+}): string | undefined {
+  return useContext(DayTimes)[place]?.[clock];
 }
 
-function PracticeTime({
-  place,
-  selected,
-}: Pick<Props, 'place' | 'selected'>): ReactElement {
-  const time = useContext(DayTimes)[place]?.practiceTime;
+export function BestMark({onFill = false}: {onFill?: boolean}): ReactElement {
   return (
-    <Text
-      variant="caption"
-      color={selected ? 'onFill' : 'muted'}
-      aria-label={i18n.t('search:clock.atPractice', {time})}
-      className="text-center">
-      {time}
-    </Text>
+    <View
+      className={classes(
+        'h-1.5 w-1.5 rounded-full',
+        onFill ? 'bg-on-fill' : 'bg-success',
+      )}
+    />
   );
 }
 
@@ -38,6 +39,8 @@ interface Props {
   twoClocks: boolean;
   wide: boolean;
   selected: boolean;
+  /** With a best time: the id of the line that says what the mark means. */
+  bestLegendId: string | undefined;
   onPress: (place: number) => void;
 }
 
@@ -46,22 +49,44 @@ export const TimeTile = memo(function TimeTile({
   twoClocks,
   wide,
   selected,
+  bestLegendId,
   onPress,
 }: Props): ReactElement {
+  const isBest = bestLegendId !== undefined;
   return (
     <View className={classes('p-1', wide ? 'min-w-[33.3%]' : 'min-w-[25%]')}>
       <Touchable
         role="radio"
         aria-checked={selected}
+        aria-describedby={bestLegendId}
+        accessibilityHint={isBest ? i18n.t('search:picker.best') : undefined}
         className={classes(
           'min-h-11 justify-center rounded-[14px] p-1.5',
-          selected ? 'bg-primary' : 'bg-well',
+          selected ? 'bg-primary' : isBest ? 'bg-success-soft' : 'bg-well',
         )}
         onPress={() => onPress(place)}>
         <Text color={selected ? 'onFill' : 'ink'} className="text-center">
-          <Time place={place} />
+          <Digits place={place} clock="time" />
         </Text>
-        {twoClocks && <PracticeTime place={place} selected={selected} />}
+        {twoClocks && (
+          <>
+            <Text
+              variant="caption"
+              color={selected ? 'onFill' : 'muted'}
+              className="text-center">
+              <Digits place={place} clock="practiceTime" />
+            </Text>
+            {/* Only a screen reader meets these words, which no change of day redraws. */}
+            <Text className="absolute h-px w-px overflow-hidden opacity-0">
+              {i18n.t('search:clock.spokenPractice')}
+            </Text>
+          </>
+        )}
+        {isBest && (
+          <View className="absolute right-2 top-2">
+            <BestMark onFill={selected} />
+          </View>
+        )}
       </Touchable>
     </View>
   );

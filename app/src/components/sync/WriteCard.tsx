@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {OutboxItem} from '@/api';
+import {firstVisitOf, isBooking, startsOf, type OutboxItem} from '@/api';
 import {StatusBadge} from '@/components/appointment/StatusBadge';
 import {Badge, Button, Card, Text, type ButtonProps} from '@/components/kit';
 import {formatStart} from '@/domain/picker/practiceClock';
@@ -35,8 +35,9 @@ export function WriteCard({item, children}: Props): ReactElement {
   const progress = useUploadProgress(item);
   // A delivered booking may since have been paid, declined or released.
   const booked = useAppointment(
-    item.name === 'book' ? item.reply?.id : undefined,
+    isBooking(item) ? firstVisitOf(item.reply)?.id : undefined,
   ).currentData;
+  const [start, ...later] = isBooking(item) ? startsOf(item) : [];
   const {status, summary, mayHaveArrived} = item;
   // The server kept failing, so nobody knows whether it did the write.
   const state = status === 'refused' && mayHaveArrived ? 'failed' : status;
@@ -60,8 +61,9 @@ export function WriteCard({item, children}: Props): ReactElement {
       </View>
       <View className="gap-0.5">
         <Text variant="strong">{summary}</Text>
-        {item.name === 'book' && (
-          <Text>{formatStart(item.request.body.start)}</Text>
+        {start !== undefined && <Text>{formatStart(start)}</Text>}
+        {later.length > 0 && (
+          <Text variant="detail">{t('moreVisits', {count: later.length})}</Text>
         )}
         {booked?.holdExpiresAt && (
           <Text variant="detail">
@@ -81,7 +83,7 @@ export function WriteCard({item, children}: Props): ReactElement {
         {status === 'waiting' && progress === undefined && (
           <Text variant="detail">
             {t(
-              item.name === 'book'
+              isBooking(item)
                 ? 'waitingBooking'
                 : mayHaveArrived
                   ? 'waitingUnsure'

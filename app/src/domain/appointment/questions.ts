@@ -1,11 +1,9 @@
 import {limits, type Appointment, type AppRole} from '@physio/contract';
-import type {useConfirm} from '@/components/kit';
+import type {Question} from '@/components/kit';
 import {formatStart} from '@/domain/picker/practiceClock';
 import {i18n} from '@/i18n';
 import {formatVisitPrice} from './money';
 import {otherPartyName} from './parties';
-
-type Question = Parameters<ReturnType<typeof useConfirm>>[0];
 
 const t = i18n.getFixedT(null, 'appointment');
 

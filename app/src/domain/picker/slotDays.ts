@@ -4,6 +4,7 @@ import {
   minuteOfDay,
   windowsOf,
   type DayPart,
+  type SlotList,
   type SuitableTimes,
 } from '@physio/contract';
 import {dayOf} from '@/components/kit';
@@ -24,6 +25,14 @@ export interface DayAim {
   day: string;
   from: string;
   to: string;
+}
+
+/** Every start that can be booked, in order. Some best ones lie between the steps. */
+export function allStarts({
+  slots,
+  best,
+}: Pick<SlotList, 'slots' | 'best'>): string[] {
+  return [...new Set([...slots, ...best])].sort();
 }
 
 /** For the picker's headings. The small hours are listed before the morning's times. */

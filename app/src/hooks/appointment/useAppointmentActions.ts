@@ -1,6 +1,7 @@
 import type {Appointment} from '@physio/contract';
 import {useTranslation} from 'react-i18next';
-import type {ButtonProps} from '@/components/kit';
+import {serverNow} from '@/api';
+import {dayOf, type ButtonProps} from '@/components/kit';
 import type {DirectAction} from '@/domain/appointment/actionLayout';
 import {phaseOf, stateOf} from '@/domain/appointment/visitState';
 import {useOneAtATime} from '@/hooks';
@@ -28,7 +29,8 @@ export function useAppointmentActions(): AppointmentActions {
     action: DirectAction,
     appointment: Appointment,
   ): Promise<void> {
-    const {id, specialistId, serviceId} = appointment;
+    const {id, specialistId, serviceId, patientId} = appointment;
+    const again = {specialistId, serviceId, patientId, againFromId: id};
     switch (action) {
       case 'pay':
         return navigation.navigate('Payment', {appointmentId: id});
@@ -36,16 +38,18 @@ export function useAppointmentActions(): AppointmentActions {
         return navigation.navigate('Reschedule', {appointmentId: id});
       case 'book_again':
         // A visit that fell through needs the whole picker, not its usual time.
-        return navigation.navigate(
-          phaseOf(appointment) === 'off' ? 'Specialist' : 'Booking',
-          {specialistId, serviceId, againFromId: id},
-        );
+        return phaseOf(appointment) === 'off'
+          ? navigation.navigate('Specialist', {
+              ...again,
+              date: dayOf(appointment.start),
+            })
+          : navigation.navigate('Booking', again);
       case 'fill_survey':
         return navigation.navigate('Survey', {appointmentId: id});
       case 'block_account':
         return blockAccount(appointment);
       case 'add_to_calendar':
-        return addToCalendar(id);
+        return addToCalendar('getCalendarFile', id);
       case 'join':
         return joinRoom(id);
       default:
@@ -57,7 +61,7 @@ export function useAppointmentActions(): AppointmentActions {
     const [state, phase] = [stateOf(visit), phaseOf(visit)];
     if (action === 'book_again' && phase === 'off')
       return t('action.pickAnother');
-    if (action === 'book_again' && phase === 'booked')
+    if (action === 'book_again' && Date.parse(visit.start) > serverNow())
       return t('action.bookAnother');
     if (action === 'pay' && state === 'paymentUnsettled')
       return t('action.seePayment');

@@ -13,10 +13,10 @@ export interface ChosenTime {
 }
 
 /** A time belongs to its service, and is forgotten when that changes. */
-export function useChosenTime(serviceId?: string): ChosenTime {
+export function useChosenTime(serviceId?: string, first?: string): ChosenTime {
   const {t} = useTranslation('search');
   const isFocused = useIsFocused();
-  const [start, setStart] = useState<string | null>(null);
+  const [start, setStart] = useState(first ?? null);
   const [notice, setNotice] = useState<string | null>(null);
 
   const choose = useCallback((chosen: string | null) => {

@@ -21,17 +21,27 @@ interface ShownDay {
 
 const exactly = (day: string): DayAim => ({day, from: day, to: day});
 
-/** Opens on `wanted` if it is free, or else on the first free day, and seeks one again when `filterKey` changes. */
+/** Opens on `wanted` if it is free, or else on the first free day from its week on, and seeks one again when `filterKey` changes. */
 export function useShownDay(
   {today, lastDay, isLoaded, query}: LoadedDays,
   days: SlotDays,
   filterKey: string,
   wanted = today,
 ): ShownDay {
-  const [aim, setAim] = useState({day: wanted, from: today, to: lastDay});
+  const [aim, setAim] = useState({
+    day: wanted,
+    from: weekStart(wanted),
+    to: lastDay,
+  });
   const [aimedFor, setAimedFor] = useState(filterKey);
   const show = useCallback((chosen: string) => setAim(exactly(chosen)), []);
-  const day = clampDay(landingDay(days, aim), today, lastDay);
+  // Until the day aimed at is loaded, a nearer one must not stand in for it.
+  const isAimLoaded = isLoaded(clampDay(aim.day, today, lastDay));
+  const day = clampDay(
+    isAimLoaded ? landingDay(days, aim) : aim.day,
+    today,
+    lastDay,
+  );
 
   if (aimedFor !== filterKey) {
     setAimedFor(filterKey);

@@ -1,8 +1,8 @@
 import {
   DAY_MS,
   HOUR_MS,
-  MINUTE_MS,
   limits,
+  MINUTE_MS,
   type SlotList,
 } from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
@@ -10,8 +10,8 @@ import dayjs from 'dayjs';
 import {useMemo, useState} from 'react';
 import {useGetSlotsQuery} from '@/api';
 import {addDays, dayOf} from '@/components/kit';
+import {allStarts, groupByDay, type SlotDays} from '@/domain/picker/slotDays';
 import {useDiaryWatch, useServerNow, type QueryResult} from '@/hooks';
-import {groupByDay, type SlotDays} from '@/domain/picker/slotDays';
 
 export interface SlotSource {
   specialistId: string;
@@ -63,10 +63,7 @@ export function useSlotDays(source: SlotSource): LoadedDays {
   const isComplete = all.currentData !== undefined || list?.nextSlot === null;
 
   const earliest = now + limits.minNoticeHours * HOUR_MS;
-  const starts = useMemo(
-    () => [...new Set([...(list?.slots ?? []), ...(list?.best ?? [])])].sort(),
-    [list],
-  );
+  const starts = useMemo(() => (list ? allStarts(list) : []), [list]);
   const firstOpen = starts.findIndex(at => Date.parse(at) >= earliest);
   const movingFrom = moving && Date.parse(moving.start);
   const days = useMemo(() => {

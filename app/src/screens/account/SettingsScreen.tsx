@@ -6,20 +6,22 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Users from 'lucide-react-native/icons/users';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmailBanner} from '@/components/account/EmailBanner';
-import {Card, Divider, ListRow, Page} from '@/components/kit';
-import {useMe} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
 import {NotificationsOffHint} from '@/components/inbox/NotificationsOffHint';
+import {Card, Divider, ListRow, Page} from '@/components/kit';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {useMe} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
 import {AccountCard} from './components/AccountCard';
 import {useSignOut} from './useSignOut';
 
 const ROWS = [
   {label: 'details', icon: UserRound, screen: 'EditProfile'},
+  {label: 'family', icon: Users, screen: 'Dependants', only: 'patient'},
   {
     label: 'practice',
     icon: BriefcaseMedical,

@@ -16,6 +16,7 @@ export interface PersonValues {
   displayName: string;
   birthYear: string;
   city: string;
+  phone: string;
 }
 
 export const PHOTO_UNCHANGED = '';
@@ -48,6 +49,7 @@ export function personValues(
     displayName: user.displayName,
     birthYear: String(user.birthYear ?? ''),
     city: user.city ?? '',
+    phone: user.phone ?? '',
   };
 }
 

@@ -5,8 +5,11 @@ import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
 import {VisitCard} from '@/components/appointment/VisitCard';
 import {MessageButton} from '@/components/chat/MessageButton';
+import {AddAtEndButton} from '@/components/course/AddAtEndButton';
 import type {ButtonProps} from '@/components/kit';
 import {WriteCard} from '@/components/sync/WriteCard';
+import {EarlierTimeSwitch} from '@/components/waitlist/EarlierTimeSwitch';
+import {Offers} from '@/components/waitlist/Offers';
 import {
   layOutActions,
   type ShownAction,
@@ -70,13 +73,16 @@ export function AppointmentScreen({
             <WriteCard key={item.clientId} item={item} />
           ))}
           <StateNotice appointment={appointment} viewer={viewer} />
+          {viewer === 'patient' && <Offers appointmentId={appointmentId} />}
           <VisitCard appointment={appointment} viewer={viewer}>
             {otherAccountId && <MessageButton otherUserId={otherAccountId} />}
+            <AddAtEndButton visit={appointment} />
             <ActionButtons
               actions={layout?.others ?? []}
               buttonFor={action => buttonFor(action, appointment)}
             />
           </VisitCard>
+          {viewer === 'patient' && <EarlierTimeSwitch visit={appointment} />}
           <SurveyCard appointment={appointment} viewer={viewer}>
             <SurveyPhotos editing appointment={appointment} />
           </SurveyCard>

@@ -3,14 +3,19 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, dayOf, type ButtonProps} from '@/components/kit';
-import {useAppointment} from '@/hooks';
-import {useOpenTab, type ScreenProps} from '@/navigation/routes';
 import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {VisitCard} from '@/components/appointment/VisitCard';
+import {Button, dayOf, type ButtonProps} from '@/components/kit';
+import {EarlierTimeSwitch} from '@/components/waitlist/EarlierTimeSwitch';
+import {phaseOf} from '@/domain/appointment/visitState';
+import {useAppointment} from '@/hooks';
+import {addToCalendar} from '@/hooks/appointment/addToCalendar';
 import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import {NextPersonCard} from './components/NextPersonCard';
 import {OutcomeCard} from './components/OutcomeCard';
 import {UnsentPhotos} from './components/UnsentPhotos';
+import {useBookedStarts} from './useBookedStarts';
 
 /** What came of a booking. It follows the visit live, so it never overstates. */
 export function ConfirmationScreen({
@@ -22,12 +27,18 @@ export function ConfirmationScreen({
   const query = useAppointment(appointmentId);
   const {buttonFor} = useAppointmentActions();
   const openTab = useOpenTab();
+  const count = useBookedStarts(query.currentData)?.length || 1;
 
   function nextStep(appointment: Appointment): ButtonProps {
-    const {actions, status, start} = appointment;
+    const {actions, start, course} = appointment;
     if (actions.includes('pay')) return buttonFor('pay', appointment);
-    if (status === 'cancelled' && actions.includes('book_again'))
+    if (phaseOf(appointment) === 'off' && actions.includes('book_again'))
       return buttonFor('book_again', appointment);
+    if (course)
+      return {
+        label: t('outcome.course'),
+        onPress: () => navigation.navigate('Course', {courseId: course.id}),
+      };
     return {
       label: t('outcome.calendar'),
       onPress: () => openTab('Calendar', {date: dayOf(start), view: 'day'}),
@@ -41,7 +52,13 @@ export function ConfirmationScreen({
       action={query.currentData && nextStep(query.currentData)}>
       {appointment => (
         <>
-          <OutcomeCard appointment={appointment} />
+          <OutcomeCard appointment={appointment} count={count} />
+          {appointment.patientKind === 'dependant' &&
+            !appointment.course &&
+            phaseOf(appointment) === 'booked' && (
+              <NextPersonCard visit={appointment} />
+            )}
+          {!appointment.course && <EarlierTimeSwitch visit={appointment} />}
           <VisitCard appointment={appointment} viewer="patient">
             <View className="flex-row flex-wrap gap-2">
               {appointment.actions.includes('add_to_calendar') && (
@@ -50,8 +67,24 @@ export function ConfirmationScreen({
                   className="grow"
                   icon={CalendarPlus}
                   {...buttonFor('add_to_calendar', appointment)}
+                  {...(appointment.course && {
+                    onPress: () =>
+                      void addToCalendar(
+                        'getCourseCalendarFile',
+                        appointment.course!.id,
+                      ),
+                  })}
                 />
               )}
+              {phaseOf(appointment) === 'booked' &&
+                !appointment.course &&
+                appointment.actions.includes('book_again') && (
+                  <Button
+                    variant="tinted"
+                    className="grow"
+                    {...buttonFor('book_again', appointment)}
+                  />
+                )}
               <Button
                 variant="tinted"
                 className="grow"

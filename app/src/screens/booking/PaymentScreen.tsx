@@ -1,14 +1,15 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@/components/kit';
-import {useAppointment} from '@/hooks';
-import {formatPrice} from '@/i18n/format';
-import type {ScreenProps} from '@/navigation/routes';
 import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {HoldCountdown} from '@/components/appointment/HoldCountdown';
-import {PaymentProblem} from './components/PaymentProblem';
+import {Banner} from '@/components/kit';
+import {formatVisitPrice} from '@/domain/appointment/money';
+import {useAppointment} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
+import {BookingSummary} from './components/BookingSummary';
+import {PaymentProblem, paymentProblemOf} from './components/PaymentProblem';
 import {UnsentPhotos} from './components/UnsentPhotos';
-import {VisitSummary} from './components/VisitSummary';
+import {useBookedStarts} from './useBookedStarts';
 import {useCardEntry} from './useCardEntry';
 import {usePayment} from './usePayment';
 
@@ -22,6 +23,7 @@ export function PaymentScreen({
   const {pay, busy, failure} = usePayment(appointmentId);
   const {view: cardEntry, getToken} = useCardEntry();
   const visit = query.currentData;
+  const starts = useBookedStarts(visit);
 
   // Paid, expired or cancelled, here or on another device: the outcome says which.
   const over = visit !== undefined && !visit.actions.includes('pay') && !busy;
@@ -29,23 +31,28 @@ export function PaymentScreen({
     if (over) navigation.replace('Confirmation', {appointmentId});
   }, [over, navigation, appointmentId]);
 
+  const problem = paymentProblemOf(failure, visit?.chargeState);
+
   return (
     <AppointmentPage
       title={t('pay.title')}
       query={query}
       offlineMessage={t('pay.problem.offline.title')}
-      notice={failure && <PaymentProblem failure={failure} />}
+      notice={
+        problem && !busy ? <PaymentProblem problem={problem} /> : undefined
+      }
       action={
         visit &&
+        starts &&
         getToken && {
           label: t('pay.action', {
-            price: formatPrice(visit.priceMinor, visit.currency),
+            price: formatVisitPrice(visit, starts.length),
           }),
           busy: busy || over,
           onPress: () =>
             pay(() =>
               getToken({
-                priceMinor: visit.priceMinor,
+                priceMinor: visit.priceMinor * starts.length,
                 currency: visit.currency,
               }),
             ),
@@ -59,7 +66,11 @@ export function PaymentScreen({
               viewer="patient"
             />
           )}
-          <VisitSummary {...appointment} terms={appointment} />
+          <BookingSummary
+            {...appointment}
+            terms={appointment}
+            starts={starts ?? [appointment.start]}
+          />
           {cardEntry}
           <UnsentPhotos appointment={appointment} />
           {getToken && <Banner message={t('pay.later')} />}

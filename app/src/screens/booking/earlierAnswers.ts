@@ -1,17 +1,22 @@
-import type {Appointment, SurveyInput} from '@physio/contract';
+import type {Appointment, Rebooking, SurveyInput} from '@physio/contract';
 import {dayOf} from '@/components/kit';
 
-/** An earlier booking's answers that still hold. Its pain was that of its own day. */
+/** The latest answers that still hold. Their pain was that of their own day. */
 export function earlierAnswers(
-  {survey, createdAt}: Pick<Appointment, 'survey' | 'createdAt'>,
+  latest: Rebooking['survey'] | undefined,
+  earlier: Appointment | undefined,
   today: string,
 ): Partial<SurveyInput> | undefined {
+  // Offline, only the visit that is being booked again is at hand.
+  const survey =
+    latest ??
+    (earlier?.survey && {...earlier.survey, enteredAt: earlier.createdAt});
   if (!survey) return undefined;
-  const {bodyArea, onsetDate, description, pain} = survey;
+  const {bodyArea, onsetDate, description, pain, enteredAt} = survey;
   return {
     bodyArea,
     onsetDate,
     description,
-    pain: dayOf(createdAt) === today ? pain : undefined,
+    pain: dayOf(enteredAt) === today ? pain : undefined,
   };
 }

@@ -1,52 +1,67 @@
 import {MINUTE_MS, type Rebooking} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
-import {useGetRebookingQuery, useGetSlotsQuery} from '@/api';
-import type {QueryResult} from '@/hooks';
-import type {Routes} from '@/navigation/routes';
+import {useGetSlotsQuery} from '@/api';
 import {offsetAt} from '@/domain/picker/practiceClock';
+import {useDiaryWatch, type QueryResult} from '@/hooks';
+import {useWaitlist} from '@/hooks/waitlist/useWaitlist';
+import type {Routes} from '@/navigation/routes';
 
 interface BookingTime {
-  /** Undefined while there is nothing to suggest. */
-  start: string | undefined;
+  /** Empty while there is nothing to suggest. */
+  starts: string[];
   practiceOffsetMin: number | undefined;
-  /** Set when the patient came with no time, to book a visit again. */
-  rebooking: QueryResult<Rebooking> | undefined;
+  /** Someone else has taken the single time since it was chosen. */
+  isGone: boolean;
+  /** Set while the waitlist holds the time for this patient. */
+  heldUntil: string | undefined;
   choose: (start: string) => void;
 }
 
-/** The time that the booking is for: the picker's, or one of the suggestions. */
-export function useBookingTime({
-  specialistId,
-  serviceId,
-  start: picked,
-  againFromId,
-}: Routes['Booking']): BookingTime {
-  const suggestFrom = picked === undefined ? againFromId : undefined;
-  const rebooking = useGetRebookingQuery(suggestFrom ?? skipToken);
+/** The times that the booking is for: the picker's, a course's, or one of the `suggested`. */
+export function useBookingTime(
+  {specialistId, serviceId, start: picked, starts: ofCourse}: Routes['Booking'],
+  patientId: string | undefined,
+  suggested: QueryResult<Rebooking> | undefined,
+): BookingTime {
   const [chosen, choose] = useState<string>();
-  const first = rebooking.currentData?.suggestions[0]?.start;
+  const first = suggested?.currentData?.suggestions[0]?.start;
   // Once fresh, the default is pinned: a live update must not change what a tap books.
-  if (chosen === undefined && first !== undefined && !rebooking.isFetching)
+  if (chosen === undefined && first !== undefined && !suggested?.isFetching)
     choose(first);
-  const start = chosen ?? picked ?? first;
+  const single = chosen ?? picked ?? first;
+  const starts = ofCourse?.split(',') ?? (single === undefined ? [] : [single]);
+  const [start] = starts;
 
+  useDiaryWatch(specialistId);
   const slots = useGetSlotsQuery(
     start === undefined
       ? skipToken
       : {
           specialistId,
           serviceId,
+          patientId,
           from: start,
           to: new Date(Date.parse(start) + MINUTE_MS).toISOString(),
         },
   ).currentData;
+  const waitlist = useWaitlist();
+  const heldUntil = waitlist?.find(
+    entry =>
+      entry.specialistId === specialistId && entry.offer?.start === start,
+  )?.offer?.expiresAt;
 
   return {
-    start,
+    starts,
     practiceOffsetMin:
       start && slots ? offsetAt(slots.offsets, start) : undefined,
-    rebooking: suggestFrom === undefined ? undefined : rebooking,
+    isGone:
+      !ofCourse &&
+      waitlist !== undefined &&
+      !heldUntil &&
+      slots?.slots.length === 0 &&
+      slots.best.length === 0,
+    heldUntil,
     choose,
   };
 }

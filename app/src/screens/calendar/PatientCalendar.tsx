@@ -12,10 +12,16 @@ import {ViewTabs} from './components/ViewTabs';
 import {DayChooser} from './day/DayChooser';
 import {DayWorkouts} from './day/DayWorkouts';
 import {PatientDay} from './day/PatientDay';
+import {PatientComing} from './PatientComing';
 import {useMonthPlans} from './useMonthPlans';
 
-const VIEWS = ['day', 'month'] as const;
-const VISIT_WRITES = ['book', 'changeAppointment'] as const;
+const VIEWS = ['day', 'month', 'coming'] as const;
+const VISIT_WRITES = [
+  'book',
+  'bookCourse',
+  'changeAppointment',
+  'cancelCourse',
+] as const;
 
 export function PatientCalendar({
   route,
@@ -49,9 +55,15 @@ export function PatientCalendar({
         names={VISIT_WRITES}
         actions={item => <BookingWriteActions item={item} />}
       />
-      <DayChooser span={view} {...shown} />
-      <PatientDay {...shown} />
-      <DayWorkouts key={day} {...shown} />
+      {view === 'coming' ? (
+        <PatientComing />
+      ) : (
+        <>
+          <DayChooser span={view} {...shown} />
+          <PatientDay {...shown} />
+          <DayWorkouts key={day} {...shown} />
+        </>
+      )}
     </Page>
   );
 }

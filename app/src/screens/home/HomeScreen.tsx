@@ -3,6 +3,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OutboxItem} from '@/api';
+import {BookingWriteActions} from '@/components/booking/BookingWriteActions';
+import {UnreadChats} from '@/components/chat/UnreadChats';
+import {InboxButton} from '@/components/inbox/InboxButton';
 import {
   Avatar,
   Card,
@@ -11,30 +14,33 @@ import {
   Page,
   Text,
 } from '@/components/kit';
-import {useMe} from '@/hooks';
-import {useOpenTab, type ScreenProps} from '@/navigation/routes';
-import {BookingWriteActions} from '@/components/booking/BookingWriteActions';
-import {UnreadChats} from '@/components/chat/UnreadChats';
-import {InboxButton} from '@/components/inbox/InboxButton';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {Offers} from '@/components/waitlist/Offers';
+import {useMe} from '@/hooks';
+import {useWaitlist} from '@/hooks/waitlist/useWaitlist';
 import {useMyPlans} from '@/hooks/workouts/usePlans';
+import {useOpenTab, type ScreenProps} from '@/navigation/routes';
 import {AttentionCard} from './components/AttentionCard';
 import {LastVisitCard} from './components/LastVisitCard';
 import {NextVisitCard} from './components/NextVisitCard';
+import {SurveyPrompt} from './components/SurveyPrompt';
 import {TodaysWorkouts} from './components/TodaysWorkouts';
+import {WaitingCard} from './components/WaitingCard';
 import {useHomeVisits} from './useHomeVisits';
 
-// The workout's own card says that its log waits.
-const isUnsentLog = ({name, status}: OutboxItem): boolean =>
-  name === 'logSession' && status === 'waiting';
+// The workout's own card says that its log waits, and a dismissed notice is simply gone.
+const needsNoCard = ({name, status}: OutboxItem): boolean =>
+  (name === 'logSession' || name === 'dismissNotice') && status === 'waiting';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {t} = useTranslation(['home', 'common']);
   const {displayName} = useMe();
   const openTab = useOpenTab();
-  const {upcoming, needAction, isBooking, last, refresh} = useHomeVisits();
+  const {upcoming, needAction, unsurveyed, hasBookingUnderWay, last, refresh} =
+    useHomeVisits();
+  const waitlist = useWaitlist() ?? [];
   const plans = useMyPlans();
 
   return (
@@ -43,6 +49,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
       banner={<OfflineBanner />}
       actions={<InboxButton />}
       onRefresh={() => Promise.all([refresh(), plans.refetch()])}>
+      <Offers />
       <Card
         padding="none"
         className="flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1.5">
@@ -62,17 +69,18 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
         />
       </Card>
       <WaitingWrites
-        except={isUnsentLog}
+        except={needsNoCard}
         actions={item => <BookingWriteActions item={item} />}
       />
       {needAction.map((visit, index) => (
         <AttentionCard key={visit.id} visit={visit} first={index === 0} />
       ))}
+      {unsurveyed && <SurveyPrompt visit={unsurveyed} />}
       <QueryState query={upcoming}>
         {([next, ...later]) =>
           next ? (
             <NextVisitCard visit={next} later={later} />
-          ) : isBooking ? null : (
+          ) : hasBookingUnderWay || waitlist.length > 0 ? null : (
             <EmptyState
               icon={CalendarPlus}
               title={t('none.title')}
@@ -86,6 +94,9 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           )
         }
       </QueryState>
+      {waitlist.map(
+        entry => !entry.offer && <WaitingCard key={entry.id} entry={entry} />,
+      )}
       <TodaysWorkouts plans={plans} />
       <UnreadChats />
       {last && <LastVisitCard visit={last} />}

@@ -1,5 +1,11 @@
 import type {Appointment} from '@physio/contract';
-import {useListAppointmentsQuery} from '@/api';
+import {
+  firstVisitOf,
+  isBooking,
+  useListAppointmentsQuery,
+  type WriteName,
+} from '@/api';
+import {phaseOf} from '@/domain/appointment/visitState';
 import {
   useOutbox,
   useRefetchAtChange,
@@ -14,16 +20,17 @@ const RECENT_VISITS = 5;
 interface HomeVisits {
   /** Without unpaid holds, which are not visits yet. */
   upcoming: QueryResult<Appointment[]>;
+  /** Holds to pay, and then visits that the other side cancelled. */
   needAction: Appointment[];
+  /** The next visit whose survey is still to be filled in. */
+  unsurveyed: Appointment | undefined;
   /** A booking is unsent or unpaid, so there is no call to find a specialist. */
-  isBooking: boolean;
+  hasBookingUnderWay: boolean;
   last: Appointment | undefined;
   refresh: () => Promise<unknown>;
 }
 
-function isHold({actions}: Appointment): boolean {
-  return actions.includes('pay');
-}
+const isHeld = (visit: Appointment): boolean => phaseOf(visit) === 'held';
 
 export function useHomeVisits(): HomeVisits {
   const now = useServerNow(TICK_MS);
@@ -32,34 +39,44 @@ export function useHomeVisits(): HomeVisits {
   const past = useListAppointmentsQuery({view: 'past', first: RECENT_VISITS});
   useRefetchAtChange(upcoming.currentData);
 
-  // A list read from the cache offline can hold what has since run out.
-  const current = ({end, holdExpiresAt}: Appointment): boolean =>
-    Date.parse(holdExpiresAt ?? end) > now;
-  const delivered = useOutbox({names: ['book'], status: 'done'});
-  const unsent = useOutbox({names: ['book'], status: 'waiting'});
-  const onItsOwnCard = (visit: Appointment): boolean =>
-    isHold(visit) && delivered.some(({reply}) => reply?.id === visit.id);
+  const queued = useOutbox();
+  const bookings = queued.filter(isBooking);
+  const isUnsent = (name: WriteName, {id}: Appointment): boolean =>
+    queued.some(
+      item =>
+        item.name === name &&
+        item.status === 'waiting' &&
+        item.appointmentId === id,
+    );
+  const onItsOwnCard = ({id}: Appointment): boolean =>
+    bookings.some(item => firstVisitOf(item.reply)?.id === id);
+
+  // A list read from the cache offline can hold what has since run out, or been paid.
+  const booked = upcoming.currentData?.filter(
+    visit => phaseOf(visit) === 'booked' && Date.parse(visit.end) > now,
+  );
+  const listed = needAction.currentData ?? [];
+  const holds = listed.filter(isHeld);
 
   return {
-    upcoming: {
-      ...upcoming,
-      currentData: upcoming.currentData?.filter(
-        visit =>
-          current(visit) && visit.status !== 'cancelled' && !isHold(visit),
+    upcoming: {...upcoming, currentData: booked},
+    needAction: [
+      ...holds.filter(visit => !onItsOwnCard(visit)),
+      ...listed.filter(
+        visit => phaseOf(visit) === 'off' && !isUnsent('dismissNotice', visit),
       ),
-    },
-    // Holds come first, as they run out within minutes.
-    needAction: (needAction.currentData ?? [])
-      // A hold that was just paid stays in the cached list until it is read again.
-      .filter(visit => isHold(visit) || visit.status === 'cancelled')
-      .filter(visit => current(visit) && !onItsOwnCard(visit))
-      .sort((a, b) => Number(isHold(b)) - Number(isHold(a))),
-    isBooking:
-      unsent.length > 0 ||
-      (upcoming.currentData ?? []).some(
-        visit => isHold(visit) && current(visit),
-      ),
-    last: past.currentData?.find(visit => visit.actions.includes('book_again')),
+    ],
+    unsurveyed: booked?.find(
+      visit =>
+        visit.actions.includes('fill_survey') && !isUnsent('fillSurvey', visit),
+    ),
+    hasBookingUnderWay:
+      holds.length > 0 || bookings.some(item => item.status === 'waiting'),
+    last: past.currentData?.find(
+      ({actions, end}) =>
+        Date.parse(end) <= now &&
+        (actions.includes('book_again') || actions.includes('review')),
+    ),
     refresh: () =>
       Promise.all([upcoming, needAction, past].map(query => query.refetch())),
   };

@@ -1,24 +1,24 @@
-import {MINUTE_MS, limits, type Appointment} from '@physio/contract';
+import {limits, MINUTE_MS, type Appointment} from '@physio/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, EmptyState, Page} from '@/components/kit';
-import {useAppointment, useMe, useOutbox, useServerNow} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/components/sync/OfflineBanner';
-import {QueryState} from '@/components/sync/QueryState';
-import {WaitingWrites} from '@/components/sync/WaitingWrites';
-import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
+import {Banner, dayOf, EmptyState, Page} from '@/components/kit';
 import {AlternativesSheet} from '@/components/picker/AlternativesSheet';
 import {
   ChosenTimeBar,
   type BarContent,
 } from '@/components/picker/ChosenTimeBar';
-import {MovingVisit} from './components/MovingVisit';
 import {SlotPicker} from '@/components/picker/SlotPicker';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
 import {formatStart} from '@/domain/picker/practiceClock';
+import {useAppointment, useMe, useOutbox, useServerNow} from '@/hooks';
 import {useChosenTime} from '@/hooks/picker/useChosenTime';
-import {useMove} from './useMove';
+import {useMove} from '@/hooks/picker/useMove';
+import type {ScreenProps} from '@/navigation/routes';
+import {MovingVisit} from './components/MovingVisit';
 
 export function RescheduleScreen({
   navigation,
@@ -29,7 +29,7 @@ export function RescheduleScreen({
   const isPatient = useMe().role === 'patient';
   const now = useServerNow(MINUTE_MS);
   const query = useAppointment(appointmentId);
-  const chosen = useChosenTime();
+  const chosen = useChosenTime(undefined, route.params.start);
   const move = useMove(moved => {
     chosen.choose(null);
     if (moved && navigation.isFocused()) navigation.goBack();
@@ -95,6 +95,7 @@ export function RescheduleScreen({
                 specialistId={current.specialistId}
                 serviceId={current.serviceId}
                 moving={current}
+                opensOn={dayOf(route.params.start ?? current.start)}
                 value={chosen.start}
                 onChange={chosen.choose}
                 // While a move is under way, its outcome tells what became of the time.

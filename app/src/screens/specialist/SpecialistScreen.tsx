@@ -1,27 +1,30 @@
+import {likeliestFirst} from '@physio/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type {ReactElement} from 'react';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetSpecialistQuery} from '@/api';
-import {Card, EmptyState, Page} from '@/components/kit';
-import {useDiaryWatch} from '@/hooks';
-import {isGone} from '@/hooks/queryResult';
-import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import {Card, EmptyState, ListRow, Page} from '@/components/kit';
 import {SlotPicker} from '@/components/picker/SlotPicker';
-import {useChosenTime} from '@/hooks/picker/useChosenTime';
-import {OfflineBanner} from '@/components/sync/OfflineBanner';
-import {QueryState} from '@/components/sync/QueryState';
-import {AboutCard} from './components/AboutCard';
-import {ContinueBar} from './components/ContinueBar';
 import {ReviewList} from '@/components/specialist/ReviewList';
 import {ServiceChoice} from '@/components/specialist/ServiceChoice';
 import {SpecialistSummary} from '@/components/specialist/SpecialistSummary';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {AnyTimeSwitch} from '@/components/waitlist/AnyTimeSwitch';
+import {useDiaryWatch} from '@/hooks';
+import {useChosenTime} from '@/hooks/picker/useChosenTime';
+import {isGone} from '@/hooks/queryResult';
+import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import {AboutCard} from './components/AboutCard';
+import {ContinueBar} from './components/ContinueBar';
 
 export function SpecialistScreen({
   navigation,
   route,
 }: ScreenProps<'Specialist'>): ReactElement {
   const {t} = useTranslation('search');
-  const {specialistId, serviceId, againFromId} = route.params;
+  const {specialistId, serviceId, againFromId, patientId, date} = route.params;
   const openTab = useOpenTab();
   const query = useGetSpecialistQuery(specialistId);
   useDiaryWatch(specialistId);
@@ -31,7 +34,19 @@ export function SpecialistScreen({
     query.currentData?.bookable && !isWithdrawn
       ? query.currentData.services
       : [];
-  const service = services.find(each => each.id === serviceId) ?? services[0];
+  const service =
+    services.find(each => each.id === serviceId) ??
+    likeliestFirst(services, query.currentData?.isReturning ?? false)[0];
+  const waitlistSwitch = useMemo(
+    () => service && <AnyTimeSwitch service={service} patientId={patientId} />,
+    [service, patientId],
+  );
+  const booking = {
+    specialistId,
+    serviceId: service?.id ?? '',
+    againFromId,
+    patientId,
+  };
   const chosen = useChosenTime(service?.id);
 
   const notBookable = (
@@ -58,12 +73,10 @@ export function SpecialistScreen({
             chosen={chosen}
             service={service}
             onContinue={start =>
-              navigation.navigate('Booking', {
-                specialistId,
-                serviceId: service.id,
-                start,
-                againFromId,
-              })
+              navigation.navigate('Booking', {...booking, start})
+            }
+            onRepeat={starts =>
+              navigation.navigate('CoursePlanner', {...booking, starts})
             }
           />
         )
@@ -94,7 +107,20 @@ export function SpecialistScreen({
                     value={chosen.start}
                     onChange={chosen.choose}
                     onVanish={chosen.lose}
+                    patientId={patientId}
+                    opensOn={date}
+                    whenFull={waitlistSwitch}
                   />
+                  <Card padding="rows">
+                    <ListRow
+                      icon={Repeat}
+                      label={t('picker.course')}
+                      detail={t('picker.courseDetail')}
+                      onPress={() =>
+                        navigation.navigate('CoursePlanner', booking)
+                      }
+                    />
+                  </Card>
                 </>
               ) : (
                 notBookable

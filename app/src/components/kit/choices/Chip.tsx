@@ -10,6 +10,8 @@ interface Props extends ChoiceProps {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: Glyph;
   compact?: boolean;
+  /** It stands on a coloured panel, where grey would not show. */
+  onTone?: boolean;
 }
 
 export function Chip({
@@ -18,6 +20,7 @@ export function Chip({
   role = 'button',
   icon,
   compact = false,
+  onTone = false,
   className,
   ...rest
 }: Props): ReactElement {
@@ -29,7 +32,8 @@ export function Chip({
       className={classes(
         'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-2 py-1',
         compact ? 'px-1' : 'px-3',
-        selected ? 'border-accent bg-tint' : 'border-transparent bg-well',
+        selected ? 'border-accent' : 'border-transparent',
+        selected ? 'bg-tint' : onTone ? 'bg-card' : 'bg-well',
         className,
       )}
       {...rest}>

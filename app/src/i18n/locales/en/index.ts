@@ -4,7 +4,9 @@ import appointment from './appointment.json';
 import booking from './booking.json';
 import calendar from './calendar.json';
 import chat from './chat.json';
+import course from './course.json';
 import erasure from './erasure.json';
+import family from './family.json';
 import home from './home.json';
 import inbox from './inbox.json';
 import plans from './plans.json';
@@ -12,6 +14,7 @@ import room from './room.json';
 import search from './search.json';
 import services from './services.json';
 import sync from './sync.json';
+import waitlist from './waitlist.json';
 import workouts from './workouts.json';
 
 export const en = {
@@ -21,7 +24,9 @@ export const en = {
   calendar,
   chat,
   common: commonTexts,
+  course,
   erasure,
+  family,
   home,
   inbox,
   plans,
@@ -29,5 +34,6 @@ export const en = {
   search,
   services,
   sync,
+  waitlist,
   workouts,
 };

@@ -11,7 +11,7 @@ export function PersonFields({
   form: PersonForm;
 }): ReactElement {
   const {t} = useTranslation('account');
-  const {role} = useMe();
+  const {role, onboarded} = useMe();
   return (
     <Card className="gap-3">
       <FormTextField
@@ -31,6 +31,16 @@ export function PersonFields({
             hint={t('field.cityHint')}
             autoCapitalize="words"
           />
+          {onboarded && (
+            <FormTextField
+              control={control}
+              name="phone"
+              label={t('field.ownPhone')}
+              hint={t('field.ownPhoneHint')}
+              inputMode="tel"
+              autoComplete="tel"
+            />
+          )}
         </>
       )}
     </Card>

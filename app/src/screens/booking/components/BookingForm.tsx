@@ -1,7 +1,16 @@
-import type {Appointment, Service, SpecialistDetail} from '@physio/contract';
-import type {ReactElement} from 'react';
+import type {
+  Appointment,
+  Rebooking,
+  Service,
+  SpecialistDetail,
+  SurveyInput,
+} from '@physio/contract';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow, useGetFeaturesQuery} from '@/api';
+import {useAddressConfirmation} from '@/components/account/useAddressConfirmation';
+import {PainField} from '@/components/booking/PainField';
+import {PatientChoice} from '@/components/family/PatientChoice';
 import {
   ActionBar,
   Banner,
@@ -10,22 +19,25 @@ import {
   Page,
   Section,
 } from '@/components/kit';
-import {formatPrice} from '@/i18n/format';
-import type {Routes} from '@/navigation/routes';
 import {AlternativesSheet} from '@/components/picker/AlternativesSheet';
-import {formatStart} from '@/domain/picker/practiceClock';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
-import {earlierAnswers} from '../earlierAnswers';
+import {phaseOf} from '@/domain/appointment/visitState';
 import {expectedPayment} from '@/domain/booking/terms';
-import {useBookingSubmit} from '../useBookingSubmit';
+import {formatStart} from '@/domain/picker/practiceClock';
+import {useMe, useRefusal, type QueryResult} from '@/hooks';
+import {useDraftPhotos} from '@/hooks/booking/surveyDraft';
+import {useBooking} from '@/hooks/booking/useBooking';
+import {firstProblem} from '@/hooks/booking/useSurveyForm';
+import {useDependants} from '@/hooks/family/useDependants';
+import {formatPrice, formatTime} from '@/i18n/format';
+import {useAppNavigation, type Routes} from '@/navigation/routes';
+import {earlierAnswers} from '../earlierAnswers';
+import {useBookingAnswers} from '../useBookingAnswers';
 import {useBookingTime} from '../useBookingTime';
-import {useSurveyForm} from '../useSurveyForm';
-import {DraftPhotos} from './DraftPhotos';
-import {PainField} from '@/components/booking/PainField';
+import {BookingSummary} from './BookingSummary';
 import {SuggestedTimes} from './SuggestedTimes';
-import {SurveyFields} from '@/components/booking/SurveyFields';
+import {SurveySection} from './SurveySection';
 import {TermsCard} from './TermsCard';
-import {VisitSummary} from './VisitSummary';
 
 interface Props {
   params: Routes['Booking'];
@@ -33,6 +45,9 @@ interface Props {
   service: Service;
   /** The visit that is being booked again. */
   earlier: Appointment | undefined;
+  rebooking: QueryResult<Rebooking>;
+  /** The patient came with no time, and chooses among the rebooking's. */
+  suggests: boolean;
   onBack: () => void;
   onSeeAll: () => void;
 }
@@ -42,105 +57,188 @@ export function BookingForm({
   specialist,
   service,
   earlier,
+  rebooking,
+  suggests,
   onBack,
   onSeeAll,
 }: Props): ReactElement {
-  const {t} = useTranslation(['booking', 'common']);
+  const {t} = useTranslation(['booking', 'common', 'family']);
+  const navigation = useAppNavigation();
+  const me = useMe();
   const today = dayOf(serverNow());
-  const prefill = earlier && earlierAnswers(earlier, today);
+  const [prefill] = useState(() =>
+    earlierAnswers(rebooking.currentData?.survey, earlier, today),
+  );
   // As the only answer missing, it stands where no scrolling is needed.
   const asksPainFirst = prefill !== undefined && prefill.pain === undefined;
-  const form = useSurveyForm({today, prefill, againFromId: params.againFromId});
-  const {start, practiceOffsetMin, rebooking, choose} = useBookingTime(params);
-  const {book, busy, lost, setLost, refusal} = useBookingSubmit(
-    form,
-    specialist,
-    service,
+  const answers = useBookingAnswers(today, {
+    ...params,
+    prefill,
+    patientId: params.patientId ?? earlier?.patientId,
+  });
+  const {form} = answers;
+  const refusal = useRefusal(form, path => path.replace('survey.', ''));
+  const lacksPatient =
+    useDependants().length > 0 && answers.patientId === undefined;
+  const patientId = answers.patientId === me.id ? undefined : answers.patientId;
+  const time = useBookingTime(
+    params,
+    patientId,
+    suggests ? rebooking : undefined,
   );
-  const features = useGetFeaturesQuery().currentData;
-  const payment = expectedPayment(service.priceMinor, features);
-  // The marked fields may be scrolled out of view.
-  const {root: _refusal, ...fieldErrors} = form.formState.errors;
-  const problem =
-    Object.keys(fieldErrors).length > 0 ? t('survey.incomplete') : refusal;
+  const {starts} = time;
+  const [start] = starts;
+  const isCourse = params.starts !== undefined;
+  const photos = useDraftPhotos(specialist.id);
+  const code = useAddressConfirmation();
+  const {book, busy, lost, setLost} = useBooking(service, code.confirm);
+  const payment = expectedPayment(
+    service.priceMinor,
+    useGetFeaturesQuery().currentData,
+  );
+  const patientProblem =
+    lacksPatient && form.formState.submitCount > 0
+      ? t('family:who.missing')
+      : undefined;
+  const problem = patientProblem ?? firstProblem(form);
+
+  async function send(survey: SurveyInput, wanted: string[]): Promise<void> {
+    if (lacksPatient) return;
+    const replacesId =
+      earlier && phaseOf(earlier) === 'off' ? earlier.id : undefined;
+    const error = await book({
+      specialistId: specialist.id,
+      summary: t('summary.title', {
+        service: service.name,
+        name: specialist.displayName,
+      }),
+      starts: wanted,
+      isCourse,
+      details: {
+        serviceId: service.id,
+        survey,
+        patientId,
+        replacesId,
+        courseId: params.courseId,
+      },
+      photos,
+    });
+    if (error?.clashes) {
+      const lostStarts = error.clashes.map(clash => clash.start).join();
+      const plan = {
+        specialistId: specialist.id,
+        serviceId: service.id,
+        patientId,
+        lost: lostStarts,
+      };
+      navigation.popTo('CoursePlanner', plan, {merge: true});
+    } else if (error) refusal.show(error);
+  }
+
+  const submit = (wanted: string[]): void =>
+    void form.handleSubmit(survey => send(survey, wanted))();
+
+  function banner(): ReactElement {
+    if (problem) return <Banner tone="danger" message={problem} />;
+    if (time.heldUntil)
+      return (
+        <Banner message={t('heldUntil', {time: formatTime(time.heldUntil)})} />
+      );
+    // While the booking is under way, it is usually the patient who took the time.
+    if (time.isGone && start && !busy && !lost && !form.formState.isSubmitting)
+      return (
+        <Banner
+          tone="warning"
+          message={t('timeGone', {time: formatStart(start)})}
+          action={{label: t('again.seeAll'), onPress: onSeeAll}}
+        />
+      );
+    return <OfflineBanner message={t('offline')} />;
+  }
 
   return (
     <Page
       title={t('title')}
       onBack={onBack}
-      banner={
-        problem ? (
-          <Banner tone="danger" message={problem} />
-        ) : (
-          <OfflineBanner message={t('offline')} />
-        )
-      }
+      banner={banner()}
       footer={
         start !== undefined && (
           <ActionBar
-            title={formatStart(start)}
+            title={
+              isCourse
+                ? t('book.visits', {count: starts.length})
+                : formatStart(start)
+            }
             detail={t(`book.price.${payment}`, {
-              price: formatPrice(service.priceMinor, service.currency),
+              price: formatPrice(
+                service.priceMinor * starts.length,
+                service.currency,
+              ),
             })}
             action={{
-              label: t(payment === 'online' ? 'book.online' : 'book.request'),
+              label:
+                payment === 'online'
+                  ? t('book.online')
+                  : t('book.request', {count: starts.length}),
               busy,
-              onPress: () => void book(start),
+              onPress: () => submit(starts),
             }}
           />
         )
       }>
-      <VisitSummary
+      <BookingSummary
         serviceName={service.name}
         specialistName={specialist.displayName}
         address={specialist.address}
         terms={service}
-        start={rebooking ? undefined : start}
-        practiceOffsetMin={practiceOffsetMin}>
-        {!rebooking && (
+        starts={suggests ? [] : starts}
+        practiceOffsetMin={time.practiceOffsetMin}>
+        {!suggests && (
           <Button
             variant="tinted"
             label={t('common:change')}
             aria-label={t('summary.changeTime')}
-            onPress={onSeeAll}
+            onPress={isCourse ? onBack : onSeeAll}
           />
         )}
-      </VisitSummary>
+      </BookingSummary>
+      {/* The visits of a course are all for one patient. */}
+      {!params.courseId && (
+        <PatientChoice
+          value={answers.patientId}
+          error={patientProblem}
+          onChange={answers.choosePatient}
+        />
+      )}
       {asksPainFirst && (
         <Section title={t('again.painTitle')}>
           <PainField control={form.control} />
         </Section>
       )}
-      {rebooking && (
+      {suggests && (
         <SuggestedTimes
           rebooking={rebooking}
           chosen={start}
-          onChoose={choose}
+          onChoose={time.choose}
           onSeeAll={onSeeAll}
         />
       )}
-      <Section
-        title={t('survey.title')}
-        note={t(prefill ? 'again.prefilled' : 'survey.private')}>
-        <SurveyFields
-          control={form.control}
-          today={today}
-          withPain={!asksPainFirst}
-        />
-        <DraftPhotos
-          hint={
-            earlier?.survey?.photoUrls.length
-              ? t('survey.photosNotCopied')
-              : undefined
-          }
-        />
-      </Section>
+      <SurveySection
+        control={form.control}
+        today={today}
+        specialistId={specialist.id}
+        source={answers.source}
+        withoutPain={asksPainFirst}
+        isAboutDependant={patientId !== undefined}
+        earlierHadPhotos={Boolean(earlier?.survey?.photoUrls.length)}
+        onClear={answers.clear}
+      />
       {start !== undefined && (
         <TermsCard
           service={service}
           specialistName={specialist.displayName}
           payment={payment}
-          start={start}
+          starts={starts}
         />
       )}
       <AlternativesSheet
@@ -148,8 +246,8 @@ export function BookingForm({
         lost={lost}
         busy={busy}
         onChoose={alternative => {
-          choose(alternative);
-          void book(alternative);
+          time.choose(alternative);
+          submit([alternative]);
         }}
         onSeeAll={() => {
           setLost(null);
@@ -157,6 +255,7 @@ export function BookingForm({
         }}
         onClose={() => setLost(null)}
       />
+      {code.sheet}
     </Page>
   );
 }

@@ -6,20 +6,21 @@ import {
   addDraftPhoto,
   removeDraftPhoto,
   useDraftPhotos,
-} from '@/hooks/useSurveyDraft';
+} from '@/hooks/booking/surveyDraft';
 import {usePhotoSources} from '@/lib/photos/sources';
 import {PhotoButtons} from '@/components/appointment/PhotoButtons';
 import {PhotoRow} from '@/components/appointment/PhotoRow';
 import {PhotoTile} from '@/components/appointment/PhotoTile';
 
 interface Props {
+  specialistId: string;
   hint?: string;
 }
 
 /** Photos that stay on the device until the slot is held. */
-export function DraftPhotos({hint}: Props): ReactElement | null {
+export function DraftPhotos({specialistId, hint}: Props): ReactElement | null {
   const {t} = useTranslation('booking');
-  const photos = useDraftPhotos();
+  const photos = useDraftPhotos(specialistId);
   const sources = usePhotoSources();
   if (photos.length === 0 && !sources.camera && !sources.gallery) return null;
   return (
@@ -30,12 +31,15 @@ export function DraftPhotos({hint}: Props): ReactElement | null {
             key={uri}
             number={index + 1}
             uri={uri}
-            onRemove={() => removeDraftPhoto(uri)}
+            onRemove={() => removeDraftPhoto(specialistId, uri)}
           />
         ))}
       </PhotoRow>
       {photos.length < limits.surveyPhotos && (
-        <PhotoButtons sources={sources} onPhoto={addDraftPhoto} />
+        <PhotoButtons
+          sources={sources}
+          onPhoto={uri => addDraftPhoto(specialistId, uri)}
+        />
       )}
     </Field>
   );

@@ -37,9 +37,11 @@ function outcomeOf(visit: Appointment): keyof typeof LOOKS {
 
 interface Props {
   appointment: Appointment;
+  /** How many visits were booked in this step. */
+  count: number;
 }
 
-export function OutcomeCard({appointment}: Props): ReactElement {
+export function OutcomeCard({appointment, count}: Props): ReactElement {
   const {t} = useTranslation('booking');
   const outcome = outcomeOf(appointment);
   const {icon, tone} = LOOKS[outcome];
@@ -65,7 +67,7 @@ export function OutcomeCard({appointment}: Props): ReactElement {
       <Text variant="detail" className="text-center">
         {t(`outcome.${outcome}.message`, {
           name: appointment.specialistName,
-          count: appointment.course?.size ?? 1,
+          count,
         })}
       </Text>
     </Card>

@@ -1,20 +1,26 @@
 import type {Failure} from '@physio/client';
+import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/kit';
 
-const EXPLAINED: Partial<
-  Record<Failure['code'], 'declined' | 'unsettled' | 'offline'>
-> = {
-  card_declined: 'declined',
-  payment_unsettled: 'unsettled',
-  unreachable: 'offline',
-};
+type Problem = 'declined' | 'unsettled' | 'offline' | Failure;
 
-export function PaymentProblem({failure}: {failure: Failure}): ReactElement {
+/** The server learns late what became of an unanswered charge, so its word outranks this screen's last try. */
+export function paymentProblemOf(
+  failure: Failure | undefined,
+  chargeState: Appointment['chargeState'] | undefined,
+): Problem | undefined {
+  if (!failure) return chargeState ?? undefined;
+  if (failure.code === 'payment_unsettled') return chargeState ?? 'unsettled';
+  if (failure.code === 'card_declined') return 'declined';
+  return failure.code === 'unreachable' ? 'offline' : failure;
+}
+
+export function PaymentProblem({problem}: {problem: Problem}): ReactElement {
   const {t} = useTranslation('booking');
-  const problem = EXPLAINED[failure.code];
-  if (!problem) return <Banner tone="danger" message={failure.message} />;
+  if (typeof problem !== 'string')
+    return <Banner tone="danger" message={problem.message} />;
   return (
     <Banner
       tone={problem === 'declined' ? 'danger' : 'warning'}

@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, ChoiceRow, Section, Text} from '@/components/kit';
-import type {QueryResult} from '@/hooks';
-import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
 import {QueryState} from '@/components/sync/QueryState';
+import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
+import type {QueryResult} from '@/hooks';
+import {useUnsuitedNote} from '@/hooks/picker/useUnsuitedNote';
+import {joinParts} from '@/i18n/format';
 
 interface Props {
   rebooking: QueryResult<Rebooking>;
@@ -21,6 +23,7 @@ export function SuggestedTimes({
   onSeeAll,
 }: Props): ReactElement {
   const {t} = useTranslation('booking');
+  const unsuitedNote = useUnsuitedNote();
   return (
     <Section title={t('again.title')}>
       <QueryState query={rebooking}>
@@ -36,7 +39,12 @@ export function SuggestedTimes({
                 <ChoiceRow
                   key={start}
                   label={formatStart(start)}
-                  detail={practiceTimeNote(start, practiceOffsetMin)}
+                  detail={
+                    joinParts(
+                      practiceTimeNote(start, practiceOffsetMin),
+                      unsuitedNote(start),
+                    ) || undefined
+                  }
                   aside={usual ? t('again.usual') : undefined}
                   selected={start === chosen}
                   onPress={() => onChoose(start)}

@@ -16,32 +16,43 @@ interface Props {
   service: Service;
   specialistName: string;
   payment: PaymentMethod;
-  start: string;
+  starts: string[];
 }
 
 export function TermsCard({
   service,
   specialistName,
   payment,
-  start,
+  starts,
 }: Props): ReactElement {
+  const start = starts[0]!;
   const {t} = useTranslation('booking');
   const now = useServerNow(MINUTE_MS);
+  const isLate = isWithinCancelDeadline(start, now);
+  const isCourse = starts.length > 1;
   const cancelling = cancellationTerms(start, payment, now);
   return (
     <Section title={t('terms.title')}>
       <Text variant="detail">
         {t(`terms.${payment}`, {
           name: specialistName,
-          price: formatPrice(service.priceMinor, service.currency),
+          count: starts.length,
+          price: formatPrice(
+            service.priceMinor * (payment === 'online' ? starts.length : 1),
+            service.currency,
+          ),
           minutes: limits.paymentHoldMin,
         })}
       </Text>
-      {isWithinCancelDeadline(start, now) ? (
-        <Banner tone="warning" message={cancelling} />
-      ) : (
-        <Text variant="detail">{cancelling}</Text>
+      {isLate && <Banner tone="warning" message={cancelling} />}
+      {isCourse && (
+        <Text variant="detail">
+          {t(payment === 'online' ? 'terms.eachRefund' : 'terms.eachMove', {
+            hours: limits.freeCancellationHours,
+          })}
+        </Text>
       )}
+      {!isLate && !isCourse && <Text variant="detail">{cancelling}</Text>}
     </Section>
   );
 }

@@ -2,13 +2,17 @@ import type {Appointment} from '@physio/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, dayOf, ListRow} from '@/components/kit';
-import {useOutbox} from '@/hooks';
-import {useOpenTab} from '@/navigation/routes';
 import {StatusBadge} from '@/components/appointment/StatusBadge';
-import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {CourseProgress} from '@/components/course/CourseProgress';
+import {Button, Card, ListRow} from '@/components/kit';
+import {courseNote, dependantNote} from '@/domain/appointment/parties';
 import {formatStart, practiceTimeNote} from '@/domain/picker/practiceClock';
-import {VisitSummary} from './VisitSummary';
+import {useOutbox} from '@/hooks';
+import {useAppointmentActions} from '@/hooks/appointment/useAppointmentActions';
+import {dial} from '@/hooks/dial';
+import {joinParts} from '@/i18n/format';
+import {useAppNavigation, useOpenTab} from '@/navigation/routes';
+import {HomeCard} from './HomeCard';
 
 interface Props {
   visit: Appointment;
@@ -16,7 +20,8 @@ interface Props {
 }
 
 export function NextVisitCard({visit, later}: Props): ReactElement {
-  const {t} = useTranslation(['home', 'common']);
+  const {t} = useTranslation(['home', 'common', 'appointment']);
+  const navigation = useAppNavigation();
   const {buttonFor} = useAppointmentActions();
   const openTab = useOpenTab();
   const unsent = useOutbox({
@@ -24,20 +29,31 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
     appointmentId: visit.id,
     status: 'waiting',
   });
-  const {start, mode, address, specialistName: name} = visit;
+  const {
+    start,
+    mode,
+    address,
+    course,
+    otherPhone,
+    specialistName: name,
+  } = visit;
   const place = (mode === 'in_person' && address) || t(`common:mode.${mode}`);
-  const [following] = later;
 
   return (
     <>
-      <VisitSummary
+      <HomeCard
         visit={visit}
-        label={t('next.title')}
+        label={joinParts(t('next.title'), dependantNote(visit, 'patient'))}
+        picture={
+          course?.number && (
+            <CourseProgress number={course.number} size={course.size} />
+          )
+        }
         title={formatStart(start)}
         badge={<StatusBadge appointment={visit} />}
         lines={[
           practiceTimeNote(start, visit.practiceOffsetMin),
-          t('next.line', {name, place}),
+          joinParts(name, place, courseNote(visit)),
         ]}>
         {visit.actions.includes('join') && (
           <Button {...buttonFor('join', visit)} />
@@ -45,13 +61,27 @@ export function NextVisitCard({visit, later}: Props): ReactElement {
         {visit.actions.includes('reschedule') && unsent.length === 0 && (
           <Button variant="tinted" {...buttonFor('reschedule', visit)} />
         )}
-      </VisitSummary>
-      {following && (
+        {otherPhone && (
+          <Button
+            variant="tinted"
+            label={t('appointment:phone.call')}
+            onPress={() => dial(otherPhone)}
+          />
+        )}
+        {course && (
+          <Button
+            variant="tinted"
+            label={t('appointment:course.all')}
+            onPress={() => navigation.navigate('Course', {courseId: course.id})}
+          />
+        )}
+      </HomeCard>
+      {later.length > 0 && (
         <Card padding="rows">
           <ListRow
             icon={CalendarDays}
             label={t('next.more', {count: later.length})}
-            onPress={() => openTab('Calendar', {date: dayOf(following.start)})}
+            onPress={() => openTab('Calendar', {view: 'coming'})}
           />
         </Card>
       )}

@@ -15,7 +15,7 @@ type Sequel =
   | 'patientSees'
   | 'keepsPayment'
   | 'keepsHold'
-  | 'backToRequested'
+  | 'staysConfirmed'
   | 'needsConfirming';
 
 function sequelOf(visit: Appointment, isPatient: boolean): Sequel {
@@ -24,7 +24,7 @@ function sequelOf(visit: Appointment, isPatient: boolean): Sequel {
   if (visit.paymentMethod === 'online') {
     return isPaid ? 'keepsPayment' : 'keepsHold';
   }
-  return visit.status === 'confirmed' ? 'backToRequested' : 'needsConfirming';
+  return visit.status === 'confirmed' ? 'staysConfirmed' : 'needsConfirming';
 }
 
 /** The visit as it stands, and what moving it will bring. */

@@ -2,6 +2,7 @@ import type {SpecialistDetail} from '@physio/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PhoneRow} from '@/components/appointment/PhoneRow';
 import {ListRow, Section, Text} from '@/components/kit';
 import {PracticeMap} from '@/components/specialist/PracticeMap';
 
@@ -11,8 +12,8 @@ interface Props {
 
 export function AboutCard({specialist}: Props): ReactElement | null {
   const {t} = useTranslation('search');
-  const {bio, city, address} = specialist;
-  if (!bio && !address) return null;
+  const {bio, city, address, phone} = specialist;
+  if (!bio && !address && !phone) return null;
   return (
     <Section title={t('specialist.about')}>
       {bio ? <Text>{bio}</Text> : null}
@@ -23,6 +24,7 @@ export function AboutCard({specialist}: Props): ReactElement | null {
           detail={city && !address.includes(city) ? city : undefined}
         />
       ) : null}
+      <PhoneRow phone={phone} />
       <PracticeMap specialistId={specialist.id} />
     </Section>
   );

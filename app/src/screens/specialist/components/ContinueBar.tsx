@@ -18,6 +18,7 @@ interface Props {
   chosen: ChosenTime;
   service: Service;
   onContinue: (start: string) => void;
+  onRepeat: (start: string) => void;
 }
 
 /** The chosen time, with what cancelling it would cost. */
@@ -25,6 +26,7 @@ export function ContinueBar({
   chosen,
   service,
   onContinue,
+  onRepeat,
 }: Props): ReactElement {
   const {t} = useTranslation(['search', 'common']);
   const now = useServerNow(MINUTE_MS);
@@ -32,19 +34,19 @@ export function ContinueBar({
   const isPrepaid = service.priceMinor > 0 && features?.payments !== 'at_visit';
 
   function content(start: string): BarContent {
-    const action = {
-      label: t('common:continue'),
-      onPress: () => onContinue(start),
+    const buttons = {
+      action: {label: t('common:continue'), onPress: () => onContinue(start)},
+      secondary: {label: t('picker.repeat'), onPress: () => onRepeat(start)},
     };
     if (isWithinCancelDeadline(start, now)) {
       const hours = limits.freeCancellationHours;
       const warning = t(isPrepaid ? 'picker.noRefund' : 'picker.noMove', {
         hours,
       });
-      return {action, warning};
+      return {...buttons, warning};
     }
     const deadline = formatCancelDeadline(start);
-    return {action, detail: t('picker.freeCancel', {deadline})};
+    return {...buttons, detail: t('picker.freeCancel', {deadline})};
   }
 
   return <ChosenTimeBar chosen={chosen} content={content} />;

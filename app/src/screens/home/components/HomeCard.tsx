@@ -11,6 +11,8 @@ interface Props {
   title: string;
   lines: (string | undefined)[];
   badge?: ReactNode;
+  /** Stands above the buttons. */
+  picture?: ReactNode;
   /** Stands before the Details button. */
   lead?: ReactNode;
   /** Stands after it. */
@@ -18,12 +20,13 @@ interface Props {
 }
 
 /** The shape that all of Home's cards about a visit share. */
-export function VisitSummary({
+export function HomeCard({
   visit,
   label,
   title,
   lines,
   badge,
+  picture,
   lead,
   children,
 }: Props): ReactElement {
@@ -33,7 +36,9 @@ export function VisitSummary({
     <Card role="group" aria-label={label} className="gap-3">
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="label">{label}</Text>
+          <Text variant="label" className="shrink">
+            {label}
+          </Text>
           {badge}
         </View>
         <Text variant="heading">{title}</Text>
@@ -43,6 +48,7 @@ export function VisitSummary({
           </Text>
         ))}
       </View>
+      {picture}
       <View className="flex-row flex-wrap items-center gap-2">
         {lead}
         <Button

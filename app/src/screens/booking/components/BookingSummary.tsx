@@ -6,30 +6,34 @@ import {Card, Text} from '@/components/kit';
 import {formatSpan} from '@/domain/appointment/formatSpan';
 import {practiceTimeNote} from '@/domain/picker/practiceClock';
 import {describeService} from '@/domain/specialist/describeService';
+import {formatDate} from '@/i18n/format';
 
 interface Props {
   serviceName: string;
   specialistName: string;
   terms: Parameters<typeof describeService>[0];
   address: string | null;
-  /** Missing until a time is chosen. */
-  start?: string;
+  /** Empty until a time is chosen. */
+  starts: string[];
   practiceOffsetMin?: number;
   /** A button beside the facts. */
   children?: ReactNode;
 }
 
-export function VisitSummary({
+export function BookingSummary({
   serviceName,
   specialistName,
   terms,
   address,
-  start,
+  starts,
   practiceOffsetMin,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation('booking');
+  const [start, ...later] = starts;
+  const last = later.at(-1);
   const details = [
+    last && t('summary.more', {count: later.length, date: formatDate(last)}),
     start && practiceTimeNote(start, practiceOffsetMin),
     describeService(terms),
     terms.mode === 'in_person' && address,

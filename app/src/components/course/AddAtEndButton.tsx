@@ -1,0 +1,34 @@
+import type {Appointment} from '@physio/contract';
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useGetCourseQuery} from '@/api';
+import {Button, type ButtonProps} from '@/components/kit';
+import {stateOf} from '@/domain/appointment/visitState';
+import {useAddToCourse} from '@/hooks/course/useAddToCourse';
+
+/** For a cancelled visit of a course that goes on. It shows nothing for any other visit. */
+export function AddAtEndButton({
+  visit,
+  ...look
+}: {visit: Appointment} & Pick<
+  ButtonProps,
+  'variant' | 'className'
+>): ReactElement | null {
+  const {t} = useTranslation('course');
+  const courseId =
+    stateOf(visit) === 'cancelled' && visit.course?.size
+      ? visit.course.id
+      : undefined;
+  const add = useAddToCourse(
+    useGetCourseQuery(courseId ?? skipToken).currentData,
+  );
+  return add ? (
+    <Button
+      variant="tinted"
+      {...look}
+      label={t('addAtEnd')}
+      onPress={() => add(visit.id)}
+    />
+  ) : null;
+}
