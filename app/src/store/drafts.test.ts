@@ -11,7 +11,7 @@ const storage = createAsyncStorage('drafts');
 beforeEach(async () => {
   await giveDraftsTo('ana');
   changeDrafts({survey});
-  draftPhotos.set(['knee.jpg']);
+  draftPhotos.set({specialistId: 'maya', uris: ['knee.jpg']});
 });
 
 test('a restart gives the same user their answers back', async () => {
@@ -23,7 +23,7 @@ test('a restart gives the same user their answers back', async () => {
 test.each([null, 'ben'])('drafts are erased for the user %s', async next => {
   await giveDraftsTo(next);
   expect(drafts.get().survey).toBeUndefined();
-  expect(draftPhotos.get()).toEqual([]);
+  expect(draftPhotos.get().uris).toEqual([]);
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
