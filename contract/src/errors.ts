@@ -58,6 +58,8 @@ export const apiError = z.object({
   clashes: z
     .array(z.object({start: instantOut, alternatives: z.array(instantOut)}))
     .optional(),
+  /** With `slot_taken`: the patient has a visit of their own at that time. */
+  isOwnVisit: z.boolean().optional(),
   /** With `outside_hours`. */
   reason: z.enum(CLOSED_REASONS).optional(),
   /** With `price_changed` and `terms_changed`: the service as it is now. */

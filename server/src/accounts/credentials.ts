@@ -8,7 +8,7 @@ import {sql} from 'kysely';
 import {transact} from '../platform/change';
 import type {Context, Identity} from '../platform/context';
 import {invalidInput, Refusal} from '../platform/errors';
-import {forgive, RATE_LIMITS, spend} from '../platform/rateLimit';
+import {resetCount, RATE_LIMITS, spend} from '../platform/rateLimit';
 import {storedSpelling} from './emails';
 import {endLinks} from './links';
 import {hashPassword, passwordMatches} from './passwords';
@@ -34,7 +34,7 @@ export async function checkCredentials(
   if (!(await passwordMatches(user?.passwordHash, password)) || !user) {
     throw new Refusal('wrong_credentials', 'Wrong e-mail address or password');
   }
-  await forgive(ctx, RATE_LIMITS.passwords, email);
+  await resetCount(ctx, RATE_LIMITS.passwords, email);
   return {
     userId: user.id,
     stillHolds: sql`password_hash = ${user.passwordHash}`,
@@ -84,7 +84,7 @@ export async function requireProof(
   if (!(await passwordMatches(passwordHash, currentPassword))) {
     throw invalidInput({currentPassword: 'This is not your current password'});
   }
-  await forgive(ctx, RATE_LIMITS.passwords, identity.id);
+  await resetCount(ctx, RATE_LIMITS.passwords, identity.id);
 }
 
 export async function setPassword(
@@ -114,5 +114,5 @@ export async function setPassword(
       .executeTakeFirstOrThrow();
   });
   // Guesses at the forgotten password must not lock out the new one.
-  await forgive(ctx, RATE_LIMITS.passwords, email);
+  await resetCount(ctx, RATE_LIMITS.passwords, email);
 }

@@ -40,9 +40,17 @@ export function requireFree(
   if (clashes.length === 0) return;
   if (!claim.courseStarts) {
     const {start, verdict} = clashes[0]!;
-    throw refusalFor(verdict, {
-      alternatives: toIsoMinutes(nearestStarts(view, claim, start)),
-    });
+    const alternatives = toIsoMinutes(nearestStarts(view, claim, start));
+    if (
+      verdict.code === 'slot_taken' &&
+      view.request.patientVisits?.some(visit => visit.start === start)
+    )
+      throw new Refusal(
+        verdict.code,
+        'The patient already has a visit at this time',
+        {alternatives, isOwnVisit: true},
+      );
+    throw refusalFor(verdict, {alternatives});
   }
   // `outside_hours` invites the specialist to insist, which cannot help against any other clash.
   const {verdict} =

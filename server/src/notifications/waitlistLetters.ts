@@ -49,6 +49,6 @@ export function waitlistLetter({
     paragraphs: start
       ? [body, `Times are in the time zone ${timeZone}.`]
       : [body],
-    path: screenPath('Waitlist'),
+    path: screenPath('Home'),
   };
 }

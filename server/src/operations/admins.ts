@@ -6,7 +6,7 @@ import {hashPassword} from '../accounts/passwords';
 import {createUser} from '../accounts/users';
 import type {Tables} from '../platform/database/schema';
 import {OperatorError, Refusal} from '../platform/errors';
-import {forgive, RATE_LIMITS} from '../platform/rateLimit';
+import {resetCount, RATE_LIMITS} from '../platform/rateLimit';
 import {lastMigration} from './archive';
 import type {Site} from './backup';
 
@@ -73,7 +73,7 @@ export async function resetAdminPassword(
 ): Promise<void> {
   await changeAdmin(site, email, {passwordHash: await hashPassword(password)});
   // Guesses at the forgotten password must not lock out the new one.
-  await forgive(site, RATE_LIMITS.passwords, email);
+  await resetCount(site, RATE_LIMITS.passwords, email);
 }
 
 /** The address is free again, and the record of decisions still says who made them. */

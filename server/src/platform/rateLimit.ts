@@ -58,7 +58,7 @@ export async function spend(
   }
 }
 
-export async function forgive(
+export async function resetCount(
   {db}: Pick<Context, 'db'>,
   limit: RateLimit,
   subject: string,

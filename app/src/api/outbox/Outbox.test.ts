@@ -408,3 +408,79 @@ describe("a fault of the app's own", () => {
     expect(states()).toEqual(['A done']);
   });
 });
+
+test('the queue that release 0.1.0 stored goes out whole, with a price in its true unit', async () => {
+  const stored = [
+    [
+      'book',
+      {
+        body: {
+          start: '2027-01-13T14:30:00.000Z',
+          expectedPriceMinor: 4800,
+          expectedCurrency: 'GBP',
+          serviceId: 'service-1',
+          survey: {
+            bodyArea: 'knee',
+            onsetDate: '2027-01-01',
+            pain: 6,
+            description: 'Stairs',
+          },
+        },
+      },
+    ],
+    [
+      'changeAppointment',
+      {
+        params: {id: 'visit-1'},
+        body: {
+          status: 'cancelled',
+          expectedStart: '2027-01-11T10:00:00.000Z',
+          expectRefund: true,
+        },
+      },
+    ],
+    [
+      'updateService',
+      {
+        params: {id: 'service-1'},
+        body: {name: 'Visit', priceMinor: 4800, currency: 'GBP'},
+      },
+    ],
+    // Every device gave the rial no decimal places, and ISO 4217 gives it two.
+    [
+      'createService',
+      {body: {name: 'Visit', priceMinor: 9_000_000, currency: 'IRR'}},
+    ],
+  ];
+  for (const [position, [name, request]] of stored.entries()) {
+    const item = {
+      position,
+      status: 'waiting',
+      serverErrors: 0,
+      mayHaveArrived: false,
+      summary: name,
+      clientId: `id-${position}`,
+      files: [],
+      followsUpload: false,
+      name,
+      request,
+    };
+    await disk.setItem(
+      `ana/${item.clientId}`,
+      JSON.stringify({format: 1, item}),
+    );
+  }
+  const {outbox, deliver} = await start();
+  deliver.mockResolvedValue(VISIT);
+  outbox.flush();
+  await pass(0);
+  expect(
+    deliver.mock.calls.map(([{name, request}]) => [name, request]),
+  ).toEqual([
+    ...stored.slice(0, 3),
+    [
+      'createService',
+      {body: {name: 'Visit', priceMinor: 900_000_000, currency: 'IRR'}},
+    ],
+  ]);
+});

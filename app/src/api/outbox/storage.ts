@@ -1,18 +1,37 @@
+import {currencyDigits} from '@physio/contract';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {discardPhoto} from '@/lib/photos/store';
-import {filesOf} from './items';
+import {filesOf, withFields} from './items';
 import type {OutboxItem} from './types';
 
 // One row an item, so that two browser tabs never overwrite each other's writes.
 const rows = createAsyncStorage('outbox');
 
 /** Raise it when an item changes shape, and convert the older ones in `itemIn`. */
-const FORMAT = 1;
+const FORMAT = 2;
+
+/** Format 1 counted a price in this device's own decimal places, which for some currencies are not ISO 4217's. */
+function fromFormat1(item: OutboxItem): OutboxItem {
+  if (item.name !== 'createService' && item.name !== 'updateService')
+    return item;
+  const {priceMinor, currency} = item.request.body ?? {};
+  if (!priceMinor || !currency) return item;
+  const {maximumFractionDigits: digits = 2} = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+  }).resolvedOptions();
+  return withFields(item, {
+    priceMinor: Math.round(
+      priceMinor * 10 ** (currencyDigits(currency) - digits),
+    ),
+  });
+}
 
 /** Undefined for a row that this version of the app cannot read. */
 function itemIn(text: string | null): OutboxItem | undefined {
   try {
     const row = JSON.parse(text ?? '') as {format: unknown; item: OutboxItem};
+    if (row.format === 1) return fromFormat1(row.item);
     return row.format === FORMAT ? row.item : undefined;
   } catch {
     return undefined;

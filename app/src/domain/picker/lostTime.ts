@@ -15,10 +15,12 @@ export interface LostTime {
 
 /** Null when the refusal was about something other than the time. */
 export function lostTimeOf(
-  error: {code: string} & Pick<ApiError, 'alternatives'>,
+  error: {code: string} & Pick<ApiError, 'alternatives' | 'isOwnVisit'>,
   start: string,
 ): LostTime | null {
-  const reason = REASONS.find(code => code === error.code);
+  const reason = error.isOwnVisit
+    ? 'patient_busy'
+    : REASONS.find(code => code === error.code);
   if (!reason) return null;
   return {start, reason, alternatives: error.alternatives ?? []};
 }

@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {
   apiError,
   endpoints,
@@ -13,6 +12,7 @@ import {
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {Authenticate, Caller, Context} from '../context';
 import {createAdmission} from './admission';
+import {fingerprintOf, type RequestInput} from './fingerprint';
 import {finishBeforeClose} from './unfinished';
 
 interface Input<E> {
@@ -46,10 +46,11 @@ function receiptOf(
     clientId?: string;
   };
   if (!clientId) return undefined;
-  const fingerprint = createHash('sha256')
-    .update(JSON.stringify([name, params, query, body]))
-    .digest('base64url');
-  return {clientId, fingerprint};
+  const sent = request.getDecorator<RequestInput>('sent');
+  return {
+    clientId,
+    fingerprint: fingerprintOf(name, params, {query, body}, sent),
+  };
 }
 
 export function createRouter(
@@ -58,6 +59,7 @@ export function createRouter(
   authenticate: Authenticate,
 ): Route {
   app.decorateRequest('caller', null);
+  app.decorateRequest('sent', null);
   const finish = finishBeforeClose(app);
   const {admit, countReply} = createAdmission(ctx, authenticate);
 
@@ -81,6 +83,14 @@ export function createRouter(
       },
       async onRequest(request) {
         request.setDecorator('caller', await finish(admit(endpoint, request)));
+      },
+      // Validation replaces both parts with copies.
+      preValidation(request, _reply, done) {
+        request.setDecorator('sent', {
+          query: request.query,
+          body: request.body,
+        });
+        done();
       },
       onSend(request, _reply, payload, done) {
         countReply(request, payload);

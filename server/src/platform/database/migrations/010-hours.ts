@@ -33,4 +33,11 @@ create table busy_times (
   minutes integer[] not null
 );
 create index on busy_times (specialist_id);
+
+-- A repeated write is answered from its receipt, which must hold today's fields.
+update write_receipts
+set result = result || jsonb_build_object('audience', 'anyone', 'priceUnclear',
+  coalesce((select price_unclear from services where id::text = result ->> 'id'), false))
+where result ->> 'priceMinor' is not null;
+update write_receipts set result = result || '{"repeat": null}' where result ->> 'start' is not null;
 `;
