@@ -3,6 +3,7 @@ import {ACCOUNT_JOBS} from './accounts/jobs';
 import {forgetExpiredLinks} from './accounts/linkRequests';
 import {forgetIdleSessions} from './accounts/sessions';
 import {sweepLapsed} from './appointments/cancel';
+import {cancelDueVisits} from './appointments/cancelMany';
 import {reconcileLedger} from './appointments/pay';
 import {forgetNetworks} from './appointments/quotas';
 import {deleteDiscarded} from './media/uploads';
@@ -20,6 +21,7 @@ import {serveWaitlists} from './waitlist/serve';
 
 const JOBS: Job[] = [
   {name: 'lapsed appointments', everyMs: 1000, run: sweepLapsed},
+  {name: 'due cancellations', everyMs: 1000, run: ctx => cancelDueVisits(ctx)},
   {name: 'open ledger entries', everyMs: 1000, run: reconcileLedger},
   {name: 'waitlists', everyMs: 1000, run: serveWaitlists},
   {name: 'index of free time', everyMs: 10_000, run: extendOpenings},

@@ -1,5 +1,6 @@
 import type {DiaryEdit} from '@physio/contract';
-import {cancel, visitsAhead} from '../appointments/cancel';
+import {visitsAhead} from '../appointments/cancel';
+import {cancelMany} from '../appointments/cancelMany';
 import type {AppointmentRow} from '../appointments/lifecycle';
 import {idsOf} from '../appointments/store';
 import {viewAppointments} from '../appointments/views';
@@ -27,10 +28,10 @@ async function resolveCovered(
     );
   }
   const kept = new Set(keepVisitIds);
-  await cancel(
+  await cancelMany(
     change,
+    specialist.id,
     covered.filter(visit => !kept.has(visit.id)),
-    {reason: 'by_specialist', by: specialist},
   );
   return ids;
 }

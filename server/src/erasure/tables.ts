@@ -68,6 +68,7 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   caseloads: rowsOf('caseloads', 'specialistId'),
   blockedAccounts: ({id}) =>
     sql`delete from blocked_accounts where account_id = ${id} or specialist_id = ${id}`,
+  dueCancellations: rowsOf('dueCancellations', 'specialistId'),
   waitlistEntries: 'Ended first, so that the times held for them pass on',
   waitlistOffers: 'Goes with its entry',
   waitlists: rowsOf('waitlists', 'specialistId'),

@@ -261,3 +261,47 @@ test('strangers on one network hold at most 30 of a diary’s visits, and a bloc
   await maya.ok('unblockAccount', {params: {id: hoarder.id}});
   await hoarder.book(maya, slots[1]);
 });
+
+test('a sick leave over many visits cancels them all in batches, and after a failure due work finishes it', async ({
+  people,
+  world,
+}) => {
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const slots = await ana.slots(maya, {from: at('11 00:00')});
+  for (let count = 0; count < 5; count++)
+    await ana.pay(
+      (await ana.bookCourse(maya, slots.splice(0, 12))).body.appointments[0],
+    );
+  const visits = () =>
+    world.query(
+      'select id, status, payment_status from appointments order by starts_at',
+    );
+  const ids = (await visits()).map(({id}) => id);
+  const leave = (endDate, cancelVisitIds) =>
+    maya.ok('addTimeOff', {
+      body: {
+        startDate: '2027-01-11',
+        endDate,
+        overVisits: 'cancel',
+        cancelVisitIds,
+      },
+    });
+
+  await leave('2027-01-14', ids);
+  expect(
+    (await visits()).filter(({status}) => status === 'cancelled'),
+  ).toHaveLength(32);
+
+  await world.query(
+    `alter table appointment_events add constraint broken check (kind <> 'cancelled') not valid`,
+  );
+  await leave('2027-01-20', ids).finally(() =>
+    world.query('alter table appointment_events drop constraint broken'),
+  );
+  await ana.change({id: ids.at(-1)}, {start: at('25 10:00')});
+  await world.runDueWork();
+  expect((await visits()).map(visit => visit.paymentStatus)).toEqual([
+    ...Array(59).fill('refunded'),
+    'paid',
+  ]);
+});

@@ -55,6 +55,13 @@ where (patient_id, specialist_id) in (
   select patient_id, specialist_id from appointments
   where status in ('confirmed', 'completed', 'no_show') or payment_status = 'paid');
 
+-- Visits that a specialist has cancelled by the dozen, until each has had its turn.
+create table due_cancellations (
+  appointment_id uuid primary key references appointments,
+  specialist_id uuid not null references users,
+  starts_at timestamptz not null
+);
+
 create table blocked_accounts (
   specialist_id uuid not null references users,
   account_id uuid not null references users,

@@ -50,6 +50,11 @@ export interface AppointmentTables {
     trusted: Generated<boolean>;
   };
   blockedAccounts: {specialistId: string; accountId: string; blockedAt: Date};
+  dueCancellations: {
+    appointmentId: string;
+    specialistId: string;
+    startsAt: Date;
+  };
   injurySurveys: {
     /** The booking's first visit. */
     appointmentId: string;
