@@ -6,10 +6,10 @@ const onDatabase = (name: string, include: string[]) => ({
 });
 
 // Both databases run the same SQL through one driver, so the embedded one repeats only the
-// upgrades, Search and the tests that touch every route and table.
+// upgrades, Search, the tests that touch every route and table, and those that differ on it.
 const ON_BOTH = process.env.EVERYWHERE
   ? '*'
-  : '{access,erasure,releases,search,upgrade}';
+  : '{access,admins,erasure,limits,releases,search,upgrade}';
 
 export default defineConfig({
   test: {

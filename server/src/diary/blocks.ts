@@ -127,6 +127,7 @@ async function insertRepeating(
   specialist: Caller,
   input: BlockInput,
   skippedDays: number[] = [],
+  keptId?: string,
 ): Promise<SavedBlock> {
   const {trx, now} = change;
   const {everyWeeks, until} = input.repeat!;
@@ -163,6 +164,7 @@ async function insertRepeating(
   const {id} = await trx
     .insertInto('repeatingBlocks')
     .values({
+      id: keptId,
       specialistId: specialist.id,
       firstDate: dateOfDay(firstDay),
       lastDate: lastDay === null ? null : dateOfDay(lastDay),
@@ -221,7 +223,7 @@ export async function deleteBlock(
   else if (day > block.firstDay)
     await stored.set({lastDate: dateOfDay(day - 1)}).execute();
   else await trx.deleteFrom('repeatingBlocks').where('id', '=', id).execute();
-  return block.skippedDays.filter(skipped => skipped > day);
+  return block.skippedDays.filter(skipped => skipped >= day);
 }
 
 export function addBlock(
@@ -242,10 +244,11 @@ export function editBlock(
 ): Promise<SavedBlock> {
   return editDiary(ctx, specialist, async change => {
     const skippedDays = await deleteBlock(change, specialist.id, id, input);
-    if (input.repeat)
-      return insertRepeating(change, specialist, input, skippedDays);
-    // The other dates of a repeating block keep its id.
-    return insertSingle(change, specialist, input, input.date ? undefined : id);
+    // After an edit of some dates, the other dates of a repeating block keep its id.
+    const keptId = input.date ? undefined : id;
+    return input.repeat
+      ? insertRepeating(change, specialist, input, skippedDays, keptId)
+      : insertSingle(change, specialist, input, keptId);
   });
 }
 

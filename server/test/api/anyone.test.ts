@@ -314,6 +314,12 @@ test("a repeating block keeps the practice's clock, and is edited for one date o
     '04-07T11:00',
     '04-14T11:00',
   ]);
+  const renamed = {
+    ...span('03-10', 12),
+    label: 'Team',
+    repeat: {everyWeeks: 1},
+  };
+  expect((await maya.ok('editBlock', of(block, renamed))).id).toBe(block.id);
   const ana = await people.patient();
   expect(await ana.tryToBook(maya, '2027-03-31T11:00:00Z')).toMatchObject(
     refusal(409, 'slot_unavailable'),
