@@ -13,7 +13,12 @@ import {
   wholeNumber,
 } from './fields';
 
-export const chatLimits = {messageChars: 2000, unreadThreadsShown: 3} as const;
+export const chatLimits = {
+  messageChars: 2000,
+  unreadThreadsShown: 3,
+  /** A message that has lain unread for this long is mailed about. */
+  mailAfterMin: 15,
+} as const;
 
 export const messageSeq = wholeNumber(0, 2 ** 31 - 1);
 

@@ -9,6 +9,7 @@ import {diaryEndpoints} from './diaryEndpoints';
 import {emailConfirmationEndpoints} from './emailConfirmation';
 import {erasureEndpoints} from './erasure';
 import {mediaEndpoints} from './media';
+import {newsEndpoints} from './news';
 import {notificationEndpoints} from './notifications';
 import {patientRecordEndpoints} from './patientRecords';
 import {reviewEndpoints} from './reviews';
@@ -45,6 +46,7 @@ export const endpoints = {
   ...workoutEndpoints,
   ...chatEndpoints,
   ...notificationEndpoints,
+  ...newsEndpoints,
   ...roomEndpoints,
 };
 export type Endpoints = typeof endpoints;

@@ -45,6 +45,11 @@ export const exerciseInput = z.object({
 });
 export type ExerciseInput = z.output<typeof exerciseInput>;
 
+export const exerciseChange = exerciseInput
+  .pick({clientId: true, title: true, bodyArea: true, instructions: true})
+  .partial();
+export type ExerciseChange = z.output<typeof exerciseChange>;
+
 export const exerciseQuery = pageQuery.extend({bodyArea: bodyArea.optional()});
 export type ExerciseQuery = z.output<typeof exerciseQuery>;
 
@@ -72,6 +77,15 @@ export const exerciseEndpoints = {
     body: exerciseInput,
     reply: exercise,
     status: 201,
+  },
+  updateExercise: {
+    method: 'PATCH',
+    path: '/exercises/:id',
+    summary: "Correct an own exercise's text, also in the plans that use it",
+    access: ['specialist'],
+    params: byId,
+    body: exerciseChange,
+    reply: exercise,
   },
   removeExercise: {
     method: 'DELETE',

@@ -19,6 +19,7 @@ export * from './live';
 export * from './matching';
 export * from './media';
 export * from './names';
+export * from './news';
 export * from './notifications';
 export * from './patientRecords';
 export * from './reviews';

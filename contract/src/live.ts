@@ -22,6 +22,8 @@ export interface ServerEvents {
   /** A plan or a session log of the user's, or of one of their patients. */
   'workouts:changed': () => void;
   'inbox:changed': () => void;
+  /** The other party of an online visit is alone in its room. */
+  'room:waiting': () => void;
   /** An entry or an offer of the account's, or of those who wait for the specialist. */
   'waitlist:changed': () => void;
   /** A dependant of the account's, or a patient or practice record of the specialist's. */

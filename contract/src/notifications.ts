@@ -51,9 +51,16 @@ export const NOTIFICATION_EVENTS = {
     'completed',
     'no_show',
     'mark_undone',
+    'waiting_in_call',
   ],
   reminder: ['visit_in_a_day', 'visit_in_an_hour'],
-  workout: ['plan_assigned', 'plan_changed', 'session_logged', 'workout_due'],
+  workout: [
+    'plan_assigned',
+    'plan_archived',
+    'plans_erased',
+    'session_logged',
+    'workout_due',
+  ],
   chat: ['message'],
   review: ['reviewed'],
   waitlist: ['offered', 'time_free', 'offer_withdrawn', 'waitlist_ended'],
@@ -79,7 +86,7 @@ export const inboxEntry = z.object({
   /**
    * An appointment for `booking` and `reminder`, a plan for `workout`, a thread
    * for `chat`, a review for `review`, an entry for `waitlist`, a patient for
-   * `record` and the user for `account`.
+   * `record`, and the user for `account` and for `plans_erased`.
    */
   refId: idOut,
   /** The other person. A review does not say who wrote it. */

@@ -17,6 +17,7 @@ const plan = (
   startDate: '2027-01-01',
   endDate: '2027-01-31',
   weekdays: [1, 3, 5],
+  assignedOn: '2027-01-01',
   archivedOn: null,
   itemCount: 4,
   completedByDate: Object.fromEntries(
@@ -47,6 +48,18 @@ test.for([
   ],
   ['the day of archiving is out', [plan({}, {archivedOn: '2027-01-11'})], 0, 4],
   ['unless it was logged', [plan({11: 3}, {archivedOn: '2027-01-11'})], 3, 8],
+  [
+    'days before the assigning are out',
+    [plan({}, {assignedOn: '2027-01-09'})],
+    0,
+    4,
+  ],
+  [
+    'unless they were logged',
+    [plan({'08': 3}, {assignedOn: '2027-01-09'})],
+    3,
+    8,
+  ],
   ['plans add up by items', [plan({11: 4}), plan({}, {itemCount: 1})], 4, 10],
 ] as const)('adherence: %s', ([, plans, completedItems, scheduledItems]) => {
   expect(adherenceOf([...plans], WEDNESDAY)).toMatchObject({
@@ -75,4 +88,10 @@ test('progress counts the days to come', () => {
     '08',
   ]);
   expect(planProgress(short).percent).toBe(37);
+});
+
+test('a plan that is archived after one workout is not complete', () => {
+  const everyDay = {weekdays: [0, 1, 2, 3, 4, 5, 6], endDate: '2027-01-26'};
+  const stopped = plan({'01': 4}, {...everyDay, archivedOn: '2027-01-02'});
+  expect(planProgress(stopped).percent).toBe(3);
 });

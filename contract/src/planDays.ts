@@ -8,9 +8,10 @@ export interface Timetable {
   startDate: string;
   endDate: string;
   weekdays: number[];
+  assignedOn: string;
   archivedOn: string | null;
   itemCount: number;
-  /** For each date with a log, the most exercises that one session finished. */
+  /** For each date with a log, how many of the exercises were done. */
   completedByDate: Record<string, number>;
 }
 
@@ -25,13 +26,15 @@ export function shiftDate(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
-/** From the day of its archiving, a plan keeps only the days that were logged. */
+/** Before the day of its assigning, and from that of its archiving, a plan has only the days that were logged. */
 export function isPlanDay(plan: Timetable, date: string): boolean {
+  const wasAsked =
+    date >= plan.assignedOn && (!plan.archivedOn || date < plan.archivedOn);
   return (
     date >= plan.startDate &&
     date <= plan.endDate &&
     plan.weekdays.includes(new Date(date).getUTCDay()) &&
-    (!plan.archivedOn || date < plan.archivedOn || date in plan.completedByDate)
+    (wasAsked || date in plan.completedByDate)
   );
 }
 
@@ -68,9 +71,9 @@ function tally(
   return {completedItems, scheduledItems, percent};
 }
 
-/** Over the whole plan, days to come included. */
+/** Over the whole plan: the days to come, and those that archiving cut off, included. */
 export function planProgress(plan: Timetable): Tally {
-  return tally([plan], planDays);
+  return tally([{...plan, archivedOn: null}], planDays);
 }
 
 /** Over today and the six days before it. Today counts once it is logged. */

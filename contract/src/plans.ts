@@ -44,9 +44,11 @@ export const planSchedule = z.object({
   endDate: dateOut,
   weekdays: z.array(z.number()),
   status: planStatus,
+  /** Days before it are never missed, whatever the start date. */
+  assignedOn: dateOut,
   archivedOn: dateOut.nullable(),
   itemCount: z.number(),
-  /** For each date with a log, the most exercises that one session finished. */
+  /** For each date with a log, how many of the exercises were done. */
   completedByDate: z.record(z.string(), z.number()),
   createdAt: instantOut,
 });
@@ -67,7 +69,11 @@ export const planItem = z.object({
 });
 export type PlanItem = z.output<typeof planItem>;
 
-export const plan = planSchedule.extend({items: z.array(planItem)});
+export const plan = planSchedule.extend({
+  items: z.array(planItem),
+  /** For each date that is partly done, the `order` of the exercises that its logs name. */
+  doneItemsByDate: z.record(z.string(), z.array(z.number())),
+});
 export type Plan = z.output<typeof plan>;
 
 export const planItemInput = z
@@ -142,6 +148,7 @@ export const sessionLog = z.object({
   date: dateOut,
   completedItems: z.number(),
   totalItems: z.number(),
+  doneItems: z.array(z.number()).nullable(),
   pain: z.number(),
   difficulty: z.number(),
 });
@@ -157,13 +164,25 @@ export const sessionLogInput = z
     date: calendarDate,
     completedItems: wholeNumber(0, planLimits.items),
     totalItems: wholeNumber(1, planLimits.items),
+    /** The `order` of each completed exercise. With it, a day's sessions add up. */
+    doneItems: z
+      .array(wholeNumber(0, planLimits.items - 1))
+      .max(planLimits.items)
+      .optional(),
     pain: painScore,
     difficulty: difficultyScore,
   })
   .refine(log => log.completedItems <= log.totalItems, {
     path: ['completedItems'],
     error: 'This cannot be more than totalItems',
-  });
+  })
+  .refine(
+    ({doneItems, completedItems, totalItems}) =>
+      !doneItems ||
+      (new Set(doneItems).size === completedItems &&
+        doneItems.every(order => order < totalItems)),
+    {path: ['doneItems'], error: 'Name each completed exercise by its order'},
+  );
 export type SessionLogInput = z.output<typeof sessionLogInput>;
 
 export const sessionLogQuery = patientPageQuery.extend({planId: id.optional()});

@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {APP_ROLES, type AppRole, type Endpoint} from './endpoint';
 import {byId} from './fields';
 
-export const roomLimits = {opensBeforeMin: 10, closesAfterMin: 30} as const;
+export const roomLimits = {
+  opensBeforeMin: 10,
+  closesAfterMin: 30,
+  /** Once the visit has begun, a wait of this long is mailed about. */
+  mailAfterMin: 2,
+} as const;
 
 export const roomEndpoints = {
   joinRoom: {
@@ -66,4 +71,6 @@ export interface RoomServerEvents {
 
 export interface RoomClientEvents {
   signal: (signal: RoomSignal) => void;
+  /** Nobody is in the other seat, so its owner is told. It counts once a connection. */
+  waiting: () => void;
 }

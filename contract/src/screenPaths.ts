@@ -44,6 +44,7 @@ export const SCREEN_PATHS = {
   PlanBuilder: 'patients/:patientId/new-plan',
   Exercise: 'exercises/:exerciseId',
   ExerciseForm: 'exercise',
+  EditExercise: 'exercises/:exerciseId/edit',
 } as const;
 export type ScreenName = keyof typeof SCREEN_PATHS;
 

@@ -1,5 +1,7 @@
 import {
+  chatLimits,
   messageSeq,
+  MINUTE_MS,
   type ChatEventOf,
   type ChatMessage,
   type MessageQuery,
@@ -12,6 +14,7 @@ import {isBlocked} from '../appointments/quotas';
 import {keepUpload} from '../media/uploads';
 import {markSeen, notify} from '../notifications/notify';
 import {transact, type Change} from '../platform/change';
+import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db, Row} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
@@ -123,6 +126,8 @@ export async function sendMessage(
       event: 'message',
       refId: threadId,
       fromId: sender.id,
+      byMail: true,
+      mailAt: later(now, chatLimits.mailAfterMin * MINUTE_MS),
     });
     return message;
   });

@@ -4,7 +4,9 @@ import type {Context} from '../platform/context';
 import type {Row} from '../platform/database/schema';
 import type {Mail} from '../platform/mail';
 import {accountLetter} from './accountLetters';
+import {chatLetter} from './chatLetter';
 import type {Letter} from './letter';
+import {planLetter} from './planLetters';
 import {recordLetter} from './recordLetters';
 import {visitLetter, type VisitNews} from './visitLetters';
 import {waitlistLetter, type WaitlistNews} from './waitlistLetters';
@@ -16,11 +18,22 @@ type Entry = Pick<Row<'notifications'>, 'kind' | 'event' | 'refId'> & {
   fromName: string | null;
 };
 
+/** These are mailed only to someone who has missed them in the app. */
+const MAILED_IF_UNREAD: NotificationEvent[] = ['message', 'waiting_in_call'];
+
 function letterFor(entry: Entry): Letter | undefined {
   switch (entry.kind) {
     case 'record':
       return recordLetter(
         entry.event as NotificationEvent<'record'>,
+        entry.refId,
+        entry.fromName,
+      );
+    case 'chat':
+      return chatLetter(entry.refId, entry.fromName);
+    case 'workout':
+      return planLetter(
+        entry.event as 'plan_archived' | 'plans_erased',
         entry.refId,
         entry.fromName,
       );
@@ -63,6 +76,9 @@ export async function mailFor(
       ),
     )
     .where('entry.id', '=', notificationId)
+    .where(eb =>
+      eb('readAt', 'is', null).or('event', 'not in', MAILED_IF_UNREAD),
+    )
     // An account that is deleted, or whose address was freed, has no address.
     .where('reader.email', 'like', '%@%')
     // A retried "confirmed" must not arrive after the visit's "cancelled".

@@ -20,6 +20,8 @@ export type Notice = KindAndEvent & {
   startsAt?: Date;
   formerStart?: Date;
   byMail?: boolean;
+  /** Holds the mail back until then. */
+  mailAt?: Date;
 };
 
 export function inboxChanged(change: Change, userId: string): void {
@@ -31,7 +33,7 @@ export function inboxChanged(change: Change, userId: string): void {
 /**
  * Writes to inboxes and to the mail outbox in one statement, leaving out
  * deleted users and what a user has turned off. A thread that already has an
- * unread entry only moves it to the top.
+ * unread entry only moves it to the top, and gets no second mail.
  */
 export async function notify(
   change: Change,
@@ -45,7 +47,7 @@ export async function notify(
       from json_to_recordset(${JSON.stringify(notices)}::text::json) as notice (
         "userId" uuid, kind text, event text, "refId" uuid, "fromId" uuid,
         "startsAt" timestamptz, "formerStart" timestamptz, "byMail" boolean,
-        "patientId" uuid, "visitIds" uuid[]
+        "patientId" uuid, "visitIds" uuid[], "mailAt" timestamptz
       )
       left join notification_settings settings on user_id = "userId"
       where (select deleted_at is null from users where id = "userId")
@@ -60,9 +62,11 @@ export async function notify(
       from wanted
       on conflict (user_id, ref_id) where read_at is null and kind = 'chat'
         do update set sent_at = excluded.sent_at, seq = excluded.seq
+      returning id
     ), queued as (
       insert into mail_outbox (notification_id, user_id, due_at)
-      select id, "userId", ${now}::timestamptz from wanted
+      select id, "userId", coalesce("mailAt", ${now}::timestamptz)
+      from wanted join written using (id)
       where "byMail" and email is not false and ${ctx.sendMail !== null}
     )
     select "userId" from wanted

@@ -142,6 +142,11 @@ const WORDINGS: Record<Event, Wording> = {
     body: ({name, when}) =>
       `${name} has marked your appointment ${when} as missed. If that is a mistake, send them a message.`,
   },
+  waiting_in_call: {
+    subject: 'Someone is waiting in your video call',
+    body: ({name, when}) =>
+      `${name} is waiting in the video call of your appointment ${when}.`,
+  },
   mark_undone: {
     subject: 'A correction about your appointment',
     body: ({name, when}) =>

@@ -13,6 +13,7 @@ import type {Context} from '../platform/context';
 import {isAnyOf} from '../platform/database/anyOf';
 import {dateOfDay} from '../scheduling/days';
 import {zoneNamed} from '../scheduling/zones';
+import {dependantIn} from '../workouts/plans';
 
 const BATCH = 50;
 /** Later than this, after an outage, the evening is over. */
@@ -26,6 +27,7 @@ interface Patient {
 
 type Plan = Timetable & {
   id: string;
+  patientId: string;
   accountId: string | null;
   specialistId: string;
 };
@@ -86,6 +88,7 @@ function takeTurn(patient: Patient, plans: Plan[], now: Date): Turn {
             event: 'workout_due',
             refId: plan.id,
             fromId: plan.specialistId,
+            patientId: dependantIn({...plan, accountId: userId}),
           },
         ]
       : [],

@@ -22,8 +22,11 @@ interface Claims {
 
 /** One person's place in one room. */
 export interface Seat {
+  appointmentId: string;
   roomId: string;
+  userId: string;
   role: AppRole;
+  otherUserId: string;
   otherName: string;
   sessionId: string;
 }
@@ -88,7 +91,15 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
         .execute();
       if (parties.some(party => party.deletedAt)) return null;
       const other = parties.find(party => party.id !== userId)!;
-      return {roomId, role, otherName: other.displayName, sessionId};
+      return {
+        appointmentId,
+        roomId,
+        userId,
+        role,
+        otherUserId: other.id,
+        otherName: other.displayName,
+        sessionId,
+      };
     },
   };
 }

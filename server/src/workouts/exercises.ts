@@ -48,6 +48,15 @@ export function presentExercise(row: Row<'exercises'>): Exercise {
   return {id, ownerId, title, bodyArea, instructions, ...files};
 }
 
+export async function readExercise(db: Db, id: string): Promise<Exercise> {
+  const row = await db
+    .selectFrom('exercises')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return presentExercise(found(row, 'exercise'));
+}
+
 export function inLibraryOf({id}: Caller): RawBuilder<boolean> {
   return sql`(listed and (owner_id is null or owner_id = ${id}))`;
 }
@@ -104,12 +113,7 @@ export async function createExercise(
       .executeTakeFirstOrThrow();
     return added.id;
   });
-  const row = await ctx.db
-    .selectFrom('exercises')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return presentExercise(found(row, 'exercise'));
+  return readExercise(ctx.db, id);
 }
 
 /** Its files go too, unless a plan still plays them. */

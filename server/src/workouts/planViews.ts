@@ -8,7 +8,9 @@ import type {
 } from '@physio/contract';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {timeZoneOf} from '../access/patients';
+import {idsOf} from '../appointments/store';
 import type {Caller, Context} from '../platform/context';
+import {isAnyOf} from '../platform/database/anyOf';
 import type {Db, Row, Tables} from '../platform/database/schema';
 import {found} from '../platform/errors';
 import {pageByTime} from '../platform/paging';
@@ -68,7 +70,10 @@ export function plansOf(
       )`.as('itemCount'),
       sql<Record<string, number>>`(
         select coalesce(json_object_agg(date, best), '{}') from (
-          select date, max(completed_items) as best from session_logs
+          -- Sessions that name their exercises add up. Of the others, the best counts.
+          select date, greatest(max(completed_items), count(distinct item)) as best
+          from session_logs left join lateral unnest(done_items) item
+            on completed_items < total_items
           where plan_id = workout_plans.id
             and date between start_date and end_date and ${inRange ?? sql`true`}
           group by date) days
@@ -100,6 +105,20 @@ function present({timeZone, ...plan}: PlanRow, now: Date): PlanSchedule {
   return {...plan, status, createdAt: plan.createdAt.toISOString()};
 }
 
+/** By plan and date, the exercises of the sessions that were cut short. */
+async function partlyDoneDays(
+  db: Db,
+  planIds: string[],
+): Promise<{planId: string; date: string; doneItems: number[]}[]> {
+  const {rows} = await sql<{planId: string; date: string; doneItems: number[]}>`
+    select plan_id, date, array_agg(distinct item) as done_items
+    from session_logs, unnest(done_items) item
+    where ${isAnyOf('plan_id', planIds)} and completed_items < total_items
+    group by plan_id, date
+  `.execute(db);
+  return rows;
+}
+
 async function withItems(db: Db, plans: PlanSchedule[]): Promise<Plan[]> {
   const rows = await db
     .selectFrom('planItems')
@@ -107,11 +126,18 @@ async function withItems(db: Db, plans: PlanSchedule[]): Promise<Plan[]> {
     .selectAll('exercises')
     .select(['planItems.id as itemId', 'planId', 'position'])
     .select(['sets', 'reps', 'holdSec', 'restSec'])
-    .where(sql<boolean>`plan_id = any(${plans.map(({id}) => id)}::uuid[])`)
+    .where(isAnyOf('planId', idsOf(plans)))
     .orderBy('position')
     .execute();
+  const days = await partlyDoneDays(db, idsOf(plans));
   return plans.map(plan => ({
     ...plan,
+    doneItemsByDate: Object.fromEntries(
+      days
+        .filter(day => day.planId === plan.id)
+        .filter(day => (plan.completedByDate[day.date] ?? 0) < plan.itemCount)
+        .map(day => [day.date, day.doneItems]),
+    ),
     items: rows
       .filter(row => row.planId === plan.id)
       .map(row => ({

@@ -1,7 +1,7 @@
 import {planLimits, type Plan, type PlanInput} from '@physio/contract';
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {readOwnPatient} from '../access/patients';
-import {notify} from '../notifications/notify';
+import {notify, type Notice} from '../notifications/notify';
 import {planWorkoutReminders} from '../notifications/reminderTimes';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -115,11 +115,8 @@ export async function createPlan(
     change.requireLocks([accountId]);
     const parties = {patientId, accountId, specialistId: specialist.id};
     await requireInLibrary(trx, specialist, items);
-    await requireUnderPlanLimit(
-      trx,
-      parties,
-      await patientsToday(trx, patientId, now),
-    );
+    const today = await patientsToday(trx, patientId, now);
+    await requireUnderPlanLimit(trx, parties, today);
     const plan = await trx
       .insertInto('workoutPlans')
       .values({
@@ -129,6 +126,7 @@ export async function createPlan(
         startDate,
         endDate,
         weekdays: [...new Set(weekdays)].sort(),
+        assignedOn: today,
         createdAt: now,
       })
       .returning('id')
@@ -161,22 +159,62 @@ export async function archivePlan(
 ): Promise<Plan> {
   await transactOnce(ctx, specialist, [], async change => {
     const plan = await lockPlan(change, specialist, id);
-    const {numUpdatedRows} = await change.trx
+    const archived = await change.trx
       .updateTable('workoutPlans')
       .set({archivedOn: plan.today})
       .where('id', '=', id)
       .where('archivedOn', 'is', null)
+      .returning('endDate')
       .executeTakeFirst();
-    if (numUpdatedRows === 0n) return;
+    if (!archived) return;
+    announce(change, plan);
+    // A plan that had run out leaves nothing to stop.
+    if (archived.endDate < plan.today) return;
     await notify(change, {
       userId: plan.accountId,
       patientId: dependantIn(plan),
       kind: 'workout',
-      event: 'plan_changed',
+      event: 'plan_archived',
       refId: id,
       fromId: specialist.id,
+      byMail: true,
     });
-    announce(change, plan);
   });
   return getPlan(ctx, specialist, id);
+}
+
+/** The accounts that have a plan which meets the condition, for themselves or a dependant. */
+export async function accountsWithPlans(
+  db: Db,
+  condition: RawBuilder<boolean>,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('workoutPlans')
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .select('accountId')
+    .distinct()
+    .where(condition)
+    .execute();
+  return rows.flatMap(row => row.accountId ?? []);
+}
+
+/** Call it before a specialist's plans are erased with their account. */
+export async function announceErasedPlans(
+  change: Change,
+  specialistId: string,
+): Promise<void> {
+  const accountIds = await accountsWithPlans(
+    change.trx,
+    sql`specialist_id = ${specialistId}`,
+  );
+  await notify(
+    change,
+    ...accountIds.map((userId): Notice => ({
+      userId,
+      kind: 'workout',
+      event: 'plans_erased',
+      refId: userId,
+      byMail: true,
+    })),
+  );
 }

@@ -1,6 +1,7 @@
 import {closedToShutOut} from '../access/shutOut';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
+import {updateExercise} from './exerciseEdits';
 import {createExercise, listExercises, removeExercise} from './exercises';
 import {archivePlan, createPlan} from './plans';
 import {getPlan, listPlans, listPlanSchedules} from './planViews';
@@ -15,6 +16,9 @@ export function workoutRoutes(route: Route, ctx: Context): void {
   );
   route('createExercise', ({caller, body}) =>
     createExercise(ctx, caller, body),
+  );
+  route('updateExercise', ({caller, params, body}) =>
+    updateExercise(ctx, caller, params.id, body),
   );
   route('removeExercise', ({caller, params}) =>
     removeExercise(ctx, caller, params.id),

@@ -4,6 +4,7 @@ import {accessTable} from '../support/accessTable';
 import {Client} from '../support/client';
 import {uploadPicture} from '../support/files';
 import {completedVisit, linkedPair} from '../support/linkedPair';
+import {newsReaderOf} from '../support/news';
 import {test} from '../support/useWorld';
 
 /** Built files and the API's description, which are the same for everyone. */
@@ -57,6 +58,7 @@ test('every route, tried by outsiders against the records of a linked pair', asy
     asker,
     entered: (await maya.enter(ana, '2027-01-12T12:00:00Z')).body,
     twin: await maya.addRecord(),
+    newsReader: await newsReaderOf(ana),
     bystander: await people.specialist({name: 'Eva Novak'}),
     pending: await people.specialist({name: 'Li Wen', verified: false}),
     review: await ana.ok('createReview', {

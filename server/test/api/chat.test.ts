@@ -3,6 +3,7 @@ import {expect} from 'vitest';
 import {RATE_LIMITS} from '../../src/platform/rateLimit';
 import {Cluster} from '../support/cluster';
 import {uploadPicture} from '../support/files';
+import {postOffice} from '../support/postOffice';
 import {listenAs} from '../support/sockets';
 import {at, databaseEnv, refusal, test} from '../support/useWorld';
 
@@ -139,6 +140,37 @@ test('a thread and its images belong to its pair, and close with an account', as
   ).toMatchObject(refusal(409, 'action_not_allowed'));
   expect((await ana.ok('getThread', {params})).otherName).toBeNull();
   expect((await ana.ok('listMessages', {params})).items).toHaveLength(2);
+});
+
+test('messages that lie unread for 15 minutes are mailed about once, without their text', async ({
+  world,
+  people,
+}) => {
+  const {maya, ana, threadId, params} = await linkedPair(people);
+  const office = await postOffice(world);
+  const say = (person, text: string) =>
+    person.ok('sendMessage', {params, body: {clientId: randomUUID(), text}});
+  async function mailedAt(time: string) {
+    world.clock.set(at(`06 ${time}`));
+    await world.runDueWork();
+    return office.mails.filter(mail => mail.subject.includes('unread'));
+  }
+
+  await say(ana, 'It is swollen');
+  await say(maya, 'Ice it');
+  await ana.ok('readThread', {params, body: {seq: 2}});
+  expect(await mailedAt('09:14:59')).toEqual([]);
+  await say(ana, 'And warm');
+  const [mail, ...others] = await mailedAt('09:15');
+  expect([mail.to, others]).toEqual([maya.email, []]);
+  expect(mail.text).toContain(`/app/chat/${threadId}`);
+  expect(mail.text).not.toMatch(/swollen|warm/);
+  await say(ana, 'Hello?');
+  expect(await mailedAt('10:00')).toHaveLength(1);
+
+  await maya.ok('readThread', {params, body: {seq: 4}});
+  await say(ana, 'Better now');
+  expect(await mailedAt('10:15')).toHaveLength(2);
 });
 
 test('socket events share the allowance of HTTP writes', async ({

@@ -2,6 +2,7 @@ import {ROOM_NAMESPACE} from '@physio/contract';
 import {io} from 'socket.io-client';
 import {expect, onTestFinished} from 'vitest';
 import {PASSWORD} from '../support/people';
+import {postOffice} from '../support/postOffice';
 import {at, refusal, test} from '../support/useWorld';
 import {World} from '../support/world';
 
@@ -209,4 +210,40 @@ test('signals reach the other seat only, on any server, and a second tab takes t
   await eventually(() => specialist.heard).toEqual([['left', patient.id]]);
   expect(secondTab.socket.connected).toBe(true);
   expect(nextPatient.heard).toEqual([]);
+});
+
+test('the other party is told of a wait, by mail too once the visit has begun, until it ends', async ({
+  world,
+  people,
+}) => {
+  const [maya, ana] = [await people.specialist(ONLINE), await people.patient()];
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  const office = await postOffice(world);
+  await travel(world, at('11 09:52'), ana, maya);
+  const waits = async () =>
+    (await maya.ok('listNotifications')).items.filter(
+      it => it.event === 'waiting_in_call',
+    );
+  async function wait() {
+    const {socket} = await enter(world, await ticketOf(ana, visit));
+    socket.emit('waiting').emit('waiting');
+    await eventually(waits).toMatchObject([
+      {refId: visit.id, fromName: 'Ana Silva'},
+    ]);
+    return socket;
+  }
+  async function mailedAt(time: string) {
+    world.clock.set(at(`11 ${time}`));
+    await world.runDueWork();
+    return office.mails.filter(mail => mail.subject.includes('waiting'));
+  }
+
+  (await wait()).close();
+  await eventually(waits).toEqual([]);
+
+  await wait();
+  expect(await mailedAt('10:01:59')).toEqual([]);
+  expect(await mailedAt('10:02')).toMatchObject([{to: maya.email}]);
+  await enter(world, await ticketOf(maya, visit));
+  await eventually(waits).toEqual([]);
 });

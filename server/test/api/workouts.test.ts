@@ -3,7 +3,10 @@ import {expect} from 'vitest';
 import {BUILT_IN_EXERCISES} from '../../src/workouts/catalogue';
 import {listenAs} from '../support/sockets';
 import {at, refusal, test as base} from '../support/useWorld';
-import {assignPlan, logFor, planFor} from '../support/workouts';
+import {uploadVideo} from '../support/linkedPair';
+import {PASSWORD} from '../support/people';
+import {postOffice} from '../support/postOffice';
+import {assignEarlier, assignPlan, logFor, planFor} from '../support/workouts';
 
 const test = base.extend({
   maya: ({people}, provide) => people.specialist().then(provide),
@@ -149,6 +152,7 @@ test('bad plans and logs name their field', async ({ana, maya}) => {
   const badLogs = {
     date: '2027-01-08',
     completedItems: 4,
+    doneItems: [0, 0, 1],
     pain: 11,
     difficulty: 0,
   };
@@ -162,6 +166,7 @@ test('bad plans and logs name their field', async ({ana, maya}) => {
 });
 
 test('patients who fall behind come first on any page, and a search reaches them all', async ({
+  world,
   people,
   ana,
   maya,
@@ -174,8 +179,10 @@ test('patients who fall behind come first on any page, and a search reaches them
   }
   const [zoe, , yusuf, , walt] = linked;
   for (const behind of [zoe, walt])
-    await assignPlan(maya, behind, {startDate: '2027-01-01'});
-  for (const onTrack of [yusuf, ana]) await assignPlan(maya, onTrack);
+    await assignEarlier(world, maya, behind, {startDate: '2027-01-01'});
+  await assignPlan(maya, ana);
+  // Nobody misses the days before they were given a plan.
+  await assignPlan(maya, yusuf, {startDate: '2027-01-01'});
   const listed = async (search?: string) =>
     (await everyPage(maya, 'listPatients', {search})).map(
       ({displayName, adherence}) => [displayName, adherence.percent],
@@ -203,7 +210,7 @@ test("adherence and the plan's end follow the patient's calendar", async ({
   maya,
 }) => {
   await ana.ok('updateMe', {body: {timeZone: 'America/Los_Angeles'}});
-  const plan = await assignPlan(maya, ana, {
+  const plan = await assignEarlier(world, maya, ana, {
     startDate: '2026-12-28',
     endDate: '2027-01-06',
   });
@@ -260,5 +267,96 @@ test('an archived plan asks for nothing more, and still takes a late log', async
   expect(await detail(maya, ana)).toMatchObject({
     activePlans: 0,
     adherence: {completedItems: 3, scheduledItems: 6, percent: 50},
+  });
+});
+
+test("a day's sessions add up by their exercises, for a dependant too", async ({
+  ana,
+  maya,
+}) => {
+  const noah = await ana.addDependant();
+  await ana.bookAndPay(maya, at('21 10:00'), {patientId: noah.id});
+  const plan = await assignPlan(maya, noah);
+  async function after(doneItems: number[]) {
+    await log(ana, plan, {completedItems: doneItems.length, doneItems});
+    const [read] = (await ana.ok('listPlans')).items;
+    const {adherence} = await detail(maya, noah);
+    expect(read.patientName).toBe(noah.displayName);
+    return [read.doneItemsByDate['2027-01-06'], adherence.percent];
+  }
+
+  expect(await after([1, 0])).toEqual([[0, 1], 66]);
+  expect(await after([1])).toEqual([[0, 1], 66]);
+  expect(await after([2])).toEqual([undefined, 100]);
+  expect((await detail(maya, ana)).adherence.percent).toBeNull();
+  expect(
+    await maya.call('createPlan', {body: planFor(await maya.addRecord())}),
+  ).toMatchObject(refusal(409, 'action_not_allowed'));
+});
+
+test('a patient is told to stop an archived plan, and when plans go with an account', async ({
+  world,
+  ana,
+  maya,
+}) => {
+  const office = await postOffice(world);
+  const [plan, over] = [
+    await assignPlan(maya, ana),
+    await assignPlan(maya, ana, {
+      startDate: '2027-01-01',
+      endDate: '2027-01-05',
+    }),
+  ];
+  async function aboutPlans() {
+    await world.runDueWork();
+    const {items} = await ana.ok('listNotifications');
+    return {
+      events: items.filter(it => it.kind === 'workout').map(it => it.event),
+      mails: office.mails.filter(mail => /workout/i.test(mail.subject)),
+    };
+  }
+
+  for (const each of [plan, plan, over]) await archive(maya, each);
+  expect(await aboutPlans()).toMatchObject({
+    events: ['plan_archived', 'plan_assigned', 'plan_assigned'],
+    mails: [{to: ana.email, text: expect.stringContaining('do not go on')}],
+  });
+
+  await maya.ok('deleteAccount', {body: {currentPassword: PASSWORD}});
+  const {events, mails} = await aboutPlans();
+  expect(events).toEqual(['plans_erased']);
+  expect(mails[1].subject).toBe('Workout plans have been removed');
+  expect(JSON.stringify(mails)).not.toContain('Knee');
+});
+
+test("an own exercise's text is corrected in the plans that have it, and a built-in one's is not", async ({
+  world,
+  ana,
+  maya,
+}) => {
+  const videoId = (await uploadVideo(world, maya)).id;
+  const {id} = await maya.ok('createExercise', {
+    body: {
+      title: 'Squat',
+      bodyArea: 'knee',
+      instructions: 'Go 90 cm down.',
+      videoId,
+    },
+  });
+  await assignPlan(maya, ana, {
+    items: [{exerciseId: id, sets: 1, reps: 5, restSec: 0}],
+  });
+  const edit = (exerciseId: string, body: object) =>
+    maya.call('updateExercise', {params: {id: exerciseId}, body});
+
+  await edit(id, {instructions: 'Go 9 cm down.'});
+  expect((await edit(id, {})).status).toBe(200);
+  expect((await edit(id, {title: ' '})).body.fields).toHaveProperty('title');
+  expect((await edit(BUILT_IN_EXERCISES[0].id, {title: 'Mine'})).status).toBe(
+    404,
+  );
+  expect((await ana.ok('listPlans')).items[0].items[0].exercise).toMatchObject({
+    title: 'Squat',
+    instructions: 'Go 9 cm down.',
   });
 });

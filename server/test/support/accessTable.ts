@@ -374,7 +374,16 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
       {body: logFor(plan, {completedItems: 1, totalItems: 1})},
     ],
     ['archivePlan', maya, HIDDEN, of(plan, {body: {status: 'archived'}})],
+    [
+      'updateExercise',
+      maya,
+      HIDDEN,
+      of(cast.exercise, {body: {bodyArea: 'hip'}}),
+    ],
     ['removeExercise', maya, HIDDEN, of(cast.exercise)],
+
+    ['createNewsTicket', ana, APP_USERS, {body: {}}],
+    ['getNews', cast.newsReader, [403, 403, 403, 403]],
 
     ['listThreads', maya, APP_USERS],
     ['listThreads', maya, APP_USERS, {query: {otherUserId: ana.id}}],

@@ -27,6 +27,15 @@ export const planFor = (patient, details = {}) => ({
 export const assignPlan = (specialist, patient, details = {}) =>
   specialist.ok('createPlan', {body: planFor(patient, details)});
 
+/** A plan that has been running since its start date, and not one that was backdated. */
+export async function assignEarlier(world, specialist, patient, details) {
+  const plan = await assignPlan(specialist, patient, details);
+  await world.query(
+    `update workout_plans set assigned_on = start_date where id = '${plan.id}'`,
+  );
+  return plan;
+}
+
 export const logFor = (plan, details = {}) => ({
   clientId: randomUUID(),
   planId: plan.id,

@@ -13,6 +13,7 @@ import patients from './migrations/009-patients';
 import hours from './migrations/010-hours';
 import courses from './migrations/011-courses';
 import waitlist from './migrations/012-waitlist';
+import planDays from './migrations/015-plan-days';
 import type {Db} from './schema';
 
 /** In order. A released migration is never edited. */
@@ -29,6 +30,7 @@ const SCRIPTS: Record<string, string> = {
   '010-hours': hours,
   '011-courses': courses,
   '012-waitlist': waitlist,
+  '015-plan-days': planDays,
 };
 
 export const MIGRATIONS = Object.keys(SCRIPTS);

@@ -21,6 +21,7 @@ export interface WorkoutTables {
     startDate: string;
     endDate: string;
     weekdays: number[];
+    assignedOn: string;
     archivedOn: string | null;
     createdAt: Date;
   };
@@ -45,6 +46,7 @@ export interface WorkoutTables {
     date: string;
     completedItems: number;
     totalItems: number;
+    doneItems: number[] | null;
     pain: number;
     difficulty: number;
   };
