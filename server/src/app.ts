@@ -25,6 +25,7 @@ import {createLiveServer} from './platform/live';
 import {createMailer} from './platform/mail';
 import {platformRoutes} from './platform/routes';
 import {claimData} from './platform/settings';
+import {newsRoutes} from './reminders/routes';
 import {reviewRoutes} from './reviews/routes';
 import {roomRoutes} from './rooms/routes';
 import {serveDiaryWatchers} from './scheduling/diaryChanges';
@@ -89,6 +90,7 @@ async function assemble(
   notificationRoutes(route, ctx);
   erasureRoutes(route, ctx);
   await backOfficeRoutes(http, route, ctx);
+  await newsRoutes(route, ctx);
   await roomRoutes(http, route, ctx);
   await mediaRoutes(http, route, ctx, [
     surveyPhotoGrant,

@@ -9,6 +9,7 @@ import type {Db} from '../platform/database/schema';
 import {rooms} from '../platform/live';
 import {diaryChanged} from '../scheduling/diaryChanges';
 import {endEntries} from '../waitlist/store';
+import {announceErasedPlans} from '../workouts/plans';
 import {erasePatients} from './erasePatients';
 import {ERASURE} from './tables';
 
@@ -34,6 +35,7 @@ export async function deleteAccount(ctx: Context, user: Caller): Promise<void> {
 
     await cancelLapsed(change, [user.id]);
     await cancelFutureVisits(change, user.id, 'account_deleted', user);
+    await announceErasedPlans(change, user.id);
     await endSessions(change, user.id);
 
     await endEntries(change, sql`specialist_id = ${user.id}`);

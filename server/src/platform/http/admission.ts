@@ -19,6 +19,10 @@ export interface Admission {
   countReply(request: FastifyRequest, payload: unknown): void;
 }
 
+export function bearerTokenOf(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
 export function createAdmission(
   ctx: Context,
   authenticate: Authenticate,
@@ -64,7 +68,7 @@ export function createAdmission(
       if (isLimitedRead) await takeTurn(request, `from ${request.ip}`);
       return null;
     }
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    const token = bearerTokenOf(request);
     const caller = await (isLimitedRead
       ? authenticateReader(request, token)
       : authenticate(token));
