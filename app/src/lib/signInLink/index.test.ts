@@ -1,4 +1,5 @@
 import {Linking} from 'react-native';
+import {readOpeningLink} from '../links';
 import {watchSignInLinks} from './index';
 
 test('sign-in links are read on a cold start and while running, and no other address is', async () => {
@@ -7,7 +8,7 @@ test('sign-in links are read on a cold start and while running, and no other add
     .mockResolvedValue('physiobooking://sign-in#token=cold_1-a');
   const listener = jest.fn();
   watchSignInLinks(listener);
-  await Promise.resolve();
+  await readOpeningLink();
 
   const [, open] = jest.mocked(Linking.addEventListener).mock.calls[0]!;
   open({url: 'physiobooking://other#token=no'});
