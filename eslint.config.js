@@ -146,6 +146,15 @@ export default ts.config(
     },
   },
   {
+    // The types and Node have these, and the phones' Hermes does not.
+    files: ['{app,client,contract}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', {property: 'toSorted'}],
+      'no-restricted-globals': ['error', 'structuredClone', 'TextDecoder'],
+    },
+  },
+  {
     files: ['app/*.js', 'app/jest/**', 'app/**/*.test.*'],
     languageOptions: {globals: globals.jest},
     // Metro, Babel and Jest's mock factories load modules with require.

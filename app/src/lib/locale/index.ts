@@ -6,6 +6,7 @@ import {
   usesMetricSystem,
 } from 'react-native-localize';
 import {getWeekStartByLocale} from 'weekstart';
+import {forgetCachedOffsets} from './offsetCache';
 
 // Read on every call: a traveller's zone changes while the app is open.
 
@@ -14,9 +15,14 @@ export function deviceLocale(): string {
   return getLocales()[0]?.languageTag ?? 'en-US';
 }
 
-/** An IANA name such as "Europe/London". */
+let zoneOfDate = getTimeZone();
+
+/** An IANA name such as "Europe/London". Date agrees with it from then on. */
 export function deviceTimeZone(): string {
-  return getTimeZone();
+  const zone = getTimeZone();
+  if (zone !== zoneOfDate) forgetCachedOffsets();
+  zoneOfDate = zone;
+  return zone;
 }
 
 /** An ISO 4217 code such as "GBP". */
