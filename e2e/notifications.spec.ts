@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {MONDAY_AT_TEN} from './steps/booking';
-import {button, card, heading, shown} from './steps/controls';
+import {button, card, heading, sheet, shown} from './steps/controls';
+import {showWindow, stored} from './steps/device';
 import {expect, test} from './support/fixtures';
 
 /**
@@ -30,12 +31,15 @@ async function answerPrompt(page: Page, answer: NotificationPermission) {
 
 const permission = (page: Page) => page.evaluate(() => Notification.permission);
 
+const made = (page: Page) =>
+  page.evaluate(() =>
+    Notification['made'].map(({title, body}) => `${title}: ${body}`),
+  );
+
 /** What has popped up once the page's timers have had their turn. */
 async function popUps(page: Page) {
   await page.clock.fastForward(30_000);
-  return page.evaluate(() =>
-    Notification['made'].map(({title, body}) => `${title}: ${body}`),
-  );
+  return made(page);
 }
 
 test('check 11: a reminder pops up 24 hours before the visit and is in the inbox; a move and a sign-out leave none behind', async ({
@@ -83,6 +87,49 @@ test('check 11: a reminder pops up 24 hours before the visit and is in the inbox
   await button(page, 'Sign out').click();
   await expect(page.getByRole('textbox', {name: /E-mail/})).toBeVisible();
   await travelTo('2027-01-12T13:00:00Z');
+  expect(await popUps(page)).toEqual(both);
+});
+
+test('check 11: a request that is confirmed unseen still reminds, news reaches a hidden app, and a visit cancelled offline stays silent', async ({
+  open,
+  people,
+  world,
+  travelTo,
+}) => {
+  const ana = await people.patient();
+  const maya = await people.specialist({service: {priceMinor: 0}});
+  const visit = await ana.book(maya, MONDAY_AT_TEN);
+  const page = await open(ana, {permissions: ['notifications']});
+  await answerPrompt(page, 'granted');
+  await expect.poll(() => permission(page)).toBe('granted');
+
+  await page.context().setOffline(true);
+  world.ctx.live.disconnectSockets(true);
+  await maya.change(visit, {status: 'confirmed'});
+  await travelTo('2027-01-10T10:00:00Z');
+  const reminder =
+    'The time you asked for is in 24 hours: Mon 11 Jan, 10:00. Open the app to see if it is confirmed.';
+  expect(await popUps(page)).toEqual([reminder]);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Inbox, 2 unread')).toBeVisible();
+  await expect.poll(() => stored(page)).toContain('since\\":\\"2027-01-10');
+  await showWindow(page, 'hidden');
+  await travelTo('2027-01-10T10:05:00Z');
+  await maya.change(visit, {start: '2027-01-12T14:00:00Z'});
+  const both = [reminder, 'Appointment moved: Tue 12 Jan, 14:00'];
+  await expect.poll(() => made(page)).toEqual(both);
+  await page.evaluate(() =>
+    Notification['made'][1].dispatchEvent(new Event('click')),
+  );
+  await showWindow(page, 'visible');
+  await expect(button(page, /^Cancel/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await button(page, /^Cancel/).click();
+  await button(sheet(page), /^Cancel/).click();
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
+  await travelTo('2027-01-11T14:00:00Z');
   expect(await popUps(page)).toEqual(both);
 });
 

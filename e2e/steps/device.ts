@@ -46,3 +46,13 @@ export async function cutOffServer(page: Page) {
     route => route.abort(),
   );
 }
+
+/** As when the user goes to another tab or app, and comes back. */
+export const showWindow = (page: Page, state: 'visible' | 'hidden') =>
+  page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);

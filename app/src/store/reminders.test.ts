@@ -8,6 +8,7 @@ const ON = {pushEnabled: true, visitReminders: true, workoutReminders: true};
 const VISIT = {
   id: 'visit-1',
   status: 'confirmed',
+  actions: [],
   start: '2027-01-11T10:00:00.000Z',
   serviceName: 'Knee rehabilitation',
   specialistName: 'Maya Okafor',

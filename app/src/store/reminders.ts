@@ -3,9 +3,11 @@ import type {Identity} from '@/api/session/TokenKeeper';
 import {push} from '@/lib/push';
 import {
   LATE_REMINDER_MS,
+  type DeviceNotification,
   type PushAccess,
   type Reminder,
 } from '@/lib/push/types';
+import {takingTurns} from './takingTurns';
 
 /** Null until the system has been asked. */
 export const pushAccess = new Observable<PushAccess | null>(null);
@@ -15,15 +17,17 @@ export const pushAccess = new Observable<PushAccess | null>(null);
  * the alarms that a force stop has wiped, so a launch sets them all again.
  */
 const scheduled = new Map<string, string>();
-let owner: string | null = null;
-let queue = Promise.resolve();
-
+/** Null once signed out, and undefined in a launch for a background refresh. */
+let owner: string | null | undefined;
 /** One at a time, so that sign-out cannot be overtaken by a slow reconcile. */
-function inTurn(task: () => Promise<void>): Promise<void> {
-  queue = queue
-    .then(task)
-    .catch((error: unknown) => console.warn('Reminders were not set', error));
-  return queue;
+const inTurn = takingTurns('Reminders were not set');
+
+function isOwner(userId: string): boolean {
+  return owner === undefined || owner === userId;
+}
+
+function allowsShowing(access: PushAccess): boolean {
+  return access === 'allowed' || access === 'inexact';
 }
 
 export async function refreshPushAccess(): Promise<void> {
@@ -42,7 +46,7 @@ export function reconcileReminders(
   wantedAfter: (now: number) => Reminder[],
 ): Promise<void> {
   return inTurn(async () => {
-    if (userId !== owner) return;
+    if (!isOwner(userId)) return;
     const wanted = wantedAfter(Date.now());
     // One that has only just come due may still be about to show.
     const justDue = wantedAfter(Date.now() - LATE_REMINDER_MS);
@@ -51,7 +55,7 @@ export function reconcileReminders(
     for (const id of pending) if (!kept.has(id)) await push.cancel(id);
 
     const access = await push.readAccess();
-    if (access !== 'allowed' && access !== 'inexact') return;
+    if (!allowsShowing(access)) return;
     for (const reminder of wanted) {
       const {id, at} = reminder;
       const version = JSON.stringify([reminder, access]);
@@ -63,12 +67,29 @@ export function reconcileReminders(
   });
 }
 
+export function showNotifications(
+  userId: string,
+  notifications: readonly DeviceNotification[],
+): Promise<void> {
+  return inTurn(async () => {
+    if (!isOwner(userId) || !allowsShowing(await push.readAccess())) return;
+    for (const notification of notifications) await push.show(notification);
+  });
+}
+
+/** For a session that the server has ended while the app was closed. */
+export function clearNotifications(userId: string): Promise<void> {
+  return inTurn(async () => {
+    if (isOwner(userId)) await push.cancelAll();
+  });
+}
+
 /** No reminder outlives its user's session, however that ends. */
 export function tieRemindersTo(viewer: Observable<Identity>): void {
   viewer.subscribe(who => {
     const previous = owner;
     owner = who.status === 'signedIn' ? who.userId : null;
-    const isNewUser = previous !== null && previous !== owner;
+    const isNewUser = typeof previous === 'string' && previous !== owner;
     if (who.status === 'signedOut' || isNewUser)
       void inTurn(() => push.cancelAll());
   });

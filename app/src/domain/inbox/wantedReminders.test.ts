@@ -1,5 +1,6 @@
-import {DAY_MS} from '@physio/contract';
-import {MAX_REMINDERS, wantedReminders} from './wantedReminders';
+import {DAY_MS, MAX_REMINDERS} from '@physio/contract';
+import {withUnsentChanges} from './unsentChanges';
+import {wantedReminders} from './wantedReminders';
 
 const NOW = Date.parse('2027-03-26T19:00:00Z');
 const ON = {pushEnabled: true, visitReminders: true, workoutReminders: true};
@@ -8,6 +9,7 @@ const PLAN = {
   startDate: '2027-03-01',
   endDate: '2027-03-30',
   weekdays: [5, 6, 0, 2],
+  assignedOn: '2027-03-01',
   archivedOn: null,
   itemCount: 3,
   completedByDate: {},
@@ -15,20 +17,73 @@ const PLAN = {
 const visit = (start: string | number, status = 'confirmed') => ({
   id: `visit ${start}`,
   status,
+  actions: [],
   start: new Date(start).toISOString(),
 });
-const wanted = sources =>
-  wantedReminders({toggles: ON, visits: [], plans: [], ...sources}, NOW);
+const wanted = ({unsent = [], ...sources}) =>
+  wantedReminders(
+    withUnsentChanges(
+      {role: 'patient', toggles: ON, visits: [], plans: [], ...sources},
+      unsent.map(([name, request]) => ({name, request, status: 'waiting'})),
+    ),
+    NOW,
+  );
 const times = sources =>
   wanted(sources).map(({at}) => new Date(at).toISOString().slice(8, 16));
 
-it('reminds of confirmed visits only, and never in the past', () => {
+it('reminds of visits that are booked, and never in the past', () => {
   const visits = [
     visit('2027-03-29T10:00Z'),
     visit('2027-03-27T10:00Z'),
-    visit('2027-03-30T10:00Z', 'requested'),
+    {...visit('2027-03-30T10:00Z', 'requested'), paymentStatus: 'pending'},
   ];
   expect(times({visits})).toEqual(['27T09:00', '28T10:00', '29T09:00']);
+});
+
+it('reminds a patient of a request, and never calls it an appointment', () => {
+  const visits = [visit('2027-03-29T10:00Z', 'requested')];
+  expect(wanted({visits}).map(({title, body}) => `${title}: ${body}`)).toEqual([
+    expect.stringMatching(
+      /^The time you asked for is in 24 hours.*see if it is confirmed/,
+    ),
+    expect.stringMatching(
+      /^The time you asked for is in 1 hour.*see if it is confirmed/,
+    ),
+  ]);
+  expect(wanted({visits, role: 'specialist'})).toEqual([]);
+});
+
+describe('a change that waits in the outbox', () => {
+  const visits = [
+    {
+      ...visit('2027-03-29T10:00Z'),
+      id: 'v',
+      patientId: 'noah',
+      course: {id: 'c'},
+    },
+  ];
+  const after = (...unsent) => times({visits, unsent});
+
+  it.each([
+    ['changeAppointment', {params: {id: 'v'}, body: {status: 'cancelled'}}],
+    ['cancelCourse', {params: {id: 'c'}, body: {}}],
+    ['eraseDependant', {params: {id: 'noah'}}],
+    ['addTimeOff', {body: {cancelVisitIds: ['v']}}],
+    ['removeExtraHours', {query: {cancelVisitIds: ['v']}}],
+    ['updateNotificationSettings', {body: {visitReminders: false}}],
+  ])('silences the visit with %s', (...write) => {
+    expect(after(write)).toEqual([]);
+  });
+
+  it('moves the reminders with the visit, and leaves other visits alone', () => {
+    const move = (id: string) => [
+      'changeAppointment',
+      {params: {id}, body: {start: '2027-03-31T12:00Z'}},
+    ];
+    expect(after(move('v'))).toEqual(['30T12:00', '31T11:00']);
+    expect(wanted({visits, unsent: [move('v')]})[0].title).toMatch(/asked for/);
+    expect(after(move('other'))).toEqual(['28T10:00', '29T09:00']);
+  });
 });
 
 it('reminds once at 18:00 on each plan day, across the change of the clocks', () => {

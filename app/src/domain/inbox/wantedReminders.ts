@@ -1,40 +1,52 @@
 import {
   awaitsWorkout,
   limits,
+  MAX_REMINDERS,
   VISIT_REMINDERS,
   WORKOUT_REMINDER_HOUR,
-  type Appointment,
+  type AppRole,
   type NotificationSettings,
-  type Timetable,
+  type ReminderSources,
 } from '@physio/contract';
 import dayjs from 'dayjs';
 import {addDays, dayOf} from '@/components/kit/days/days';
+import {stateOf} from '@/domain/appointment/visitState';
 import {i18n} from '@/i18n';
 import {formatDateTime} from '@/i18n/format';
 import type {Reminder} from '@/lib/push/types';
 
-/** iOS keeps only 64 pending notifications. */
-export const MAX_REMINDERS = 50;
-
 export type Toggles = NotificationSettings & {pushEnabled: boolean};
-type Visit = Pick<Appointment, 'id' | 'status' | 'start'>;
-type Plan = Timetable & {id: string};
 
-export interface ReminderSources {
-  toggles: Omit<Toggles, 'email'>;
-  visits: readonly Visit[];
-  plans: readonly Plan[];
+type Visit = ReminderSources['visits'][number];
+type Plan = ReminderSources['plans'][number];
+
+/**
+ * A request can be confirmed while the app is closed, so a patient's gets its
+ * reminders too, in words that hold whatever the answer was.
+ */
+function wordingOf(
+  visit: Visit,
+  role: AppRole,
+): 'confirmed' | 'requested' | undefined {
+  const state = stateOf(visit);
+  if (state === 'confirmed') return state;
+  const mayBeConfirmed = state === 'requested' || state === 'paymentUnsettled';
+  return mayBeConfirmed && role === 'patient' ? 'requested' : undefined;
 }
 
-function forVisit({id, status, start}: Visit): Reminder[] {
-  if (status !== 'confirmed') return [];
+function forVisit(visit: Visit, role: AppRole): Reminder[] {
+  const {id, start} = visit;
+  const wording = wordingOf(visit, role);
+  if (!wording) return [];
   return VISIT_REMINDERS.map(({event, leadMs}) => {
     const at = Date.parse(start) - leadMs;
     return {
       id: `${event}:${id}:${at}`,
       at,
-      title: i18n.t(`inbox:reminder.${event}`),
-      body: formatDateTime(start),
+      title: i18n.t(`inbox:reminder.${wording}.${event}`),
+      body: i18n.t(`inbox:reminder.${wording}.body`, {
+        start: formatDateTime(start),
+      }),
       subject: {kind: 'reminder', refId: id},
     };
   });
@@ -60,11 +72,13 @@ function forPlans(plans: readonly Plan[], now: number): Reminder[] {
 
 /** The reminders that should exist. They name no person, service or plan. */
 export function wantedReminders(
-  {toggles, visits, plans}: ReminderSources,
+  {role, toggles, visits, plans}: ReminderSources,
   now: number,
 ): Reminder[] {
   if (!toggles.pushEnabled) return [];
-  const ofVisits = toggles.visitReminders ? visits.flatMap(forVisit) : [];
+  const ofVisits = toggles.visitReminders
+    ? visits.flatMap(visit => forVisit(visit, role))
+    : [];
   const ofPlans = toggles.workoutReminders ? forPlans(plans, now) : [];
   return [...ofVisits.sort((a, b) => a.at - b.at), ...ofPlans]
     .filter(({at}) => at > now)

@@ -13,6 +13,7 @@ export function openSubject(
     navigation.navigate('Patient', {patientId: refId});
   else if (kind === 'record' || kind === 'waitlist')
     navigation.dispatch(showTab('Home'));
+  else if (event === 'plans_erased') navigation.dispatch(showTab('Workouts'));
   else if (kind === 'workout') navigation.navigate('Plan', {planId: refId});
   else if (kind === 'chat') navigation.navigate('Thread', {threadId: refId});
   else if (event === 'prices_to_check')

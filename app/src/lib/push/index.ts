@@ -13,7 +13,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Linking, Platform} from 'react-native';
 import {i18n} from '@/i18n';
 import {Taps} from './Taps';
-import type {Push, PushAccess, Subject} from './types';
+import type {DeviceNotification, Push, PushAccess, Subject} from './types';
 
 const CHANNEL = 'reminders';
 const ASKED = 'asked';
@@ -60,6 +60,27 @@ async function readAccess(): Promise<PushAccess> {
     : 'allowed';
 }
 
+function forNotifee({
+  id,
+  title,
+  body,
+  subject,
+}: DeviceNotification): Notification {
+  return {
+    id,
+    title,
+    body,
+    data: subject,
+    android: {
+      channelId: CHANNEL,
+      smallIcon: 'ic_notification',
+      visibility: AndroidVisibility.PRIVATE,
+      pressAction: {id: 'default'},
+    },
+    ios: {sound: 'default'},
+  };
+}
+
 export const push: Push = {
   readAccess,
 
@@ -70,29 +91,23 @@ export const push: Push = {
     return readAccess();
   },
 
-  async schedule({id, at, title, body, subject}) {
+  async show(notification) {
+    await createChannel();
+    await notifee.displayNotification(forNotifee(notification));
+  },
+
+  async schedule(reminder) {
     await createChannel();
     // Without the permission, Android refuses an exact alarm outright.
     const type =
       (await readAccess()) === 'inexact'
         ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
         : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-    await notifee.createTriggerNotification(
-      {
-        id,
-        title,
-        body,
-        data: subject,
-        android: {
-          channelId: CHANNEL,
-          smallIcon: 'ic_notification',
-          visibility: AndroidVisibility.PRIVATE,
-          pressAction: {id: 'default'},
-        },
-        ios: {sound: 'default'},
-      },
-      {type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: {type}},
-    );
+    await notifee.createTriggerNotification(forNotifee(reminder), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: reminder.at,
+      alarmManager: {type},
+    });
   },
 
   cancel: id => notifee.cancelTriggerNotification(id),

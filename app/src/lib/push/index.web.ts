@@ -1,6 +1,7 @@
 import {Taps} from './Taps';
 import {
   LATE_REMINDER_MS,
+  type DeviceNotification,
   type Push,
   type PushAccess,
   type Reminder,
@@ -24,7 +25,12 @@ async function readAccess(): Promise<PushAccess> {
     : 'unavailable';
 }
 
-async function show({id, title, body, subject}: Reminder): Promise<void> {
+async function show({
+  id,
+  title,
+  body,
+  subject,
+}: DeviceNotification): Promise<void> {
   // With the tag, several open tabs show it once.
   const notification = new Notification(title, {body, tag: id});
   showing.add(notification);
@@ -63,6 +69,7 @@ export const push: Push = {
     return readAccess();
   },
 
+  show,
   schedule: async reminder => waitFor(reminder),
 
   cancel: async id => stopTimer(id),

@@ -1,17 +1,21 @@
 import type {InboxEntry} from '@physio/contract';
 
-/** What a reminder is about, and so what a tap on it opens. */
-export type Subject = Pick<InboxEntry, 'kind' | 'refId'>;
+/** What a notification is about, and so what a tap on it opens. */
+export type Subject = Pick<InboxEntry, 'kind' | 'refId'> &
+  Partial<Pick<InboxEntry, 'event'>>;
 
-export interface Reminder {
-  /** Scheduling an id again replaces the earlier one. */
+export interface DeviceNotification {
+  /** Using an id again replaces the earlier one. */
   id: string;
-  /** Milliseconds since 1970, in the future. */
-  at: number;
   /** Both can be read on the lock screen. */
   title: string;
   body: string;
   subject: Subject;
+}
+
+export interface Reminder extends DeviceNotification {
+  /** Milliseconds since 1970, in the future. */
+  at: number;
 }
 
 /** `inexact`: allowed, but Android may hold a reminder back for a while. */
@@ -24,6 +28,7 @@ export const LATE_REMINDER_MS = 30 * 60_000;
 export interface Push {
   /** Makes the device ready for reminders, asking the user if need be. */
   registerDevice(): Promise<PushAccess>;
+  show(notification: DeviceNotification): Promise<void>;
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Also removes the ones that are showing. */
