@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {assignPlan, logFor, sample} from '../server/test/support/workouts';
+import {assignEarlier, logFor, sample} from '../server/test/support/workouts';
 import {
   button,
   card,
@@ -9,6 +9,7 @@ import {
   press,
   region,
   sheet,
+  shown,
   tab,
 } from './steps/controls';
 import {doWorkout, expectClipPlaying} from './steps/workout';
@@ -86,6 +87,7 @@ test('check 8: a plan from the builder is played, and the specialist sees 3/3 an
 });
 
 test('a patient who falls behind is flagged, and their plan is replaced offline', async ({
+  world,
   open,
   people,
 }) => {
@@ -94,7 +96,7 @@ test('a patient who falls behind is flagged, and their plan is replaced offline'
     people.patient(),
   ]);
   await ana.bookAndPay(maya, VISIT);
-  const plan = await assignPlan(maya, ana, {startDate: '2027-01-01'});
+  const plan = await assignEarlier(world, maya, ana, {startDate: '2027-01-01'});
   await ana.ok('logSession', {
     body: logFor(plan, {date: '2027-01-02', pain: 4}),
   });
@@ -179,7 +181,64 @@ test('an own video is uploaded with progress after a failure, gets a thumbnail a
     {title: 'Wall slide', thumbnailUrl: expect.stringMatching(/^\/media\//)},
   ]);
 
+  await press(page, 'Edit the text');
+  await field(page, 'Instructions').fill('Slide down halfway.');
+  await press(page, 'Save exercise');
+  await expect(shown(page, 'Slide down halfway.')).toBeVisible();
+
   await press(page, 'Remove from library');
   await press(sheet(page, 'Remove this exercise?'), 'Remove');
   await expect(page.getByText('No exercise matches')).toBeVisible();
+});
+
+test('a video that may not play is warned of, a refused one keeps the form, and a rejected specialist is told why plans and chat are closed', async ({
+  open,
+  people,
+  world,
+}) => {
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  await ana.bookAndPay(maya, VISIT);
+  const record = await maya.addRecord();
+  const page = await open(maya);
+  const goTo = (path: string) => page.goto(`${world.url}/app/${path}`);
+  const choose = (name: string) =>
+    chooseVideo(page, {
+      name,
+      mimeType: 'video/quicktime',
+      buffer: sample(name),
+    });
+
+  await goTo(`patients/${record.id}/new-plan`);
+  await expect(shown(page, 'Plans need the app')).toBeVisible();
+
+  await goTo('exercise');
+  await field(page, 'Title').fill('Wall slide');
+  await field(page, 'Instructions').fill('Slide down slowly.');
+  await press(page, /^Body area/);
+  await sheet(page, 'Body area').getByRole('radio', {name: 'Knee'}).click();
+  await choose('sound.m4a');
+  await expect(page.getByText('not a whole MP4 or QuickTime')).toBeVisible();
+  await choose('hevc.mov');
+  await expect(page.getByText('It is not in the H.264 format')).toBeVisible();
+
+  await people.judge(maya, {status: 'rejected', reason: 'No licence'});
+  await press(page, 'Save exercise');
+  await press(
+    sheet(page, 'This video may not play for everyone'),
+    'Save anyway',
+  );
+  await expect(
+    button(card(page, 'New exercise: Wall slide'), 'Edit'),
+  ).toBeVisible();
+  await press(card(page, 'New exercise: Wall slide'), 'Edit');
+  await expect(field(page, 'Instructions')).toHaveValue('Slide down slowly.');
+  await expect(button(page, /^Body area/)).toContainText('Knee');
+
+  for (const path of ['chat', `patients/${ana.id}/new-plan`]) {
+    await goTo(path);
+    await expect(
+      shown(page, /^Your profile was not approved, so/),
+    ).toBeVisible();
+    await expect(button(page, /^(Try again|Assign plan)/)).toBeHidden();
+  }
 });

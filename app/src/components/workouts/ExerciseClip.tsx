@@ -10,9 +10,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {EmptyState, IconButton} from '@/components/kit';
 import {useOffline} from '@/hooks';
-import {Video} from '@/lib/playback';
-import {useColors} from '@/themes';
 import {useClip} from '@/hooks/workouts/useClip';
+import {hasPicture, Video} from '@/lib/playback';
+import {useColors} from '@/themes';
 
 interface Props {
   exercise: Pick<Exercise, 'ownerId' | 'title' | 'videoUrl'>;
@@ -64,7 +64,7 @@ export function ExerciseClip({exercise}: Props): ReactElement {
           mixWithOthers="mix"
           ignoreSilentSwitch="ignore"
           style={StyleSheet.absoluteFill}
-          onLoad={onLoad}
+          onLoad={video => (hasPicture(video) ? onLoad() : onError())}
           onError={onError}
         />
       )}

@@ -8,6 +8,7 @@ import {
   useCameraPermission,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import {disk} from '../../../jest/disk';
 import {uploadSize} from './size';
 import {usePhotoSources} from './sources';
 import {discardPhoto, locatePhoto} from './store';
@@ -22,6 +23,10 @@ jest.mock('react-native-blob-util', () => ({
     unlink: jest.fn(),
   },
 }));
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('../../../jest/disk').fileSystem,
+);
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('react-native-nitro-image', () => ({
   Images: {loadFromFileAsync: jest.fn()},
@@ -75,7 +80,8 @@ test('a capture is shrunk, kept as a JPEG and released', async () => {
   expect(photo.dispose).toHaveBeenCalled();
 });
 
-test('a JPEG from the gallery is moved out of the cache', async () => {
+test('a JPEG from the gallery is moved out of the cache, and leaves no copy there', async () => {
+  disk.set('/cache/rn_image_picker_lib_temp_1.jpg', Buffer.alloc(1));
   launchImageLibrary.mockResolvedValue({
     assets: [{uri: 'file:///cache/a%20b.jpg', type: 'image/jpg'}],
   });
@@ -85,6 +91,7 @@ test('a JPEG from the gallery is moved out of the cache', async () => {
   );
   expect(uri).toMatch(KEPT);
   expect(BlobUtil.fs.mv).toHaveBeenCalledWith('/cache/a b.jpg', uri.slice(7));
+  expect(disk.size).toBe(0);
 });
 
 test('any other format becomes a JPEG', async () => {

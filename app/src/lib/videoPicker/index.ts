@@ -1,6 +1,10 @@
 import {Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
-import {launchImageLibrary} from 'react-native-image-picker';
+import {read, stat} from '@dr.pogodin/react-native-fs';
+import type {ImagePickerResponse} from 'react-native-image-picker';
+import {withPicked} from '../photos/picker';
+import {formatOf} from './format';
+import type {PickedVideo} from './types';
 import {keepFile, localPath} from '../photos/folder';
 import {discardPhoto} from '../photos/store';
 import {THUMBNAIL_EDGE_PX, type VideoPicker} from './types';
@@ -16,21 +20,29 @@ async function thumbnailOf(uri: string): Promise<string> {
   return keepFile(path);
 }
 
+async function keep({
+  assets,
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): Promise<PickedVideo | null> {
+  if (errorCode) throw new Error(errorMessage ?? errorCode);
+  const asset = assets?.[0];
+  if (!asset?.uri) return null;
+
+  const extension = asset.type === 'video/quicktime' ? 'mov' : 'mp4';
+  const uri = await keepFile(asset.uri, extension);
+  const path = localPath(uri);
+  const {size: bytes} = await stat(path);
+  const format = await formatOf(
+    (position, length) => read(path, length, position, 'ascii'),
+    bytes,
+  );
+  const thumbnailUri = await thumbnailOf(uri).catch(() => undefined);
+  return {uri, bytes, format, thumbnailUri};
+}
+
 export const {pickVideo, discardVideo}: VideoPicker = {
-  async pickVideo() {
-    const {assets, errorCode, errorMessage} = await launchImageLibrary({
-      mediaType: 'video',
-      // H.264 in place of HEVC, which many Android phones cannot play.
-      assetRepresentationMode: 'compatible',
-    });
-    if (errorCode) throw new Error(errorMessage ?? errorCode);
-    const asset = assets?.[0];
-    if (!asset?.uri) return null;
-    const extension = asset.type === 'video/quicktime' ? 'mov' : 'mp4';
-    const uri = await keepFile(asset.uri, extension);
-    const thumbnailUri = await thumbnailOf(uri).catch(() => undefined);
-    return {uri, bytes: asset.fileSize ?? 0, thumbnailUri};
-  },
+  pickVideo: () => withPicked({mediaType: 'video'}, keep),
 
   async discardVideo({uri, thumbnailUri}) {
     await discardPhoto(uri);

@@ -1,5 +1,6 @@
 import {chooseFile} from '../chooseFile.web';
 import {drawJpeg} from '../photos/drawJpeg.web';
+import {formatOf} from './format';
 import {THUMBNAIL_EDGE_PX, type VideoPicker} from './types';
 
 const FRAME_WAIT_MS = 5000;
@@ -30,7 +31,11 @@ export const {pickVideo, discardVideo}: VideoPicker = {
     // A video is too large for the page's storage, so it lasts only as long as the page.
     const uri = URL.createObjectURL(file);
     const thumbnailUri = await thumbnailOf(uri).catch(() => undefined);
-    return {uri, bytes: file.size, thumbnailUri};
+    const format = await formatOf(async (position, length) => {
+      const part = file.slice(position, position + length);
+      return String.fromCharCode(...new Uint8Array(await part.arrayBuffer()));
+    }, file.size);
+    return {uri, bytes: file.size, format, thumbnailUri};
   },
   discardVideo: async ({uri}) => URL.revokeObjectURL(uri),
 };

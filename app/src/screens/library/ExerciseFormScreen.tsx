@@ -1,40 +1,37 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {BODY_AREAS, exerciseInput, exerciseLimits} from '@physio/contract';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {FormProvider, useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {
-  ActionBar,
-  Banner,
-  Card,
-  FormSelectField,
-  FormTextField,
-  Page,
-} from '@/components/kit';
-import {queueWrite, useLeaveGuard} from '@/hooks';
+import {ActionBar, Banner, Card, Page, useConfirm} from '@/components/kit';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {dismissWrite, queueWrite, useLeaveGuard, useOutbox} from '@/hooks';
 import {i18n} from '@/i18n';
 import {discardVideo} from '@/lib/videoPicker';
 import type {PickedVideo} from '@/lib/videoPicker/types';
 import type {ScreenProps} from '@/navigation/routes';
-import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {ExerciseFields, exerciseText} from './components/ExerciseFields';
 import {VideoField} from './components/VideoField';
 
-const exerciseForm = exerciseInput
-  .pick({title: true, bodyArea: true, instructions: true})
-  .extend({
-    video: z.custom<PickedVideo>(Boolean, {
-      error: () => i18n.t('plans:video.missing'),
-    }),
-  });
+const exerciseForm = exerciseText.extend({
+  video: z.custom<PickedVideo>(Boolean, {
+    error: () => i18n.t('plans:video.missing'),
+  }),
+});
 
 export function ExerciseFormScreen({
   navigation,
+  route,
 }: ScreenProps<'ExerciseForm'>): ReactElement {
   const {t} = useTranslation(['plans', 'common', 'sync']);
+  const confirm = useConfirm();
+  const refused = useOutbox({
+    names: ['createExercise'],
+    status: 'refused',
+  }).find(item => item.clientId === route.params?.refusedId);
   const form = useForm({
     resolver: zodResolver(exerciseForm),
-    defaultValues: {title: '', instructions: ''},
+    defaultValues: {title: '', instructions: '', ...refused?.request.body},
   });
   const {control} = form;
   const {isDirty, isSubmitting, errors} = form.formState;
@@ -52,6 +49,14 @@ export function ExerciseFormScreen({
   );
 
   const save = form.handleSubmit(async ({video, ...body}) => {
+    const savesAnyway = (): Promise<boolean> =>
+      confirm({
+        title: t('video.codec.title'),
+        message: t('video.codec.message'),
+        confirmLabel: t('video.codec.save'),
+        cancelLabel: t('video.codec.keep'),
+      });
+    if (video.format !== 'h264' && !(await savesAnyway())) return;
     queued.current = true;
     queued.current = await queueWrite(
       'createExercise',
@@ -62,6 +67,7 @@ export function ExerciseFormScreen({
     );
     if (!queued.current)
       return form.setError('root', {message: t('sync:notStored')});
+    if (refused) await dismissWrite(refused);
     allowLeave();
     navigation.goBack();
   });
@@ -87,31 +93,22 @@ export function ExerciseFormScreen({
           }}
         />
       }>
+      {refused?.error && !picked && (
+        <Banner
+          tone="warning"
+          title={refused.error.message}
+          message={t('exercise.refused')}
+        />
+      )}
       <Card className="gap-3">
         <VideoField
           value={picked}
           onChange={field.onChange}
           error={fieldState.error?.message}
         />
-        <FormTextField control={control} name="title" label={t('title')} />
-        <FormSelectField
-          control={control}
-          name="bodyArea"
-          label={t('exercise.bodyArea')}
-          placeholder={t('common:choose')}
-          options={BODY_AREAS.map(value => ({
-            value,
-            label: t(`common:bodyArea.${value}`),
-          }))}
-        />
-        <FormTextField
-          multiline
-          counter
-          control={control}
-          name="instructions"
-          label={t('exercise.instructions')}
-          maxLength={exerciseLimits.instructionChars}
-        />
+        <FormProvider {...form}>
+          <ExerciseFields />
+        </FormProvider>
       </Card>
     </Page>
   );

@@ -1,4 +1,5 @@
 import type {Exercise} from '@physio/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,17 +9,19 @@ import {
   Badge,
   Banner,
   Card,
+  Divider,
   ErrorState,
   ListRow,
   Page,
   Text,
   useConfirm,
 } from '@/components/kit';
-import {announce, useWrite} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
+import {WaitingWrites} from '@/components/sync/WaitingWrites';
 import {ExerciseClip} from '@/components/workouts/ExerciseClip';
+import {announce, useWrite} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
 
 export function ExerciseScreen({
   route,
@@ -50,6 +53,13 @@ export function ExerciseScreen({
       title={t('exercise.title')}
       onBack={navigation.goBack}
       banner={<OfflineBanner />}>
+      <WaitingWrites
+        names={['updateExercise']}
+        except={item =>
+          item.name === 'updateExercise' &&
+          item.request.params.id !== exercise?.id
+        }
+      />
       <QueryState query={query}>
         {() =>
           exercise ? (
@@ -68,6 +78,16 @@ export function ExerciseScreen({
                 <Banner message={t('exercise.unreviewed')} />
               ) : (
                 <Card padding="rows">
+                  <ListRow
+                    icon={Pencil}
+                    label={t('exercise.editAction')}
+                    onPress={() =>
+                      navigation.navigate('EditExercise', {
+                        exerciseId: exercise.id,
+                      })
+                    }
+                  />
+                  <Divider />
                   <ListRow
                     danger
                     icon={Trash}

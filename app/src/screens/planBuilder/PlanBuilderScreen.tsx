@@ -1,19 +1,24 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {isGone} from '@/api/http/replies';
+import {useListActivePlansQuery} from '@/api/workouts/queries';
 import {
   ActionBar,
   Banner,
+  EmptyState,
   FormTextField,
   Page,
   Section,
   showToast,
 } from '@/components/kit';
-import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
-import {usePatient} from '@/hooks/patients/usePatient';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {QueryState} from '@/components/sync/QueryState';
+import {announce, useLeaveGuard, useRefusal, useWrite} from '@/hooks';
+import {usePatient} from '@/hooks/patients/usePatient';
+import type {ScreenProps} from '@/navigation/routes';
 import {ItemList} from './components/ItemList';
 import {ScheduleFields} from './components/ScheduleFields';
 import {newPlan, planForm} from './planForm';
@@ -25,6 +30,8 @@ export function PlanBuilderScreen({
   const {t} = useTranslation('plans');
   const write = useWrite();
   const {patient, today} = usePatient(params.patientId);
+  // A specialist who may have no plans learns it here, before building one.
+  const plans = useListActivePlansQuery(params.patientId);
   const name = patient?.displayName ?? t('builder.someone');
   const form = useForm({
     resolver: zodResolver(planForm),
@@ -47,6 +54,21 @@ export function PlanBuilderScreen({
     // The field at fault may be far down the page.
     () => showToast(t('builder.incomplete'), 'danger'),
   );
+
+  if (patient?.kind === 'record' || isGone(plans.error))
+    return (
+      <Page title={t('builder.title')} onBack={navigation.goBack}>
+        <QueryState query={plans}>
+          {() => (
+            <EmptyState
+              icon={Dumbbell}
+              title={t('builder.record.title')}
+              message={t('builder.record.message', {name})}
+            />
+          )}
+        </QueryState>
+      </Page>
+    );
 
   return (
     <Page

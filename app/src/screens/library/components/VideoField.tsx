@@ -3,7 +3,8 @@ import Video from 'lucide-react-native/icons/video';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
-import {Button, Field, Text} from '@/components/kit';
+import {Banner, Button, Field, Text} from '@/components/kit';
+import {i18n} from '@/i18n';
 import {formatNumber} from '@/i18n/format';
 import {discardVideo, pickVideo} from '@/lib/videoPicker';
 import type {PickedVideo} from '@/lib/videoPicker/types';
@@ -19,6 +20,16 @@ function formatMegabytes(bytes: number): string {
   return formatNumber(Math.ceil((10 * bytes) / 1024 / 1024) / 10, 1);
 }
 
+/** Why the server would refuse the video, if it would. */
+function faultOf({bytes, format}: PickedVideo): string | undefined {
+  if (bytes > MAX_VIDEO_BYTES)
+    return i18n.t('plans:video.tooLarge', {
+      size: formatMegabytes(bytes),
+      max: MAX_VIDEO_MB,
+    });
+  return format === 'unreadable' ? i18n.t('plans:video.notVideo') : undefined;
+}
+
 export function VideoField({value, onChange, error}: Props): ReactElement {
   const {t} = useTranslation('plans');
   const [picking, setPicking] = useState(false);
@@ -30,10 +41,10 @@ export function VideoField({value, onChange, error}: Props): ReactElement {
     try {
       const video = await pickVideo();
       if (!video) return;
-      if (video.bytes <= MAX_VIDEO_BYTES) return onChange(video);
+      const fault = faultOf(video);
+      if (!fault) return onChange(video);
       await discardVideo(video);
-      const size = formatMegabytes(video.bytes);
-      setProblem(t('video.tooLarge', {size, max: MAX_VIDEO_MB}));
+      setProblem(fault);
     } catch {
       setProblem(t('video.unreadable'));
     } finally {
@@ -58,6 +69,13 @@ export function VideoField({value, onChange, error}: Props): ReactElement {
         <Text variant="detail" color="ink">
           {t('video.chosen', {size: formatMegabytes(value.bytes)})}
         </Text>
+      )}
+      {value?.format === 'other' && (
+        <Banner
+          tone="warning"
+          title={t('video.codec.title')}
+          message={t('video.codec.message')}
+        />
       )}
       <Button
         variant="tinted"
