@@ -5,7 +5,15 @@ import {formWith} from '../server/test/support/files';
 import type {People} from '../server/test/support/people';
 import {assignPlan} from '../server/test/support/workouts';
 import {MONDAY_AT_TEN} from './steps/booking';
-import {button, card, heading, shown, tab} from './steps/controls';
+import {
+  button,
+  card,
+  heading,
+  press,
+  sheet,
+  shown,
+  tab,
+} from './steps/controls';
 import {expectCached, stored} from './steps/device';
 import {day} from './steps/finding';
 import {
@@ -14,7 +22,7 @@ import {
   finishExercises,
   rateWorkout,
 } from './steps/workout';
-import {expect, test} from './support/fixtures';
+import {expect, PASSWORD, test} from './support/fixtures';
 
 const [CHIN_TUCK, SIDE_BEND, PENDULUM] = BUILT_IN_EXERCISES;
 
@@ -41,6 +49,7 @@ async function airplaneMode(page: Page) {
 }
 
 test('check 9: a downloaded workout is done offline, and its log arrives once', async ({
+  world,
   open,
   people,
 }) => {
@@ -82,6 +91,7 @@ test('check 9: a downloaded workout is done offline, and its log arrives once', 
 
   await airplaneMode(page);
   await page.reload();
+  await button(page, 'Back').click();
   await tab(page, 'Calendar').click();
   await expect(day(page, 'Thursday 7 January, 1 workout')).toBeVisible();
   await button(page, /^Knee strength.*To do/).click();
@@ -96,7 +106,7 @@ test('check 9: a downloaded workout is done offline, and its log arrives once', 
     page.getByRole('img', {name: /Today, Done, Not sent yet/}),
   ).toBeVisible();
 
-  await page.reload();
+  await page.goto(`${world.url}/app/home`);
   await expect(todaysWorkout(page)).toContainText('DoneNot sent yet');
   await expect(page.getByText('Not sent yet')).toHaveCount(1);
   expect(await logs()).toEqual([]);
@@ -143,7 +153,7 @@ test('check 9: a log whose reply was lost is not saved twice', async ({
   expect(await logs()).toMatchObject([{completedItems: 3, pain: 3}]);
 });
 
-test('timers follow the clock, leaving asks first, a restart loses no set, and a skipped exercise does not count', async ({
+test('timers follow the clock, leaving asks first, a restart loses no set, and a skipped exercise counts once it is done later', async ({
   open,
   people,
   travelTo,
@@ -176,8 +186,7 @@ test('timers follow the clock, leaving asks first, a restart loses no set, and a
   await expect(heading(page, 'Neck side bend')).toBeVisible();
   await expect.poll(() => stored(page)).toContain('[2,0,0]');
   await page.reload();
-  await tab(page, 'Workouts').click();
-  await button(page, /^Continue workout/).click();
+  await expect(heading(page, 'Neck side bend')).toBeVisible();
   await button(page, 'Previous exercise').click();
   await expect(shown(page, 'Exercise done')).toBeVisible();
   await button(page, 'Next exercise').click();
@@ -190,13 +199,12 @@ test('timers follow the clock, leaving asks first, a restart loses no set, and a
   await rateWorkout(page, {pain: 0});
 
   await expect(shown(page, '2 of 3 done')).toBeVisible();
-  await expect(button(page, /^Start workout/)).toBeVisible();
   await expect(page.getByRole('progressbar', {name: /^Progress/})).toHaveText(
     '4%',
   );
-  expect(await logs()).toMatchObject([
-    {completedItems: 2, totalItems: 3, pain: 0},
-  ]);
+  await expect
+    .poll(logs)
+    .toMatchObject([{completedItems: 2, totalItems: 3, pain: 0}]);
 
   const practice = await open(maya);
   await button(practice, '1 patient workout • 0 done').click();
@@ -204,5 +212,67 @@ test('timers follow the clock, leaving asks first, a restart loses no set, and a
   await expect(
     practice.getByRole('img', {name: /6 January, Today, 2 of 3 done/}),
   ).toBeVisible();
-  await expect(button(practice, /^Start workout/)).toBeHidden();
+  await expect(button(practice, /^(Start workout|Do the)/)).toBeHidden();
+
+  await button(page, /^Do the 1 that is left/).click();
+  await expect(heading(page, 'Neck side bend')).toBeVisible();
+  await finishExercises(page);
+  await rateWorkout(page);
+  await expect(
+    practice.getByRole('img', {name: /6 January, Today, Done/}),
+  ).toBeVisible();
+});
+
+test("a child's workout outlasts another plan and midnight, and its videos go with its specialist", async ({
+  open,
+  people,
+  world,
+  travelTo,
+}) => {
+  const {ana, maya, logs} = await linkedPair(people);
+  const noah = await ana.addDependant({displayName: 'Noah Silva'});
+  await ana.bookAndPay(maya, '2027-01-12T10:00:00Z', {patientId: noah.id});
+  const own = await assignPlan(maya, ana);
+  const child = await assignPlan(maya, noah, {title: 'Balance', weekdays: [3]});
+  const page = await open(ana);
+  const goTo = (path: string) => page.goto(`${world.url}/app/${path}`);
+
+  await expect(card(page, "Today's workout • For Noah Silva")).toBeVisible();
+  await button(page, 'Start workout: Balance • For Noah Silva').click();
+  await expect(shown(page, 'For Noah Silva')).toBeVisible();
+  await finishExercises(page);
+  await expect.poll(() => stored(page)).toContain('[1,1,1]');
+  await goTo(`plans/${own.id}/play`);
+  await button(page, 'Set done').click();
+  await button(page, 'Leave workout').click();
+  await press(sheet(page, 'Leave the workout?'), 'Leave');
+
+  await travelTo('2027-01-07T08:00:00Z');
+  await goTo('home');
+  await expect(button(page, 'Start workout: Knee strength')).toBeVisible();
+  await button(page, /^Rate the workout of Wed 6 Jan: Balance/).click();
+  await rateWorkout(page);
+  await expect
+    .poll(logs)
+    .toMatchObject([{planId: child.id, date: '2027-01-06', completedItems: 3}]);
+
+  for (const {id} of [own, child]) {
+    await goTo(`plans/${id}`);
+    await press(page, 'Download videos');
+    await expect(button(page, 'Remove download')).toBeVisible();
+  }
+  await maya.ok('archivePlan', {
+    params: {id: child.id},
+    body: {status: 'archived'},
+  });
+  await expect(page.getByText('Please do not go on')).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', {name: 'Progress of Balance'}),
+  ).toHaveText('50%');
+  await press(page, 'Remove download');
+  await expect(button(page, 'Remove download')).toBeHidden();
+  expect(await savedVideos(page)).toBe(3);
+
+  await maya.ok('deleteAccount', {body: {currentPassword: PASSWORD}});
+  await expect.poll(() => savedVideos(page)).toBe(0);
 });

@@ -34,7 +34,7 @@ test('a screen that closes after sign-out stores nothing', async () => {
 });
 
 test('an unreadable draft is dropped', async () => {
-  await storage.setItem('drafts', '{"owner":"ana","workout":1}');
+  await storage.setItem('drafts', '{"owner":"ana","workouts":1}');
   await giveDraftsTo('ana');
   expect(drafts.get()).toEqual({owner: 'ana'});
 });

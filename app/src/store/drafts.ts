@@ -3,7 +3,17 @@ import {surveyInput} from '@physio/contract';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
 
-// Each draft names its day, as neither a pain score nor a set holds for the next.
+const workoutDraft = z.object({
+  /** The day on which it began. */
+  date: z.string(),
+  /** When it last moved on, in milliseconds. */
+  at: z.number(),
+  index: z.number(),
+  setsDone: z.array(z.number()).readonly(),
+});
+export type WorkoutDraft = z.output<typeof workoutDraft>;
+
+// A survey and a workout name their day, as neither a pain score nor a set holds for the next.
 const storedDrafts = z.object({
   owner: z.string().optional(),
   survey: z
@@ -24,14 +34,12 @@ const storedDrafts = z.object({
         .partial(),
     })
     .optional(),
-  workout: z
-    .object({
-      date: z.string(),
-      planId: z.string(),
-      index: z.number(),
-      setsDone: z.array(z.number()).readonly(),
-    })
-    .optional(),
+  /** By plan. */
+  workouts: z.record(z.string(), workoutDraft).optional(),
+  /** By thread, the text that is being written. */
+  messages: z.record(z.string(), z.string()).optional(),
+  /** By thread, the `seq` that has been read and that the server has yet to hear of. */
+  receipts: z.record(z.string(), z.number()).optional(),
 });
 export type Drafts = z.output<typeof storedDrafts>;
 
@@ -57,6 +65,19 @@ export function changeDrafts(change: Omit<Drafts, 'owner'>): void {
   drafts.set({...drafts.get(), ...change});
   // On a full disk the draft still lasts while the app is open.
   storage.setItem(KEY, JSON.stringify(drafts.get())).catch(() => undefined);
+}
+
+/** Sets one plan's or thread's draft. Undefined removes it. */
+export function setDraft<Kind extends 'workouts' | 'messages' | 'receipts'>(
+  kind: Kind,
+  id: string,
+  draft: NonNullable<Drafts[Kind]>[string] | undefined,
+): void {
+  const {[id]: earlier, ...others} = drafts.get()[kind] ?? {};
+  if (draft === earlier) return;
+  changeDrafts({
+    [kind]: draft === undefined ? others : {...others, [id]: draft},
+  });
 }
 
 async function read(): Promise<Drafts | undefined> {

@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import BlobUtil from 'react-native-blob-util';
 import {STALL_MS} from '@/lib/transfers';
 import {Downloads} from './Downloads';
@@ -18,6 +19,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
     mockDisk.delete(from);
   },
 }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
+);
 jest.mock('react-native-blob-util', () => ({config: jest.fn()}));
 jest.mock('@/lib/serverAddress', () => ({
   serverAddress: () => 'https://clinic.test',
@@ -29,6 +33,7 @@ jest.mock('../session/TokenKeeper', () => ({
 const CLIP = '/clips/bridge.mp4';
 const UPLOAD = '/media/42';
 const requests = jest.fn();
+const plan = (paths: string[], planId = 'knee') => ({planId, paths});
 
 function serve({
   status = 200,
@@ -56,7 +61,8 @@ async function startAs(userId: string) {
   return downloads;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await createAsyncStorage('downloads').clear();
   mockDisk.clear();
   requests.mockClear();
 });
@@ -65,7 +71,7 @@ it('reports progress, sends the token for uploads only, and plays from disk afte
   const downloads = await startAs('ana');
   const seen: unknown[] = [];
   serve({midway: () => seen.push(downloads.videos.get())});
-  expect(await downloads.save([CLIP, UPLOAD])).toBe(true);
+  expect(await downloads.save(plan([CLIP, UPLOAD]))).toBe(true);
 
   expect(seen).toEqual([
     {[CLIP]: 0.5, [UPLOAD]: 0},
@@ -88,7 +94,7 @@ it.each([
 ])('keeps nothing of a download that %s', async (_, reply) => {
   const downloads = await startAs('ana');
   serve(reply);
-  expect(await downloads.save([UPLOAD])).toBe(false);
+  expect(await downloads.save(plan([UPLOAD]))).toBe(false);
 
   expect(mockDisk.size).toBe(0);
   expect((await downloads.open(UPLOAD))?.source).toEqual({
@@ -106,7 +112,7 @@ it('goes on to the next video when one stalls', async () => {
   jest.mocked(BlobUtil.config).mockReturnValueOnce({
     fetch: () => ({progress: () => Object.assign(stalled, {cancel})}),
   } as never);
-  void downloads.save([UPLOAD, CLIP]);
+  void downloads.save(plan([UPLOAD, CLIP]));
   await jest.advanceTimersByTimeAsync(STALL_MS);
   expect(downloads.videos.get()).toEqual({[CLIP]: 'saved'});
   jest.useRealTimers();
@@ -119,11 +125,39 @@ it("erases a killed download's remains and another user's videos", async () => {
   expect(mockDisk.size).toBe(0);
 });
 
+it('keeps a video while a downloaded plan has it, and drops those of an erased plan', async () => {
+  const [old, active] = [plan([CLIP, UPLOAD], 'old'), plan([CLIP], 'active')];
+  serve();
+  const before = await startAs('ana');
+  await before.save(old);
+  await before.save(active);
+
+  const downloads = await startAs('ana');
+  await downloads.discard('old');
+  await downloads.keepOnly([old, active]);
+  expect([...mockDisk.keys()]).toEqual([
+    '/docs/videos/ana_clips_bridge.mp4.mp4',
+  ]);
+  await downloads.keepOnly([old]);
+  expect(mockDisk.size).toBe(0);
+});
+
+it("gives release 0.1.0's videos to the plans that have all of theirs", async () => {
+  mockDisk.set('/docs/videos/ana_media_42.mp4', 100);
+  mockDisk.set('/docs/videos/ana_media_7.mp4', 100);
+  const downloads = await startAs('ana');
+
+  await downloads.keepOnly([plan([UPLOAD]), plan([UPLOAD, CLIP], 'hip')]);
+
+  expect(downloads.plans.get()).toEqual([plan([UPLOAD])]);
+  expect([...mockDisk.keys()]).toEqual(['/docs/videos/ana_media_42.mp4']);
+});
+
 it('erases everything at sign-out, even a video that is on its way', async () => {
   const downloads = await startAs('ana');
   serve();
-  await downloads.save([CLIP]);
+  await downloads.save(plan([CLIP]));
   serve({midway: () => downloads.giveTo(null)});
-  expect(await downloads.save([UPLOAD])).toBe(false);
+  expect(await downloads.save(plan([UPLOAD]))).toBe(false);
   expect(mockDisk.size).toBe(0);
 });

@@ -1,4 +1,6 @@
 import {Observable} from '@physio/client';
+import type {Plan} from '@physio/contract';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {videoStore} from '@/lib/videos';
 import type {PlayableVideo} from '@/lib/videos/types';
 import {publicAddress, transferVideo} from './remote';
@@ -12,10 +14,28 @@ const nameOf = (userId: string, path: string): string =>
 const pathOf = (userId: string, name: string): string =>
   name.slice(userId.length).replaceAll('_', '/');
 
+/** A plan, and its videos' paths on the server. */
+export interface PlanVideos {
+  planId: string;
+  paths: readonly string[];
+}
+
+export function videosOf({id, items}: Plan): PlanVideos {
+  const paths = [...new Set(items.map(item => item.exercise.videoUrl))];
+  return {planId: id, paths};
+}
+
+// One row for each user who has downloads.
+const storage = createAsyncStorage('downloads');
+
 /** The videos that one user keeps on this device. */
 export class Downloads {
   /** By the video's path on the server. */
   readonly videos = new Observable<Record<string, Download | undefined>>({});
+  /** The plans that the user has downloaded. A video stays while one of them has it. */
+  readonly plans = new Observable<readonly PlanVideos[]>([]);
+  /** Release 0.1.0 kept videos without saying for which plans. */
+  private knowsPlans = false;
   private owner: {userId: string} | null = null;
   private tidied: Promise<void> = Promise.resolve();
   private queue: Promise<unknown> = Promise.resolve();
@@ -24,8 +44,11 @@ export class Downloads {
   giveTo(userId: string | null): Promise<void> {
     const owner = (this.owner = userId === null ? null : {userId});
     this.videos.set({});
+    this.plans.set([]);
+    this.knowsPlans = false;
     this.queue = this.tidied = this.tidied
       .then(async () => {
+        await this.restorePlans(owner);
         await videoStore.keepOnlyVideos(
           name => owner !== null && name.startsWith(owner.userId),
         );
@@ -39,24 +62,37 @@ export class Downloads {
   }
 
   /** Downloads those that are missing, one at a time. False if any failed. */
-  async save(paths: readonly string[]): Promise<boolean> {
+  async save(plan: PlanVideos): Promise<boolean> {
     const {owner} = this;
-    if (!owner) return false;
-    const results = paths.map(async path => {
+    await this.tidied;
+    if (!owner || this.owner !== owner) return false;
+    const stored = this.keep([...this.plansBut(plan.planId), plan]);
+    const results = plan.paths.map(async path => {
       if (this.videos.get()[path] !== undefined) return true;
       this.note(path, 0);
       return (this.queue = this.queue.then(() => this.saveOne(owner, path)));
     });
-    return (await Promise.all(results)).every(Boolean);
+    const isStored = stored.then(
+      () => true,
+      () => false,
+    );
+    return (await Promise.all([isStored, ...results])).every(Boolean);
   }
 
-  async discard(paths: readonly string[]): Promise<void> {
+  discard(planId: string): Promise<void> {
+    return this.keep(this.plansBut(planId));
+  }
+
+  /** Given all of the user's plans, it removes the videos of any other. */
+  async keepOnly(existing: readonly PlanVideos[]): Promise<void> {
     const {owner} = this;
-    if (!owner) return;
-    for (const path of paths) {
-      await videoStore.discardVideo(nameOf(owner.userId, path));
-      this.note(path, undefined);
-    }
+    await this.tidied;
+    if (this.owner !== owner) return;
+    const isDownloaded = ({planId, paths}: PlanVideos): boolean =>
+      this.knowsPlans
+        ? this.plans.get().some(plan => plan.planId === planId)
+        : paths.every(path => this.videos.get()[path] === 'saved');
+    await this.keep(existing.filter(isDownloaded));
   }
 
   /** The saved copy if there is one, or else the server's. */
@@ -72,6 +108,36 @@ export class Downloads {
     return uri
       ? {source: {uri}}
       : transferVideo(path, videoStore.openProtectedVideo);
+  }
+
+  private plansBut(planId: string): PlanVideos[] {
+    return this.plans.get().filter(plan => plan.planId !== planId);
+  }
+
+  /** Reads the owner's row, and erases anyone else's. */
+  private async restorePlans(owner: {userId: string} | null): Promise<void> {
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter(key => key !== owner?.userId));
+    const text = owner && (await storage.getItem(owner.userId));
+    if (!text || this.owner !== owner) return;
+    this.plans.set(JSON.parse(text) as PlanVideos[]);
+    this.knowsPlans = true;
+  }
+
+  /** Makes these the downloaded plans, and deletes the videos that none of them has. */
+  private async keep(plans: readonly PlanVideos[]): Promise<void> {
+    const {owner} = this;
+    if (!owner) return;
+    this.plans.set(plans);
+    this.knowsPlans = true;
+    await storage.setItem(owner.userId, JSON.stringify(plans));
+
+    for (const [path, download] of Object.entries(this.videos.get())) {
+      const isNeeded = this.plans.get().some(({paths}) => paths.includes(path));
+      if (download !== 'saved' || isNeeded || this.owner !== owner) continue;
+      await videoStore.discardVideo(nameOf(owner.userId, path));
+      this.note(path, undefined);
+    }
   }
 
   private async saveOne(

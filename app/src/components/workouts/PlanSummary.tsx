@@ -3,9 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Text} from '@/components/kit';
-import {formatDate, formatDateRange} from '@/i18n/format';
 import {describeWeekdays} from '@/domain/workouts/describe';
 import {stageOf, type TrackedPlan} from '@/domain/workouts/workoutDays';
+import {useDependantNote} from '@/hooks/workouts/useDependantNote';
+import {formatDate, formatDateRange} from '@/i18n/format';
 import {ProgressBar} from './ProgressBar';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function PlanSummary({plan, today, detail}: Props): ReactElement {
   const {t} = useTranslation('workouts');
   const stage = stageOf(plan, today);
+  const dependant = useDependantNote(plan);
   return (
     <View className="gap-2">
       <View className="gap-0.5">
@@ -31,6 +33,7 @@ export function PlanSummary({plan, today, detail}: Props): ReactElement {
             />
           )}
         </View>
+        {dependant && <Text variant="strong">{dependant}</Text>}
         {detail !== undefined && <Text variant="detail">{detail}</Text>}
         <Text variant="detail">{describeWeekdays(plan.weekdays)}</Text>
         <Text variant="detail">

@@ -1,4 +1,4 @@
-import type {PlanItem} from '@physio/contract';
+import type {PlanItem, PlanSchedule, User} from '@physio/contract';
 import {WEEKDAYS} from '@/components/kit';
 import {i18n} from '@/i18n';
 import {formatDuration, formatWeekday, joinParts} from '@/i18n/format';
@@ -55,4 +55,14 @@ export function describeWeekdays(weekdays: readonly number[]): string {
 /** "Done", "2 of 3 done" or "Missed" */
 export function describeDay({state, completed, total}: WorkoutDay): string {
   return i18n.t(`workouts:day.${state}`, {completed, total});
+}
+
+/** "For Noah Silva", to the account that looks after him. Nothing for the holder's own plan. */
+export function dependantNoteOf(
+  {patientId, patientName}: PlanSchedule,
+  viewer: Pick<User, 'id' | 'role'>,
+): string | undefined {
+  return viewer.role === 'patient' && patientId !== viewer.id
+    ? i18n.t('workouts:plan.for', {name: patientName})
+    : undefined;
 }

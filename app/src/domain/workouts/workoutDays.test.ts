@@ -1,5 +1,6 @@
 import type {PlanSchedule} from '@physio/contract';
 import {
+  doneEarlier,
   nextWorkoutDate,
   stageOf,
   withUnsentLogs,
@@ -13,6 +14,7 @@ const plan = {
   startDate: '2027-01-04',
   endDate: '2027-01-17',
   weekdays: [1, 2, 3, 4],
+  assignedOn: '2027-01-04',
   archivedOn: null,
   itemCount: 3,
   completedByDate: {'2027-01-04': 3},
@@ -34,6 +36,24 @@ it('shows the best log of each day, sent or not', () => {
     ['todo', false],
     ['rest', false],
   ]);
+});
+
+it("adds up a day's sessions by their exercises", () => {
+  const date = '2027-01-05';
+  const after = (...sessions: number[][]) =>
+    withUnsentLogs(
+      plan,
+      sessions.map(doneItems => ({
+        planId: 'knee',
+        date,
+        completedItems: doneItems.length,
+        doneItems,
+      })),
+    );
+
+  expect(doneEarlier(after([0], [0], [2]), date)).toEqual([0, 2]);
+  expect(workoutOn(after([0, 1], [2]), date, date).state).toBe('done');
+  expect(doneEarlier(after([0, 1], [2]), date)).toEqual([]);
 });
 
 it('ends a cached plan by its dates', () => {

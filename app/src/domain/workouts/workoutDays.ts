@@ -2,8 +2,9 @@ import {
   isPlanDay,
   planDays,
   shiftDate,
+  type Plan as WholePlan,
   type PlanSchedule,
-  type SessionLogInput,
+  type SessionLog,
 } from '@physio/contract';
 
 /** A plan whose results include the logs that still wait on this device. */
@@ -18,20 +19,38 @@ export interface WorkoutDay {
   unsent: boolean;
 }
 
-type Log = Pick<SessionLogInput, 'planId' | 'date' | 'completedItems'>;
+type Log = Pick<SessionLog, 'planId' | 'date' | 'completedItems'> &
+  Partial<Pick<SessionLog, 'doneItems'>>;
+type Results = Pick<WholePlan, 'id' | 'completedByDate'> &
+  Partial<Pick<WholePlan, 'doneItemsByDate'>>;
 
-export function withUnsentLogs<Plan extends PlanSchedule>(
+/** Counts a log as the server does: the exercises that a day's logs name add up. */
+export function withLog<Plan extends Results>(
+  plan: Plan,
+  {date, completedItems, doneItems}: Log,
+): Plan {
+  const earlier = plan.doneItemsByDate?.[date] ?? [];
+  const done = [...new Set([...earlier, ...(doneItems ?? [])])];
+  const counts = [plan.completedByDate[date] ?? 0, completedItems, done.length];
+  return {
+    ...plan,
+    completedByDate: {...plan.completedByDate, [date]: Math.max(...counts)},
+    doneItemsByDate: {...plan.doneItemsByDate, [date]: done},
+  };
+}
+
+export function withUnsentLogs<Plan extends Results>(
   plan: Plan,
   logs: readonly Log[],
-): TrackedPlan<Plan> {
+): Plan & {unsentDates: string[]} {
   const own = logs.filter(log => log.planId === plan.id);
-  const completedByDate = {...plan.completedByDate};
-  for (const {date, completedItems} of own)
-    completedByDate[date] = Math.max(
-      completedByDate[date] ?? 0,
-      completedItems,
-    );
-  return {...plan, completedByDate, unsentDates: own.map(log => log.date)};
+  return {...own.reduce(withLog, plan), unsentDates: own.map(log => log.date)};
+}
+
+/** The exercises that a session on this day need not repeat. None once all are done. */
+export function doneEarlier(plan: WholePlan, date: string): number[] {
+  const isPartial = (plan.completedByDate[date] ?? 0) < plan.itemCount;
+  return (isPartial && plan.doneItemsByDate[date]) || [];
 }
 
 export function workoutOn(

@@ -33,6 +33,18 @@ export function startSession(
   };
 }
 
+/** Starts at the first exercise that is left, with the others counted as done. */
+export function startAfter(
+  items: readonly Dose[],
+  doneItems: readonly number[],
+): Session {
+  const isLeft = (index: number): boolean => !doneItems.includes(index);
+  return startSession(items, {
+    index: items.findIndex((_, index) => isLeft(index)),
+    setsDone: items.map((item, index) => (isLeft(index) ? 0 : item.sets)),
+  });
+}
+
 /** Only with all of its sets, so a skipped exercise never counts. */
 export function isDone({items, setsDone}: Session, index: number): boolean {
   return setsDone[index] === items[index]?.sets;

@@ -1,33 +1,64 @@
 import type {Plan} from '@physio/contract';
-import {useEffect, useReducer, useState} from 'react';
+import {useEffect, useReducer, useRef, useState} from 'react';
 import {serverNow} from '@/api';
 import {dayOf} from '@/components/kit';
-import {changeDrafts, drafts} from '@/store/drafts';
+import {doneEarlier} from '@/domain/workouts/workoutDays';
 import {unfinishedWorkout} from '@/hooks/workouts/unfinishedWorkout';
-import {advance, startSession, type Session, type Step} from './session';
+import {drafts, setDraft} from '@/store/drafts';
+import {
+  advance,
+  startAfter,
+  startSession,
+  type Session,
+  type Step,
+} from './session';
 
-interface Running {
+interface Beginning {
+  /** A session that runs past midnight belongs to the day on which it began. */
   date: string;
+  /** It is an earlier session, which can only be rated. */
+  isOver: boolean;
   session: Session;
-  onStep: (step: Step) => void;
 }
 
-/** The plan's session. It carries on from the last set done if the app was closed. */
+interface Running extends Beginning {
+  onStep: (step: Step) => void;
+  /** Call it once the session is saved or given up. Until then it outlasts anything. */
+  end: () => void;
+}
+
+function begin(plan: Plan): Beginning {
+  const {items} = plan;
+  const unfinished = unfinishedWorkout(drafts.get(), plan, serverNow());
+  if (!unfinished) {
+    const date = dayOf(serverNow());
+    const session = startAfter(items, doneEarlier(plan, date));
+    return {date, isOver: false, session};
+  }
+  const {date, isOver, setsDone} = unfinished;
+  const index = isOver ? items.length : unfinished.index;
+  return {date, isOver, session: startSession(items, {index, setsDone})};
+}
+
+/** The plan's session. It carries on from where an interrupted one had got. */
 export function useSession(plan: Plan): Running {
-  const planId = plan.id;
-  // A session that runs past midnight belongs to the day on which it began.
-  const [date] = useState(() => dayOf(serverNow()));
-  const [session, onStep] = useReducer(advance, plan.items, items =>
-    startSession(items, unfinishedWorkout(drafts.get(), planId, date)),
-  );
+  const [first] = useState(() => begin(plan));
+  const [session, onStep] = useReducer(advance, first.session);
+  const hasEnded = useRef(false);
   const {index, setsDone} = session;
 
   useEffect(() => {
-    if (!setsDone.some(Boolean)) return;
-    changeDrafts({workout: {planId, date, index, setsDone}});
-    // Saving and leaving both end here. A closed app does not.
-    return () => changeDrafts({workout: undefined});
-  }, [planId, date, index, setsDone]);
+    const isUntouched =
+      index === first.session.index && setsDone === first.session.setsDone;
+    if (isUntouched || hasEnded.current) return;
+    const draft = {date: first.date, at: serverNow(), index, setsDone};
+    setDraft('workouts', plan.id, draft);
+  }, [plan.id, first, index, setsDone]);
 
-  return {date, session, onStep};
+  function end(): void {
+    hasEnded.current = true;
+    setDraft('workouts', plan.id, undefined);
+  }
+
+  return {...first, session, onStep, end};
 }

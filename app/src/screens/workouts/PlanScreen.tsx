@@ -1,19 +1,20 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Card, Page, Section} from '@/components/kit';
-import {useMe} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
+import {isGone} from '@/api/http/replies';
+import {Banner, Card, Page, Section} from '@/components/kit';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
+import {PlanSummary} from '@/components/workouts/PlanSummary';
+import {describeWorkout} from '@/domain/workouts/describe';
+import {stageOf} from '@/domain/workouts/workoutDays';
+import {useMe} from '@/hooks';
+import {usePlan} from '@/hooks/workouts/usePlans';
+import {useToday} from '@/hooks/workouts/useToday';
+import type {ScreenProps} from '@/navigation/routes';
 import {DownloadCard} from './components/DownloadCard';
 import {PlanItemRow} from './components/PlanItemRow';
-import {PlanSummary} from '@/components/workouts/PlanSummary';
+import {StartBar} from './components/StartBar';
 import {WeekTiles} from './components/WeekTiles';
-import {describeWorkout} from '@/domain/workouts/describe';
-import {usePlan} from '@/hooks/workouts/usePlans';
-import {useStartButton} from '@/hooks/workouts/useStartButton';
-import {useToday} from '@/hooks/workouts/useToday';
-import {stageOf} from '@/domain/workouts/workoutDays';
 
 export function PlanScreen({
   route,
@@ -24,9 +25,7 @@ export function PlanScreen({
   const query = usePlan(route.params.planId);
   const today = useToday();
   const [openItemId, setOpenItemId] = useState<string>();
-  const shown = query.currentData;
-  const startButton = useStartButton();
-  const start = isPatient && shown && startButton(shown, today);
+  const shown = isGone(query.error) ? undefined : query.currentData;
   const stage = shown && stageOf(shown, today);
 
   return (
@@ -35,10 +34,18 @@ export function PlanScreen({
       onBack={navigation.goBack}
       banner={<OfflineBanner />}
       onRefresh={query.refetch}
-      footer={start && <ActionBar action={start} />}>
+      footer={isPatient && shown && <StartBar plan={shown} today={today} />}>
       <QueryState query={query}>
         {plan => (
           <>
+            {isPatient &&
+              plan.archivedOn &&
+              plan.archivedOn <= plan.endDate && (
+                <Banner
+                  tone="warning"
+                  message={t('plan.stopped', {name: plan.specialistName})}
+                />
+              )}
             <Card>
               <PlanSummary
                 plan={plan}

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isGone} from '@/api/http/replies';
 import {
   useListActivePlansQuery,
   useListEndedPlansInfiniteQuery,
@@ -16,11 +17,11 @@ import {
   Text,
   useConfirm,
 } from '@/components/kit';
-import {announce, useOutbox, usePagedRows, useWrite} from '@/hooks';
-import {useAppNavigation} from '@/navigation/routes';
 import {QueryState} from '@/components/sync/QueryState';
 import {WriteCard} from '@/components/sync/WriteCard';
 import {PlanSummary} from '@/components/workouts/PlanSummary';
+import {announce, useOutbox, usePagedRows, useWrite} from '@/hooks';
+import {useAppNavigation} from '@/navigation/routes';
 
 export const PLAN_WRITES = ['createPlan', 'archivePlan'] as const;
 
@@ -97,7 +98,7 @@ export function PatientPlans({patientId, today}: Props): ReactElement {
           }
         </QueryState>
       </Section>
-      {earlier.data.length > 0 && (
+      {earlier.data.length > 0 && !isGone(ended.error) && (
         <Disclosure
           title={
             ended.hasNextPage

@@ -11,7 +11,7 @@ import {
   Text,
   type Option,
 } from '@/components/kit';
-import {useOneAtATime, useRefusal, useWrite} from '@/hooks';
+import {queueWrite, useOneAtATime} from '@/hooks';
 import {formatDate, formatNumber} from '@/i18n/format';
 import {isDone, type Session, type Step} from '../session';
 import type {Rating} from '../useRatingForm';
@@ -27,39 +27,53 @@ function scale(from: number, to: number): Option<number>[] {
 interface Props {
   plan: Plan;
   date: string;
+  /** The session's day has passed, so there is no way back to its exercises. */
+  isOver: boolean;
   session: Session;
   form: UseFormReturn<Rating>;
   onStep: (step: Step) => void;
-  onSaved: (sent: boolean) => void;
+  /** The log is in the outbox, which sends it whenever it can. */
+  onSaved: () => void;
 }
 
 export function RatingStage({
   plan,
   date,
+  isOver,
   session,
   form,
   onStep,
   onSaved,
 }: Props): ReactElement {
-  const {t} = useTranslation('workouts');
-  const write = useWrite();
-  const refusal = useRefusal(form);
+  const {t} = useTranslation(['workouts', 'sync']);
   const {errors} = useFormState({control: form.control});
   // On a small screen, the question that was left out may be out of view.
   const problem =
     (errors.pain ?? errors.difficulty)
       ? t('rating.incomplete')
-      : refusal.message;
+      : errors.root?.message;
   const [saving, once] = useOneAtATime<'save'>();
   const skipped = plan.items.filter((_, index) => !isDone(session, index));
   const totalItems = plan.items.length;
-  const completedItems = totalItems - skipped.length;
+  const doneItems = [...plan.items.keys()].filter(index =>
+    isDone(session, index),
+  );
+  const completedItems = doneItems.length;
   const resumeAt = skipped[0] ? plan.items.indexOf(skipped[0]) : totalItems - 1;
 
   const save = form.handleSubmit(async rating => {
-    const outcome = await write(
+    const isStored = await queueWrite(
       'logSession',
-      {body: {planId: plan.id, date, completedItems, totalItems, ...rating}},
+      {
+        body: {
+          planId: plan.id,
+          date,
+          completedItems,
+          totalItems,
+          doneItems,
+          ...rating,
+        },
+      },
       {
         summary: t('rating.summary', {
           title: plan.title,
@@ -67,8 +81,8 @@ export function RatingStage({
         }),
       },
     );
-    if (outcome.status === 'refused') refusal.show(outcome.error);
-    else onSaved(outcome.status === 'done');
+    if (isStored) onSaved();
+    else form.setError('root', {message: t('sync:notStored')});
   });
 
   return (
@@ -85,6 +99,11 @@ export function RatingStage({
         </View>
       }>
       <Card className="gap-2">
+        {isOver && (
+          <Text variant="detail">
+            {t('rating.summary', {title: plan.title, date: formatDate(date)})}
+          </Text>
+        )}
         <Text variant="strong">
           {t('rating.count', {completed: completedItems, count: totalItems})}
         </Text>
@@ -95,12 +114,14 @@ export function RatingStage({
             })}
           </Text>
         )}
-        <Button
-          variant="tinted"
-          label={t('rating.back')}
-          disabled={saving !== undefined}
-          onPress={() => onStep({type: 'goTo', index: resumeAt})}
-        />
+        {!isOver && (
+          <Button
+            variant="tinted"
+            label={t('rating.back')}
+            disabled={saving !== undefined}
+            onPress={() => onStep({type: 'goTo', index: resumeAt})}
+          />
+        )}
       </Card>
       <Card className="gap-4">
         <FormChipGroup

@@ -1,10 +1,18 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement, ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton, Text} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
+
+/** Whose workout it is, where that is not the account's holder. */
+export const StageNote = createContext<string | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -24,6 +32,7 @@ export function Stage({
 }: Props): ReactElement {
   const {t} = useTranslation('workouts');
   const navigation = useAppNavigation();
+  const note = useContext(StageNote);
   const {top, bottom, left, right} = useSafeAreaInsets();
   return (
     <View
@@ -41,14 +50,23 @@ export function Stage({
             label={t('player.leave')}
             onPress={navigation.goBack}
           />
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-            className="flex-1">
-            {title}
-          </Text>
+          <View className="flex-1">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+            {note && (
+              <Text
+                variant="detail"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}>
+                {note}
+              </Text>
+            )}
+          </View>
         </View>
         {progress}
       </View>

@@ -2,10 +2,10 @@ import type {Plan} from '@physio/contract';
 import Download from 'lucide-react-native/icons/download';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {downloads} from '@/api/videos/Downloads';
+import {downloads, videosOf} from '@/api/videos/Downloads';
 import {Banner, Button, Section, showToast} from '@/components/kit';
-import {useObservable} from '@/hooks/useObservable';
 import {ProgressBar} from '@/components/workouts/ProgressBar';
+import {useObservable} from '@/hooks/useObservable';
 
 interface Props {
   plan: Plan;
@@ -17,8 +17,12 @@ export function DownloadCard({plan, ended}: Props): ReactElement | null {
   const {t} = useTranslation('workouts');
   const [failed, setFailed] = useState(false);
   const videos = useObservable(downloads.videos);
-  const paths = [...new Set(plan.items.map(item => item.exercise.videoUrl))];
-  const states = paths.map(path => videos[path]);
+  const {paths} = videosOf(plan);
+  // Videos that are here for another plan go with that plan.
+  const isWanted = useObservable(downloads.plans).some(
+    ({planId}) => planId === plan.id,
+  );
+  const states = paths.map(path => (isWanted ? videos[path] : undefined));
   const saved = states.every(state => state === 'saved');
   const running = states.some(state => typeof state === 'number');
   const arrived = states.reduce<number>(
@@ -28,12 +32,12 @@ export function DownloadCard({plan, ended}: Props): ReactElement | null {
 
   async function download(): Promise<void> {
     setFailed(false);
-    setFailed(!(await downloads.save(paths)));
+    setFailed(!(await downloads.save(videosOf(plan))));
   }
 
   function remove(): void {
     downloads
-      .discard(paths)
+      .discard(plan.id)
       .catch(() => showToast(t('download.notRemoved'), 'danger'));
   }
 

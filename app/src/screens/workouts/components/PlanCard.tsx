@@ -3,12 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card} from '@/components/kit';
-import {joinParts} from '@/i18n/format';
-import {useAppNavigation} from '@/navigation/routes';
-import {useStartButton} from '@/hooks/workouts/useStartButton';
-import {workoutOn, type TrackedPlan} from '@/domain/workouts/workoutDays';
 import {DayBadges} from '@/components/workouts/DayBadges';
 import {PlanSummary} from '@/components/workouts/PlanSummary';
+import {workoutOn, type TrackedPlan} from '@/domain/workouts/workoutDays';
+import {useDependantNote} from '@/hooks/workouts/useDependantNote';
+import {useStartButton} from '@/hooks/workouts/useStartButton';
+import {joinParts} from '@/i18n/format';
+import {useAppNavigation} from '@/navigation/routes';
 
 interface Props {
   plan: TrackedPlan<Plan>;
@@ -18,12 +19,12 @@ interface Props {
 export function PlanCard({plan, today}: Props): ReactElement {
   const {t} = useTranslation(['workouts', 'home']);
   const navigation = useAppNavigation();
-  const start = useStartButton()(plan, today);
+  const start = useStartButton(plan, today);
+  const name = joinParts(plan.title, useDependantNote(plan));
   const day = workoutOn(plan, today, today);
-  const isDue = day.state === 'todo' || day.state === 'partial';
   const details = t('home:details');
   return (
-    <Card role="group" aria-label={plan.title} className="gap-3">
+    <Card role="group" aria-label={name} className="gap-3">
       <PlanSummary
         plan={plan}
         today={today}
@@ -34,11 +35,11 @@ export function PlanCard({plan, today}: Props): ReactElement {
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="max-w-full flex-row flex-wrap gap-2">
-          {start && isDue && <Button variant="tinted" {...start} />}
+          {start?.isDue && <Button variant="tinted" {...start.button} />}
           <Button
             variant="tinted"
             label={details}
-            aria-label={t('named', {name: details, subject: plan.title})}
+            aria-label={t('named', {name: details, subject: name})}
             onPress={() => navigation.navigate('Plan', {planId: plan.id})}
           />
         </View>
