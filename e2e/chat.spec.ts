@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import {storeConversation} from '../server/src/demo/chat';
 import {picture} from '../server/test/support/files';
 import {button, card, chooseFile, press, sheet, tab} from './steps/controls';
-import {cutOffServer, expectCached} from './steps/device';
+import {cutOffServer, expectCached, showWindow, stored} from './steps/device';
 import {expect, test} from './support/fixtures';
 
 async function linkedPair(people) {
@@ -29,15 +29,6 @@ async function write(page: Page, text: string) {
   await page.getByRole('textbox', {name: 'Message'}).fill(text);
   await press(page, 'Send');
 }
-
-const showWindow = (page: Page, state: 'visible' | 'hidden') =>
-  page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
 
 test('check 10: a message arrives live, and is marked read once it is opened', async ({
   open,
@@ -150,4 +141,62 @@ test('messages written offline arrive once and in order, and history catches up'
   }).toPass();
   await press(page, 'Go to the latest message');
   await expect(bubble(page, 'Offline two')).toBeInViewport();
+});
+
+test('threads that were never opened work offline, a draft and a receipt outlast a restart, and a stalled photo is cancelled', async ({
+  open,
+  people,
+}) => {
+  const {ana, maya, params, say} = await linkedPair(people);
+  const tom = await people.specialist({name: 'Tom Reyes'});
+  await ana.bookAndPay(tom, '2027-01-12T10:00:00Z');
+  for (const text of ['Ice it', 'And rest']) await say(maya, text);
+  const page = await open(ana);
+  await expectCached(page, 'getConversation', 'Ice it');
+
+  await cutOffServer(page);
+  let hasServer = false;
+  await page.routeWebSocket(/socket\.io/, socket =>
+    hasServer ? void socket.connectToServer() : socket.close(),
+  );
+  await page.reload();
+  await openThread(page, /^Tom Reyes/);
+  await write(page, 'Hello Tom');
+  await press(page, 'Back');
+  await press(page, /^Maya Okafor/);
+  await expect(bubbles(page)).toContainText(['And rest', 'Ice it']);
+  const composer = page.getByRole('textbox', {name: 'Message'});
+  await composer.fill('Half a thou');
+  await press(page, 'Back');
+  await expect.poll(() => stored(page)).toContain('Half a thou');
+
+  hasServer = true;
+  await page.unrouteAll();
+  await page.route('**/media?*', () => undefined);
+  await page.reload();
+  await expect
+    .poll(async () => (await maya.ok('getThread', {params})).otherReadSeq)
+    .toBe(2);
+  await expect(button(page, /Draft: Half a thou/)).toBeVisible();
+  await press(page, /^Maya Okafor.*Draft: Half a thou/);
+  await expect(composer).toHaveValue('Half a thou');
+
+  await press(page, 'Add a photo');
+  const buffer = await picture(40, 30).png().toBuffer();
+  await chooseFile(page, 'Choose a photo', {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await expect(page.getByText('Photo to send')).toBeVisible();
+  await press(page, 'Send');
+  await expect(bubble(page, 'Half a thou')).toContainText('Uploading');
+  await write(page, 'Never mind');
+  await press(bubble(page, 'Half a thou'), 'Delete this unsent message');
+  await press(sheet(page, 'Delete this message?'), 'Delete');
+  await expect(bubbles(page).first()).toContainText(/Never mind.*• Sent/);
+  expect((await maya.ok('getThread', {params})).lastSeq).toBe(3);
+  expect((await tom.ok('listThreads')).items[0].lastMessage.text).toBe(
+    'Hello Tom',
+  );
 });

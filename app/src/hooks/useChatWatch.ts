@@ -1,20 +1,27 @@
 import {useEffect} from 'react';
 import {useGetUnreadChatsQuery, useListThreadsInfiniteQuery} from '@/api';
-import {withThread} from '@/api/chat/conversation';
-import {changeConversation} from '@/store/chat';
+import {isGone} from '@/api/http/replies';
+import {uniqueItems} from '@/api/uniqueItems';
+import {keepConversations} from '@/store/chat';
+import {sendReceipts} from '@/store/receipts';
+import {useOffline} from './useOffline';
 
 /**
- * Keeps the list of threads on the device, so that it opens offline even if its
- * tab was never shown. Returns the number of unread messages.
+ * Keeps the threads and their messages on the device, so that they open offline
+ * even if Chat was never shown. Returns the number of unread messages.
  */
 export function useChatWatch(): number {
   const {pages} = useListThreadsInfiniteQuery(undefined, {
     selectFromResult: ({currentData}) => ({pages: currentData?.pages}),
   });
+  const offline = useOffline();
+
   useEffect(() => {
-    const threads = pages?.flatMap(page => page.items) ?? [];
-    for (const closed of threads.filter(it => it.otherName === null))
-      changeConversation(closed.id, known => withThread(known, closed));
-  }, [pages]);
-  return useGetUnreadChatsQuery().currentData?.count ?? 0;
+    if (offline) return;
+    sendReceipts();
+    void keepConversations(uniqueItems(pages));
+  }, [pages, offline]);
+
+  const {currentData, error} = useGetUnreadChatsQuery();
+  return isGone(error) ? 0 : (currentData?.count ?? 0);
 }

@@ -11,7 +11,9 @@ type Report = (bytes: number, totalBytes: number) => void;
 export async function watchTransfer<Reply>(
   start: (report: Report) => Promise<Reply> & {cancel: () => unknown},
   onProgress: (fraction: number) => void,
+  signal?: AbortSignal,
 ): Promise<Reply> {
+  if (signal?.aborted) throw new Error('The transfer was stopped');
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isOver = false;
   function giveUpLater(): void {
@@ -23,11 +25,14 @@ export async function watchTransfer<Reply>(
     giveUpLater();
     if (totalBytes > 0) onProgress(bytes / totalBytes);
   });
+  const stop = (): unknown => transfer.cancel();
+  signal?.addEventListener('abort', stop);
   giveUpLater();
   try {
     return await transfer;
   } finally {
     isOver = true;
+    signal?.removeEventListener('abort', stop);
     clearTimeout(timer);
   }
 }

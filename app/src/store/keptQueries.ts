@@ -1,7 +1,11 @@
 import {DAY_MS} from '@physio/contract';
 import {QueryStatus, type InfiniteData} from '@reduxjs/toolkit/query';
 import type {baseApi} from '@/api/baseApi';
-import {shortened, type Conversation} from '@/api/chat/conversation';
+import {
+  KEPT_CONVERSATIONS,
+  shortened,
+  type Conversation,
+} from '@/api/chat/conversation';
 import {isGone} from '@/api/http/replies';
 
 export type Queries = ReturnType<typeof baseApi.reducer>['queries'];
@@ -35,7 +39,7 @@ const KEPT_RESULTS: Record<string, number> = {
   listWaitingVisits: 1,
   getUnreadChats: 1,
   listThreads: 1,
-  getConversation: 30,
+  getConversation: KEPT_CONVERSATIONS,
   findThread: 30,
   getNotificationSettings: 1,
   countUnreadNotifications: 1,

@@ -7,6 +7,7 @@ export interface Conversation {
   messages: ChatMessage[];
 }
 
+export const KEPT_CONVERSATIONS = 30;
 const KEPT_MESSAGES = 200;
 
 /** The newest message that follows the oldest with no hole between them. */

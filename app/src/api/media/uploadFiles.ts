@@ -22,6 +22,7 @@ function report(writeId: string, progress: number | undefined): void {
 
 async function upload(
   {uri, clientId}: QueuedFile,
+  signal: AbortSignal,
   onProgress: (fraction: number) => void,
 ): Promise<Result<Media>> {
   const known = uploaded.get(clientId);
@@ -30,10 +31,15 @@ async function upload(
   if (!(await hasFile(file)))
     return {error: {code: 'not_found', message: i18n.t('sync:fileGone')}};
   const url = urlOf('uploadMedia', {query: {clientId}});
+  // A stop that the user asked for says nothing of the server.
+  const stopped = (): Result<never> => ({
+    error: {code: 'unreachable', message: i18n.t('sync:unreachable')},
+  });
+  onProgress(0);
   return tokenKeeper.authorised(token =>
-    uploadFile({url, file, headers: bearer(token), onProgress}).then(
+    uploadFile({url, file, headers: bearer(token), signal, onProgress}).then(
       ({status, text}) => readReply<Media>(status, text, true),
-      unreachable,
+      () => (signal.aborted ? stopped() : unreachable()),
     ),
   );
 }
@@ -42,12 +48,15 @@ async function upload(
 export async function uploadFiles(
   writeId: string,
   files: readonly QueuedFile[],
+  signal: AbortSignal,
 ): Promise<Result<Record<string, string>>> {
   const sender = tokenKeeper.identity.get();
   const ids: Record<string, string> = {};
   try {
     for (const file of files) {
-      const media = await upload(file, fraction => report(writeId, fraction));
+      const media = await upload(file, signal, fraction =>
+        report(writeId, fraction),
+      );
       if (media.error) return media;
       // One user's write must never go on as the next user.
       if (tokenKeeper.identity.get() !== sender) return signedOut();

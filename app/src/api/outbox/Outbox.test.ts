@@ -312,8 +312,8 @@ describe('photos', () => {
       {summary: 'A'},
       {mediaId: 'knee.jpg'},
     );
-    deliver.mockImplementation((item, isWanted) =>
-      realDeliver(item, live, isWanted),
+    deliver.mockImplementation((item, withdrawn) =>
+      realDeliver(item, live, withdrawn),
     );
     jest.mocked(uploadFiles).mockImplementation(async () => {
       await outbox.remove(message.clientId);
@@ -342,6 +342,29 @@ describe('photos', () => {
     });
     await pass(60_000);
     expect(arrived).toEqual(['First', 'Second']);
+  });
+
+  it('hold up only their own thread, and only until they are withdrawn', async () => {
+    const {outbox, deliver, sent} = await start();
+    const message = (summary: string, id: string, mediaId?: string) =>
+      writeItem('sendMessage', {params: {id}, body: {}}, {summary}, {mediaId});
+    deliver.mockImplementation(({files}, withdrawn) =>
+      files.length
+        ? new Promise(done =>
+            withdrawn.addEventListener('abort', () => done(null)),
+          )
+        : Promise.resolve(VISIT),
+    );
+    const photo = message('Photo', 'maya', 'knee.jpg');
+    await outbox.add(photo);
+    await outbox.add(message('After it', 'maya'));
+    await outbox.add(message('Elsewhere', 'tom'));
+    await pass(0);
+    expect(sent()).toEqual(['Photo', 'Elsewhere']);
+
+    await outbox.remove(photo.clientId);
+    await pass(0);
+    expect(sent()).toEqual(['Photo', 'Elsewhere', 'After it']);
   });
 
   it('never hold up another write', async () => {

@@ -11,7 +11,7 @@ interface Ports {
   /** Null if it stopped short because the item was withdrawn. */
   deliver: (
     item: OutboxItem,
-    isWanted: () => boolean,
+    withdrawn: AbortSignal,
   ) => Promise<Result<unknown> | null>;
   /** Whether the item can go, unseen, once the server has done it. */
   endsQuietly: (item: OutboxItem) => boolean;
@@ -40,12 +40,10 @@ export class Outbox {
   /** The clientIds whose outcome a screen is waiting for. */
   readonly awaited = new Observable<readonly string[]>([]);
   private readonly callers = new Map<string, Caller>();
-  // A lane each, so that a slow upload never delays a booking.
-  private readonly lanes = {
-    write: new Lane(() => this.sendNext('write')),
-    upload: new Lane(() => this.sendNext('upload')),
-    message: new Lane(() => this.sendNext('message')),
-  };
+  // A lane for each kind, so that a slow upload delays no booking and no other thread.
+  private readonly lanes = new Map<Kind, Lane>();
+  /** By clientId, what stops each attempt that is under way. */
+  private readonly attempts = new Map<string, AbortController>();
   private owner: {userId: string} | null = null;
 
   constructor(private readonly ports: Ports) {}
@@ -65,7 +63,8 @@ export class Outbox {
     this.owner = null;
     this.release(this.items.get());
     this.items.set([]);
-    Object.values(this.lanes).forEach(lane => lane.rest());
+    this.attempts.forEach(attempt => attempt.abort());
+    this.lanes.forEach(lane => lane.rest());
   }
 
   async wipe(): Promise<void> {
@@ -74,7 +73,8 @@ export class Outbox {
   }
 
   flush(): void {
-    Object.values(this.lanes).forEach(lane => lane.wake());
+    const kinds = [...this.lanes.keys(), ...this.items.get().map(kindOf)];
+    new Set(kinds).forEach(kind => this.wake(kind));
   }
 
   /** Resolves with the server's answer, or as queued once the queue stalls. */
@@ -111,7 +111,7 @@ export class Outbox {
     }
     if (this.owner !== owner) return false;
     this.show(queued);
-    this.lanes[kindOf(queued)].wake();
+    this.wake(kindOf(queued));
     return true;
   }
 
@@ -130,9 +130,16 @@ export class Outbox {
     const gone = this.find(clientId);
     if (!gone) return;
     this.items.set(this.items.get().filter(item => item !== gone));
+    this.attempts.get(clientId)?.abort();
     this.release([gone]);
     this.flush();
     await removeItem(this.owner?.userId ?? '', gone).catch(ignoreStorageFault);
+  }
+
+  private wake(kind: Kind): void {
+    const lane = this.lanes.get(kind) ?? new Lane(() => this.sendNext(kind));
+    this.lanes.set(kind, lane);
+    lane.wake();
   }
 
   private async sendNext(kind: Kind): Promise<Step> {
@@ -143,11 +150,14 @@ export class Outbox {
     // Stored before the attempt, because the app may be killed during it.
     if (hadNetwork && !item.mayHaveArrived)
       await this.update({...item, mayHaveArrived: true});
-    const isWanted = (): boolean =>
-      this.owner === owner && this.find(item.clientId) !== undefined;
-    if (!isWanted()) return 'advanced';
+    if (this.owner !== owner || !this.find(item.clientId)) return 'advanced';
+    const attempt = new AbortController();
+    this.attempts.set(item.clientId, attempt);
     // A fault of the app's own counts as a server's does, so the item stands aside in the end.
-    const result = await this.ports.deliver(item, isWanted).catch(appFault);
+    const result = await this.ports
+      .deliver(item, attempt.signal)
+      .catch(appFault);
+    this.attempts.delete(item.clientId);
     if (!result || this.owner !== owner) return 'advanced';
     const after = afterAttempt(item, result, hadNetwork);
     if (after.status !== 'waiting') {

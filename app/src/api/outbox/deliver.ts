@@ -9,12 +9,12 @@ import type {OutboxItem} from './types';
 export async function deliver(
   item: OutboxItem,
   live: LiveLink,
-  isWanted: () => boolean,
+  withdrawn: AbortSignal,
 ): Promise<Result<unknown> | null> {
   const {clientId, files = []} = item;
-  const mediaIds = await uploadFiles(clientId, files);
+  const mediaIds = await uploadFiles(clientId, files, withdrawn);
   // An upload takes long enough to be withdrawn, and alone it shows to no one.
-  if (!isWanted()) return null;
+  if (withdrawn.aborted) return null;
   if (mediaIds.error) return mediaIds;
   const write = withFields(item, {...mediaIds.data, clientId});
   const overHttp = (): Promise<Result<never>> =>

@@ -94,11 +94,11 @@ export function followUps(item: OutboxItem): OutboxItem[] {
   );
 }
 
-export type Kind = 'write' | 'upload' | 'message';
+export type Kind = 'write' | 'upload' | `thread ${string}`;
 
 /** Items of one kind go out in order. */
 export function kindOf(item: OutboxItem): Kind {
-  if (item.name === 'sendMessage') return 'message';
+  if (item.name === 'sendMessage') return `thread ${item.request.params.id}`;
   return item.files?.length || item.followsUpload ? 'upload' : 'write';
 }
 

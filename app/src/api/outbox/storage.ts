@@ -74,3 +74,14 @@ export async function keepOnly(userId: string | null): Promise<OutboxItem[]> {
   }
   return kept.sort((a, b) => a.position - b.position);
 }
+
+/** One user's items in order. Unlike `keepOnly`, it erases nothing. */
+export async function readItems(userId: string): Promise<OutboxItem[]> {
+  const keys = await rows.getAllKeys();
+  const stored = await rows.getMany(
+    keys.filter(key => key.startsWith(`${userId}/`)),
+  );
+  return Object.values(stored)
+    .flatMap(text => itemIn(text) ?? [])
+    .sort((a, b) => a.position - b.position);
+}

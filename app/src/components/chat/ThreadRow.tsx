@@ -3,11 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Count, Text, Touchable} from '@/components/kit';
-import {useMe} from '@/hooks';
-import {useAppNavigation} from '@/navigation/routes';
 import {SpecialistAvatar} from '@/components/specialist/SpecialistAvatar';
 import {formatLatest} from '@/domain/chat/formatDay';
+import {useMe} from '@/hooks';
+import {useMessageDraft} from '@/hooks/chat/useMessageDraft';
 import {useUnsent} from '@/hooks/chat/useUnsent';
+import {useAppNavigation} from '@/navigation/routes';
 
 interface Props {
   thread: ChatThread;
@@ -21,6 +22,7 @@ export function ThreadRow({thread, brief = false}: Props): ReactElement {
   const navigation = useAppNavigation();
   const {id: threadId, lastMessage, unreadCount: count} = thread;
   const unsent = useUnsent(threadId).at(-1);
+  const drafted = useMessageDraft(threadId).trim();
   const name = thread.otherName ?? t('deletedName');
   const when = lastMessage && !brief ? formatLatest(lastMessage.sentAt) : '';
 
@@ -29,6 +31,8 @@ export function ThreadRow({thread, brief = false}: Props): ReactElement {
       return t('preview.unsent', {
         text: unsent.request.body?.text || t('photo.name'),
       });
+    if (drafted && count === 0 && thread.otherName !== null)
+      return t('preview.draft', {text: drafted});
     if (!lastMessage) return t('preview.empty');
     const text =
       lastMessage.text ??

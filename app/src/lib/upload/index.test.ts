@@ -39,6 +39,29 @@ it('streams the file as the multipart field, and returns a refusal too', async (
   );
 });
 
+it('stops when its write is withdrawn', async () => {
+  let cancel;
+  const sending = new Promise(
+    (_, reject) => (cancel = () => reject(new Error('canceled'))),
+  );
+  jest.mocked(BlobUtil.fetch).mockReturnValue({
+    uploadProgress: () => Object.assign(sending, {cancel}),
+  } as never);
+  const withdrawal = new AbortController();
+  const {signal} = withdrawal;
+
+  const reply = uploadFile({
+    url: '',
+    headers: {},
+    file: '',
+    signal,
+    onProgress() {},
+  });
+  withdrawal.abort();
+
+  await expect(reply).rejects.toThrow('canceled');
+});
+
 it('gives up once it stalls, however long it has been going', async () => {
   jest.useFakeTimers();
   const cancel = jest.fn();

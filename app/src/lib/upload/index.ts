@@ -25,6 +25,7 @@ export async function uploadFile({
   url,
   headers,
   file,
+  signal,
   onProgress,
 }: Upload): Promise<UploadReply> {
   const reply = await watchTransfer(
@@ -45,6 +46,7 @@ export async function uploadFile({
         )
         .uploadProgress({interval: 250}, report),
     onProgress,
+    signal,
   );
   return {status: reply.info().status, text: String(await reply.text())};
 }

@@ -19,10 +19,12 @@ export async function uploadFile({
   url,
   headers,
   file,
+  signal,
   onProgress,
 }: Upload): Promise<UploadReply> {
   const body = new FormData();
   body.append(UPLOAD_FIELD, await (await fetch(file)).blob(), UPLOAD_NAME);
+  signal.throwIfAborted();
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const giveUpLater = (): ReturnType<typeof setTimeout> =>
@@ -39,6 +41,7 @@ export async function uploadFile({
       if (status === 0) reject(new Error('No reply came'));
       else resolve({status, text});
     };
+    signal.addEventListener('abort', () => request.abort());
     request.open('POST', url);
     for (const [name, value] of Object.entries(headers))
       request.setRequestHeader(name, value);

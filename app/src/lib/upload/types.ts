@@ -3,6 +3,8 @@ export interface Upload {
   headers: Record<string, string>;
   /** A file:// address on phones, and a data: or blob: URL in a browser. */
   file: string;
+  /** Stops the upload, which then rejects. */
+  signal: AbortSignal;
   /** From 0 to 1. */
   onProgress: (fraction: number) => void;
 }

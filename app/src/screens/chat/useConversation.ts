@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {call, useGetConversationQuery} from '@/api';
 import {isBehind, withThread, type Conversation} from '@/api/chat/conversation';
-import type {QueryResult} from '@/hooks';
+import {useOffline, type QueryResult} from '@/hooks';
+import {useListedThreads} from '@/hooks/chat/useListedThreads';
 import {changeConversation} from '@/store/chat';
 import {liveLink} from '@/store/sync';
 
@@ -29,5 +30,10 @@ export function useConversation(threadId: string): QueryResult<Conversation> {
     if (isMissingSome) void refetch();
   }, [isMissingSome, currentData, refetch]);
 
-  return query;
+  // Offline, a thread that was never fetched still has its latest message, and takes new ones.
+  const listed = useListedThreads().find(thread => thread.id === threadId);
+  const offline = useOffline();
+  if (isLoaded || !listed || !(offline || query.error)) return query;
+  const messages = listed.lastMessage ? [listed.lastMessage] : [];
+  return {...query, currentData: {thread: listed, messages}};
 }

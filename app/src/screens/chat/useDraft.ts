@@ -2,8 +2,10 @@ import {messageText} from '@physio/contract';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {queueWrite, useLeaveGuard} from '@/hooks';
+import {useMessageDraft} from '@/hooks/chat/useMessageDraft';
 import {discardPhoto} from '@/lib/photos/store';
 import type {PhotoUri} from '@/lib/photos/types';
+import {drafts, setDraft} from '@/store/drafts';
 
 interface Draft {
   text: string;
@@ -18,7 +20,9 @@ interface Draft {
 /** The message being written. Once sent it belongs to the outbox. */
 export function useDraft(threadId: string, name: string): Draft {
   const {t} = useTranslation(['chat', 'sync']);
-  const [text, setText] = useState('');
+  const text = useMessageDraft(threadId);
+  const setText = (typed: string): void =>
+    setDraft('messages', threadId, typed || undefined);
   const [photo, showPhoto] = useState<PhotoUri>();
   const [notStored, setNotStored] = useState(false);
   /** The file to delete if the draft is given up. */
@@ -26,7 +30,8 @@ export function useDraft(threadId: string, name: string): Draft {
   const parsed = messageText.safeParse(text);
   const hasContent = text.trim() !== '' || photo !== undefined;
   const canSend = hasContent && parsed.success;
-  useLeaveGuard(hasContent);
+  // The text waits for the user's return, but a photo does not.
+  useLeaveGuard(photo !== undefined);
   useEffect(
     () => () => {
       if (ownedPhoto.current) void discardPhoto(ownedPhoto.current);
@@ -53,7 +58,7 @@ export function useDraft(threadId: string, name: string): Draft {
     );
     setNotStored(!stored);
     if (stored) return;
-    setText(typedSince => text + typedSince);
+    setText(text + (drafts.get().messages?.[threadId] ?? ''));
     setPhoto(photo);
   }
 

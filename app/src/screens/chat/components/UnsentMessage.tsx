@@ -22,13 +22,16 @@ export function UnsentMessage({item}: {item: Unsent}): ReactElement {
   const stalled = useOffline() || item.serverErrors > 0;
   const queued = stalled ? 'waiting' : 'sending';
   const state = item.status === 'refused' ? 'refused' : queued;
+  const isUploading = progress !== undefined;
   const uri = queuedFileUri(item);
 
   async function discard(): Promise<void> {
     const confirmed = await confirm({
       title: t('message.discardTitle'),
       message: t(
-        item.mayHaveArrived ? 'message.discardUnsure' : 'message.discardUnsent',
+        item.mayHaveArrived && !isUploading
+          ? 'message.discardUnsure'
+          : 'message.discardUnsent',
       ),
       confirmLabel: t('common:delete'),
       cancelLabel: t('sync:withdraw.keep'),
@@ -53,7 +56,7 @@ export function UnsentMessage({item}: {item: Unsent}): ReactElement {
           {item.error.message}
         </Text>
       )}
-      {state !== 'sending' && (
+      {(state !== 'sending' || isUploading) && (
         <View className="flex-row justify-end gap-2 pb-1">
           <IconButton
             variant="well"
@@ -61,13 +64,15 @@ export function UnsentMessage({item}: {item: Unsent}): ReactElement {
             label={t('message.discard')}
             onPress={() => void discard()}
           />
-          <IconButton
-            variant="well"
-            icon={RotateCw}
-            color="danger"
-            label={t('message.retry')}
-            onPress={() => void retryWrite(item)}
-          />
+          {state !== 'sending' && (
+            <IconButton
+              variant="well"
+              icon={RotateCw}
+              color="danger"
+              label={t('message.retry')}
+              onPress={() => void retryWrite(item)}
+            />
+          )}
         </View>
       )}
     </Bubble>
