@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {expectToast, press} from './steps/controls';
+import {button, expectToast, press} from './steps/controls';
 import {withFakeCamera} from './support/chromium';
 import {expect, test} from './support/fixtures';
 
@@ -64,7 +64,32 @@ test('the join button opens on time, and frames flow both ways through a rejoin 
   await press(app, 'Join video call');
   const patient = await opened;
   await expect(patient.getByText('Waiting for Maya Okafor')).toBeVisible();
-  const specialist = await openRoom(open, maya, visit, DEVICES);
+  const specialist = await open(maya, DEVICES);
+  await expect(
+    specialist.getByRole('heading', {name: 'Calendar'}),
+  ).toBeVisible();
+  await press(patient, 'Mute');
+  await press(patient, 'Camera off');
+  await expectToast(specialist, 'Someone is waiting in your video call', () =>
+    patient.reload(),
+  );
+  await expect(button(patient, 'Unmute')).toBeVisible();
+  await press(patient, 'Camera on');
+  expect(await enabledTracks(patient)).toEqual(['video']);
+  await press(patient, 'Unmute');
+
+  await patient.setViewportSize({width: 568, height: 260});
+  await expect(async () => {
+    const status = await patient.getByRole('status').boundingBox();
+    const leave = await button(patient, 'Leave').boundingBox();
+    expect(status.x + status.width).toBeLessThan(leave.x);
+  }).toPass();
+  await expect(patient.getByRole('status')).toBeInViewport({ratio: 1});
+  await expect(button(patient, 'Leave')).toBeInViewport({ratio: 1});
+
+  await specialist.goto(
+    (await maya.ok('joinRoom', {params: {id: visit.id}})).joinUrl,
+  );
   await expectFrames(patient, 'Maya Okafor');
   await expectFrames(specialist, 'Ana Silva');
 

@@ -10,6 +10,7 @@ import {io, type Socket} from 'socket.io-client';
 import {ALL_ON, type CallState, type Devices, type Ending} from './callState';
 import {closeDevices, openDevices, switchDevices} from './devices';
 import {Handshake} from './Handshake';
+import {rememberDevices, rememberedDevices} from './rememberedDevices';
 
 const RECONNECTIONS = 8;
 
@@ -17,7 +18,7 @@ const RECONNECTIONS = 8;
 export class Call {
   readonly state = new Observable<CallState>({
     stage: 'starting',
-    own: ALL_ON,
+    own: rememberedDevices(),
     other: ALL_ON,
   });
   private readonly socket: Socket<RoomServerEvents, RoomClientEvents>;
@@ -60,6 +61,7 @@ export class Call {
     const devices = {...own, ...change};
     if (ownStream) switchDevices(ownStream, devices);
     this.show({own: devices});
+    rememberDevices(devices);
     if (this.handshake)
       this.socket.emit('signal', {kind: 'devices', ...devices});
   }
@@ -99,6 +101,7 @@ export class Call {
       devices: () => this.state.get().own,
       send: signal => this.socket.emit('signal', signal),
       show: change => this.show(change),
+      onAlone: () => this.socket.emit('waiting'),
       onFailed: () =>
         this.end(admission.iceServers.length > 0 ? 'noRoute' : 'noRelay'),
     });

@@ -9,9 +9,8 @@ import {View} from 'react-native';
 import {ActionBar, EmptyState, Page, type Glyph} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
 import type {Call} from './Call';
+import {CallInProgress} from './CallInProgress';
 import type {Ending} from './callState';
-import {CallView} from './CallView';
-import {Controls} from './Controls';
 
 const icons: Record<Ending, Glyph> = {
   left: PhoneOff,
@@ -29,13 +28,7 @@ export function CallPage({call}: {call: Call}): ReactElement {
   const {t} = useTranslation('room');
   const state = useObservable(call.state);
   const {ending} = state;
-  if (!ending) {
-    return (
-      <Page title={t('title')} footer={<Controls call={call} state={state} />}>
-        <CallView state={state} />
-      </Page>
-    );
-  }
+  if (!ending) return <CallInProgress call={call} state={state} />;
   const rejoin = {label: t(`${ending}.action`), onPress: () => call.join()};
   const soundOnly = {
     label: t('soundOnly'),

@@ -11,8 +11,8 @@ export function CallView({state}: {state: CallState}): ReactElement {
   const {stage, own, other, ownStream, otherStream} = state;
   const name = state.admission?.otherName ?? '';
   return (
-    <Card padding="tight" className="grow">
-      <View className="min-h-56 grow overflow-hidden rounded-xl bg-well">
+    <Card padding="tight" className="flex-1">
+      <View className="flex-1 overflow-hidden rounded-xl bg-well">
         {otherStream && (
           <Picture stream={otherStream} label={t('other', {name})} />
         )}

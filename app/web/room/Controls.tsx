@@ -6,7 +6,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text, Touchable, type Glyph} from '@/components/kit';
+import {classes, Icon, Text, Touchable, type Glyph} from '@/components/kit';
 import type {Call} from './Call';
 import type {CallState} from './callState';
 
@@ -26,7 +26,7 @@ interface ControlProps {
 function Control({icon, label, look, onPress}: ControlProps): ReactElement {
   const {circle, color} = looks[look];
   return (
-    <Touchable className="flex-1 items-center gap-1" onPress={onPress}>
+    <Touchable className="w-20 grow items-center gap-1" onPress={onPress}>
       <View
         className={`h-12 w-12 items-center justify-center rounded-full ${circle}`}>
         <Icon icon={icon} color={color} />
@@ -41,14 +41,20 @@ function Control({icon, label, look, onPress}: ControlProps): ReactElement {
 interface Props {
   call: Call;
   state: CallState;
+  /** One above another. */
+  upright: boolean;
 }
 
-export function Controls({call, state}: Props): ReactElement {
+export function Controls({call, state, upright}: Props): ReactElement {
   const {t} = useTranslation('room');
   const {microphone, camera} = state.own;
   const hasCamera = state.ownStream?.getVideoTracks().length !== 0;
   return (
-    <View className="flex-row rounded-[31px] border border-neutral-soft bg-card p-2.5">
+    <View
+      className={classes(
+        'rounded-[31px] border border-neutral-soft bg-card p-2.5',
+        upright ? 'gap-1 self-center py-1.5' : 'flex-row',
+      )}>
       <Control
         icon={microphone ? Mic : MicOff}
         label={t(microphone ? 'mute' : 'unmute')}

@@ -5,12 +5,17 @@ import {Peer, type Candidate} from './Peer';
 // Mends a greeting that was lost between two server processes.
 const HELLO_EVERY_MS = 10_000;
 
+/** Someone who is in the other seat has answered the greeting by then. */
+const ALONE_AFTER_MS = 3000;
+
 interface Options {
   admission: Admission;
   stream: MediaStream;
   devices(): Devices;
   send(signal: RoomSignal): void;
   show(change: Partial<CallState>): void;
+  /** Nobody has answered since this page took its seat. */
+  onAlone(): void;
   onFailed(): void;
 }
 
@@ -21,7 +26,10 @@ export class Handshake {
   private candidates: {from: string; signal: Candidate}[] = [];
   private readonly greeter: ReturnType<typeof setInterval>;
 
+  private readonly aloneTimer: ReturnType<typeof setTimeout>;
+
   constructor(private readonly options: Options) {
+    this.aloneTimer = setTimeout(options.onAlone, ALONE_AFTER_MS);
     this.greeter = setInterval(() => {
       if (!this.peer) this.wait();
     }, HELLO_EVERY_MS);
@@ -29,6 +37,7 @@ export class Handshake {
   }
 
   hear(signal: RoomSignal, from: string): void {
+    clearTimeout(this.aloneTimer);
     const current = this.peer?.options.from === from ? this.peer : undefined;
     switch (signal.kind) {
       case 'hello':
@@ -62,6 +71,7 @@ export class Handshake {
 
   close(): void {
     clearInterval(this.greeter);
+    clearTimeout(this.aloneTimer);
     this.hangUp();
   }
 
