@@ -3,7 +3,7 @@ import type {
   BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Animated, {useSharedValue, withSpring} from 'react-native-reanimated';
 import {useColors} from '@/themes';
 import {Count} from '../Count';
@@ -18,6 +18,10 @@ import {
 } from './insets';
 
 const SPRING = {damping: 14, stiffness: 320, mass: 0.6};
+
+/** The five labels, side by side, fill the bar of a 320 pt phone at this size. */
+const LABEL_SCALE_AT_320 = 1.15;
+const LARGEST_LABEL_SCALE = 1.4;
 
 interface TabProps {
   label: string;
@@ -37,6 +41,11 @@ function Tab({
   onPress,
 }: TabProps): ReactElement {
   const colors = useColors();
+  const {width} = useWindowDimensions();
+  const labelScale = Math.min(
+    LARGEST_LABEL_SCALE,
+    Math.max(1, (LABEL_SCALE_AT_320 * width) / 320),
+  );
   const scale = useSharedValue(1);
   const color = focused ? 'accentText' : 'muted';
   return (
@@ -44,12 +53,21 @@ function Tab({
       role="tab"
       aria-selected={focused}
       aria-label={spokenLabel ?? label}
-      className="flex-1 justify-center rounded-full"
+      // On iOS, a long press shows the label at the user's full text size.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      // A long label takes room from the short ones.
+      className="grow justify-center rounded-full"
       onPress={onPress}
       onPressIn={() => scale.set(withSpring(0.88, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}>
       <Animated.View
-        style={{alignItems: 'center', gap: 2, transform: [{scale}]}}>
+        style={{
+          alignItems: 'center',
+          gap: 2,
+          minWidth: 46,
+          transform: [{scale}],
+        }}>
         <View aria-hidden>
           {icon?.({focused, color: colors[color], size: 22})}
         </View>
@@ -58,7 +76,7 @@ function Tab({
           color={color}
           weight={focused ? 'medium' : 'regular'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={labelScale}>
           {label}
         </Text>
         <View className="absolute -top-1.5 left-1/2 flex-row">
