@@ -62,7 +62,9 @@ export function linkingFor({
     getActionFromState(state) {
       const {name, params} = findFocusedRoute(state)!;
       const tab = tabs.find(it => it === name);
-      return tab ? showTab(tab, params) : CommonActions.navigate(name, params);
+      if (tab) return showTab(tab, params);
+      // The library would aim it at the tabs, which know no pushed screen.
+      return {...CommonActions.navigate(name, params), target: undefined};
     },
     getPathFromState(state) {
       const top = findFocusedRoute(state);

@@ -82,7 +82,8 @@ export type Routes = TabRoutes & {
   Patient: {patientId: string};
   PlanBuilder: {patientId: string};
   Exercise: {exerciseId: string};
-  ExerciseForm: undefined;
+  ExerciseForm: {refusedId?: string} | undefined;
+  EditExercise: {exerciseId: string};
   Subscription: undefined;
   Reviews: undefined;
   Appearance: undefined;

@@ -30,6 +30,7 @@ import {HomeScreen} from '@/screens/home/HomeScreen';
 import {InboxScreen} from '@/screens/inbox/InboxScreen';
 import {NotificationSettingsScreen} from '@/screens/inbox/NotificationSettingsScreen';
 import {ReviewsScreen} from '@/screens/inbox/ReviewsScreen';
+import {EditExerciseScreen} from '@/screens/library/EditExerciseScreen';
 import {ExerciseFormScreen} from '@/screens/library/ExerciseFormScreen';
 import {ExerciseScreen} from '@/screens/library/ExerciseScreen';
 import {LibraryScreen} from '@/screens/library/LibraryScreen';
@@ -84,6 +85,7 @@ export const SCREENS: {
   PlanBuilder: PlanBuilderScreen,
   Exercise: ExerciseScreen,
   ExerciseForm: ExerciseFormScreen,
+  EditExercise: EditExerciseScreen,
   Subscription: SubscriptionScreen,
   Reviews: ReviewsScreen,
   Appearance: AppearanceScreen,
@@ -157,6 +159,7 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       PlanBuilder: 'Patients',
       Exercise: 'Library',
       ExerciseForm: 'Library',
+      EditExercise: 'Library',
       ServiceForm: 'Services',
     },
     pushed: [
@@ -170,6 +173,7 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       'PlanBuilder',
       'Exercise',
       'ExerciseForm',
+      'EditExercise',
     ],
   },
 };

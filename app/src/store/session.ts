@@ -10,6 +10,7 @@ import {call} from '@/api/call';
 import {tokenKeeper, type Identity} from '@/api/session/TokenKeeper';
 import {downloads} from '@/api/videos/Downloads';
 import {i18n} from '@/i18n';
+import {discardLeftovers} from '@/lib/leftovers';
 import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
 import {restoreLook} from './appearance';
@@ -102,4 +103,5 @@ export async function signOut(): Promise<void> {
   await outbox.wipe();
   await tokenKeeper.end();
   await discardAllPhotos().catch(() => undefined);
+  await discardLeftovers();
 }

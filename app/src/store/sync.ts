@@ -17,8 +17,11 @@ const PROBE_MS = 5000;
 /** The latest write that the server answered after its screen had moved on. */
 export const lateOutcome = new Observable<OutboxItem | null>(null);
 
+/** Rises each time that someone begins to wait for the user in a video call. */
+export const callWaits = new Observable(0);
+
 export const outbox = new Outbox({
-  deliver: (item, isWanted) => deliver(item, liveLink, isWanted),
+  deliver: (item, withdrawn) => deliver(item, liveLink, withdrawn),
   endsQuietly,
   onSettled(item, late) {
     cacheOutcome(item);
@@ -31,6 +34,7 @@ export const liveLink = new LiveLink({
   onConnect: catchUp,
   onMessage: cacheMessage,
   onReceipt: cacheReceipt,
+  onCallWait: () => callWaits.set(callWaits.get() + 1),
 });
 
 function catchUp(): void {

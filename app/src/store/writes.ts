@@ -115,6 +115,10 @@ export const WRITES = declare({
   withdrawInvitation: {stale: ['Patients']},
 
   createExercise: {stale: ['Exercises'], typed: ({body}) => body.instructions},
+  updateExercise: {
+    stale: ['Exercises', 'Plans'],
+    typed: ({body}) => body?.instructions,
+  },
   removeExercise: {stale: ['Exercises']},
   createPlan: {stale: PLANS},
   archivePlan: {stale: PLANS},

@@ -28,6 +28,7 @@ interface Ports {
   onConnect: () => void;
   onMessage: (message: ChatMessage) => void;
   onReceipt: (receipt: ReadReceipt) => void;
+  onCallWait: () => void;
 }
 
 /** The socket. Apart from chat, its events only say what to read again. */
@@ -70,6 +71,7 @@ export class LiveLink {
     socket.on('contact:deleted', () => onStale([...TAG_TYPES]));
     socket.on('message:new', onMessage);
     socket.on('message:read', onReceipt);
+    socket.on('room:waiting', this.ports.onCallWait);
     this.socket = socket;
   }
 

@@ -7,7 +7,7 @@ jest.mock('../http/transmit', () => ({transmit: jest.fn()}));
 jest.mock('@/lib/tokens', () => {
   let stored: string | null = null;
   return {
-    readTokens: async () => stored,
+    readTokens: jest.fn(async () => stored),
     writeTokens: async (tokens: string) => void (stored = tokens),
     eraseTokens: async () => void (stored = null),
   };
@@ -105,6 +105,15 @@ it.each(['unreachable', 'internal_error', 'rate_limited'])(
     expect(second).toEqual(first);
   },
 );
+
+it('renews nothing behind a locked screen, where the new tokens could not be stored', async () => {
+  const keeper = await signedIn(session(1, {lifeS: -1}));
+  jest.mocked(readTokens).mockRejectedValueOnce(new Error('Device locked'));
+
+  expect((await keeper.authorised(jest.fn())).error.code).toBe('unreachable');
+  expect(server).not.toHaveBeenCalled();
+  expect(keeper.identity.get().status).toBe('signedIn');
+});
 
 it('signs out when the refresh is refused', async () => {
   const keeper = await signedIn();

@@ -9,7 +9,9 @@ import {jwtDecode} from 'jwt-decode';
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
 import {i18n} from '@/i18n';
+import {isInFront} from '@/lib/foreground';
 import {eraseTokens, readTokens, writeTokens} from '@/lib/tokens';
+import {unreachable} from '../http/replies';
 import {serverNow} from '../http/serverClock';
 import {transmit} from '../http/transmit';
 
@@ -124,6 +126,8 @@ export class TokenKeeper {
   private async rotate(stale: Tokens): Promise<Result<Tokens>> {
     const stored = await loadTokens();
     if (this.tokens !== stale) return signedOut();
+    // A locked Android phone can neither read nor store tokens, and renewing would spend the stored ones.
+    if (stored === undefined && !isInFront()) return unreachable();
     if (stored && claimsOf(stored).sub !== claimsOf(stale).sub) {
       this.forget({expired: true});
       return signedOut();

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -35,6 +36,9 @@ export function QueryState<Data>({query, children}: Props<Data>): ReactElement {
         action={{...retry, busy: isFetching}}
       />
     );
+  // Trying again would not help, and the server's words say why.
+  if (error?.code === 'forbidden')
+    return <EmptyState icon={Lock} title={t('gone')} message={error.message} />;
   if (!error || isFetching) return <LoadingState />;
   return (
     <ErrorState

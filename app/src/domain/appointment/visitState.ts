@@ -20,7 +20,12 @@ const STATES = {
 export type VisitState = keyof typeof STATES;
 export type VisitPhase = (typeof STATES)[VisitState]['phase'];
 
-export function stateOf(visit: Appointment): VisitState {
+export function stateOf(
+  visit: Pick<
+    Appointment,
+    'status' | 'paymentStatus' | 'chargeState' | 'cancelReason' | 'actions'
+  >,
+): VisitState {
   const {status, paymentStatus, cancelReason, actions} = visit;
   switch (status) {
     case 'requested':

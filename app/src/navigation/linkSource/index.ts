@@ -31,6 +31,9 @@ export const {
     },
     subscribe(listener) {
       open = listener;
+      // It came after the navigator had asked for its first address.
+      if (waiting) listener(waiting);
+      waiting = undefined;
       return () => {
         open = undefined;
       };

@@ -2,6 +2,7 @@ import {isPlanDay} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isGone} from '@/api/http/replies';
 import {
   Banner,
   Card,
@@ -10,11 +11,12 @@ import {
   ShortList,
   Text,
 } from '@/components/kit';
+import {DayBadges} from '@/components/workouts/DayBadges';
+import {dependantNoteOf} from '@/domain/workouts/describe';
+import {workoutOn} from '@/domain/workouts/workoutDays';
 import {useMe} from '@/hooks';
 import {joinParts} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
-import {DayBadges} from '@/components/workouts/DayBadges';
-import {workoutOn} from '@/domain/workouts/workoutDays';
 import type {ShownDay} from './shownDay';
 
 /** A specialist's are folded into one line, since there may be hundreds. */
@@ -24,9 +26,12 @@ export function DayWorkouts({
   plans,
 }: ShownDay): ReactElement | null {
   const {t} = useTranslation(['calendar', 'workouts', 'common']);
-  const isPatient = useMe().role === 'patient';
+  const me = useMe();
+  const isPatient = me.role === 'patient';
   const navigation = useAppNavigation();
 
+  // A rejected specialist has no plans to show.
+  if (isGone(plans.error)) return null;
   if (!plans.currentData)
     return plans.error && plans.error.code !== 'unreachable' ? (
       <Banner
@@ -54,7 +59,10 @@ export function DayWorkouts({
         </Text>
         <Text variant="detail">
           {isPatient
-            ? t('workouts:exercises', {count: plan.itemCount})
+            ? joinParts(
+                dependantNoteOf(plan, me),
+                t('workouts:exercises', {count: plan.itemCount}),
+              )
             : plan.title}
         </Text>
       </View>
