@@ -23,7 +23,6 @@ const shared = {
   roots: ['<rootDir>/src', '<rootDir>/jest'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
-  id: 'physio-booking',
   transform: {
     // The first pattern replaces the preset's own.
     '^.+\\.(js|ts|tsx)$': '<rootDir>/jest/transform.js',
@@ -39,9 +38,11 @@ const shared = {
 
 module.exports = {
   projects: [
-    {...shared, displayName: 'ios'},
+    // Projects with one id would share a resolver, and so run as one system.
+    {...shared, id: 'physio-ios', displayName: 'ios'},
     {
       ...shared,
+      id: 'physio-android',
       displayName: 'android',
       // Resolves each module to its Android file, React Native's own too.
       haste: {defaultPlatform: 'android', platforms: ['android', 'native']},

@@ -12,18 +12,19 @@ jest.mock('@notifee/react-native', () =>
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
+jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
+  configure: jest.fn(async () => 2),
+  finish: jest.fn(),
+  addListener() {},
+  removeListeners() {},
+}));
 jest.mock('react-native-sensitive-info', () => ({
-  getItem: async () => null,
+  getItem: jest.fn(async () => null),
   setItem: async () => undefined,
   deleteItem: async () => true,
 }));
-jest.mock('react-native-blob-util', () => ({
-  fs: {dirs: {DocumentDir: '/documents'}, exists: async () => false},
-}));
-jest.mock('@dr.pogodin/react-native-fs', () => ({
-  DocumentDirectoryPath: '/documents',
-  exists: async () => false,
-}));
+jest.mock('react-native-blob-util', () => require('./disk').blobUtil);
+jest.mock('@dr.pogodin/react-native-fs', () => require('./disk').fileSystem);
 jest.mock('react-native-vision-camera', () => ({
   useCameraDevice: () => ({id: 'back'}),
   useCameraPermission: () => ({hasPermission: true}),

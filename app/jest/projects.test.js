@@ -26,6 +26,8 @@ const gradle = read('android/app/build.gradle');
 const plist = read(`${IOS}/Info.plist`);
 const xcode = read(`${IOS}.xcodeproj/project.pbxproj`);
 const appDelegate = read(`${IOS}/AppDelegate.swift`);
+const sceneDelegate = read(`${IOS}/SceneDelegate.swift`);
+const activityCode = read(`${MAIN}/java/app/physiobooking/MainActivity.kt`);
 const plistText = key =>
   plist.match(`<key>${key}</key>\\s*(?:<array>\\s*)?<string>(.*)<`)?.[1];
 
@@ -57,10 +59,8 @@ test('every XML file is well formed, and every resource that one names exists', 
 test("both systems have the app's names, fonts and link", () => {
   expect(read(`${MAIN}/res/values/strings.xml`)).toContain(`>${displayName}<`);
   expect(plistText('CFBundleDisplayName')).toBe(displayName);
-  expect(appDelegate).toContain(`withModuleName: "${name}"`);
-  expect(read(`${MAIN}/java/app/physiobooking/MainActivity.kt`)).toContain(
-    `= "${name}"`,
-  );
+  expect(sceneDelegate).toContain(`withModuleName: "${name}"`);
+  expect(activityCode).toContain(`= "${name}"`);
 
   const fonts = filesIn('src/assets/fonts').filter(file => /\.ttf$/.test(file));
   expect(captures(plist, /<string>(.*\.ttf)</g).sort()).toEqual(fonts);
@@ -72,7 +72,75 @@ test("both systems have the app's names, fonts and link", () => {
     expect.objectContaining({data: {scheme: 'physiobooking'}}),
   );
   expect(plistText('CFBundleURLSchemes')).toBe('physiobooking');
-  expect(appDelegate).toContain('RCTLinkingManager.application(');
+});
+
+test('on iOS the window belongs to a scene, which passes on links, warm and cold', () => {
+  expect(plistText('UISceneDelegateClassName')).toBe(
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
+  );
+  for (const file of filesIn(IOS).filter(it => it.endsWith('.swift')))
+    expect(xcode).toContain(`${file} in Sources */,`);
+  expect(appDelegate).not.toContain('UIWindow(');
+  expect(sceneDelegate).toContain('UIWindow(windowScene:');
+  expect(sceneDelegate).toMatch(/openURLContexts[^}]*RCTLinkingManager/);
+  expect(sceneDelegate).toContain('properties["openingLink"] =');
+  // react-native-blob-util shows the calendar file from the app delegate's window.
+  expect(sceneDelegate).toContain('appDelegate.window = window');
+});
+
+test('iOS may wake the app for a refresh, and starts the JavaScript without a scene', () => {
+  expect(plistText('UIBackgroundModes')).toBe('fetch');
+  expect(plistText('BGTaskSchedulerPermittedIdentifiers')).toBe(
+    'com.transistorsoft.fetch',
+  );
+  // The selector's parts, as React Native declares them and as Swift labels them.
+  expect(
+    read(
+      '../node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h',
+    ),
+  ).toMatch(
+    /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/,
+  );
+  expect(appDelegate).toMatch(
+    /initializeReactHost\(\s+launchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/,
+  );
+});
+
+test("every pod's target is raised after React Native has raised its own", () => {
+  const podfile = read('ios/Podfile');
+  expect(podfile).toMatch(/pods_project\.targets[^]*min_ios_version_supported/);
+  expect(podfile).toMatch(
+    /react_native_post_install\([^)]*\)\s+raise_deployment_targets\(installer\)/,
+  );
+});
+
+test("Android's activity keeps a new link, and drops one that it is given again", () => {
+  expect(activityCode).toMatch(/onNewIntent\(.*\{\s+setIntent\(intent\)/);
+  expect(activityCode).toMatch(
+    /LAUNCHED_FROM_HISTORY[^]*savedInstanceState != null[^]*intent\.data = null[^]*super\.onCreate/,
+  );
+});
+
+test('the names of what libraries leave in the cache are still theirs', () => {
+  const swept = read('src/lib/leftovers/index.ts');
+  const SOURCES = {
+    rn_image_picker_lib_temp_:
+      'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+    'rnfb-form-tmp':
+      'react-native-blob-util/android/src/main/java/com/ReactNativeBlobUtil/ReactNativeBlobUtilBody.java',
+    thumbnails:
+      'react-native-create-thumbnail/android/src/main/java/com/createthumbnail/CreateThumbnailModule.java',
+  };
+  for (const [prefix, file] of Object.entries(SOURCES)) {
+    expect(swept).toContain(`'${prefix}'`);
+    expect(read(`../node_modules/${file}`)).toContain(`${prefix}"`);
+  }
+});
+
+test('Hermes is the version whose cache of offsets `check:hermes` has tried', () => {
+  expect(
+    read('../node_modules/react-native/sdks/.hermesv1version').trim(),
+  ).toBe('hermes-v250829098.0.17');
 });
 
 test("Android's permissions, with those that libraries merge in, are the ones that the app needs", () => {

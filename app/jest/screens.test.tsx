@@ -8,13 +8,29 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {DeviceEventEmitter, Platform} from 'react-native';
+import notifee from '@notifee/react-native';
+import {DAY_MS} from '@physio/contract';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {
+  AppRegistry,
+  AppState,
+  DeviceEventEmitter,
+  Linking,
+  Platform,
+} from 'react-native';
+import scheduler from 'react-native-background-fetch/src/NativeBackgroundFetch';
+import {getItem as readKeychain} from 'react-native-sensitive-info';
+import {v4 as uuid} from 'uuid';
+import {transmit} from '@/api/http/transmit';
+import {disk} from './disk';
 import {App} from '@/App';
 import {signIn, signOut} from '@/store/session';
 import {store} from '@/store/store';
 import settings from '../app.json';
 import {startDemo} from './demoServer';
 
+jest.mock('@/themes/tailwind.css', () => ({}));
+jest.mock('react-native-get-random-values', () => ({}));
 jest.setTimeout(180_000);
 configure({asyncUtilTimeout: 30_000});
 
@@ -39,11 +55,34 @@ async function expectScreen(name) {
   expect(queries().filter(query => query.error)).toEqual([]);
 }
 
+const credentialsOf = role => ({
+  email: `${role}@demo.test`,
+  password: 'physio-demo',
+});
+
+/** Calls the server as someone on another device. */
+async function elsewhere(role) {
+  const {data} = await transmit('login', {body: credentialsOf(role)});
+  async function ask(name, request = {}) {
+    const reply = await transmit(name, request, data.accessToken);
+    expect(reply.error).toBeUndefined();
+    return reply.data;
+  }
+  return {...data, ask};
+}
+
+/** A new window, as each system makes one for a link. */
+function openWindow(link?: string) {
+  const isAndroid = Platform.OS === 'android';
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(isAndroid ? link : null);
+  render(<App openingLink={isAndroid ? undefined : link} />);
+}
+
 async function signInAs(role) {
-  render(<App />);
+  AppState.currentState = 'active';
+  openWindow();
   await screen.findByLabelText('Password');
-  const credentials = {email: `${role}@demo.test`, password: 'physio-demo'};
-  expect(await act(() => signIn(credentials))).toBeNull();
+  expect(await act(() => signIn(credentialsOf(role)))).toBeNull();
 }
 
 async function visitTabs(...names) {
@@ -62,6 +101,89 @@ async function goBackTo(name) {
 }
 
 afterEach(() => act(signOut));
+
+// It comes first, since nothing may have drawn a screen yet.
+test(`a closed app on a locked phone hears news on ${Platform.OS}`, async () => {
+  const [patient, specialist] = [
+    await elsewhere('patient'),
+    await elsewhere('specialist'),
+  ];
+  const {ticket} = await patient.ask('createNewsTicket', {body: {}});
+  const watch = {
+    userId: patient.user.id,
+    ticket,
+    since: new Date().toISOString(),
+  };
+  await createAsyncStorage('news').setItem('watch', JSON.stringify(watch));
+  const headless = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  AppState.currentState = 'background';
+  require('../index');
+
+  async function wake() {
+    jest.mocked(notifee.displayNotification).mockClear();
+    jest.mocked(scheduler.finish).mockClear();
+    const event = {taskId: 'refresh', timeout: false};
+    if (Platform.OS === 'android') await headless.mock.calls[0][1]()(event);
+    else DeviceEventEmitter.emit('fetch', event);
+    await waitFor(() =>
+      expect(scheduler.finish).toHaveBeenCalledWith('refresh'),
+    );
+    return jest
+      .mocked(notifee.displayNotification)
+      .mock.calls.map(([it]) => it);
+  }
+
+  const start = new Date(Date.now() + 3 * DAY_MS);
+  start.setUTCHours(2, 0, 0, 0);
+  const {id} = await specialist.ask('book', {
+    body: {
+      clientId: uuid(),
+      patientId: patient.user.id,
+      serviceId: (await specialist.ask('listMyServices')).items[0].id,
+      start: start.toISOString(),
+      outsideHours: true,
+    },
+  });
+  expect(await wake()).toMatchObject([{title: 'Appointment booked for you'}]);
+  const reminders = jest
+    .mocked(notifee.createTriggerNotification)
+    .mock.calls.map(([reminder]) => reminder.id);
+  const ofVisit = reminders.filter(reminder => reminder.includes(id));
+  expect(ofVisit).toHaveLength(2);
+
+  jest
+    .mocked(notifee.getTriggerNotificationIds)
+    .mockResolvedValueOnce(reminders);
+  jest.mocked(notifee.cancelTriggerNotification).mockClear();
+  await specialist.ask('changeAppointment', {
+    params: {id},
+    body: {status: 'cancelled'},
+  });
+  const threads = await specialist.ask('listThreads', {
+    query: {otherUserId: patient.user.id},
+  });
+  await specialist.ask('sendMessage', {
+    params: {id: threads.items[0].id},
+    body: {clientId: uuid(), text: 'Sorry about that'},
+  });
+  const shown = await wake();
+  expect(shown.map(({title}) => title)).toEqual([
+    'Appointment cancelled',
+    'New message',
+  ]);
+  expect(JSON.stringify(shown)).not.toMatch(
+    new RegExp(`Sorry|${specialist.user.displayName}`),
+  );
+  expect(
+    jest.mocked(notifee.cancelTriggerNotification).mock.calls.flat(),
+  ).toEqual(ofVisit);
+  expect(await wake()).toEqual([]);
+  expect(readKeychain).not.toHaveBeenCalled();
+
+  await transmit('logout', {body: {refreshToken: patient.refreshToken}});
+  await wake();
+  expect(notifee.cancelAllNotifications).toHaveBeenCalled();
+});
 
 test(`a patient's screens on ${Platform.OS}`, async () => {
   await signInAs('patient');
@@ -82,4 +204,18 @@ test(`a specialist's screens on ${Platform.OS}`, async () => {
   await press('button', 'Settings');
   await expectScreen('Settings');
   await goBackTo('Calendar');
+
+  // The window closes and the JavaScript lives on, as after Back on Android.
+  screen.unmount();
+  openWindow('physiobooking://settings');
+  await expectScreen('Settings');
+
+  for (const name of [
+    'visit.ics',
+    'rn_image_picker_lib_temp_1.jpg',
+    'map tiles',
+  ])
+    disk.set(`/cache/${name}`, Buffer.alloc(1));
+  await act(signOut);
+  expect([...disk.keys()]).toEqual(['/cache/map tiles']);
 });

@@ -1,3 +1,4 @@
+const {format} = require('node:util');
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -24,5 +25,22 @@ jest.mock('react-native-localize', () => ({
   uses24HourClock: jest.fn(() => true),
   usesMetricSystem: jest.fn(() => true),
 }));
+
+jest.mock('@testing-library/react-native', () => {
+  const library = jest.requireActual('@testing-library/react-native');
+  const {checkingStrings} = require('./strayStrings');
+  // The library replaces `screen` at each render, so its exports cannot be copied.
+  return Object.create(library, {
+    render: {value: checkingStrings(library.render)},
+  });
+});
+
+// Each of these is a red error in a debug build.
+const errors = [];
+console.error = (...parts) => errors.push(new Error(format(...parts)));
+afterEach(() => {
+  const [first] = errors.splice(0);
+  if (first) throw first;
+});
 
 require('../src/i18n');
