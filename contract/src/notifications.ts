@@ -56,7 +56,7 @@ export const NOTIFICATION_EVENTS = {
   reminder: ['visit_in_a_day', 'visit_in_an_hour'],
   workout: [
     'plan_assigned',
-    'plan_archived',
+    'plan_changed',
     'plans_erased',
     'session_logged',
     'workout_due',

@@ -33,7 +33,7 @@ function letterFor(entry: Entry): Letter | undefined {
       return chatLetter(entry.refId, entry.fromName);
     case 'workout':
       return planLetter(
-        entry.event as 'plan_archived' | 'plans_erased',
+        entry.event as 'plan_changed' | 'plans_erased',
         entry.refId,
         entry.fromName,
       );

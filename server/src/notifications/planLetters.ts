@@ -3,11 +3,11 @@ import type {Letter} from './letter';
 
 /** Mail is read by others too, so it names no plan or exercise. */
 export function planLetter(
-  event: 'plan_archived' | 'plans_erased',
+  event: 'plan_changed' | 'plans_erased',
   planId: string,
   fromName: string | null,
 ): Letter {
-  return event === 'plan_archived'
+  return event === 'plan_changed'
     ? {
         subject: 'A workout plan has been stopped',
         paragraphs: [

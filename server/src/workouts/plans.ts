@@ -174,7 +174,7 @@ export async function archivePlan(
       userId: plan.accountId,
       patientId: dependantIn(plan),
       kind: 'workout',
-      event: 'plan_archived',
+      event: 'plan_changed',
       refId: id,
       fromId: specialist.id,
       byMail: true,

@@ -318,7 +318,7 @@ test('a patient is told to stop an archived plan, and when plans go with an acco
 
   for (const each of [plan, plan, over]) await archive(maya, each);
   expect(await aboutPlans()).toMatchObject({
-    events: ['plan_archived', 'plan_assigned', 'plan_assigned'],
+    events: ['plan_changed', 'plan_assigned', 'plan_assigned'],
     mails: [{to: ana.email, text: expect.stringContaining('do not go on')}],
   });
 

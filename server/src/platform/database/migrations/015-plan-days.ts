@@ -6,7 +6,4 @@ alter table workout_plans alter assigned_on set not null;
 
 -- The positions of the exercises that were done, where the app named them.
 alter table session_logs add done_items integer[];
-
--- Archiving was the only change that a plan could have.
-update notifications set event = 'plan_archived' where event = 'plan_changed';
 `;
