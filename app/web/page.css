@@ -36,6 +36,10 @@ body {
   overflow: hidden;
 }
 
+.whole-width #root {
+  max-width: none;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent-text);
   outline-offset: 1px;

@@ -1,4 +1,4 @@
-import {currencyDigits, DAY_MS} from '@physio/contract';
+import {currencyDigits, DAY_MS, HOUR_MS} from '@physio/contract';
 import {
   deviceLocale,
   deviceTimeZone,
@@ -127,6 +127,13 @@ export function formatTimeWithZone(when: When, zone?: string): string {
 /** A wall-clock 'HH:mm' in the device's style: "14:30" or "2:30 PM". */
 export function formatClock(time: string): string {
   return formatTime(`2000-01-01T${time}:00Z`, 'UTC');
+}
+
+/** "14:00" or "2 PM", for the edge of a timeline. */
+export function formatHour(hour: number): string {
+  const options = clockOptions();
+  const minute = device().is24Hour ? options.minute : undefined;
+  return format(hour * HOUR_MS, {...options, minute}, 'UTC');
 }
 
 /** "14:30–15:15" */

@@ -1,4 +1,3 @@
-import type {GestureResponderEvent} from 'react-native';
 import {Observable} from '@physio/client';
 import {useEffect, useSyncExternalStore, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -10,7 +9,9 @@ const REACH = 24;
 const lastTap = new Observable<{x: number; y: number} | null>(null);
 
 /** A press from a keyboard has no place, and cannot land on anything else. */
-export function shieldTap(event?: GestureResponderEvent): void {
+export function shieldTap(event?: {
+  nativeEvent: {pageX: number; pageY: number};
+}): void {
   const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
   if (x && y) lastTap.set({x, y});
 }

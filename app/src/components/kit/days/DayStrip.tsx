@@ -11,12 +11,18 @@ const LONG_DATE_WIDTH = 375;
 
 interface Props extends DayChoice {
   value: string;
+  /** A line under the date. */
+  detail?: string;
   /** Hears the arrows instead of `onChange`, to land on another day of that week. */
   onWeekChange?: (day: string) => void;
 }
 
 /** The chosen day's week. The arrows choose the same weekday a week away. */
-export function DayStrip({onWeekChange, ...choice}: Props): ReactElement {
+export function DayStrip({
+  onWeekChange,
+  detail,
+  ...choice
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
   const formatTitle =
@@ -29,6 +35,7 @@ export function DayStrip({onWeekChange, ...choice}: Props): ReactElement {
     <View className="gap-2">
       <Pager
         title={formatTitle(value)}
+        detail={detail}
         previous={{
           label: t('days.previousWeek'),
           disabled: weekStart(before) >= weekStart(value),

@@ -1,4 +1,9 @@
-import {createContext, useContext, type ReactElement} from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
@@ -11,14 +16,14 @@ import {Pager} from './Pager';
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 2};
 const FLUSH = {paddingLeft: 0, paddingRight: 0};
 
-// The library memoises its cells, so the choice reaches them through a context.
-const ChoiceContext = createContext<DayChoice | null>(null);
+type RenderDay = (day: string) => ReactElement;
+
+// The library memoises its cells, so what they draw reaches them through a context.
+const RenderDayContext = createContext<RenderDay | null>(null);
 
 function Cell({date}: {date?: DateData}): ReactElement | null {
-  const choice = useContext(ChoiceContext);
-  return choice && date ? (
-    <DayButton day={date.dateString} {...choice} />
-  ) : null;
+  const renderDay = useContext(RenderDayContext);
+  return renderDay && date ? renderDay(date.dateString) : null;
 }
 
 function WeekdayNames(): ReactElement {
@@ -43,11 +48,20 @@ interface Props extends DayChoice {
   month: string;
   /** Gets the first day of the month that an arrow turned to. */
   onMonthChange: (month: string) => void;
+  /** A line under the month's name. */
+  detail?: string;
+  /** Draws a day in place of the usual button. It must have the role `radio`. */
+  renderDay?: RenderDay;
+  /** Shown in place of the grid. */
+  children?: ReactNode;
 }
 
 export function MonthCalendar({
   month,
   onMonthChange,
+  detail,
+  renderDay,
+  children,
   ...choice
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -58,6 +72,7 @@ export function MonthCalendar({
     <View className="gap-2">
       <Pager
         title={formatMonth(first)}
+        detail={detail}
         previous={{
           label: t('days.previousMonth'),
           disabled: min !== undefined && min >= first,
@@ -69,19 +84,22 @@ export function MonthCalendar({
           onPress: () => onMonthChange(next),
         }}
       />
-      <View role="radiogroup" aria-label={t('days.group')} className="-mx-2">
-        <ChoiceContext value={choice}>
-          <Calendar
-            hideExtraDays
-            initialDate={first}
-            firstDay={FIRST_WEEKDAY}
-            customHeader={WeekdayNames}
-            dayComponent={Cell}
-            theme={THEME}
-            style={FLUSH}
-          />
-        </ChoiceContext>
-      </View>
+      {children ?? (
+        <View role="radiogroup" aria-label={t('days.group')} className="-mx-2">
+          <RenderDayContext
+            value={renderDay ?? (day => <DayButton day={day} {...choice} />)}>
+            <Calendar
+              hideExtraDays
+              initialDate={first}
+              firstDay={FIRST_WEEKDAY}
+              customHeader={WeekdayNames}
+              dayComponent={Cell}
+              theme={THEME}
+              style={FLUSH}
+            />
+          </RenderDayContext>
+        </View>
+      )}
     </View>
   );
 }

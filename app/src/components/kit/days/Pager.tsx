@@ -14,6 +14,8 @@ interface Arrow {
 
 interface Props {
   title: string;
+  /** A second, smaller line. */
+  detail?: string;
   previous: Arrow;
   next: Arrow;
 }
@@ -21,7 +23,7 @@ interface Props {
 /** The title changes with every day chosen, and the arrows seldom. */
 const ArrowButton = memo(IconButton);
 
-export function Pager({title, previous, next}: Props): ReactElement {
+export function Pager({title, detail, previous, next}: Props): ReactElement {
   const back = useLatestCallback(previous.onPress);
   const forward = useLatestCallback(next.onPress);
   return (
@@ -33,9 +35,16 @@ export function Pager({title, previous, next}: Props): ReactElement {
         {...previous}
         onPress={back}
       />
-      <Text aria-live="polite" variant="strong" className="flex-1 text-center">
-        {title}
-      </Text>
+      <View aria-live="polite" className="flex-1">
+        <Text variant="strong" className="text-center">
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="label" className="text-center">
+            {detail}
+          </Text>
+        )}
+      </View>
       <ArrowButton
         repeatable
         variant="well"
