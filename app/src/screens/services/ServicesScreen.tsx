@@ -11,13 +11,15 @@ import {
   Page,
   type ButtonProps,
 } from '@/components/kit';
-import type {ScreenProps} from '@/navigation/routes';
-import {describeService} from '@/domain/specialist/describeService';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {describeService} from '@/domain/specialist/describeService';
+import {joinParts} from '@/i18n/format';
+import type {ScreenProps} from '@/navigation/routes';
 import {ArchivedServices} from './components/ArchivedServices';
 import {BookabilityCard} from './components/BookabilityCard';
+import {UnclearPrices} from './components/UnclearPrices';
 
 const SERVICE_WRITES = ['createService', 'updateService'] as const;
 
@@ -44,6 +46,9 @@ export function ServicesScreen({
       <QueryState query={query}>
         {() => (
           <>
+            <UnclearPrices
+              services={services.filter(service => service.priceUnclear)}
+            />
             {offered.length === 0 ? (
               <EmptyState
                 icon={Tag}
@@ -57,7 +62,11 @@ export function ServicesScreen({
                   <ListRow
                     key={service.id}
                     label={service.name}
-                    detail={describeService(service)}
+                    detail={joinParts(
+                      describeService(service),
+                      service.audience !== 'anyone' &&
+                        t(`audience.${service.audience}`),
+                    )}
                     onPress={() =>
                       navigation.navigate('ServiceForm', {
                         serviceId: service.id,
@@ -70,7 +79,9 @@ export function ServicesScreen({
             )}
             <BookabilityCard offered={offered} />
             <ArchivedServices
-              services={services.filter(service => service.archived)}
+              services={services.filter(
+                service => service.archived && !service.priceUnclear,
+              )}
             />
           </>
         )}

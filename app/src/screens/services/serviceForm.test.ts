@@ -1,5 +1,5 @@
 import type {Service} from '@physio/contract';
-import {newValues, serviceForm} from './serviceForm';
+import {newValues, serviceForm, valuesOf} from './serviceForm';
 
 const typed = {
   name: '  Sports   massage ',
@@ -43,4 +43,29 @@ test("a new service takes the currency on offer, or else the device's", () => {
     mode: 'online',
   });
   expect(newValues([], ['online']).currency).toBe('GBP');
+});
+
+test.each([
+  ['IDR', '350.000', 'ambiguous'],
+  ['IDR', '350000', 35_000_000],
+  ['IDR', 'Rp 1.500.000', 150_000_000],
+  ['IRR', '25,000,000', 2_500_000_000],
+  ['COP', '80000', 8_000_000],
+])('%s %s is %s', (currency, price, expected) => {
+  const {data} = serviceForm.safeParse({...typed, currency, price});
+  expect(data?.priceMinor ?? 'ambiguous').toBe(expected);
+});
+
+test('a price in doubt has to be typed again', () => {
+  const values = valuesOf({
+    ...typed,
+    durationMin: 45,
+    priceMinor: 80_000,
+    currency: 'COP',
+    priceUnclear: true,
+  });
+  expect(values.price).toBe('');
+  expect(serviceForm.safeParse(values).error?.issues[0]?.path).toEqual([
+    'price',
+  ]);
 });

@@ -38,13 +38,15 @@ export const serviceForm = typedService
 export type ServiceValues = z.input<typeof serviceForm>;
 
 export function valuesOf(service: Service): ServiceValues {
-  const {name, mode, durationMin, priceMinor, currency} = service;
+  const {name, mode, durationMin, priceMinor, currency, audience} = service;
   return {
+    audience,
     name,
     mode,
     currency,
     durationMin: String(durationMin),
-    price: priceToText(priceMinor, currency),
+    // A figure in doubt might be a hundredth of the price, and would be saved unseen.
+    price: service.priceUnclear ? '' : priceToText(priceMinor, currency),
   };
 }
 
@@ -56,6 +58,7 @@ export function newValues(
   const model = others.find(service => !service.archived) ?? others[0];
   return {
     name: '',
+    audience: 'anyone',
     mode: modes[0] ?? 'in_person',
     durationMin: String(USUAL_DURATION_MIN),
     price: '',

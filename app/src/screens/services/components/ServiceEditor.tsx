@@ -56,8 +56,14 @@ export function ServiceEditor({
         name: body.name,
       }),
     };
+    // The upgrade archived it for its price alone.
+    const restored = service?.priceUnclear && {archived: false};
     const outcome = await (service
-      ? write('updateService', {params: {id: service.id}, body}, note)
+      ? write(
+          'updateService',
+          {params: {id: service.id}, body: {...body, ...restored}},
+          note,
+        )
       : write('createService', {body}, note));
     if (announce(outcome, {done: t('form.done'), onRefusal: refusal.show}))
       leave();
@@ -87,12 +93,18 @@ export function ServiceEditor({
       footer={
         <ActionBar
           action={{
-            label: t('form.submit'),
+            label: t(service?.priceUnclear ? 'unclear.submit' : 'form.submit'),
             busy: isSubmitting,
             onPress: () => void save(),
           }}
         />
       }>
+      {service?.priceUnclear && (
+        <Banner
+          tone="warning"
+          message={t('unclear.form', {currency: service.currency})}
+        />
+      )}
       <ServiceFields control={form.control} modes={modes} />
       {service && <Banner message={t('form.bookedStay')} />}
       {service && !service.archived && (

@@ -1,4 +1,4 @@
-import {limits, MODES, type Mode} from '@physio/contract';
+import {AUDIENCES, limits, MODES, type Mode} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -48,6 +48,16 @@ export function ServiceFields<Output>({
         options={modes.map(value => ({
           value,
           label: t(`common:mode.${value}`),
+        }))}
+      />
+      <FormChipGroup
+        control={control}
+        name="audience"
+        label={t('audience.label')}
+        hint={t('audience.hint')}
+        options={AUDIENCES.map(value => ({
+          value,
+          label: t(`audience.${value}`),
         }))}
       />
       <FormTextField
