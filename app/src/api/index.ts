@@ -16,6 +16,9 @@ export {
   useGetAvailabilityQuery,
   useGetBookabilityQuery,
   useGetDiaryQuery,
+  useGetNextVisitOptionsQuery,
+  useListBlockedAccountsInfiniteQuery,
+  useListDiaryVisitsInfiniteQuery,
   useListExtraHoursQuery,
   useListTimeOffQuery,
 } from './diary/queries';

@@ -47,6 +47,7 @@ const KEPT_RESULTS: Record<string, number> = {
   getAppointment: 40,
   getCourse: 3,
   getDiary: 24,
+  listDiaryVisits: 22,
   searchSpecialists: 5,
   getSpecialist: 20,
   getHistory: 20,

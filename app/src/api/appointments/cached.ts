@@ -15,6 +15,7 @@ function visitsIn({
       return data as Appointment[];
     case 'getCourse':
       return (data as Course).appointments;
+    case 'listDiaryVisits':
     case 'listWaitingVisits':
       return uniqueItems((data as {pages: AppointmentPage[]}).pages);
     default:

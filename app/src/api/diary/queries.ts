@@ -1,11 +1,16 @@
 import type {
+  AppointmentPage,
+  AppointmentQuery,
   AvailabilityRule,
+  BlockedAccount,
   DiaryView,
   ExtraHours,
+  NextVisitOptions,
   Obstacle,
+  Page,
   TimeOff,
 } from '@physio/contract';
-import {baseApi} from '../baseApi';
+import {baseApi, cursorPaging} from '../baseApi';
 import {call, everyPage} from '../call';
 
 export const diaryApi = baseApi.injectEndpoints({
@@ -26,6 +31,32 @@ export const diaryApi = baseApi.injectEndpoints({
       queryFn: query => call('getDiary', {query}),
       providesTags: ['Diary'],
     }),
+    /** The specialist's coming, past or unpaid visits, or those of one patient. */
+    listDiaryVisits: build.infiniteQuery<
+      AppointmentPage,
+      Pick<AppointmentQuery, 'view' | 'patientId'>,
+      string
+    >({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({queryArg: filter, pageParam: cursor}) =>
+        call('listAppointments', {query: {...filter, cursor}}),
+      providesTags: ['AppointmentList'],
+    }),
+    getNextVisitOptions: build.query<NextVisitOptions, string>({
+      queryFn: id => call('getNextVisitOptions', {params: {id}}),
+      providesTags: ['Diary'],
+      keepUnusedDataFor: 0,
+    }),
+    listBlockedAccounts: build.infiniteQuery<
+      Page<BlockedAccount>,
+      void,
+      string
+    >({
+      infiniteQueryOptions: cursorPaging,
+      queryFn: ({pageParam: cursor}) =>
+        call('listBlockedAccounts', {query: {cursor}}),
+      providesTags: ['Blocked'],
+    }),
     getBookability: build.query<{obstacles: Obstacle[]}, {serviceId?: string}>({
       queryFn: query => call('getBookability', {query}),
       providesTags: ['Diary', 'Services', 'Account'],
@@ -39,4 +70,7 @@ export const {
   useListExtraHoursQuery,
   useGetDiaryQuery,
   useGetBookabilityQuery,
+  useGetNextVisitOptionsQuery,
+  useListBlockedAccountsInfiniteQuery,
+  useListDiaryVisitsInfiniteQuery,
 } = diaryApi;

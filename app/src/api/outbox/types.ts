@@ -29,6 +29,8 @@ export interface WriteNote {
   summary: string;
   /** With a booking, so that a refusal can lead back to the picker. */
   specialistId?: string;
+  /** With a specialist's booking or move, for the diary to show while it waits. */
+  patientName?: string;
   /** With a booking: photos to attach to the visit that it becomes. */
   surveyPhotos?: readonly string[];
 }
