@@ -2,16 +2,17 @@ import type {ProfileInput} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGetMyProfileQuery} from '@/api';
-import {Page, useConfirm} from '@/components/kit';
-import {useLeaveGuard, useOutbox, useRefusal} from '@/hooks';
-import type {ScreenProps} from '@/navigation/routes';
+import {SaveBar} from '@/components/account/SaveBar';
 import {useDiaryEdit} from '@/components/calendar/useDiaryEdit';
+import {Page, useConfirm} from '@/components/kit';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {useLeaveGuard, useOutbox, useRefusal} from '@/hooks';
+import type {ScreenProps} from '@/navigation/routes';
 import {PhotoField} from './components/PhotoField';
 import {PracticeFields} from './components/PracticeFields';
-import {SaveBar} from '@/components/account/SaveBar';
+import {useAddressQuestion} from './components/useAddressQuestion';
 import {usePracticeForm} from './usePracticeForm';
 import {useSavePractice} from './useSavePractice';
 
@@ -21,6 +22,7 @@ export function EditPracticeScreen({
   const {t} = useTranslation(['account', 'common']);
   const confirm = useConfirm();
   const editor = useDiaryEdit();
+  const addressQuestion = useAddressQuestion();
   const query = useGetMyProfileQuery();
   const profile = query.currentData;
   const form = usePracticeForm(profile);
@@ -49,9 +51,15 @@ export function EditPracticeScreen({
 
   const save = form.handleSubmit(async input => {
     if (!(await acceptsNewCheck(input))) return;
+    const hasMoved = Boolean(
+      profile?.address && input.address && input.address !== profile.address,
+    );
+    const visits = hasMoved ? await addressQuestion.ask() : 'follow';
+    if (!visits) return;
+    const visitsKeepAddress = visits === 'keep';
     // A new zone moves the working hours, which may leave visits outside them.
     const accepted = await editor.save(
-      edit => savePractice({...input, ...edit}),
+      edit => savePractice({...input, visitsKeepAddress, ...edit}),
       {done: t('saved'), onRefusal: refusal.show},
     );
     if (!accepted) return;
@@ -87,6 +95,7 @@ export function EditPracticeScreen({
           )}
         </QueryState>
       )}
+      {addressQuestion.sheet}
       {editor.sheet}
     </Page>
   );

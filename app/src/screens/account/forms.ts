@@ -27,6 +27,7 @@ export interface PracticeValues {
   specialty: Specialty | null;
   bio: string;
   modes: Mode[];
+  phone: string;
   address: string;
   city: string;
   lat: string;
@@ -77,6 +78,7 @@ export function practiceValues(
     specialty: profile?.specialty ?? null,
     bio: profile?.bio ?? '',
     modes: profile?.modes ?? ['in_person'],
+    phone: profile?.phone ?? '',
     address: profile?.address ?? '',
     city: profile?.city ?? '',
     lat: String(profile?.lat ?? ''),
@@ -93,7 +95,6 @@ export const practiceSchema = z
         ...values,
         lat: parseDecimal(values.lat),
         lng: parseDecimal(values.lng),
-        phone: undefined,
       }) as z.input<typeof profileInput>,
   )
   .pipe(profileInput);

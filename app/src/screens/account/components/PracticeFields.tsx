@@ -77,6 +77,14 @@ export function PracticeFields({form}: {form: PracticeForm}): ReactElement {
           label={t(inPerson ? 'field.city' : 'field.optionalCity')}
           autoCapitalize="words"
         />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('practice.phone')}
+          hint={t('practice.phoneHint')}
+          inputMode="tel"
+          autoComplete="tel"
+        />
         <FormSelectField
           searchable
           control={control}
