@@ -40,6 +40,8 @@ export const SCREEN_PATHS = {
   Thread: 'chat/:threadId',
   Plan: 'plans/:planId',
   Player: 'plans/:planId/play',
+  Visits: 'visits',
+  MoveVisit: 'visits/:appointmentId/change-time',
   Patient: 'patients/:patientId',
   PlanBuilder: 'patients/:patientId/new-plan',
   Exercise: 'exercises/:exerciseId',

@@ -15,7 +15,11 @@ type TabRoutes = {
   Home: undefined;
   Search: undefined;
   Calendar:
-    | {date?: string; view?: 'day' | 'month' | 'coming' | 'hours' | 'timeOff'}
+    | {
+        date?: string;
+        view?: 'day' | 'week' | 'month' | 'coming' | 'hours';
+        layout?: 'list';
+      }
     | undefined;
   Services: undefined;
   Workouts: undefined;
@@ -79,6 +83,10 @@ export type Routes = TabRoutes & {
   Thread: {threadId: string};
   Plan: {planId: string};
   Player: {planId: string};
+  Visits: {view?: 'waiting' | 'coming' | 'owed'} | undefined;
+  MoveVisit: {appointmentId: string};
+  Waitlist: undefined;
+  BlockedAccounts: undefined;
   Patient: {patientId: string};
   PlanBuilder: {patientId: string};
   Exercise: {exerciseId: string};

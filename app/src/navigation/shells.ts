@@ -19,6 +19,9 @@ import {ConfirmationScreen} from '@/screens/booking/ConfirmationScreen';
 import {PaymentScreen} from '@/screens/booking/PaymentScreen';
 import {SurveyScreen} from '@/screens/booking/SurveyScreen';
 import {CalendarScreen} from '@/screens/calendar/CalendarScreen';
+import {MoveVisitScreen} from '@/screens/calendar/MoveVisitScreen';
+import {VisitsScreen} from '@/screens/calendar/VisitsScreen';
+import {WaitlistScreen} from '@/screens/calendar/WaitlistScreen';
 import {ChatScreen} from '@/screens/chat/ChatScreen';
 import {ThreadScreen} from '@/screens/chat/ThreadScreen';
 import {CoursePlannerScreen} from '@/screens/course/CoursePlannerScreen';
@@ -34,6 +37,7 @@ import {EditExerciseScreen} from '@/screens/library/EditExerciseScreen';
 import {ExerciseFormScreen} from '@/screens/library/ExerciseFormScreen';
 import {ExerciseScreen} from '@/screens/library/ExerciseScreen';
 import {LibraryScreen} from '@/screens/library/LibraryScreen';
+import {BlockedAccountsScreen} from '@/screens/patients/BlockedAccountsScreen';
 import {PatientScreen} from '@/screens/patients/PatientScreen';
 import {PatientsScreen} from '@/screens/patients/PatientsScreen';
 import {RescheduleScreen} from '@/screens/picker/RescheduleScreen';
@@ -81,6 +85,10 @@ export const SCREENS: {
   Thread: ThreadScreen,
   Plan: PlanScreen,
   Player: PlayerScreen,
+  Visits: VisitsScreen,
+  MoveVisit: MoveVisitScreen,
+  Waitlist: WaitlistScreen,
+  BlockedAccounts: BlockedAccountsScreen,
   Patient: PatientScreen,
   PlanBuilder: PlanBuilderScreen,
   Exercise: ExerciseScreen,
@@ -169,6 +177,10 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       'ServiceForm',
       'Subscription',
       'Reviews',
+      'Visits',
+      'MoveVisit',
+      'Waitlist',
+      'BlockedAccounts',
       'Patient',
       'PlanBuilder',
       'Exercise',

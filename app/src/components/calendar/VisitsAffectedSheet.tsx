@@ -2,13 +2,13 @@ import type {Appointment} from '@physio/contract';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Button, Card, Sheet, ShortList, Text} from '@/components/kit';
-import {formatDateTimeRange, formatPrice} from '@/i18n/format';
+import {Banner, Button, Sheet, ShortList} from '@/components/kit';
+import {AffectedVisitRow} from './AffectedVisitRow';
 
 /** The second half of a double tap must not cancel visits that nobody has seen. */
 const READING_MS = 700;
 /** More would push the answers off the screen. */
-const ROWS_SHOWN = 3;
+const ROWS_SHOWN = 4;
 
 export type VisitsChoice = 'keep' | 'cancel';
 
@@ -21,33 +21,8 @@ export interface VisitsQuestion {
 interface Props extends VisitsQuestion {
   open: boolean;
   sending: VisitsChoice | undefined;
-  /** With no choice, the edit is called off. */
-  onAnswer: (choice?: VisitsChoice) => void;
-}
-
-function VisitRow({visit}: {visit: Appointment}): ReactElement {
-  const {t} = useTranslation('calendar');
-  return (
-    <Card
-      role="article"
-      surface="well"
-      padding="none"
-      className="flex-row flex-wrap items-center gap-x-2 px-3.5 py-2.5">
-      <View className="flex-auto">
-        <Text variant="strong">{visit.patientName}</Text>
-        <Text variant="detail">
-          {formatDateTimeRange(visit.start, visit.end)}
-        </Text>
-      </View>
-      {visit.refundOnCancel && (
-        <Text variant="detail">
-          {t('affected.paid', {
-            price: formatPrice(visit.priceMinor, visit.currency),
-          })}
-        </Text>
-      )}
-    </Card>
-  );
+  /** With no choice, the edit is called off. `keptIds` are the visits that were unticked. */
+  onAnswer: (choice?: VisitsChoice, keptIds?: string[]) => void;
 }
 
 export function VisitsAffectedSheet({
@@ -59,7 +34,17 @@ export function VisitsAffectedSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('calendar');
   const count = visits.length;
-  const refunds = visits.some(visit => visit.refundOnCancel);
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  // What was unticked survives a changed list, but not the end of the question.
+  if (!open && keptIds.length > 0) setKeptIds([]);
+  const ticked = visits.filter(({id}) => !keptIds.includes(id));
+  const refunds = ticked.some(visit => visit.refundOnCancel);
+  const toggle = (id: string): void =>
+    setKeptIds(
+      keptIds.includes(id)
+        ? keptIds.filter(each => each !== id)
+        : [...keptIds, id],
+    );
   const [seen, setSeen] = useState<Appointment[]>();
   useEffect(() => {
     const timer = setTimeout(() => setSeen(visits), READING_MS);
@@ -79,17 +64,24 @@ export function VisitsAffectedSheet({
           title={t('affected.title', {count})}
           shown={ROWS_SHOWN}
           rows={{data: visits}}
-          renderRow={visit => <VisitRow key={visit.id} visit={visit} />}
+          renderRow={visit => (
+            <AffectedVisitRow
+              key={visit.id}
+              visit={visit}
+              ticked={ticked.includes(visit)}
+              onPress={() => toggle(visit.id)}
+            />
+          )}
         />
       </View>
       <Button
         variant="danger"
         label={t(refunds ? 'affected.cancelAndRefund' : 'affected.cancel', {
-          count,
+          count: ticked.length,
         })}
         busy={sending === 'cancel'}
-        disabled={disabled}
-        onPress={() => onAnswer('cancel')}
+        disabled={disabled || ticked.length === 0}
+        onPress={() => onAnswer('cancel', keptIds)}
       />
       <Button
         variant="neutral"

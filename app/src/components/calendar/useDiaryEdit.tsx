@@ -13,6 +13,11 @@ import {
 /** Sends the write with `edit` added to its body, or to a DELETE's query. */
 export type SendEdit = (edit: DiaryEdit) => Promise<Outcome<unknown>>;
 
+interface Answer {
+  choice?: VisitsChoice;
+  keptIds?: string[];
+}
+
 interface DiaryEditor {
   /** True if the edit was saved or queued; false if it was refused or called off. */
   save: (send: SendEdit, announcement: Announcement) => Promise<boolean>;
@@ -53,17 +58,17 @@ export function useDiaryEdit(): DiaryEditor {
   const [open, setOpen] = useState(false);
   const [busy, setBusy] = useState(false);
   const [sending, setSending] = useState<VisitsChoice>();
-  const answer = useRef<(choice?: VisitsChoice) => void>(undefined);
+  const answer = useRef<(given: Answer) => void>(undefined);
 
-  async function ask(next: VisitsQuestion): Promise<VisitsChoice | undefined> {
+  async function ask(next: VisitsQuestion): Promise<Answer> {
     setQuestion(next);
     setSending(undefined);
     setOpen(true);
-    const choice = await new Promise<VisitsChoice | undefined>(resolve => {
+    const given = await new Promise<Answer>(resolve => {
       answer.current = resolve;
     });
-    setSending(choice);
-    return choice;
+    setSending(given.choice);
+    return given;
   }
 
   async function negotiate(
@@ -75,14 +80,19 @@ export function useDiaryEdit(): DiaryEditor {
     let changed = false;
     let unseen = 0;
     for (let visits; (visits = visitsToAskAbout(outcome)); changed = true) {
-      const choice = await ask({visits, changed});
+      const {choice, keptIds: keepVisitIds = []} = await ask({visits, changed});
       if (!choice) return false;
-      const cancelVisitIds =
-        choice === 'cancel' ? visits.map(visit => visit.id) : undefined;
-      outcome = await send({overVisits: choice, cancelVisitIds});
+      const cancelVisitIds = visits
+        .map(visit => visit.id)
+        .filter(id => !keepVisitIds.includes(id));
+      outcome = await send(
+        choice === 'cancel'
+          ? {overVisits: choice, cancelVisitIds, keepVisitIds}
+          : {overVisits: choice},
+      );
       done = t(`affected.done.${choice}`, {
         done: announcement.done,
-        count: visits.length,
+        count: choice === 'cancel' ? cancelVisitIds.length : visits.length,
       });
       unseen = choice === 'keep' ? countUnseen(outcome, visits) : 0;
     }
@@ -108,7 +118,7 @@ export function useDiaryEdit(): DiaryEditor {
         {...question}
         open={open}
         sending={sending}
-        onAnswer={choice => answer.current?.(choice)}
+        onAnswer={(choice, keptIds) => answer.current?.({choice, keptIds})}
       />
     ),
   };

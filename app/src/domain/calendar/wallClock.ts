@@ -1,8 +1,8 @@
-import type {AvailabilityRule} from '@physio/contract';
+import type {AvailabilityRule, Stretch} from '@physio/contract';
 import dayjs from 'dayjs';
 import {addDays, dayOf} from '@/components/kit';
 import {i18n} from '@/i18n';
-import {formatClock, formatDate} from '@/i18n/format';
+import {formatClock, formatDate, joinParts} from '@/i18n/format';
 
 /** Part of one day, as 'HH:mm' times. */
 export type TimeWindow = Omit<AvailabilityRule, 'weekday'>;
@@ -29,6 +29,22 @@ export function instantAt(day: string, time = START_OF_DAY): string {
     : dayjs(`${day}T${time}`).toISOString();
 }
 
+/** As `instantAt`, but `original` stays if it reads the same, since a repeated hour has two of each time. */
+export function instantLike(
+  original: string | undefined,
+  day: string,
+  time: string,
+): string {
+  return original && dayOf(original) === day && timeOn(day, original) === time
+    ? original
+    : instantAt(day, time);
+}
+
+/** A day of the device's calendar, from midnight to midnight. */
+export function wholeDay(day: string): Stretch {
+  return {start: instantAt(day), end: instantAt(day, END_OF_DAY)};
+}
+
 /** What the device's clock reads at an instant of `day`, or at its end. */
 export function timeOn(day: string, instant: string | number): string {
   return dayOf(instant) > day ? END_OF_DAY : dayjs(instant).format('HH:mm');
@@ -38,12 +54,13 @@ export function formatEndTime(time: string): string {
   return time === END_OF_DAY ? i18n.t('calendar:midnight') : formatClock(time);
 }
 
-/** "09:00–12:00" */
-export function formatWindow({startTime, endTime}: TimeWindow): string {
-  return i18n.t('format.range', {
+/** "09:00–12:00", or "09:00–12:00 • Online" */
+export function formatWindow({startTime, endTime, mode}: TimeWindow): string {
+  const times = i18n.t('format.range', {
     from: formatClock(startTime),
     to: formatEndTime(endTime),
   });
+  return joinParts(times, mode ? i18n.t(`mode.${mode}`) : undefined);
 }
 
 /** "Wed 13 Jan, 09:00–12:00" */

@@ -1,13 +1,17 @@
 import type {Appointment, DiaryView} from '@physio/contract';
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useMemo} from 'react';
 import {useGetDiaryQuery, useListAppointmentsQuery} from '@/api';
 import {addDays, monthStart, weekStart} from '@/components/kit';
-import {useMe, useRefetchAtChange, type QueryResult} from '@/hooks';
 import {instantAt} from '@/domain/calendar/wallClock';
+import {useMe, useRefetchAtChange, type QueryResult} from '@/hooks';
 
 export interface Month extends DiaryView {
   visits: Appointment[];
 }
+
+/** Live events keep a month current, so turning back and forth need not read it again. In seconds. */
+const RECENT_IS_FRESH = {refetchOnMountOrArgChange: 120};
 
 const NO_DIARY: DiaryView = {
   free: [],
@@ -35,14 +39,17 @@ export function rangeAround(day: string): {from: string; to: string} {
 export function useMonth(day: string): QueryResult<Month> {
   const hasDiary = useMe().role === 'specialist';
   const range = rangeAround(day);
-  const visits = useListAppointmentsQuery(range);
-  const diary = useGetDiaryQuery(hasDiary ? range : skipToken);
+  const visits = useListAppointmentsQuery(range, RECENT_IS_FRESH);
+  const diary = useGetDiaryQuery(hasDiary ? range : skipToken, RECENT_IS_FRESH);
   useRefetchAtChange(visits.currentData);
 
   const view = hasDiary ? diary.currentData : NO_DIARY;
+  const listed = visits.currentData;
   return {
-    currentData: visits.currentData &&
-      view && {...view, visits: visits.currentData},
+    currentData: useMemo(
+      () => listed && view && {...view, visits: listed},
+      [listed, view],
+    ),
     error: visits.error ?? diary.error,
     isFetching: visits.isFetching || diary.isFetching,
     refetch: () => Promise.all([visits.refetch(), hasDiary && diary.refetch()]),

@@ -4,6 +4,7 @@ import {useGetPatientQuery, workoutsApi} from '@/api/workouts/queries';
 import {dayOf} from '@/components/kit';
 import {useOffline, type QueryResult} from '@/hooks';
 import {isGone} from '@/hooks/queryResult';
+import {useUnsentRecords} from './useUnsentRecords';
 
 interface Patient {
   query: QueryResult<PatientDetail>;
@@ -18,10 +19,13 @@ export function usePatient(id: string): Patient {
   const offline = useOffline();
   const list =
     workoutsApi.endpoints.listPatients.useInfiniteQueryState(undefined);
+  const unsent = useUnsentRecords().find(it => it.id === id);
   const listed = uniqueItems(list.currentData?.pages).find(it => it.id === id);
   return {
     query,
-    patient: isGone(query.error) ? undefined : (query.currentData ?? listed),
+    patient:
+      unsent ??
+      (isGone(query.error) ? undefined : (query.currentData ?? listed)),
     today: offline ? dayOf() : (query.currentData?.today ?? dayOf()),
   };
 }

@@ -13,6 +13,6 @@ export function useObstacleFixes(
     no_services: () => navigation.navigate('ServiceForm'),
     no_hours: () => openTab('Calendar', {view: 'hours'}),
     service_too_long: () => navigation.navigate('ServiceForm', {serviceId}),
-    no_free_time: () => openTab('Calendar', {view: 'timeOff'}),
+    no_free_time: () => openTab('Calendar', {view: 'hours'}),
   };
 }

@@ -1,86 +1,130 @@
 import {MINUTE_MS} from '@physio/contract';
-import Eye from 'lucide-react-native/icons/eye';
-import Settings from 'lucide-react-native/icons/settings';
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {InboxButton} from '@/components/inbox/InboxButton';
-import {dayOf, IconButton, Page} from '@/components/kit';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import {useListPatientsInfiniteQuery} from '@/api/workouts/queries';
+import {dayOf, monthStart, Page, weekStart} from '@/components/kit';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {useServerNow} from '@/hooks';
-import {useMonth} from '@/hooks/calendar/useMonth';
+import {useDiary} from '@/hooks/calendar/useDiary';
+import {useSpatialScreenReader} from '@/lib/screenReader';
 import type {ScreenProps} from '@/navigation/routes';
-import {UnsentEdits} from './components/UnsentEdits';
 import {ViewTabs} from './components/ViewTabs';
-import {DayChooser} from './day/DayChooser';
-import {DayWorkouts} from './day/DayWorkouts';
-import {NeedsAction} from './day/NeedsAction';
-import {SpecialistDay} from './day/SpecialistDay';
-import {UnbookableBanner} from './day/UnbookableBanner';
+import {DayView} from './diary/DayView';
+import {DiaryButtons} from './diary/DiaryButtons';
+import {DiaryHeaderButtons} from './diary/DiaryHeaderButtons';
+import {DiaryNotices} from './diary/DiaryNotices';
+import {MOST_TEXT_SCALE} from './diary/entryLook';
+import {MonthView} from './diary/MonthView';
+import type {ShownDiary} from './diary/shownDiary';
+import {useDiarySheets} from './diary/useDiarySheets';
+import {WeekView} from './diary/WeekView';
 import {HoursView} from './hours/HoursView';
-import {TimeOffView} from './timeOff/TimeOffView';
-import {useMonthPlans} from './useMonthPlans';
 
-const VIEWS = ['day', 'month', 'hours', 'timeOff'] as const;
+const VIEWS = ['day', 'week', 'month', 'hours'] as const;
+/** Below this, too little of a timeline would show under what stays above it. */
+const LEAST_HEIGHT = 560;
 
+/** The diary. Its route holds the day and the view, so that other screens can open any. */
 export function SpecialistCalendar({
   route,
   navigation,
 }: ScreenProps<'Calendar'>): ReactElement {
-  const {t} = useTranslation(['calendar', 'common']);
+  const {t} = useTranslation('calendar');
   const now = useServerNow(MINUTE_MS);
   const today = dayOf(now);
-  const {date: day = today, view = 'day'} = route.params ?? {};
-  const month = useMonth(day);
-  const plans = useMonthPlans(day);
-  const shown = {
-    day,
-    today,
-    month,
-    plans,
-    onDayChange: (date: string) => navigation.setParams({date}),
-  };
+  const day = route.params?.date ?? today;
+  const view = VIEWS.find(each => each === route.params?.view) ?? 'day';
+  const query = useDiary(day);
+  const {book, openOn, onEntryPress, notice, dismissNotice, sheets} =
+    useDiarySheets(query.currentData, now);
+  // Read ahead, so that a patient can be booked if the connection then goes.
+  useListPatientsInfiniteQuery(undefined, {selectFromResult: () => ({})});
+
+  const {fontScale, height} = useWindowDimensions();
+  const hasScreenReader = useSpatialScreenReader();
+  const mustList =
+    hasScreenReader || fontScale > MOST_TEXT_SCALE || height < LEAST_HEIGHT;
+  const wantsList = route.params?.layout === 'list';
+  const toScale = !mustList && !wantsList;
+  const hasTimeline = toScale && (view === 'day' || view === 'week');
+
+  // These stay the same between drawings, so that turning a page redraws only the page.
+  const show = useLatestCallback<ShownDiary['show']>(place => {
+    dismissNotice();
+    navigation.setParams(place);
+  });
+  const showToday = useLatestCallback(() => show({date: undefined}));
+  const setAsList = useLatestCallback((asList: boolean) =>
+    show({layout: asList ? 'list' : undefined}),
+  );
+  const bookOnDay = useLatestCallback(() => openOn(day));
+  const rebook = useLatestCallback(book);
+  const banner = useMemo(
+    () => (
+      <>
+        <OfflineBanner />
+        <ViewTabs
+          views={VIEWS}
+          value={view}
+          onChange={chosen => show({view: chosen})}
+        />
+      </>
+    ),
+    [view, show],
+  );
+
+  const shown = {day, today, now, query, toScale, show, onEntryPress};
+  const pageOf =
+    view === 'month' ? monthStart : view === 'week' ? weekStart : String;
+  const notices = (
+    <>
+      {notice}
+      <DiaryNotices showsDiary={view !== 'hours'} onRebook={rebook} />
+    </>
+  );
+
   return (
-    <Page
-      title={t('title')}
-      banner={<OfflineBanner />}
-      onRefresh={() => Promise.all([month.refetch(), plans.refetch()])}
-      actions={
-        <View className="-mr-2 flex-row gap-1">
-          <IconButton
-            icon={Eye}
-            label={t('preview')}
-            onPress={() => navigation.navigate('SlotPreview')}
+    <>
+      <Page
+        title={t('title')}
+        scroll={!hasTimeline}
+        onRefresh={query.refetch}
+        actions={
+          <DiaryHeaderButtons
+            asList={wantsList}
+            onAsListChange={mustList ? undefined : setAsList}
           />
-          <InboxButton />
-          <IconButton
-            icon={Settings}
-            label={t('common:settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </View>
-      }>
-      <ViewTabs
-        views={VIEWS}
-        value={view}
-        onChange={chosen => navigation.setParams({view: chosen})}
-      />
-      <UnsentEdits />
-      {view === 'day' && (
-        <>
-          <UnbookableBanner />
-          <NeedsAction />
-        </>
-      )}
-      {(view === 'day' || view === 'month') && (
-        <>
-          <DayChooser span={view} {...shown} />
-          <SpecialistDay now={now} {...shown} />
-          <DayWorkouts key={day} {...shown} />
-        </>
-      )}
-      {view === 'hours' && <HoursView today={today} />}
-      {view === 'timeOff' && <TimeOffView today={today} />}
-    </Page>
+        }
+        banner={banner}
+        footer={
+          view !== 'hours' && (
+            <DiaryButtons
+              onBook={bookOnDay}
+              onToday={pageOf(day) === pageOf(today) ? undefined : showToday}
+            />
+          )
+        }>
+        {hasTimeline ? (
+          // However many there are, some of the diary stays in view. The empty view ends the last gap.
+          <ScrollView
+            className="-mb-2 max-h-[45%] shrink-0 grow-0"
+            contentContainerClassName="gap-2">
+            {notices}
+            <View />
+          </ScrollView>
+        ) : (
+          notices
+        )}
+        {view === 'day' && (
+          <DayView {...shown} onBlock={() => openOn(day, 'block')} />
+        )}
+        {view === 'week' && <WeekView {...shown} />}
+        {view === 'month' && <MonthView {...shown} />}
+        {view === 'hours' && <HoursView today={today} />}
+      </Page>
+      {sheets}
+    </>
   );
 }

@@ -1,4 +1,6 @@
+import {looksLikePhone, type LinkedPatient} from '@physio/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,44 +9,66 @@ import {useListExercisesQuery} from '@/api/workouts/queries';
 import {
   Card,
   EmptyState,
+  IconButton,
   Page,
   PageList,
   SearchField,
   Text,
 } from '@/components/kit';
-import type {ScreenProps} from '@/navigation/routes';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
+import {useSheetFor} from '@/hooks/calendar/useSheetFor';
+import {usePatientSearch} from '@/hooks/patients/usePatientSearch';
+import type {ScreenProps} from '@/navigation/routes';
 import {PLAN_WRITES} from './components/PatientPlans';
-import {PatientRow} from './components/PatientRow';
-import {usePatientSearch} from './usePatientSearch';
+import {hasProgress, PatientRow} from './components/PatientRow';
+import {RecordSheet} from './records/RecordSheet';
+
+const LIST_WRITES = [
+  ...PLAN_WRITES,
+  'createRecord',
+  'mergeRecord',
+  'eraseRecord',
+] as const;
 
 export function PatientsScreen({
   navigation,
 }: ScreenProps<'Patients'>): ReactElement {
-  const {t} = useTranslation('plans');
+  const {t} = useTranslation(['patients', 'plans']);
   // Read ahead, so that a plan can be built if the connection then goes.
   useListExercisesQuery();
   const [words, setWords] = useState('');
-  const {list, hasPatients, source, rows} = usePatientSearch(words);
+  const {list, hasPatients, source, rows, isPartial} = usePatientSearch(words);
+  const adding = useSheetFor<string>();
+  const open = ({id}: LinkedPatient): void =>
+    navigation.navigate('Patient', {patientId: id});
+  const add = {
+    icon: UserPlus,
+    label: t('add'),
+    onPress: () => adding.show(words),
+  };
 
   const search = (
     <>
       <Card className="gap-2">
-        <SearchField
-          label={t('patients.search')}
-          value={words}
-          onChange={setWords}
-        />
-        <Text variant="label">{t('patients.legend')}</Text>
+        <SearchField label={t('search')} value={words} onChange={setWords} />
+        {isPartial && <Text variant="label">{t('partial')}</Text>}
+        {rows.data.some(hasProgress) && (
+          <Text variant="label">{t('plans:patients.legend')}</Text>
+        )}
       </Card>
       {source !== list && <QueryState query={source} />}
       {source.currentData !== undefined && rows.data.length === 0 && (
         <EmptyState
           icon={SearchX}
-          title={t('patients.noMatches')}
-          action={{label: t('showAll'), onPress: () => setWords('')}}
+          title={t('noMatches')}
+          action={{
+            ...add,
+            label: t(looksLikePhone(words) ? 'addWithPhone' : 'addNamed', {
+              typed: words.trim(),
+            }),
+          }}
         />
       )}
     </>
@@ -52,31 +76,36 @@ export function PatientsScreen({
   const nobody = (
     <EmptyState
       icon={Users}
-      title={t('patients.empty.title')}
-      message={t('patients.empty.message')}
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={add}
     />
   );
 
   return (
-    <Page scroll={false} title={t('patients.title')} banner={<OfflineBanner />}>
+    <Page
+      scroll={false}
+      title={t('title')}
+      banner={<OfflineBanner />}
+      actions={hasPatients && <IconButton {...add} />}>
       <PageList
         {...rows}
         onRefresh={source.refetch}
         ListHeaderComponent={
           <View className="gap-2">
-            <WaitingWrites names={PLAN_WRITES} />
+            <WaitingWrites names={LIST_WRITES} />
             <QueryState query={list}>
               {() => (hasPatients ? search : nobody)}
             </QueryState>
           </View>
         }
         renderItem={({item}) => (
-          <PatientRow
-            patient={item}
-            onPress={() => navigation.navigate('Patient', {patientId: item.id})}
-          />
+          <PatientRow patient={item} onPress={() => open(item)} />
         )}
       />
+      {adding.props && (
+        <RecordSheet key={adding.key} {...adding.props} onOpen={open} />
+      )}
     </Page>
   );
 }

@@ -9,6 +9,7 @@ import erasure from './erasure.json';
 import family from './family.json';
 import home from './home.json';
 import inbox from './inbox.json';
+import patients from './patients.json';
 import plans from './plans.json';
 import room from './room.json';
 import search from './search.json';
@@ -29,6 +30,7 @@ export const en = {
   family,
   home,
   inbox,
+  patients,
   plans,
   room,
   search,

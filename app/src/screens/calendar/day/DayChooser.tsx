@@ -10,8 +10,7 @@ import {
   monthStart,
   weekStart,
 } from '@/components/kit';
-import {useMe} from '@/hooks';
-import {agendaFor, isCancelled, timeOffOn} from './agenda';
+import {isCancelled} from './agenda';
 import {DotLegend} from './DotLegend';
 import type {ShownDay} from './shownDay';
 
@@ -19,7 +18,7 @@ interface Props extends ShownDay {
   span: 'day' | 'month';
 }
 
-/** A week or a month of days. Those with visits have a dot, with workouts a hollow one; days off are grey. */
+/** A week or a month of days. Those with visits have a dot, with workouts a hollow one. */
 export function DayChooser({
   span,
   day,
@@ -29,19 +28,12 @@ export function DayChooser({
   onDayChange,
 }: Props): ReactElement {
   const {t} = useTranslation('calendar');
-  const {visits = [], timeOff = []} = month.currentData ?? {};
+  const {visits = []} = month.currentData ?? {};
   const visitDays = visits
     .filter(visit => !isCancelled(visit))
     .map(visit => dayOf(visit.start));
   const visitCount = (date: string): number =>
     visitDays.filter(each => each === date).length;
-  const isOff = (date: string): boolean => timeOffOn(date, timeOff).length > 0;
-  const diary = useMe().role === 'specialist' ? month.currentData : undefined;
-  const isClosed = (date: string): boolean =>
-    diary !== undefined &&
-    date > today &&
-    visitCount(date) === 0 &&
-    agendaFor(date, {...diary, visits: []}, 0).length === 0;
   const workoutCount = (date: string): number =>
     plans.currentData?.filter(plan => isPlanDay(plan, date)).length ?? 0;
 
@@ -51,7 +43,6 @@ export function DayChooser({
     return [
       count > 0 && t('day.visits', {count}),
       workouts > 0 && t('workouts.count', {count: workouts}),
-      isOff(date) ? t('timeOff.title') : isClosed(date) && t('hours.closed'),
     ]
       .filter(Boolean)
       .join(', ');
@@ -64,7 +55,6 @@ export function DayChooser({
     onChange: onDayChange,
     isMarked: (date: string) => visitCount(date) > 0,
     isAlsoMarked: (date: string) => workoutCount(date) > 0,
-    isDimmed: (date: string) => isOff(date) || isClosed(date),
   };
   const pageOf = span === 'day' ? weekStart : monthStart;
 

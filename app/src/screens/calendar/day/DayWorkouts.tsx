@@ -24,7 +24,7 @@ export function DayWorkouts({
   day,
   today,
   plans,
-}: ShownDay): ReactElement | null {
+}: Pick<ShownDay, 'day' | 'today' | 'plans'>): ReactElement | null {
   const {t} = useTranslation(['calendar', 'workouts', 'common']);
   const me = useMe();
   const isPatient = me.role === 'patient';

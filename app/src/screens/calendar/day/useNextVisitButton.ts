@@ -3,8 +3,9 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import {useListAppointmentsQuery} from '@/api';
 import {dayOf, type ButtonProps} from '@/components/kit';
-import {formatDate} from '@/i18n/format';
+import type {QueryResult} from '@/hooks';
 import {rangeAround} from '@/hooks/calendar/useMonth';
+import {formatDate} from '@/i18n/format';
 import {isCancelled} from './agenda';
 import type {ShownDay} from './shownDay';
 
@@ -13,7 +14,9 @@ export function useNextVisitButton({
   day,
   month,
   onDayChange,
-}: ShownDay): ButtonProps | undefined {
+}: Pick<ShownDay, 'day' | 'onDayChange'> & {
+  month: QueryResult<{visits: readonly Appointment[]}>;
+}): ButtonProps | undefined {
   const {t} = useTranslation('calendar');
   const isLater = (visit: Appointment): boolean =>
     !isCancelled(visit) && dayOf(visit.start) > day;

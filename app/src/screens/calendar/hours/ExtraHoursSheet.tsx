@@ -4,14 +4,15 @@ import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useListTimeOffQuery} from '@/api';
+import {ClockNote} from '@/components/calendar/ClockNote';
+import {EditSheet} from '@/components/calendar/EditSheet';
+import {WindowFields} from '@/components/calendar/WindowFields';
 import {Banner, FormDateField} from '@/components/kit';
-import {useWrite} from '@/hooks';
-import {ClockNote} from '../components/ClockNote';
-import {EditSheet} from '../components/EditSheet';
-import {WindowFields} from '../components/WindowFields';
-import {timeOffOn} from '../day/agenda';
-import type {SheetProps} from '@/hooks/calendar/useSheetFor';
 import {formatDatedWindow} from '@/domain/calendar/wallClock';
+import {useWrite} from '@/hooks';
+import type {SheetProps} from '@/hooks/calendar/useSheetFor';
+import {timeOffOn} from '../day/agenda';
+import {ModeField} from './ModeField';
 
 const EVENING = {startTime: '17:00', endTime: '19:00'};
 
@@ -57,6 +58,7 @@ export function ExtraHoursSheet({
         min={today}
       />
       <WindowFields control={control} startName="startTime" endName="endTime" />
+      <ModeField control={control} name="mode" />
       {timeOffOn(date, timeOff).length > 0 && (
         <Banner tone="warning" message={t('extra.duringTimeOff')} />
       )}

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {useGetAvailabilityQuery} from '@/api';
+import {ClockNote} from '@/components/calendar/ClockNote';
 import {QueryState} from '@/components/sync/QueryState';
-import {ClockNote} from '../components/ClockNote';
+import {TimeOffCard} from '../timeOff/TimeOffCard';
+import {BookingSettingsCard} from './BookingSettingsCard';
 import {BufferCard} from './BufferCard';
 import {ExtraHoursCard} from './ExtraHoursCard';
 import {WeeklyHoursCard} from './WeeklyHoursCard';
@@ -15,8 +17,10 @@ export function HoursView({today}: {today: string}): ReactElement {
         {({rules}) => (
           <>
             <WeeklyHoursCard saved={rules} />
-            <BufferCard />
+            <TimeOffCard today={today} />
             <ExtraHoursCard today={today} />
+            <BufferCard />
+            <BookingSettingsCard />
           </>
         )}
       </QueryState>

@@ -13,6 +13,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
 import type {Outcome} from '@/api';
+import {ClockNote} from '@/components/calendar/ClockNote';
+import {EditSheet} from '@/components/calendar/EditSheet';
+import {WindowFields} from '@/components/calendar/WindowFields';
 import {
   Banner,
   Button,
@@ -20,11 +23,9 @@ import {
   IconButton,
   weekdayOptions,
 } from '@/components/kit';
-import {formatWeekday} from '@/i18n/format';
-import {ClockNote} from '../components/ClockNote';
-import {EditSheet} from '../components/EditSheet';
-import {WindowFields} from '../components/WindowFields';
 import type {SheetProps} from '@/hooks/calendar/useSheetFor';
+import {formatWeekday} from '@/i18n/format';
+import {ModeField} from './ModeField';
 import {nextWindow, windowsOn, withWindows} from './weeklyHours';
 
 const weekdayForm = z.object({
@@ -76,27 +77,29 @@ export function WeekdaySheet({
       {fields.map(({id}, index) => {
         const name = t('hours.window', {number: index + 1});
         return (
-          <View
-            key={id}
-            role="group"
-            aria-label={name}
-            className="-mr-2.5 flex-row">
-            <View className="flex-1">
-              <WindowFields
-                control={control}
-                startName={`windows.${index}.startTime`}
-                endName={`windows.${index}.endTime`}
-              />
+          <View key={id} role="group" aria-label={name} className="gap-2">
+            <View className="-mr-2.5 flex-row">
+              <View className="flex-1">
+                <WindowFields
+                  control={control}
+                  startName={`windows.${index}.startTime`}
+                  endName={`windows.${index}.endTime`}
+                />
+              </View>
+              <View className="pt-[26px]">
+                <IconButton
+                  variant="plain"
+                  color="muted"
+                  icon={Trash}
+                  label={t('about', {
+                    action: t('common:remove'),
+                    subject: name,
+                  })}
+                  onPress={() => remove(index)}
+                />
+              </View>
             </View>
-            <View className="pt-[26px]">
-              <IconButton
-                variant="plain"
-                color="muted"
-                icon={Trash}
-                label={t('about', {action: t('common:remove'), subject: name})}
-                onPress={() => remove(index)}
-              />
-            </View>
+            <ModeField control={control} name={`windows.${index}.mode`} />
           </View>
         );
       })}

@@ -41,3 +41,13 @@ test.each([
 ])('after %j comes %j', (windows, expected) => {
   expect(nextWindow(windows)).toEqual(expected);
 });
+
+test('hours for one mode are kept apart from the hours beside them', () => {
+  const online = {...window('17:00', '19:00'), mode: 'online' as const};
+  const rules = withWindows(
+    [],
+    [1],
+    [online, {...window('09:00', '17:00'), mode: null}],
+  );
+  expect(windowsOn(rules, 1)).toEqual([window('09:00', '17:00'), online]);
+});

@@ -9,15 +9,17 @@ const WORKING_DAY: TimeWindow = {startTime: '09:00', endTime: '17:00'};
 const BREAK_MIN = 60;
 const NEW_WINDOW_MIN = 180;
 
-/** In order, with those that touch or overlap joined, as the slots treat them. */
+/** In order, with those of one mode that touch or overlap joined, as the slots treat them. */
 function joinWindows(windows: readonly TimeWindow[]): TimeWindow[] {
   const joined: TimeWindow[] = [];
   const sorted = [...windows].sort((a, b) =>
     a.startTime.localeCompare(b.startTime),
   );
-  for (const {startTime, endTime} of sorted) {
-    const last = joined.at(-1);
-    if (!last || last.endTime < startTime) joined.push({startTime, endTime});
+  for (const {startTime, endTime, ...window} of sorted) {
+    const mode = window.mode ?? undefined;
+    const last = joined.filter(each => each.mode === mode).at(-1);
+    if (!last || last.endTime < startTime)
+      joined.push({startTime, endTime, mode});
     else if (last.endTime < endTime) last.endTime = endTime;
   }
   return joined;

@@ -1,6 +1,7 @@
 import {DAY_MS, type TimeOff} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useListTimeOffQuery} from '@/api';
 import {announce, useWrite} from '@/hooks';
 import {RemovableRow} from '../components/RemovableRow';
 import {formatDates} from './formatDates';
@@ -17,6 +18,12 @@ export function TimeOffRow({timeOff, named = false}: Props): ReactElement {
   const {id, startDate, endDate} = timeOff;
   const dates = formatDates(startDate, endDate);
   const count = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+  const isOverlapped = useListTimeOffQuery().currentData?.some(
+    other =>
+      other.id !== id &&
+      other.startDate <= endDate &&
+      startDate <= other.endDate,
+  );
   const summary = t('timeOff.remove', {dates});
 
   async function remove(): Promise<void> {
@@ -32,7 +39,10 @@ export function TimeOffRow({timeOff, named = false}: Props): ReactElement {
       removeLabel={summary}
       question={{
         title: t('timeOff.removeTitle'),
-        message: t('timeOff.removeMessage', {dates}),
+        message: t(
+          isOverlapped ? 'timeOff.removeOverlapped' : 'timeOff.removeMessage',
+          {dates},
+        ),
       }}
       onRemove={remove}
     />

@@ -1,11 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {timeOffInput} from '@physio/contract';
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {ClockNote} from '@/components/calendar/ClockNote';
+import {EditSheet} from '@/components/calendar/EditSheet';
 import {FormDateField} from '@/components/kit';
-import {ClockNote} from '../components/ClockNote';
-import {EditSheet} from '../components/EditSheet';
 import type {SheetProps} from '@/hooks/calendar/useSheetFor';
 import {useAddTimeOff} from './useAddTimeOff';
 
@@ -22,9 +22,13 @@ export function TimeOffSheet({
   const {control, getValues, setValue} = form;
   const startDate = useWatch({control, name: 'startDate'});
 
-  // The last day follows the first, so that one day off takes one choice.
+  // The last day follows the first, both ways, until it has been chosen itself.
+  const followed = useRef(today);
   useEffect(() => {
-    if (getValues('endDate') < startDate) setValue('endDate', startDate);
+    const endDate = getValues('endDate');
+    if (endDate !== followed.current && endDate >= startDate) return;
+    followed.current = startDate;
+    setValue('endDate', startDate);
   }, [startDate, getValues, setValue]);
 
   return (

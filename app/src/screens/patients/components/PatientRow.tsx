@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar, Card, Text} from '@/components/kit';
+import {describeKind, describeVisits} from '@/domain/patients/describePatient';
+import {joinParts} from '@/i18n/format';
 import {AdherenceFlag, AdherenceRing} from './Adherence';
 
 interface Props {
@@ -10,9 +12,18 @@ interface Props {
   onPress: () => void;
 }
 
+/** Whether there is a plan, or a last week of one, to tell of. */
+export function hasProgress({activePlans, adherence}: LinkedPatient): boolean {
+  return activePlans > 0 || adherence.percent !== null;
+}
+
 export function PatientRow({patient, onPress}: Props): ReactElement {
   const {t} = useTranslation('plans');
-  const {displayName, activePlans, adherence} = patient;
+  const {displayName, activePlans, adherence, phone, kind} = patient;
+  const about = joinParts(
+    describeKind(patient),
+    kind === 'record' && (phone ?? undefined),
+  );
   return (
     <Card className="flex-row items-center gap-3" onPress={onPress}>
       <Avatar name={displayName} size="small" />
@@ -21,11 +32,12 @@ export function PatientRow({patient, onPress}: Props): ReactElement {
         <Text variant="detail">
           {activePlans > 0
             ? t('patients.activePlans', {count: activePlans})
-            : t('patients.noPlan')}
+            : describeVisits(patient)}
         </Text>
+        {about !== '' && <Text variant="label">{about}</Text>}
         <AdherenceFlag adherence={adherence} />
       </View>
-      <AdherenceRing adherence={adherence} />
+      {hasProgress(patient) && <AdherenceRing adherence={adherence} />}
     </Card>
   );
 }

@@ -1,0 +1,34 @@
+import type {Appointment} from '@physio/contract';
+import {i18n} from '@/i18n';
+import {formatLongDate, formatTimeRange} from '@/i18n/format';
+import type {Shared} from '@/lib/share';
+
+/** Whether only the specialist can tell the patient of this visit: it lies ahead, and they have no account. */
+export function needsPassingOn(visit: Appointment, now: number): boolean {
+  return (
+    visit.patientKind === 'record' &&
+    !visit.patientErased &&
+    Date.parse(visit.start) > now
+  );
+}
+
+/** On the practice's clock. It names no service, since it leaves the app. */
+export function confirmationOf(
+  visit: Appointment,
+  practicePhone?: string | null,
+): Shared {
+  const t = i18n.getFixedT(null, 'calendar', 'confirmation');
+  const {specialistName: name, start, end, timeZone, address, status} = visit;
+  const facts = {
+    name,
+    date: formatLongDate(start, timeZone),
+    time: formatTimeRange(start, end, timeZone),
+  };
+  const isOff = status === 'cancelled';
+  const lines = [
+    t(isOff ? 'cancelled' : 'booked', facts),
+    !isOff && address,
+    practicePhone && t(isOff ? 'rebook' : 'phone', {phone: practicePhone}),
+  ];
+  return {title: t('title', {name}), text: lines.filter(Boolean).join('\n')};
+}
