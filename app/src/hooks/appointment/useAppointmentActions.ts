@@ -10,6 +10,7 @@ import {addToCalendar} from './addToCalendar';
 import {joinRoom} from './joinRoom';
 import {useBlockAccount} from './useBlockAccount';
 import {useStatusChange} from './useStatusChange';
+import {useViewer} from './useViewer';
 
 export interface AppointmentActions {
   run: (action: DirectAction, appointment: Appointment) => Promise<void>;
@@ -21,6 +22,7 @@ export interface AppointmentActions {
 export function useAppointmentActions(): AppointmentActions {
   const {t} = useTranslation('appointment');
   const navigation = useAppNavigation();
+  const viewer = useViewer();
   const changeStatus = useStatusChange();
   const blockAccount = useBlockAccount();
   const [running, start] = useOneAtATime<string>();
@@ -35,7 +37,10 @@ export function useAppointmentActions(): AppointmentActions {
       case 'pay':
         return navigation.navigate('Payment', {appointmentId: id});
       case 'reschedule':
-        return navigation.navigate('Reschedule', {appointmentId: id});
+        return navigation.navigate(
+          viewer === 'specialist' ? 'MoveVisit' : 'Reschedule',
+          {appointmentId: id},
+        );
       case 'book_again':
         // A visit that fell through needs the whole picker, not its usual time.
         return phaseOf(appointment) === 'off'

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -34,6 +35,7 @@ const ROWS = [
     screen: 'Subscription',
     only: 'specialist',
   },
+  {label: 'blocked', icon: Ban, screen: 'BlockedAccounts', only: 'specialist'},
   {label: 'password', icon: KeyRound, screen: 'Password'},
   {label: 'notifications', icon: Bell, screen: 'NotificationSettings'},
   {label: 'appearance', icon: Palette, screen: 'Appearance'},

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {SurveyPhotos} from '@/components/appointment/SurveyPhotos';
 import {VisitCard} from '@/components/appointment/VisitCard';
+import {SpecialistVisitActions} from '@/components/calendar/SpecialistVisitActions';
 import {MessageButton} from '@/components/chat/MessageButton';
 import {AddAtEndButton} from '@/components/course/AddAtEndButton';
 import type {ButtonProps} from '@/components/kit';
@@ -77,6 +78,9 @@ export function AppointmentScreen({
           <VisitCard appointment={appointment} viewer={viewer}>
             {otherAccountId && <MessageButton otherUserId={otherAccountId} />}
             <AddAtEndButton visit={appointment} />
+            {viewer === 'specialist' && (
+              <SpecialistVisitActions visit={appointment} />
+            )}
             <ActionButtons
               actions={layout?.others ?? []}
               buttonFor={action => buttonFor(action, appointment)}
