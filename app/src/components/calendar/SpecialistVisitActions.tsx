@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/kit';
-import {AddAtEndButton} from './AddAtEndButton';
 import {PassOnButton} from './booking/PassOnButton';
 import {useBookingSheets} from './booking/useBookingSheets';
 
@@ -20,7 +19,6 @@ export function SpecialistVisitActions({
     <>
       {notice}
       <View className="flex-row flex-wrap gap-2">
-        <AddAtEndButton visit={visit} className="grow" />
         {visit.actions.includes('book_next') && !visit.patientErased && (
           <Button
             variant="tinted"

@@ -5,9 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {useGetCourseQuery} from '@/api';
 import {Button, type ButtonProps} from '@/components/kit';
 import {stateOf} from '@/domain/appointment/visitState';
+import {isShortOfVisits} from '@/domain/course/isShortOfVisits';
 import {useAddToCourse} from '@/hooks/course/useAddToCourse';
 
-/** For a cancelled visit of a course that goes on. It shows nothing for any other visit. */
+/** For a cancelled visit of a course that goes on, until it is made up for. It shows nothing for any other visit. */
 export function AddAtEndButton({
   visit,
   ...look
@@ -20,10 +21,9 @@ export function AddAtEndButton({
     stateOf(visit) === 'cancelled' && visit.course?.size
       ? visit.course.id
       : undefined;
-  const add = useAddToCourse(
-    useGetCourseQuery(courseId ?? skipToken).currentData,
-  );
-  return add ? (
+  const course = useGetCourseQuery(courseId ?? skipToken).currentData;
+  const add = useAddToCourse(course);
+  return course && add && isShortOfVisits(course) ? (
     <Button
       variant="tinted"
       {...look}

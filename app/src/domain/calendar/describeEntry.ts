@@ -149,17 +149,16 @@ export function describeEntry(entry: DiaryEntry): EntryWords {
   }
 }
 
-/** Everything about an entry in one line, as a screen reader says it. */
-export function speakEntry(
-  entry: DiaryEntry,
-  {title, facts, flags}: EntryWords,
-): string {
+/** What follows an entry's title and first flag. */
+export function detailsOf(
+  {start, end}: DiaryEntry,
+  {facts, flags}: EntryWords,
+): string[] {
   return [
-    title,
-    formatTimeRange(entry.start, entry.end),
+    formatTimeRange(start, end),
+    ...flags.slice(1).map(flag => flag.label),
     ...facts,
-    ...flags.map(flag => flag.label),
-  ].join(', ');
+  ];
 }
 
 /** "6 visits • 2 h free", for one day or for several. */

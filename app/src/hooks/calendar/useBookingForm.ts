@@ -8,6 +8,7 @@ import {
 import {useState} from 'react';
 import {useListMyServicesQuery, type OutboxItem} from '@/api';
 import {likelyService} from '@/domain/calendar/likelyService';
+import {minutesOf} from '@/domain/calendar/stretches';
 import {
   usePatientChoice,
   type PatientChoice,
@@ -26,6 +27,8 @@ export interface BookingDraft {
   freeUntil?: string;
   /** The start is only a suggestion, so its fields are shown at once. */
   asksTime?: boolean;
+  /** It gives way to the day's first free time that fits the service. */
+  findsTime?: boolean;
   patient?: LinkedPatient;
   serviceId?: string;
   durationMin?: number;
@@ -94,6 +97,7 @@ export function useBookingForm(
       serviceId: service.id,
       patientId: chosen.id,
       starts: wanted.start,
+      durationMin: String(minutesOf(wanted)),
     });
   }
 

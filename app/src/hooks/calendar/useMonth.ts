@@ -10,9 +10,6 @@ export interface Month extends DiaryView {
   visits: Appointment[];
 }
 
-/** Live events keep a month current, so turning back and forth need not read it again. In seconds. */
-const RECENT_IS_FRESH = {refetchOnMountOrArgChange: 120};
-
 const NO_DIARY: DiaryView = {
   free: [],
   hours: [],
@@ -39,8 +36,8 @@ export function rangeAround(day: string): {from: string; to: string} {
 export function useMonth(day: string): QueryResult<Month> {
   const hasDiary = useMe().role === 'specialist';
   const range = rangeAround(day);
-  const visits = useListAppointmentsQuery(range, RECENT_IS_FRESH);
-  const diary = useGetDiaryQuery(hasDiary ? range : skipToken, RECENT_IS_FRESH);
+  const visits = useListAppointmentsQuery(range);
+  const diary = useGetDiaryQuery(hasDiary ? range : skipToken);
   useRefetchAtChange(visits.currentData);
 
   const view = hasDiary ? diary.currentData : NO_DIARY;

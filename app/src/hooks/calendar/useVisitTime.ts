@@ -1,13 +1,20 @@
 import type {ApiError} from '@physio/contract';
 import {useState} from 'react';
+import {serverNow} from '@/api';
 import {conflictsOf, type Conflicts} from '@/domain/calendar/conflicts';
-import type {Diary} from '@/domain/calendar/diaryDay';
+import {
+  diaryDay,
+  freeStarts,
+  type Diary,
+  type DiaryDay,
+} from '@/domain/calendar/diaryDay';
 import {
   readTime,
   typedTime,
   type ReadTime,
   type TypedTime,
 } from '@/domain/calendar/visitTime';
+import {timeOn} from '@/domain/calendar/wallClock';
 import {useDiary} from './useDiary';
 
 export interface VisitTime extends ReadTime {
@@ -27,6 +34,8 @@ interface Options {
   /** A length to begin with, in place of the usual one. */
   durationMin?: number;
   usualMin: number;
+  /** Until a time is chosen, it is the first on the chosen day at which the usual length is free. */
+  findsTime?: boolean;
   /** The visit or the block that gives way. */
   leavingId?: string;
 }
@@ -36,16 +45,28 @@ export function useVisitTime({
   start,
   durationMin,
   usualMin,
+  findsTime = false,
   leavingId,
 }: Options): VisitTime {
-  const [typed, setTyped] = useState(() => typedTime(start, durationMin));
+  const [entered, setTyped] = useState(() => typedTime(start, durationMin));
   const [chosenStart, setChosenStart] = useState(start);
   const [refusal, setRefusal] = useState<ApiError>();
-  const diary = useDiary(typed.day).currentData;
-  const read = readTime(typed, usualMin, chosenStart);
+  const [isFinding, setIsFinding] = useState(findsTime);
+  const diary = useDiary(entered.day).currentData;
+  // The day is looked at once, or a time that was just read out to a patient could shift unnoticed.
+  const [seen, setSeen] = useState<DiaryDay>();
+  if (isFinding && diary && seen?.day !== entered.day)
+    setSeen(diaryDay(entered.day, diary, serverNow()));
+  const [found] =
+    isFinding && seen?.day === entered.day ? freeStarts(seen, usualMin) : [];
+  const typed = found
+    ? {...entered, time: timeOn(entered.day, found)}
+    : entered;
+  const read = readTime(typed, usualMin, found ?? chosenStart);
 
   function change(fields: Partial<TypedTime>): void {
-    setTyped(before => ({...before, ...fields}));
+    setTyped({...typed, ...fields});
+    if ((fields.time ?? fields.length) !== undefined) setIsFinding(false);
     setRefusal(undefined);
   }
 

@@ -48,7 +48,12 @@ export function PatientScreen({
         icon: CalendarPlus,
         label: t('patients:visits.book'),
         onPress: () =>
-          book({patient, asksTime: true, start: nextMark(serverNow(), 60)}),
+          book({
+            patient,
+            asksTime: true,
+            findsTime: true,
+            start: nextMark(serverNow(), 60),
+          }),
       };
   const newPlan = {
     icon: Plus,

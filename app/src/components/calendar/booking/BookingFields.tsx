@@ -4,7 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Chip, ChipGroup, EmptyState} from '@/components/kit';
+import {Button, Chip, ChipGroup, EmptyState, Text} from '@/components/kit';
 import {PatientChooser} from '@/components/patients/PatientChooser';
 import {QueryState} from '@/components/sync/QueryState';
 import {describeService} from '@/domain/specialist/describeService';
@@ -73,6 +73,10 @@ export function BookingFields({
         value={service.id}
         onChange={booking.chooseService}
       />
+      {service.mode === 'online' &&
+        (newRecord || chosen?.kind === 'record') && (
+          <Text variant="label">{t('booking.noRoom')}</Text>
+        )}
       <View className="flex-row flex-wrap gap-2">
         <Chip
           icon={Clock}

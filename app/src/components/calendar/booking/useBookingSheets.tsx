@@ -48,6 +48,8 @@ export function useBookingSheets(): BookingSheets {
       start: weeksLater(visit),
       patient: patientFrom({
         id: visit.patientId,
+        kind: visit.patientKind,
+        accountName: visit.accountName,
         displayName: visit.patientName,
         phone: visit.otherPhone,
         lastServiceId: visit.serviceId,

@@ -1,10 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {OutboxItem} from '@/api';
-import {Button} from '@/components/kit';
+import {isBooking, type OutboxItem} from '@/api';
+import {addDays, Button, dayOf} from '@/components/kit';
 import {patientFrom} from '@/domain/patients/describePatient';
-import {announce, dismissWrite, retryWrite, useOneAtATime} from '@/hooks';
+import {
+  announce,
+  dismissWrite,
+  retryWrite,
+  useMe,
+  useOneAtATime,
+} from '@/hooks';
 import type {BookingDraft} from '@/hooks/calendar/useBookingForm';
+import {usePatientSearch} from '@/hooks/patients/usePatientSearch';
 import {useAppNavigation} from '@/navigation/routes';
 
 interface Props {
@@ -19,10 +26,12 @@ export function RefusedTimeActions({
 }: Props): ReactElement | null {
   const {t} = useTranslation('calendar');
   const navigation = useAppNavigation();
+  const specialistId = useMe().id;
+  const patients = usePatientSearch('').rows.data;
   const [busy, start] = useOneAtATime<true>();
   const isMove =
     item.name === 'changeAppointment' && item.request.body?.start !== undefined;
-  if (item.mayHaveArrived || !(isMove || item.name === 'book')) return null;
+  if (item.mayHaveArrived || !(isMove || isBooking(item))) return null;
 
   async function insist(): Promise<void> {
     announce(await retryWrite(item, {outsideHours: true}), {
@@ -40,8 +49,10 @@ export function RefusedTimeActions({
       } = item.request.body;
       // A patient who is gone has to be chosen again.
       const isKnown = item.error?.code !== 'not_found';
+      const listed = patients.find(({id}) => id === patientId);
       const patient = isKnown
-        ? patientFrom({id: patientId!, displayName: item.patientName!})
+        ? (listed ??
+          patientFrom({id: patientId!, displayName: item.patientName!}))
         : undefined;
       onRebook({
         start: wanted,
@@ -50,6 +61,19 @@ export function RefusedTimeActions({
         patient,
         asksTime: true,
         refused: item,
+      });
+    } else if (item.name === 'bookCourse') {
+      const {starts, serviceId, patientId, courseId, replacesId, durationMin} =
+        item.request.body;
+      const firstWeek = starts.filter(
+        each => dayOf(each) < addDays(dayOf(starts[0]), 7),
+      );
+      void dismissWrite(item);
+      navigation.navigate('CoursePlanner', {
+        ...{specialistId, serviceId, patientId, courseId, replacesId},
+        starts: firstWeek.join(),
+        count: String(starts.length),
+        durationMin: durationMin?.toString(),
       });
     } else {
       void dismissWrite(item);

@@ -10,7 +10,7 @@ import {
   monthStart,
   weekStart,
 } from '@/components/kit';
-import {isCancelled} from './agenda';
+import {isCancelled} from './ofDay';
 import {DotLegend} from './DotLegend';
 import type {ShownDay} from './shownDay';
 

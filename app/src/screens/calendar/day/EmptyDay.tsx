@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactElement} from 'react';
-import {Button, EmptyState, type ButtonProps} from '@/components/kit';
+import {EmptyState, type ButtonProps} from '@/components/kit';
 import type {ShownDay} from './shownDay';
 import {useNextVisitButton} from './useNextVisitButton';
 
@@ -17,10 +17,4 @@ export function EmptyDay({shown, otherwise, ...texts}: Props): ReactElement {
   return (
     <EmptyState icon={CalendarDays} action={next ?? otherwise} {...texts} />
   );
-}
-
-/** The same way on, for a day that has free time or blocks but no visit. */
-export function NextVisitLink(shown: ShownDay): ReactElement | null {
-  const next = useNextVisitButton(shown);
-  return next ? <Button variant="ghost" className="-mb-1.5" {...next} /> : null;
 }

@@ -5,7 +5,7 @@ import {Card} from '@/components/kit';
 import {formatLongDate} from '@/i18n/format';
 import {useOpenTab} from '@/navigation/routes';
 import {QueryState} from '@/components/sync/QueryState';
-import {isCancelled, startingOn} from './agenda';
+import {isCancelled, startingOn} from './ofDay';
 import {EmptyDay} from './EmptyDay';
 import type {ShownDay} from './shownDay';
 import {CancelledVisits, VisitList} from './VisitList';

@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Disclosure} from '@/components/kit';
 import {useAppNavigation} from '@/navigation/routes';
 import {AppointmentRow} from '@/components/appointment/AppointmentRow';
-import {isCancelled} from './agenda';
+import {isCancelled} from './ofDay';
 import {useHasUnsentChange} from './useHasUnsentChange';
 
 interface Props {
   visits: readonly Appointment[];
   viewer: AppRole;
-  hideTime?: boolean;
 }
 
 export function VisitList({visits, ...row}: Props): ReactElement {

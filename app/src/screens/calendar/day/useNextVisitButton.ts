@@ -6,7 +6,7 @@ import {dayOf, type ButtonProps} from '@/components/kit';
 import type {QueryResult} from '@/hooks';
 import {rangeAround} from '@/hooks/calendar/useMonth';
 import {formatDate} from '@/i18n/format';
-import {isCancelled} from './agenda';
+import {isCancelled} from './ofDay';
 import type {ShownDay} from './shownDay';
 
 /** Leads to the first later day with a visit, in the shown month or beyond. */

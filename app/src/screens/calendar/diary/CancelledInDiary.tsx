@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {serverNow} from '@/api';
 import {AppointmentRow} from '@/components/appointment/AppointmentRow';
-import {AddAtEndButton} from '@/components/calendar/AddAtEndButton';
+import {AddAtEndButton} from '@/components/course/AddAtEndButton';
 import {PassOnButton} from '@/components/calendar/booking/PassOnButton';
 import {Disclosure, Section, Text} from '@/components/kit';
 import {needsPassingOn} from '@/domain/calendar/confirmation';

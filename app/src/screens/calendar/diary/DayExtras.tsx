@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Card} from '@/components/kit';
 import type {Diary, DiaryDay} from '@/domain/calendar/diaryDay';
-import {isCancelled, startingOn} from '../day/agenda';
+import {isCancelled, startingOn} from '../day/ofDay';
 import {DayWorkouts} from '../day/DayWorkouts';
 import {TimeOffRow} from '../timeOff/TimeOffRow';
 import {useMonthPlans} from '../useMonthPlans';

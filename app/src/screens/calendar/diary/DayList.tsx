@@ -2,11 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, classes, Text, Touchable} from '@/components/kit';
-import {
-  describeEntry,
-  describeLoad,
-  speakEntry,
-} from '@/domain/calendar/describeEntry';
+import {describeEntry, describeLoad} from '@/domain/calendar/describeEntry';
 import type {DiaryDay} from '@/domain/calendar/diaryDay';
 import {formatLongDate, formatTimeRange, joinParts} from '@/i18n/format';
 import type {OnEntryPress} from './EntryBox';
@@ -44,7 +40,6 @@ export function DayList({
         return (
           <Touchable
             key={index}
-            aria-label={speakEntry(entry, words)}
             className={classes(
               'min-h-11 gap-0.5 overflow-hidden rounded-xl px-3 py-2',
               surfaceOf(entry),

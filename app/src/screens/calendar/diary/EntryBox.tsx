@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {describeEntry, speakEntry} from '@/domain/calendar/describeEntry';
+import {describeEntry, detailsOf} from '@/domain/calendar/describeEntry';
 import type {DiaryEntry} from '@/domain/calendar/diaryDay';
 import {tappedStart, type Placed} from '@/domain/calendar/timeline';
 import {joinParts} from '@/i18n/format';
@@ -41,8 +41,11 @@ export function EntryBox({
   const words = describeEntry(entry);
   const height = (to - from) * pointsPerMin - GAP;
   const width = columnWidth / lanes - GAP;
+  const details = detailsOf(entry, words);
+  const rest = [...words.flags.slice(0, 1).map(flag => flag.label), ...details];
   const box = {
-    name: speakEntry(entry, words),
+    // In the order in which they are drawn, so that voice control finds what its user reads.
+    name: [words.title, ...rest].join(', '),
     frame: {
       top: (from - top) * pointsPerMin + GAP / 2,
       left: lane * (width + GAP),
@@ -52,17 +55,23 @@ export function EntryBox({
     onPress: (y: number) =>
       onPress(entry, tappedStart(entry, y / pointsPerMin)),
   };
+  const isFree = entry.kind === 'free';
   const backdrop = entry.kind === 'busy' && <Hatching />;
 
   if (isWide && lanes === 1)
     return (
       <PlacedButton {...box} className={`rounded-xl ${surfaceOf(entry)}`}>
         {backdrop}
-        <EntryFace entry={entry} words={words} height={height} />
+        <EntryFace
+          title={words.title}
+          flag={words.flags[0]}
+          detail={joinParts(...details)}
+          isFree={isFree}
+          height={height}
+        />
       </PlacedButton>
     );
 
-  const isFree = entry.kind === 'free';
   const isNarrow = width < NAME_WIDTH;
   const moreLines = Math.floor((height - 2) / LINE_HEIGHT) - 1;
   const hasDetail = !isNarrow && !isFree && moreLines > 0;
@@ -75,11 +84,7 @@ export function EntryBox({
         isNarrow && moreLines > 0 && words.shortTitle.includes(' ') ? 2 : 1
       }
       isMuted={isFree}
-      detail={
-        hasDetail
-          ? joinParts(...words.flags.map(flag => flag.label), ...words.facts)
-          : undefined
-      }
+      detail={hasDetail ? joinParts(...rest) : undefined}
       detailLines={moreLines}>
       {backdrop}
     </SmallBox>

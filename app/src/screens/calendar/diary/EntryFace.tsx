@@ -2,29 +2,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {classes, Icon, Text, toneSurfaces} from '@/components/kit';
-import type {EntryWords} from '@/domain/calendar/describeEntry';
-import type {DiaryEntry} from '@/domain/calendar/diaryDay';
-import {formatStartTime} from '@/domain/picker/practiceClock';
-import {joinParts} from '@/i18n/format';
+import type {Flag} from '@/domain/calendar/describeEntry';
 import {MOST_TEXT_SCALE} from './entryLook';
 
 const TITLE_HEIGHT = 28;
 const LINE_HEIGHT = 18;
 
 interface Props {
-  entry: DiaryEntry;
-  words: EntryWords;
+  title: string;
+  flag: Flag | undefined;
+  detail: string;
+  isFree: boolean;
   height: number;
 }
 
 /** An entry that has a day's whole width: its title and first flag, and the rest where there is height. */
 export function EntryFace({
-  entry,
-  words: {title, facts, flags},
+  title,
+  flag,
+  detail,
+  isFree,
   height,
 }: Props): ReactElement {
-  const [flag, ...otherFlags] = flags;
-  const isFree = entry.kind === 'free';
   const lines = Math.floor((height - TITLE_HEIGHT + 3) / LINE_HEIGHT);
   return (
     <View
@@ -64,11 +63,7 @@ export function EntryFace({
           numberOfLines={lines}
           maxFontSizeMultiplier={MOST_TEXT_SCALE}
           className="-mt-1">
-          {joinParts(
-            formatStartTime(entry.start),
-            ...otherFlags.map(other => other.label),
-            ...facts,
-          )}
+          {detail}
         </Text>
       )}
     </View>

@@ -4,12 +4,7 @@ import {classes, Text, Touchable} from '@/components/kit';
 import {describeLoad} from '@/domain/calendar/describeEntry';
 import type {DiaryDay} from '@/domain/calendar/diaryDay';
 import {i18n} from '@/i18n';
-import {
-  formatDayNumber,
-  formatLongDate,
-  formatWeekday,
-  joinParts,
-} from '@/i18n/format';
+import {formatDayNumber, formatWeekday, joinParts} from '@/i18n/format';
 import {MOST_TEXT_SCALE} from './entryLook';
 import {GUTTER} from './Timeline';
 
@@ -27,10 +22,16 @@ export function WeekHeader({days, today, onPress}: Props): ReactElement {
       {days.map((each, index) => {
         const {day} = each;
         const isToday = day === today;
+        const weekday = formatWeekday(new Date(day).getUTCDay(), 'short');
+        const off =
+          each.timeOff.length > 0 && ` ${i18n.t('calendar:diary.off')}`;
         return (
           <Touchable
             key={index}
-            aria-label={joinParts(formatLongDate(day), describeLoad([each]))}
+            aria-label={joinParts(
+              `${weekday} ${formatDayNumber(day)}${off || ''}`,
+              describeLoad([each]),
+            )}
             aria-current={isToday ? 'date' : undefined}
             className={classes(
               'min-h-11 flex-1 items-center justify-center rounded-xl',
@@ -43,7 +44,7 @@ export function WeekHeader({days, today, onPress}: Props): ReactElement {
               color={isToday ? 'accentText' : 'muted'}
               numberOfLines={1}
               maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              {formatWeekday(new Date(day).getUTCDay(), 'short')}
+              {weekday}
             </Text>
             <Text
               aria-hidden
@@ -52,12 +53,12 @@ export function WeekHeader({days, today, onPress}: Props): ReactElement {
               color={isToday ? 'accentText' : 'ink'}
               maxFontSizeMultiplier={MOST_TEXT_SCALE}>
               {formatDayNumber(day)}
-              {each.timeOff.length > 0 && (
+              {off && (
                 <Text
                   variant="tiny"
                   color="warning"
                   maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-                  {` ${i18n.t('calendar:diary.off')}`}
+                  {off}
                 </Text>
               )}
             </Text>

@@ -43,7 +43,7 @@ export function useDiarySheets(
     const start =
       free ??
       (day === today ? nextMark(now, STEP_MIN) : instantAt(day, '09:00'));
-    booking.book({start, asksTime: true, opensOn});
+    booking.book({start, asksTime: true, findsTime: true, opensOn});
   }
 
   function turnIntoVisit(block: Block): void {

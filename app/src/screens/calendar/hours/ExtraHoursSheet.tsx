@@ -11,7 +11,7 @@ import {Banner, FormDateField} from '@/components/kit';
 import {formatDatedWindow} from '@/domain/calendar/wallClock';
 import {useWrite} from '@/hooks';
 import type {SheetProps} from '@/hooks/calendar/useSheetFor';
-import {timeOffOn} from '../day/agenda';
+import {timeOffOn} from '../day/ofDay';
 import {ModeField} from './ModeField';
 
 const EVENING = {startTime: '17:00', endTime: '19:00'};

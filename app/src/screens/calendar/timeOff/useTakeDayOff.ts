@@ -8,7 +8,7 @@ import {wholeDay} from '@/domain/calendar/wallClock';
 import {useOutbox, useWrite} from '@/hooks';
 import {rangeAround} from '@/hooks/calendar/useMonth';
 import {formatDate} from '@/i18n/format';
-import {timeOffOn} from '../day/agenda';
+import {timeOffOn} from '../day/ofDay';
 import {useAddTimeOff} from './useAddTimeOff';
 
 interface DayOff {

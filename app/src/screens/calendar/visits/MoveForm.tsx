@@ -65,7 +65,12 @@ export function MoveForm({visit}: {visit: Appointment}): ReactElement {
       banner={
         <>
           <OfflineBanner />
-          {isChanged && <TimeNotice time={time} />}
+          {isChanged && !time.refusal && <TimeNotice time={time} />}
+          {time.refusal && (
+            <Card padding="none" className="gap-2 p-2">
+              <TimeNotice time={time} />
+            </Card>
+          )}
         </>
       }
       footer={

@@ -3,11 +3,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {StatusBadge} from '@/components/appointment/StatusBadge';
-import {Badge, Button, Card, Text, Touchable} from '@/components/kit';
+import {
+  Badge,
+  Button,
+  Card,
+  Text,
+  Touchable,
+  type ButtonProps,
+} from '@/components/kit';
 import type {DirectAction} from '@/domain/appointment/actionLayout';
 import {formatSpan} from '@/domain/appointment/formatSpan';
 import {describeMoney} from '@/domain/appointment/money';
 import {courseNote, dependantNote} from '@/domain/appointment/parties';
+import {stateOf} from '@/domain/appointment/visitState';
 import {injuryNote} from '@/domain/calendar/describeEntry';
 import {formatStart} from '@/domain/picker/practiceClock';
 import {useAppointment} from '@/hooks';
@@ -22,7 +30,12 @@ const ACTIONS: Record<VisitsView, DirectAction[]> = {
   coming: [],
   owed: ['mark_paid', 'undo_paid'],
 };
-const MAIN: DirectAction[] = ['confirm', 'complete', 'mark_paid'];
+const LOOKS: Partial<Record<DirectAction, ButtonProps['variant']>> = {
+  confirm: 'filled',
+  complete: 'filled',
+  mark_paid: 'tinted',
+  block_account: 'ghost',
+};
 
 interface Props {
   listed: Appointment;
@@ -56,6 +69,8 @@ export function VisitTask({
   const actions = isUnsent
     ? []
     : wanted.filter(action => visit.actions.includes(action));
+  const buttonsSayState =
+    view === 'waiting' && ['toConfirm', 'toMark'].includes(stateOf(visit));
   const subject = t('attention.visit', {
     name: patientName,
     when: formatStart(start),
@@ -96,13 +111,10 @@ export function VisitTask({
             </Text>
           )}
         </View>
-        {isUnsent ? (
+        {isUnsent && (
           <Badge tone="warning" label={t('appointment:row.waiting')} />
-        ) : (
-          actions.every(
-            action => !MAIN.includes(action) || status === 'no_show',
-          ) && <StatusBadge appointment={visit} />
         )}
+        {!isUnsent && !buttonsSayState && <StatusBadge appointment={visit} />}
       </Touchable>
       {actions.length > 0 && (
         <View className="-mt-1 flex-row flex-wrap gap-2 px-3.5 pb-3.5">
@@ -112,13 +124,7 @@ export function VisitTask({
               <Button
                 key={action}
                 {...button}
-                variant={
-                  MAIN.includes(action)
-                    ? 'filled'
-                    : action === 'block_account'
-                      ? 'ghost'
-                      : 'neutral'
-                }
+                variant={LOOKS[action] ?? 'neutral'}
                 className="grow"
                 aria-label={t('about', {action: button.label, subject})}
                 disabled={busy}
