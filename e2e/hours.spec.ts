@@ -1,5 +1,5 @@
 import {button, card, press, sheet, tab} from './steps/controls';
-import {fillTimes, offered} from './steps/diary';
+import {fillTimes, offered, radio} from './steps/diary';
 import {day, openProfile, times} from './steps/finding';
 import {expect, hours, test} from './support/fixtures';
 
@@ -22,12 +22,17 @@ test("hours copied to other days become the patients' slots", async ({
   await fillTimes(monday, '09:00', '11:00');
   await press(monday, 'Add hours');
   await fillTimes(card(monday, 'Hours 2'), '22:00', '00:00');
+  await press(monday, 'Add hours');
+  await fillTimes(card(monday, 'Hours 3'), '11:00', '12:00');
+  await radio(card(monday, 'Hours 3'), 'Online').click();
   await monday.getByRole('checkbox', {name: 'Thursday'}).click();
   await monday.getByRole('checkbox', {name: 'Friday'}).click();
   await press(monday, 'Close');
   await press(sheet(page, 'Discard your changes?'), 'Keep editing');
   await press(monday, 'Save hours');
-  await expect(button(page, /^Friday/)).toContainText('22:00–midnight');
+  await expect(button(page, /^Friday/)).toContainText(
+    /11:00–12:00 • Online.*22:00–midnight/,
+  );
   await expect(button(page, /^Tuesday/)).toContainText('Closed');
 
   const patient = await open(ana);
@@ -55,6 +60,12 @@ test("extra hours and the buffer are set on the practice's clock from abroad", a
   await expect
     .poll(() => offered(ana, maya, '2027-01-11'))
     .toEqual(['10:15', '11:15']);
+
+  await radio(page, 'From returning patients').click();
+  await page.getByRole('switch', {name: /compact/}).click();
+  await expect
+    .poll(() => maya.ok('getMyProfile'))
+    .toMatchObject({autoAccept: 'returning', marksBestTimes: false});
 
   await press(page, 'Add extra hours');
   const extra = sheet(page, 'Extra hours');

@@ -89,7 +89,7 @@ test('a specialist moves a visit, and it stays confirmed', async ({
   await button(page, 'Reschedule').click();
   await expect(page.getByText('may cancel it with a refund')).toBeVisible();
   await day(page, 'Thursday 7 January').click();
-  await time(page, '09:00').click();
+  await page.getByRole('radio', {name: '09:00'}).click();
   await expectToast(page, 'Moved to Thu 7 Jan, 09:00', () =>
     press(page, 'Move'),
   );

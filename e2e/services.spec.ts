@@ -1,4 +1,12 @@
-import {button, expectToast, press, sheet, tab} from './steps/controls';
+import {
+  button,
+  expectToast,
+  field,
+  press,
+  region,
+  sheet,
+  tab,
+} from './steps/controls';
 import {expect, test} from './support/fixtures';
 
 test('a service is priced with a decimal comma, edited, archived and restored', async ({
@@ -26,10 +34,15 @@ test('a service is priced with a decimal comma, edited, archived and restored', 
   await press(page, 'Save service');
   await expect(page.getByText('“1.234” can be read in two ways')).toBeVisible();
   await price.fill('45,50');
+  await page.getByRole('radio', {name: 'New patients'}).click();
   await press(page, 'Save service');
   const row = button(page, /^Sports massage/);
   await expect(row).toContainText('45 min • In person • €45.50');
-  expect(await saved()).toMatchObject({priceMinor: 4550, currency: 'EUR'});
+  expect(await saved()).toMatchObject({
+    priceMinor: 4550,
+    currency: 'EUR',
+    audience: 'new',
+  });
 
   await row.click();
   await expect(price).toHaveValue('45.50');
@@ -103,4 +116,46 @@ test('where an admin sets subscriptions, none is sold', async ({
 
   await people.judge(maya, {subscription: 'active'});
   await expect(page.getByText('Active', {exact: true})).toBeVisible();
+});
+
+test('a price in doubt is asked for again, and a new address asks about coming visits', async ({
+  open,
+  people,
+  world,
+}) => {
+  const maya = await people.specialist({
+    service: {currency: 'IDR', priceMinor: 350_000},
+  });
+  const {body: visit} = await maya.enter(
+    await maya.addRecord(),
+    '2027-01-08T10:00:00Z',
+  );
+  await world.query(
+    'update services set price_unclear = true, archived = true',
+  );
+  const page = await open(maya);
+  await tab(page, 'Services').click();
+  await press(region(page, 'Enter this price again'), /No price$/);
+  await expect(field(page, 'Price')).toHaveValue('');
+  await field(page, 'Price').fill('350000');
+  await press(page, 'Save and offer again');
+  await expect(region(page, 'On offer')).toContainText('350,000');
+  expect((await maya.ok('listMyServices')).items).toMatchObject([
+    {priceMinor: 35_000_000, priceUnclear: false},
+  ]);
+
+  await page.goto(`${world.url}/app/settings/practice`);
+  await expect(page.getByRole('textbox', {name: /address/i})).toHaveValue(
+    '12 Park Row, Leeds',
+  );
+  await page.getByRole('textbox', {name: /address/i}).fill('99 New Road');
+  await field(page, 'Practice phone (optional)').fill('0113 496 0999');
+  await press(page, 'Save');
+  await press(sheet(page, 'Do coming visits move too?'), /^No, they stay/);
+  await expect
+    .poll(() => maya.ok('getMyProfile'))
+    .toMatchObject({address: '99 New Road', phone: '0113 496 0999'});
+  expect(await maya.appointment(visit)).toMatchObject({
+    address: '12 Park Row, Leeds',
+  });
 });
