@@ -3,7 +3,7 @@ import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Client} from '../../server/test/support/client';
 import {enterCode} from '../steps/code';
 import {button, field, press, sheet, tab} from '../steps/controls';
-import {agenda} from '../steps/diary';
+import {agenda, entry} from '../steps/diary';
 import {day} from '../steps/finding';
 import {withFakeCamera} from '../support/chromium';
 import {expect, PASSWORD, test} from '../support/fixtures';
@@ -43,12 +43,14 @@ test('the diary', async ({open, world, travelTo}) => {
   await agenda(page).getByRole('button').last().scrollIntoViewIfNeeded();
   await look(page, 'day-end');
   await day(page, 'Friday 8 January').click();
-  await button(page, /^Free .*Block this time/)
-    .first()
-    .click();
+  await entry(page, '.* free').first().click();
+  await look(page, 'book');
+  await tab(page, 'Block time').click();
   await lookAtSheet(page, 'Block time', 'block');
   await press(page, 'Take day off');
   await lookAtSheet(page, 'This affects', 'affected');
+  await tab(page, 'Week').click();
+  await look(page, 'week');
   await tab(page, 'Month').click();
   await look(page, 'month');
 
@@ -58,7 +60,6 @@ test('the diary', async ({open, world, travelTo}) => {
   await lookAtSheet(page, 'Monday hours', 'weekday');
   await press(page, 'Add extra hours');
   await lookAtSheet(page, 'Extra hours', 'extra-hours');
-  await tab(page, 'Time off').click();
   await press(page, 'Add time off');
   await settle(page);
   await page.getByLabel('First day').fill('2027-02-15');
@@ -67,6 +68,7 @@ test('the diary', async ({open, world, travelTo}) => {
   await press(page, 'Save time off');
   await expect(button(page, /^Remove the time off/)).toBeVisible();
   await look(page, 'time-off');
+  await press(page, 'More');
   await press(page, 'Preview as a patient');
   await look(page, 'preview');
   await press(page, 'Back');
@@ -74,7 +76,7 @@ test('the diary', async ({open, world, travelTo}) => {
   await travelTo('2027-01-06T20:00:00Z');
   await tab(page, 'Day').click();
   await day(page, 'Wednesday 6 January').click();
-  await button(page, /To mark$/)
+  await button(page, /To mark/)
     .first()
     .click();
   await expect(button(page, 'Mark no-show')).toBeVisible();
@@ -164,6 +166,7 @@ test('a new specialist', async ({open}) => {
   await look(page, 'new-services');
   await tab(page, 'Calendar').click();
   await look(page, 'new-day');
+  await press(page, 'More');
   await press(page, 'Preview as a patient');
   await look(page, 'new-preview');
 });

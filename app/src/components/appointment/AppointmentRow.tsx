@@ -18,8 +18,6 @@ interface Props {
   onPress: () => void;
   /** For lists that span several days. */
   showDate?: boolean;
-  /** For lists with a time column of their own. */
-  hideTime?: boolean;
   /** A change to it has not reached the server. */
   waiting?: boolean;
   /** Buttons under the row. */
@@ -32,7 +30,6 @@ export function AppointmentRow({
   viewer,
   onPress,
   showDate = false,
-  hideTime = false,
   waiting = false,
   children,
 }: Props): ReactElement {
@@ -59,7 +56,7 @@ export function AppointmentRow({
         onPress={onPress}>
         <View className="min-w-32 flex-1">
           <Text variant="strong">{otherPartyName(appointment, viewer)}</Text>
-          {!hideTime && <Text variant="detail">{formatWhen(start, end)}</Text>}
+          <Text variant="detail">{formatWhen(start, end)}</Text>
           <Text variant="detail">{joinParts(...facts)}</Text>
         </View>
         <View className="items-end gap-1">
