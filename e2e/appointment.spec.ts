@@ -162,6 +162,7 @@ test("the specialist confirms, marks and takes notes, and the patient's screen f
   const [patient, specialist] = [await open(ana), await open(maya)];
   await button(patient, 'Details').click();
   await expect(shown(patient, 'Requested')).toBeVisible();
+  await button(specialist, '1 request to answer').click();
   await button(specialist, /^Ana Silva/).click();
   await expect(shown(specialist, SURVEY.description)).toBeVisible();
   await button(specialist, 'Confirm').click();

@@ -183,6 +183,7 @@ test('the preview says why patients see no times, and follows each fix', async (
     subscribed: false,
   });
   const page = await open(maya);
+  await button(page, 'More').click();
   await button(page, /^Preview/).click();
   await expect(mentioned(page, 'Your profile is not verified')).toBeVisible();
   await expect(
@@ -191,6 +192,7 @@ test('the preview says why patients see no times, and follows each fix', async (
   await button(page, 'Set my hours').click();
   await expect(tab(page, 'Hours')).toHaveAttribute('aria-selected', 'true');
 
+  await button(page, 'More').click();
   await button(page, /^Preview/).click();
   await maya.ok('putAvailability', {
     body: {rules: hours([1], '09:00', '09:45')},

@@ -44,9 +44,7 @@ test('check 8: a plan from the builder is played, and the specialist sees 3/3 an
   const page = await open(maya);
   await tab(page, 'Patients').click();
   const row = button(page, /^Ana Silva/);
-  await expect(row.getByRole('img', {name: 'Nothing scheduled'})).toHaveText(
-    '–',
-  );
+  await expect(row).toContainText('Next visit');
   await row.click();
   await expect(region(page, 'Injury surveys')).toContainText('Twisted it');
 
