@@ -117,6 +117,7 @@ test('bookings made offline show in the diary, and a lost one is mended', async 
   await expectCached(page, 'listMyServices');
   // A diary that was restored from the device must go on following the server.
   await expectCached(page, 'getDiary');
+  await expect(page).toHaveURL(/date=2027-01-07/);
   await page.reload();
   await expect(entry(page, '8 h free')).toBeVisible();
   await page.context().setOffline(true);

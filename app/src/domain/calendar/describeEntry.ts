@@ -14,7 +14,6 @@ import {
   formatDuration,
   formatPrice,
   formatTime,
-  formatTimeRange,
   joinParts,
 } from '@/i18n/format';
 import {isClosed, type DiaryDay, type DiaryEntry} from './diaryDay';
@@ -47,6 +46,9 @@ const phrases = {
   ),
   toPay: weakMapMemoize((minor: number, currency: string) =>
     t('diary.toPay', {price: formatPrice(minor, currency)}),
+  ),
+  range: weakMapMemoize((from: string, to: string) =>
+    i18n.t('format.range', {from, to}),
   ),
   paid: weakMapMemoize(() => i18n.t('appointment:payment.paid')),
   online: weakMapMemoize(() => i18n.t('appointment:row.online')),
@@ -155,7 +157,7 @@ export function detailsOf(
   {facts, flags}: EntryWords,
 ): string[] {
   return [
-    formatTimeRange(start, end),
+    phrases.range(formatTime(start), formatTime(end)),
     ...flags.slice(1).map(flag => flag.label),
     ...facts,
   ];

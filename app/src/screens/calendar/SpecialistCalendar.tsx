@@ -18,6 +18,7 @@ import {DiaryNotices} from './diary/DiaryNotices';
 import {MOST_TEXT_SCALE} from './diary/entryLook';
 import {MonthView} from './diary/MonthView';
 import type {ShownDiary} from './diary/shownDiary';
+import {useDiaryPlace} from './diary/useDiaryPlace';
 import {useDiarySheets} from './diary/useDiarySheets';
 import {WeekView} from './diary/WeekView';
 import {HoursView} from './hours/HoursView';
@@ -26,16 +27,15 @@ const VIEWS = ['day', 'week', 'month', 'hours'] as const;
 /** Below this, too little of a timeline would show under what stays above it. */
 const LEAST_HEIGHT = 560;
 
-/** The diary. Its route holds the day and the view, so that other screens can open any. */
-export function SpecialistCalendar({
-  route,
-  navigation,
-}: ScreenProps<'Calendar'>): ReactElement {
+export function SpecialistCalendar(
+  screen: ScreenProps<'Calendar'>,
+): ReactElement {
+  const [place, turnTo] = useDiaryPlace(screen);
   const {t} = useTranslation('calendar');
   const now = useServerNow(MINUTE_MS);
   const today = dayOf(now);
-  const day = route.params?.date ?? today;
-  const view = VIEWS.find(each => each === route.params?.view) ?? 'day';
+  const day = place.date ?? today;
+  const view = VIEWS.find(each => each === place.view) ?? 'day';
   const query = useDiary(day);
   const {book, openOn, onEntryPress, notice, dismissNotice, sheets} =
     useDiarySheets(query.currentData, now);
@@ -46,14 +46,14 @@ export function SpecialistCalendar({
   const hasScreenReader = useSpatialScreenReader();
   const mustList =
     hasScreenReader || fontScale > MOST_TEXT_SCALE || height < LEAST_HEIGHT;
-  const wantsList = route.params?.layout === 'list';
+  const wantsList = place.layout === 'list';
   const toScale = !mustList && !wantsList;
   const hasTimeline = toScale && (view === 'day' || view === 'week');
 
   // These stay the same between drawings, so that turning a page redraws only the page.
-  const show = useLatestCallback<ShownDiary['show']>(place => {
+  const show = useLatestCallback<ShownDiary['show']>(change => {
     dismissNotice();
-    navigation.setParams(place);
+    turnTo(change);
   });
   const showToday = useLatestCallback(() => show({date: undefined}));
   const setAsList = useLatestCallback((asList: boolean) =>

@@ -1,10 +1,10 @@
 import {GRADIENT_STOPS} from '@physio/client';
-import {useId, type ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '@/themes';
 
-export function Backdrop(): ReactElement {
+export const Backdrop = memo(function Backdrop(): ReactElement {
   const {gradient} = useTheme();
   // A browser would look up a shared id in a hidden screen and paint nothing.
   const id = useId();
@@ -28,4 +28,4 @@ export function Backdrop(): ReactElement {
       </Svg>
     </View>
   );
-}
+});
