@@ -101,6 +101,8 @@ export const appointment = z.object({
   holdExpiresAt: instantOut.nullable(),
   cancelledBy: idOut.nullable(),
   cancelReason: cancelReason.nullable(),
+  /** It is cancelled, and another visit has been booked in its place. */
+  isMadeUpFor: z.boolean(),
   /** For the specialist, once it is cancelled: what has become of its time. */
   refill: z.enum(['offered', 'refilled']).nullable(),
   /** Of an online visit. A move gives it another. */

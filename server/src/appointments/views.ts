@@ -25,6 +25,7 @@ import {
   roomOpensAt,
   type AppointmentRow,
 } from './lifecycle';
+import {IS_MADE_UP_FOR} from './notices';
 import {isPartyOf} from './store';
 
 interface Details {
@@ -50,6 +51,7 @@ interface Details {
   chargeState: Appointment['chargeState'];
   course: Appointment['course'];
   refill: Appointment['refill'];
+  isMadeUpFor: boolean;
 }
 
 const OF_BOOKING = sql`appointment_id = appointments.booking_id`;
@@ -87,6 +89,7 @@ const DETAILS: Record<keyof Details, RawBuilder<unknown>> = {
         then count(*) filter (where other.starts_at <= appointments.starts_at) end)
     from appointments other
     where other.course_id = appointments.course_id and other.status <> 'cancelled') end`,
+  isMadeUpFor: sql`(status = 'cancelled' and ${IS_MADE_UP_FOR})`,
   refill: sql`case when status = 'cancelled' then (
     select case when bool_or(hold_reason = 'offer') then 'offered' when count(*) > 0 then 'refilled' end
     from appointments other

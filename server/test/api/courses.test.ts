@@ -241,6 +241,15 @@ test("a dependant's requested course counts once and is answered once, and a spe
   });
   const file = await ana.ok('getCourseCalendarFile', {params: {id: course.id}});
   expect(String(file).match(/BEGIN:VEVENT/g)).toHaveLength(14);
+  const [missed] = appointments;
+  await ana.change(missed, {status: 'cancelled'});
+  expect((await ana.appointment(missed)).isMadeUpFor).toBe(false);
+  await ana.bookCourse(maya, ['2027-03-01T10:00:00Z'], {
+    patientId,
+    courseId: course.id,
+    replacesId: missed.id,
+  });
+  expect((await maya.appointment(missed)).isMadeUpFor).toBe(true);
   for (const wrong of [[at('13 10:00')], [at('13 10:00'), at('13 10:00')]])
     expect((await ana.bookCourse(maya, wrong)).status).toBe(400);
 });

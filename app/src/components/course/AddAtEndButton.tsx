@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {useGetCourseQuery} from '@/api';
 import {Button, type ButtonProps} from '@/components/kit';
 import {stateOf} from '@/domain/appointment/visitState';
-import {isShortOfVisits} from '@/domain/course/isShortOfVisits';
 import {useAddToCourse} from '@/hooks/course/useAddToCourse';
 
 /** For a cancelled visit of a course that goes on, until it is made up for. It shows nothing for any other visit. */
@@ -18,12 +17,12 @@ export function AddAtEndButton({
 >): ReactElement | null {
   const {t} = useTranslation('course');
   const courseId =
-    stateOf(visit) === 'cancelled' && visit.course?.size
+    stateOf(visit) === 'cancelled' && !visit.isMadeUpFor && visit.course?.size
       ? visit.course.id
       : undefined;
   const course = useGetCourseQuery(courseId ?? skipToken).currentData;
   const add = useAddToCourse(course);
-  return course && add && isShortOfVisits(course) ? (
+  return add ? (
     <Button
       variant="tinted"
       {...look}

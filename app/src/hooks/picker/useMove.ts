@@ -6,7 +6,7 @@ import {showToast, useConfirm} from '@/components/kit';
 import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
 import {lostTimeOf, type LostTime} from '@/domain/picker/lostTime';
 import {formatStart} from '@/domain/picker/practiceClock';
-import {useMe, useWrite} from '@/hooks';
+import {useWrite} from '@/hooks';
 
 interface Move {
   moveTo: (visit: Appointment, start: string) => Promise<void>;
@@ -16,10 +16,9 @@ interface Move {
   dismiss: () => void;
 }
 
-/** Sends a move. `onSent` follows one that was accepted, or that waits to be sent. */
+/** Sends a patient's move. `onSent` follows one that was accepted, or that waits to be sent. */
 export function useMove(onSent: (moved: boolean) => void): Move {
   const {t} = useTranslation('search');
-  const isPatient = useMe().role === 'patient';
   const confirm = useConfirm();
   const write = useWrite();
   const [busy, setBusy] = useState(false);
@@ -30,7 +29,7 @@ export function useMove(onSent: (moved: boolean) => void): Move {
     visit: Appointment,
     start: string,
   ): Promise<boolean> | true {
-    if (!isPatient || !isWithinCancelDeadline(start, serverNow())) return true;
+    if (!isWithinCancelDeadline(start, serverNow())) return true;
     const money = visit.paymentMethod === 'online' ? 'Paid' : 'Unpaid';
     return confirm({
       title: t('reschedule.soonTitle', {hours: limits.freeCancellationHours}),

@@ -14,7 +14,7 @@ import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
 import {isWithinCancelDeadline} from '@/domain/picker/cancelDeadline';
 import {formatStart} from '@/domain/picker/practiceClock';
-import {useAppointment, useMe, useOutbox, useServerNow} from '@/hooks';
+import {useAppointment, useOutbox, useServerNow} from '@/hooks';
 import {useChosenTime} from '@/hooks/picker/useChosenTime';
 import {useMove} from '@/hooks/picker/useMove';
 import type {ScreenProps} from '@/navigation/routes';
@@ -26,7 +26,6 @@ export function RescheduleScreen({
 }: ScreenProps<'Reschedule'>): ReactElement {
   const {t} = useTranslation('search');
   const {appointmentId} = route.params;
-  const isPatient = useMe().role === 'patient';
   const now = useServerNow(MINUTE_MS);
   const query = useAppointment(appointmentId);
   const chosen = useChosenTime(undefined, route.params.start);
@@ -41,7 +40,7 @@ export function RescheduleScreen({
   const canMove = visit?.actions.includes('reschedule') === true;
 
   function barFor(current: Appointment, start: string): BarContent {
-    const isSoon = isPatient && isWithinCancelDeadline(start, now);
+    const isSoon = isWithinCancelDeadline(start, now);
     return {
       detail: t('reschedule.instead', {time: formatStart(current.start)}),
       warning: isSoon

@@ -2,25 +2,18 @@ import type {Appointment} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Text} from '@/components/kit';
-import {useMe} from '@/hooks';
-import {formatDuration} from '@/i18n/format';
 import {formatStart} from '@/domain/picker/practiceClock';
+import {formatDuration} from '@/i18n/format';
 
 interface Props {
   visit: Appointment;
 }
 
 type Sequel =
-  | 'patientMayCancel'
-  | 'patientSees'
-  | 'keepsPayment'
-  | 'keepsHold'
-  | 'staysConfirmed'
-  | 'needsConfirming';
+  'keepsPayment' | 'keepsHold' | 'staysConfirmed' | 'needsConfirming';
 
-function sequelOf(visit: Appointment, isPatient: boolean): Sequel {
+function sequelOf(visit: Appointment): Sequel {
   const isPaid = visit.paymentStatus === 'paid';
-  if (!isPatient) return isPaid ? 'patientMayCancel' : 'patientSees';
   if (visit.paymentMethod === 'online') {
     return isPaid ? 'keepsPayment' : 'keepsHold';
   }
@@ -30,8 +23,7 @@ function sequelOf(visit: Appointment, isPatient: boolean): Sequel {
 /** The visit as it stands, and what moving it will bring. */
 export function MovingVisit({visit}: Props): ReactElement {
   const {t} = useTranslation('search');
-  const isPatient = useMe().role === 'patient';
-  const name = isPatient ? visit.specialistName : visit.patientName;
+  const name = visit.specialistName;
   return (
     <Card>
       <Text variant="strong">
@@ -45,7 +37,7 @@ export function MovingVisit({visit}: Props): ReactElement {
       </Text>
       {visit.actions.includes('reschedule') && (
         <Text variant="detail" color="ink" className="mt-2">
-          {t(`reschedule.sequel.${sequelOf(visit, isPatient)}`, {name})}
+          {t(`reschedule.sequel.${sequelOf(visit)}`, {name})}
         </Text>
       )}
     </Card>
