@@ -3,6 +3,7 @@ import {adminAccountEndpoints} from './adminAccounts';
 import {appointmentEndpoints} from './appointmentEndpoints';
 import {backOfficeEndpoints} from './backOffice';
 import {blockedAccountEndpoints} from './blockedAccounts';
+import {calendarEndpoints} from './calendars';
 import {chatEndpoints} from './chat';
 import {courseEndpoints} from './courses';
 import {diaryEndpoints} from './diaryEndpoints';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...specialistEndpoints,
   ...serviceEndpoints,
   ...diaryEndpoints,
+  ...calendarEndpoints,
   ...searchEndpoints,
   ...slotEndpoints,
   ...appointmentEndpoints,

@@ -4,6 +4,7 @@ export * from './appointmentInputs';
 export * from './appointments';
 export * from './backOffice';
 export * from './blockedAccounts';
+export * from './calendars';
 export * from './chat';
 export * from './courses';
 export * from './currencies';

@@ -24,6 +24,8 @@ export interface ServerEvents {
   'inbox:changed': () => void;
   /** The other party of an online visit is alone in its room. */
   'room:waiting': () => void;
+  /** The account's feed, or one of the specialist's outside calendars. */
+  'calendars:changed': () => void;
   /** An entry or an offer of the account's, or of those who wait for the specialist. */
   'waitlist:changed': () => void;
   /** A dependant of the account's, or a patient or practice record of the specialist's. */

@@ -65,6 +65,7 @@ export const NOTIFICATION_EVENTS = {
   review: ['reviewed'],
   waitlist: ['offered', 'time_free', 'offer_withdrawn', 'waitlist_ended'],
   record: ['invitation_claimed', 'record_merged'],
+  calendar: ['busy_over_visit', 'calendar_failing', 'feed_ended'],
   account: ACCOUNT_EVENTS,
 } as const;
 export type NotificationKind = keyof typeof NOTIFICATION_EVENTS;
@@ -86,7 +87,8 @@ export const inboxEntry = z.object({
   /**
    * An appointment for `booking` and `reminder`, a plan for `workout`, a thread
    * for `chat`, a review for `review`, an entry for `waitlist`, a patient for
-   * `record`, and the user for `account` and for `plans_erased`.
+   * `record`, and the user for `account` and for `plans_erased`. For `calendar`
+   * it is the appointment, the outside calendar or the user.
    */
   refId: idOut,
   /** The other person. A review does not say who wrote it. */

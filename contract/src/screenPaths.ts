@@ -18,6 +18,7 @@ export const SCREEN_PATHS = {
   Subscription: 'settings/subscription',
   Password: 'settings/password',
   NotificationSettings: 'settings/notifications',
+  Calendars: 'settings/calendars',
   Appearance: 'settings/appearance',
   DeleteAccount: 'settings/delete',
   BlockedAccounts: 'settings/blocked',

@@ -93,6 +93,8 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   blocks: rowsOf('blocks', 'specialistId'),
   repeatingBlocks: rowsOf('repeatingBlocks', 'specialistId'),
   busyTimes: rowsOf('busyTimes', 'specialistId'),
+  busyCalendars: rowsOf('busyCalendars', 'specialistId'),
+  calendarFeeds: 'Ended first, together with the sessions',
   formerEnds: rowsOf('formerEnds', 'specialistId'),
   services: ({id}) =>
     sql`update services set name = '', archived = true where specialist_id = ${id}`,

@@ -15,6 +15,10 @@ export interface Config {
   backOfficeDir: string;
   /** The built-in exercises' clips. */
   clipsDir: string;
+  /** The built program that parses outside calendars in a thread of its own. */
+  calendarWorker: string;
+  /** Each `host` or `host:port` whose calendars are read though it is not public, or over http. */
+  calendarHosts: string[];
   /** The address at which users reach this server, with no slash at its end. */
   publicUrl?: string;
   smtpUrl?: string;
@@ -51,6 +55,21 @@ function parseIceServers(text: string): Config['iceServers'] {
 }
 
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const HOST_AND_PORT = /^([\p{L}\d._-]+|\[[\da-f:.]+\])(:\d+)?$/iu;
+
+const calendarHost = z
+  .string()
+  .trim()
+  .refine(
+    entry => HOST_AND_PORT.test(entry) && URL.canParse(`http://${entry}`),
+    'must be a host or host:port, such as cloud.clinic.example:8443',
+  )
+  // It is spelled as URL spells it, but keeps a port that is the default.
+  .transform(
+    entry =>
+      new URL(`http://${entry}`).hostname + (/:\d+$/.exec(entry)?.[0] ?? ''),
+  );
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -92,6 +111,11 @@ const settings = z.object({
       'must be IP addresses or ranges, with commas',
     )
     .optional(),
+  CALENDAR_HOSTS: z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(calendarHost))
+    .default([]),
   LOG_LEVEL: z
     .enum(
       ['info', 'warn', 'error', 'silent'],
@@ -132,6 +156,8 @@ export function readConfig(
       values.BACK_OFFICE_DIR ?? path.join(distDir, 'backoffice'),
     ),
     clipsDir: path.resolve(distDir, '..', 'assets', 'clips'),
+    calendarWorker: path.resolve(distDir, 'server', 'calendarWorker.js'),
+    calendarHosts: values.CALENDAR_HOSTS,
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? 'Physio Booking <demo@demo.test>',

@@ -13,6 +13,7 @@ import patients from './migrations/009-patients';
 import hours from './migrations/010-hours';
 import courses from './migrations/011-courses';
 import waitlist from './migrations/012-waitlist';
+import calendars from './migrations/013-calendars';
 import planDays from './migrations/015-plan-days';
 import type {Db} from './schema';
 
@@ -30,6 +31,7 @@ const SCRIPTS: Record<string, string> = {
   '010-hours': hours,
   '011-courses': courses,
   '012-waitlist': waitlist,
+  '013-calendars': calendars,
   '015-plan-days': planDays,
 };
 

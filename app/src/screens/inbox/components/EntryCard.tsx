@@ -5,6 +5,7 @@ import {
 } from '@physio/contract';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -33,6 +34,7 @@ const ICONS: Record<NotificationKind, Glyph> = {
   review: Star,
   waitlist: Hourglass,
   record: UserRoundCheck,
+  calendar: CalendarSync,
   account: UserRound,
 };
 

@@ -21,6 +21,8 @@ export interface NotificationTables {
     visitIds: string[] | null;
     startsAt: Date | null;
     formerStart: Date | null;
+    /** The inbox does not list it. */
+    mailOnly: Generated<boolean>;
     sentAt: Date;
     readAt: Date | null;
   };
