@@ -17,6 +17,7 @@ import {precompiled} from '../platform/database/precompiled';
 import {Refusal} from '../platform/errors';
 import {rooms} from '../platform/live';
 import {settle} from '../platform/settings';
+import {endFeedWithSessions} from './calendarAccess';
 import {readUser} from './users';
 
 const ACCESS_TOKEN_SEC = 15 * 60;
@@ -170,13 +171,14 @@ export async function createSessions(ctx: Context): Promise<Sessions> {
   };
 }
 
-/** Ends a user's sessions, and their sockets once the change commits. */
+/** Ends a user's sessions and calendar feed, and their sockets once the change commits. */
 export async function endSessions(
   change: Change,
   userId: string,
   exceptSessionId?: string,
 ): Promise<void> {
   change.requireLocks([userId]);
+  await endFeedWithSessions(change, userId);
   const ended = await change.trx
     .deleteFrom('sessions')
     .where('userId', '=', userId)

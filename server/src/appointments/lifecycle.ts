@@ -176,7 +176,7 @@ export function requireAllowed(
 }
 
 export function lapseReason(
-  visit: AppointmentRow,
+  visit: Pick<AppointmentRow, 'lapsesAt' | 'holdExpiresAt'>,
   now: Date,
 ): CancelReason | null {
   if (!visit.lapsesAt || now < visit.lapsesAt) return null;

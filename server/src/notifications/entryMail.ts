@@ -4,6 +4,7 @@ import type {Context} from '../platform/context';
 import type {Row} from '../platform/database/schema';
 import type {Mail} from '../platform/mail';
 import {accountLetter} from './accountLetters';
+import {CALENDAR_LETTERS} from './calendarLetters';
 import {chatLetter} from './chatLetter';
 import type {Letter} from './letter';
 import {planLetter} from './planLetters';
@@ -29,6 +30,8 @@ function letterFor(entry: Entry): Letter | undefined {
         entry.refId,
         entry.fromName,
       );
+    case 'calendar':
+      return CALENDAR_LETTERS[entry.event];
     case 'chat':
       return chatLetter(entry.refId, entry.fromName);
     case 'workout':
@@ -63,6 +66,7 @@ export async function mailFor(
       'entry.startsAt',
       'formerStart',
       'visitIds',
+      'mailOnly',
     ])
     .select(['reader.email', 'reader.timeZone', 'visit.address', 'visit.mode'])
     .select('other.role as fromRole')

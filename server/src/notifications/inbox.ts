@@ -38,7 +38,8 @@ export async function listInbox(
         .whereRef('patients.id', '=', 'patientId')
         .as('patientName'),
     )
-    .where('userId', '=', caller.id);
+    .where('userId', '=', caller.id)
+    .where('mailOnly', '=', false);
   return pageBySerial(
     query,
     request,

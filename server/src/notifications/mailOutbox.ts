@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {later} from '../platform/clock';
 import type {Context} from '../platform/context';
 import type {Db, Row} from '../platform/database/schema';
-import {readFailure, type Mail} from '../platform/mail';
+import {readFailure, type Attachment, type Mail} from '../platform/mail';
 import {mailFor} from './entryMail';
 
 type Claim = Row<'mailOutbox'>;
@@ -65,13 +65,20 @@ export async function deliver(ctx: Context, mail: Mail): Promise<boolean> {
 }
 
 /** Sends one mail. After a failure it rests, as the next would fail too. */
-export async function sendDueMail(ctx: Context): Promise<boolean> {
+export async function sendDueMail(
+  ctx: Context,
+  attachmentFor?: (
+    ctx: Context,
+    notificationId: string,
+  ) => Promise<Attachment | undefined>,
+): Promise<boolean> {
   const {db, clock} = ctx;
   const claim = ctx.sendMail && (await claimMail(db, clock.now()));
   if (!claim) return false;
   const mail = (await isStale(db, claim, clock.now()))
     ? undefined
     : await mailFor(ctx, claim.notificationId, claim.attempts > 1);
+  if (mail) mail.attachment = await attachmentFor?.(ctx, claim.notificationId);
   if (!mail || (await deliver(ctx, mail))) {
     await db
       .deleteFrom('mailOutbox')

@@ -20,6 +20,8 @@ export type Notice = KindAndEvent & {
   startsAt?: Date;
   formerStart?: Date;
   byMail?: boolean;
+  /** For what the user has done themselves, which is no news for the inbox. */
+  mailOnly?: boolean;
   /** Holds the mail back until then. */
   mailAt?: Date;
 };
@@ -47,7 +49,7 @@ export async function notify(
       from json_to_recordset(${JSON.stringify(notices)}::text::json) as notice (
         "userId" uuid, kind text, event text, "refId" uuid, "fromId" uuid,
         "startsAt" timestamptz, "formerStart" timestamptz, "byMail" boolean,
-        "patientId" uuid, "visitIds" uuid[], "mailAt" timestamptz
+        "patientId" uuid, "visitIds" uuid[], "mailOnly" boolean, "mailAt" timestamptz
       )
       left join notification_settings settings on user_id = "userId"
       where (select deleted_at is null from users where id = "userId")
@@ -56,9 +58,10 @@ export async function notify(
     ), written as (
       insert into notifications
         (id, user_id, kind, event, ref_id, from_id, starts_at, former_start,
-          patient_id, visit_ids, sent_at)
+          patient_id, visit_ids, sent_at, mail_only, read_at)
       select id, "userId", kind, event, "refId", "fromId", "startsAt",
-        "formerStart", "patientId", "visitIds", ${now}::timestamptz
+        "formerStart", "patientId", "visitIds", ${now}::timestamptz,
+        "mailOnly" is true, case when "mailOnly" then ${now}::timestamptz end
       from wanted
       on conflict (user_id, ref_id) where read_at is null and kind = 'chat'
         do update set sent_at = excluded.sent_at, seq = excluded.seq

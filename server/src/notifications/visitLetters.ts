@@ -26,6 +26,8 @@ export interface VisitNews {
   startsAt: Date;
   formerStart: Date | null;
   visitIds: string[] | null;
+  /** The reader has done this themselves. */
+  mailOnly: boolean;
   /** Null for a visit online. */
   address: string | null;
   mode: Mode;
@@ -154,6 +156,12 @@ const WORDINGS: Record<Event, Wording> = {
   },
 };
 
+const OWN_MOVE: Wording = {
+  ...WORDINGS.moved,
+  body: ({whom, start, former}) =>
+    `You have moved your appointment with ${whom} to ${start}. It was on ${former}.`,
+};
+
 export function formatInZone(time: Date, timeZone: string): string {
   return new Intl.DateTimeFormat('en-GB', {
     dateStyle: 'full',
@@ -172,7 +180,12 @@ export function visitLetter(news: VisitNews): Letter {
     visitIds,
     patientName,
   } = news;
-  const {subject, body, isAhead, screen = 'Appointment'} = WORDINGS[news.event];
+  const {
+    subject,
+    body,
+    isAhead,
+    screen = 'Appointment',
+  } = news.mailOnly && news.event === 'moved' ? OWN_MOVE : WORDINGS[news.event];
   const start = formatInZone(startsAt, timeZone);
   const place = news.mode === 'online' ? 'online' : news.address;
   return {

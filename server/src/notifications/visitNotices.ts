@@ -116,6 +116,18 @@ function noticesFor(visits: Visit[], event: VisitEvent): Notice[] {
       userId: specialistId,
       fromId: accountId,
     });
+  // Only a new calendar file corrects the one that an earlier mail brought.
+  if (
+    (specialist === 'moved' || specialist === 'cancelled') &&
+    !wasNeverPaid(first)
+  )
+    notices.push({
+      ...common,
+      event: specialist,
+      userId: accountId,
+      fromId: specialistId,
+      mailOnly: true,
+    });
   return notices;
 }
 

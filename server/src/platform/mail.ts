@@ -2,14 +2,22 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {createTransport, type NodemailerError} from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type {Clock} from './clock';
 import type {Config} from './config';
+
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
 
 /** Plain text only, so that nothing a user typed can become markup. */
 export interface Mail {
   to: string;
   subject: string;
   text: string;
+  attachment?: Attachment;
 }
 
 /** Throws unless the mail was accepted. */
@@ -44,10 +52,16 @@ export function mailDir({dataDir}: Config): string {
   return path.join(dataDir, 'mail');
 }
 
+export function senderOf({mailFrom}: Config): {name: string; email: string} {
+  const {name, address} = addressparser(mailFrom, {flatten: true})[0]!;
+  return {name: name || address, email: address};
+}
+
 /** Null on a production server with no SMTP_URL, which sends no mail. */
 export function createMailer(config: Config, clock: Clock): SendMail | null {
-  const envelope = ({to, ...content}: Mail): object => ({
+  const envelope = ({to, attachment, ...content}: Mail): object => ({
     ...content,
+    attachments: attachment && [attachment],
     from: config.mailFrom,
     to: {name: '', address: to},
     date: clock.now(),
@@ -64,11 +78,19 @@ export function createMailer(config: Config, clock: Clock): SendMail | null {
   }
   if (config.mode !== 'demo') return null;
   // As it was written, so that a link can be copied from the file.
-  return async ({to, subject, text}) => {
-    const name = `${clock.now().getTime()}-${randomUUID()}.txt`;
+  return async ({to, subject, text, attachment}) => {
+    const stem = path.join(
+      mailDir(config),
+      `${clock.now().getTime()}-${randomUUID()}`,
+    );
     await fs.mkdir(mailDir(config), {recursive: true});
+    if (attachment)
+      await fs.writeFile(
+        stem + path.extname(attachment.filename),
+        attachment.content,
+      );
     await fs.writeFile(
-      path.join(mailDir(config), name),
+      `${stem}.txt`,
       `To: ${to}\nSubject: ${subject}\n\n${text}\n`,
     );
   };

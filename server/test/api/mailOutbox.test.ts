@@ -30,12 +30,17 @@ test('the other party is mailed in their own zone, once, with no health details,
   await Promise.all([1, 2, 3].map(() => world.runDueWork()));
 
   const mail = Object.fromEntries(office.mails.map(it => [it.subject, it]));
-  expect(office.mails, "four, and Ana's code").toHaveLength(5);
+  expect(office.mails, "five, and Ana's code").toHaveLength(6);
+  const cancellations = office.mails.filter(
+    ({subject}) => subject === 'Your appointment is cancelled',
+  );
+  expect(cancellations.map(({to}) => to).sort()).toEqual(
+    [ana.email, maya.email].sort(),
+  );
   expect(mail).toMatchObject({
     'New appointment request': {to: maya.email, html: false},
     'Your appointment is confirmed': {to: ana.email},
     'Your appointment has moved': {to: ana.email},
-    'Your appointment is cancelled': {to: maya.email},
   });
   expect(mail['New appointment request'].text).toMatch(/^<b>Ana<\/b>.*10:00/);
   expect(mail['Your appointment has moved'].text).toMatch(

@@ -30,8 +30,14 @@ export async function postOffice({ctx}) {
         ),
       ),
     async onData(stream, {envelope}, done) {
-      const {subject, text, html} = await simpleParser(stream);
-      office.mails.push({to: envelope.rcptTo[0].address, subject, text, html});
+      const {subject, text, html, attachments} = await simpleParser(stream);
+      office.mails.push({
+        to: envelope.rcptTo[0].address,
+        subject,
+        text,
+        html,
+        attachments,
+      });
       done();
     },
   });
