@@ -25,6 +25,7 @@ const SERVER_AREAS = [
   'backOffice',
   'reminders',
   'rooms',
+  'calendars',
   'chat',
   'patients',
   'workouts',

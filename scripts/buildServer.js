@@ -5,5 +5,11 @@ import {bundle} from './bundle.js';
 const outdir = 'dist/server';
 
 rmSync(outdir, {recursive: true, force: true});
-await bundle({entryPoints: ['server/src/cli.ts'], outdir});
+await bundle({
+  entryPoints: {
+    cli: 'server/src/cli.ts',
+    calendarWorker: 'server/src/calendars/worker.ts',
+  },
+  outdir,
+});
 await writeBlankCluster(`${outdir}/blank-cluster.tar.gz`);

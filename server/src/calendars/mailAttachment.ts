@@ -1,0 +1,34 @@
+import type {NotificationEvent} from '@physio/contract';
+import {mailedFile} from '../appointments/calendarFile';
+import type {Context} from '../platform/context';
+import type {Attachment} from '../platform/mail';
+
+/** News of a visit that leaves its place in a calendar as it was. */
+const WITHOUT_FILE: NotificationEvent<'booking'>[] = [
+  'payment_declined',
+  'completed',
+  'no_show',
+  'mark_undone',
+];
+
+/** The calendar file for an inbox entry's mail. It shows the visits as they are now, so a late mail brings nothing stale. */
+export async function calendarAttachment(
+  ctx: Context,
+  notificationId: string,
+): Promise<Attachment | undefined> {
+  const entry = await ctx.db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'role', 'emailVerifiedAt', 'refId', 'visitIds'])
+    .where('notifications.id', '=', notificationId)
+    .where('kind', '=', 'booking')
+    .where('event', 'not in', WITHOUT_FILE)
+    .executeTakeFirst();
+  if (!entry) return undefined;
+  const {userId: id, role, emailVerifiedAt, refId, visitIds} = entry;
+  return mailedFile(
+    ctx,
+    {id, role, isConfirmed: emailVerifiedAt !== null},
+    visitIds ?? [refId],
+  );
+}
