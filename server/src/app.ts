@@ -7,6 +7,7 @@ import {surveyPhotoGrant} from './appointments/photos';
 import {appointmentRoutes} from './appointments/routes';
 import {backOfficeRoutes} from './backOffice/routes';
 import {bookingRoutes} from './booking/routes';
+import {calendarRoutes} from './calendars/routes';
 import {chatImageGrant} from './chat/mediaGrant';
 import {chatRoutes} from './chat/routes';
 import {diaryRoutes} from './diary/routes';
@@ -79,6 +80,7 @@ async function assemble(
   signInLinkRoutes(route, ctx, sessions);
   specialistRoutes(route, ctx);
   diaryRoutes(route, ctx);
+  calendarRoutes(route, ctx);
   searchRoutes(route, ctx);
   appointmentRoutes(route, ctx);
   bookingRoutes(route, ctx);

@@ -6,6 +6,7 @@ import {sweepLapsed} from './appointments/cancel';
 import {cancelDueVisits} from './appointments/cancelMany';
 import {reconcileLedger} from './appointments/pay';
 import {forgetNetworks} from './appointments/quotas';
+import {CALENDAR_JOBS} from './calendars/refresh';
 import {deleteDiscarded} from './media/uploads';
 import {forgetOldEntries} from './notifications/inbox';
 import {sweepStaging} from './operations/staging';
@@ -35,6 +36,7 @@ const JOBS: Job[] = [
   {name: 'old inbox entries', everyMs: HOUR_MS, run: forgetOldEntries},
   {name: 'networks of past visits', everyMs: HOUR_MS, run: forgetNetworks},
   ...ACCOUNT_JOBS,
+  ...CALENDAR_JOBS,
   ...NOTIFICATION_JOBS,
 ];
 

@@ -50,6 +50,10 @@ export async function readPatientVisits(
 const minutes = (column: string): RawBuilder<number> =>
   sql.raw(`date_part('epoch', ${column}) / 60`);
 
+/** Lets a calendar's year of busy times be cut to whole pairs around a range. */
+const edgesUpTo = (time: Date): RawBuilder<number> =>
+  sql`width_bucket(${Math.floor(time.getTime() / MINUTE_MS)}::int, minutes)`;
+
 interface StoredDiary extends Omit<VersionedDiary, 'busy'> {
   repeats: Repeat[];
   /** One list for each outside calendar. */
@@ -118,7 +122,8 @@ export async function loadDiaries(
       ${listOf(sql`
         select ${REPEAT_COLUMNS} from repeating_blocks
         where ${own} and (last_date is null or last_date >= ${firstDate})`)} as repeats,
-      (select coalesce(json_agg(minutes), '[]') from busy_times where ${own}) as busy_minutes,
+      (select coalesce(json_agg(minutes[${edgesUpTo(from)} / 2 * 2 + 1 : (${edgesUpTo(to)} + 1) / 2 * 2]), '[]')
+        from busy_times where ${own}) as busy_minutes,
       ${bookedSpans(own, {from, to})} as visits
     from specialist_profiles profile
     where user_id = any(${specialistIds}::uuid[])

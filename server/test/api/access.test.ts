@@ -104,6 +104,7 @@ test('every route, tried by outsiders against the records of a linked pair', asy
       '496 0999',
       ana.id,
       ana.email,
+      pair.feed.url,
       call.id,
       hold.id,
     ]
@@ -116,6 +117,7 @@ test('every route, tried by outsiders against the records of a linked pair', asy
           'block',
           'extraHours',
           'weekly',
+          'busyCalendar',
           'child',
           'course',
           'entry',

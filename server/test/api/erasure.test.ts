@@ -163,6 +163,7 @@ test('a deleted specialist cannot be found, booked or revived, and the patient i
   expect(await tablesWith(world, ...words)).toEqual([
     'appointments',
     'blocks',
+    'busy_calendars',
     'exercises',
     'media',
     'messages',

@@ -265,6 +265,32 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ],
     ['removeExtraHours', maya, HIDDEN, of(cast.extraHours)],
 
+    ['getCalendarFeed', ana, APP_USERS],
+    ['makeCalendarFeed', ana, APP_USERS],
+    // The address is the key, so outsiders can only try one of their own making.
+    [
+      'readCalendarFeed',
+      ana,
+      [404, 404, 404, 404],
+      caller => ({
+        params: {
+          token:
+            caller === ana ? cast.feed.url.split('/').at(-2) : randomUUID(),
+        },
+      }),
+    ],
+    ['revokeCalendarFeed', ana, APP_USERS],
+    ['listBusyCalendars', maya, SPECIALISTS],
+    // Its host is no longer listed, so only the specialist who has it already is not refused.
+    [
+      'addBusyCalendar',
+      maya,
+      [401, 403, 400, 403],
+      {body: {url: cast.busyCalendar.url}},
+    ],
+    ['refreshBusyCalendar', maya, HIDDEN, of(cast.busyCalendar)],
+    ['removeBusyCalendar', maya, HIDDEN, of(cast.busyCalendar)],
+
     ['searchSpecialists', ana, APP_USERS],
     ['getSpecialist', ana, PROFILE_READERS, of(maya)],
     ['getSpecialist', cast.pending, HIDDEN, of(cast.pending)],

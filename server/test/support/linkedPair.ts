@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import {addBusyCalendar, meeting} from './calendars';
 import {formWith, uploadPicture} from './files';
 import {SURVEY} from './people';
 import {assignPlan, logFor} from './workouts';
@@ -83,6 +84,13 @@ export async function linkedPair(world) {
     },
   });
 
+  const busyCalendar = await addBusyCalendar(
+    world,
+    maya,
+    meeting('22 1600', '1700'),
+  );
+  const feed = await ana.ok('makeCalendarFeed');
+
   const child = await ana.addDependant({displayName: 'anasecret child'});
   const {body: course} = await ana.bookCourse(
     maya,
@@ -147,6 +155,8 @@ export async function linkedPair(world) {
     block,
     extraHours,
     weekly,
+    busyCalendar,
+    feed,
     child,
     course,
     entry,
