@@ -7,6 +7,7 @@ export const TAG_TYPES = [
   'Appointment',
   'AppointmentList',
   'Blocked',
+  'Calendars',
   'Diary',
   'Exercises',
   'Inbox',

@@ -5,6 +5,10 @@ export {
   useListAppointmentsQuery,
   useListWaitingVisitsInfiniteQuery,
 } from './appointments/queries';
+export {
+  useGetCalendarFeedQuery,
+  useListBusyCalendarsQuery,
+} from './calendars/queries';
 export {call} from './call';
 export {
   useFindThreadQuery,

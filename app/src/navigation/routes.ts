@@ -94,6 +94,7 @@ export type Routes = TabRoutes & {
   EditExercise: {exerciseId: string};
   Subscription: undefined;
   Reviews: undefined;
+  Calendars: undefined;
   Appearance: undefined;
   Password: undefined;
   DeleteAccount: undefined;

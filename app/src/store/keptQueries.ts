@@ -42,6 +42,8 @@ const KEPT_RESULTS: Record<string, number> = {
   getConversation: KEPT_CONVERSATIONS,
   findThread: 30,
   getNotificationSettings: 1,
+  getCalendarFeed: 1,
+  listBusyCalendars: 1,
   countUnreadNotifications: 1,
   listNotifications: 1,
   getAppointment: 40,

@@ -62,6 +62,7 @@ export class LiveLink {
     socket.on('account:changed', () => onStale(ACCOUNT_TAGS));
     socket.on('workouts:changed', () => onStale(['Plans', 'Patients']));
     socket.on('inbox:changed', () => onStale(['Inbox']));
+    socket.on('calendars:changed', () => onStale(['Calendars']));
     socket.on('patients:changed', () => onStale(PATIENT_TAGS));
     socket.on('waitlist:changed', () => onStale(['Waitlist', 'Diary']));
     socket.on('diary:changed', event => onStale(diaryTags(event.specialistId)));

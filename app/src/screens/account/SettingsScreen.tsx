@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -38,6 +39,7 @@ const ROWS = [
   {label: 'blocked', icon: Ban, screen: 'BlockedAccounts', only: 'specialist'},
   {label: 'password', icon: KeyRound, screen: 'Password'},
   {label: 'notifications', icon: Bell, screen: 'NotificationSettings'},
+  {label: 'calendars', icon: CalendarSync, screen: 'Calendars'},
   {label: 'appearance', icon: Palette, screen: 'Appearance'},
 ] as const;
 
