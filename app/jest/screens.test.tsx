@@ -203,6 +203,9 @@ test(`a specialist's screens on ${Platform.OS}`, async () => {
   await visitTabs('Patients', 'Library', 'Services', 'Chat', 'Calendar');
   await press('button', 'Settings');
   await expectScreen('Settings');
+  await press('button', 'Calendars');
+  await expectScreen('Calendars');
+  await goBackTo('Settings');
   await goBackTo('Calendar');
 
   // The window closes and the JavaScript lives on, as after Back on Android.

@@ -22,6 +22,7 @@ import {CalendarScreen} from '@/screens/calendar/CalendarScreen';
 import {MoveVisitScreen} from '@/screens/calendar/MoveVisitScreen';
 import {VisitsScreen} from '@/screens/calendar/VisitsScreen';
 import {WaitlistScreen} from '@/screens/calendar/WaitlistScreen';
+import {CalendarsScreen} from '@/screens/calendars/CalendarsScreen';
 import {ChatScreen} from '@/screens/chat/ChatScreen';
 import {ThreadScreen} from '@/screens/chat/ThreadScreen';
 import {CoursePlannerScreen} from '@/screens/course/CoursePlannerScreen';
@@ -96,6 +97,7 @@ export const SCREENS: {
   EditExercise: EditExerciseScreen,
   Subscription: SubscriptionScreen,
   Reviews: ReviewsScreen,
+  Calendars: CalendarsScreen,
   Appearance: AppearanceScreen,
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
@@ -128,6 +130,7 @@ const SHARED = [
   'Appointment',
   'Course',
   'CoursePlanner',
+  'Calendars',
   'Appearance',
   'Password',
   'DeleteAccount',

@@ -3,6 +3,7 @@ import account from './account.json';
 import appointment from './appointment.json';
 import booking from './booking.json';
 import calendar from './calendar.json';
+import calendars from './calendars.json';
 import chat from './chat.json';
 import course from './course.json';
 import erasure from './erasure.json';
@@ -23,6 +24,7 @@ export const en = {
   appointment,
   booking,
   calendar,
+  calendars,
   chat,
   common: commonTexts,
   course,
