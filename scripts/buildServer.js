@@ -8,7 +8,8 @@ rmSync(outdir, {recursive: true, force: true});
 await bundle({
   entryPoints: {
     cli: 'server/src/cli.ts',
-    calendarWorker: 'server/src/calendars/worker.ts',
+    calendarReader: 'server/src/calendars/readerThread.ts',
+    calendarParser: 'server/src/calendars/parserThread.ts',
   },
   outdir,
 });

@@ -13,11 +13,11 @@ import type {Caller, Context} from '../platform/context';
 import type {Db, Row} from '../platform/database/schema';
 import {found, Refusal} from '../platform/errors';
 import {spend, type RateLimit} from '../platform/rateLimit';
-import {webAddress} from './download';
 import {FAILURE_MESSAGES} from './failures';
 import {readCalendar} from './readCalendar';
 import {nextDueAt, refreshWhere, summaryOf} from './refresh';
 import {removeTimes, storeTimes} from './storeTimes';
+import {webAddress} from './webAddress';
 
 type Calendar = Row<'busyCalendars'>;
 

@@ -1,13 +1,12 @@
 import type {Readable} from 'node:stream';
-import {setImmediate} from 'node:timers/promises';
 import {calendarLimits, type ReadFailureCause} from '@physio/contract';
 import axios, {type AxiosResponse} from 'axios';
 import {ReadFailure} from './failures';
 import {guardFor, isListed} from './hostGuard';
+import {webAddress} from './webAddress';
 
 const MAX_BYTES = calendarLimits.megabytes * 1024 * 1024;
 const MAX_REDIRECTS = 5;
-const WEBCAL = /^webcals?:/i;
 
 const STATUS_CAUSES: Record<number, ReadFailureCause> = {
   401: 'needs_sign_in',
@@ -25,12 +24,6 @@ const http = axios.create({
   proxy: false,
 });
 
-/** The address as it is requested, or null if it is no web address. */
-export function webAddress(address: string, base?: URL): URL | null {
-  const url = URL.parse(address.replace(WEBCAL, 'https:'), base?.href);
-  return url && /^https?:$/.test(url.protocol) ? url : null;
-}
-
 /** It is counted after decompression, into memory that a thread can take over whole. */
 async function readBody(body: Readable): Promise<Uint8Array<ArrayBuffer>> {
   // The system gives memory only to the pages that are written.
@@ -40,8 +33,6 @@ async function readBody(body: Readable): Promise<Uint8Array<ArrayBuffer>> {
     if (length + chunk.length > MAX_BYTES) throw new ReadFailure('too_large');
     bytes.set(chunk, length);
     length += chunk.length;
-    // A fast host would otherwise deliver megabytes between two requests.
-    await setImmediate();
   }
   return bytes.subarray(0, length);
 }

@@ -4,21 +4,19 @@ import {Piscina} from 'piscina';
 import {PRODUCT_ID} from '../appointments/calendarFile';
 import type {Context} from '../platform/context';
 import type {Span} from '../scheduling/spans';
-import {download} from './download';
-import {ReadFailure} from './failures';
 import type {BusyQuery} from './ical/busyTimes';
-import type {Outcome, ParseTask} from './worker';
+import type {Outcome} from './parserThread';
+import type {ReadTask} from './readerThread';
 
 const WEEK_MS = 7 * DAY_MS;
 
-/** Parsing runs in threads, so that no rule holds up requests. One that runs out of time or memory is ended. */
-const parsers = new Piscina<ParseTask, Outcome>({
+const reader = new Piscina<ReadTask, Outcome>({
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: 1,
+  concurrentTasksPerWorker: 100,
+  // By default a thread sleeps between tasks, and its sockets and timers with it.
+  atomics: 'disabled',
   idleTimeout: 30_000,
-  // On a busy Linux machine, requests get the processor first.
-  niceIncrement: 5,
-  resourceLimits: {maxOldGenerationSizeMb: 192},
 });
 
 /**
@@ -60,20 +58,11 @@ export async function readCalendar(
   specialistId: string,
   address: string,
 ): Promise<Outcome> {
-  const {calendarHosts, calendarWorker} = ctx.config;
+  const {calendarHosts, calendarReader} = ctx.config;
   const query = await queryFor(ctx, specialistId);
-  const signal = AbortSignal.timeout(calendarLimits.readSec * 1000);
-  try {
-    const bytes = await download(address, calendarHosts, signal);
-    return await parsers.run(
-      {bytes, query},
-      {filename: calendarWorker, transferList: [bytes.buffer], signal},
-    );
-  } catch (error) {
-    if (error instanceof ReadFailure) return {failure: error.cause};
-    if (signal.aborted) return {failure: 'too_slow'};
-    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY')
-      return {failure: 'too_complex'};
-    throw error;
-  }
+  const timeLimitMs = calendarLimits.readSec * 1000;
+  return reader.run(
+    {address, calendarHosts, timeLimitMs, query},
+    {filename: calendarReader},
+  );
 }

@@ -14,7 +14,7 @@ import type {Row, Tables} from '../platform/database/schema';
 import type {Job} from '../platform/dueWork';
 import {readCalendar} from './readCalendar';
 import {storeTimes} from './storeTimes';
-import type {Reading} from './worker';
+import type {Reading} from './parserThread';
 
 type Calendar = Row<'busyCalendars'>;
 type Values = Updateable<Tables['busyCalendars']>;

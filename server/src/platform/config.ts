@@ -15,8 +15,8 @@ export interface Config {
   backOfficeDir: string;
   /** The built-in exercises' clips. */
   clipsDir: string;
-  /** The built program that parses outside calendars in a thread of its own. */
-  calendarWorker: string;
+  /** The built program that reads outside calendars in a thread of its own. */
+  calendarReader: string;
   /** Each `host` or `host:port` whose calendars are read though it is not public, or over http. */
   calendarHosts: string[];
   /** The address at which users reach this server, with no slash at its end. */
@@ -156,7 +156,7 @@ export function readConfig(
       values.BACK_OFFICE_DIR ?? path.join(distDir, 'backoffice'),
     ),
     clipsDir: path.resolve(distDir, '..', 'assets', 'clips'),
-    calendarWorker: path.resolve(distDir, 'server', 'calendarWorker.js'),
+    calendarReader: path.resolve(distDir, 'server', 'calendarReader.js'),
     calendarHosts: values.CALENDAR_HOSTS,
     publicUrl: values.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: values.SMTP_URL,

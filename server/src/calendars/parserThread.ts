@@ -1,4 +1,4 @@
-// The entry point of the threads that `readCalendar` starts. The build bundles it by itself.
+// The entry point of the threads that parse calendars, one at a time.
 import {createHash} from 'node:crypto';
 import {MINUTE_MS, type ReadFailureCause} from '@physio/contract';
 import {ReadFailure} from './failures';
