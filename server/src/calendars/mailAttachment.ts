@@ -3,12 +3,19 @@ import {mailedFile} from '../appointments/calendarFile';
 import type {Context} from '../platform/context';
 import type {Attachment} from '../platform/mail';
 
-/** News of a visit that leaves its place in a calendar as it was. */
-const WITHOUT_FILE: NotificationEvent<'booking'>[] = [
-  'payment_declined',
-  'completed',
-  'no_show',
-  'mark_undone',
+/** The news that changes a visit's place in a calendar. */
+const WITH_FILE: NotificationEvent<'booking'>[] = [
+  'requested',
+  'booked',
+  'confirmed',
+  'scheduled',
+  'moved',
+  'address_changed',
+  'cancelled',
+  'declined',
+  'unanswered',
+  'request_lapsed',
+  'payment_expired',
 ];
 
 /** The calendar file for an inbox entry's mail. It shows the visits as they are now, so a late mail brings nothing stale. */
@@ -21,8 +28,7 @@ export async function calendarAttachment(
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'role', 'emailVerifiedAt', 'refId', 'visitIds'])
     .where('notifications.id', '=', notificationId)
-    .where('kind', '=', 'booking')
-    .where('event', 'not in', WITHOUT_FILE)
+    .where('event', 'in', WITH_FILE)
     .executeTakeFirst();
   if (!entry) return undefined;
   const {userId: id, role, emailVerifiedAt, refId, visitIds} = entry;
