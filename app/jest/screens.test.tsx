@@ -139,7 +139,9 @@ test(`a closed app on a locked phone hears news on ${Platform.OS}`, async () => 
     body: {
       clientId: uuid(),
       patientId: patient.user.id,
-      serviceId: (await specialist.ask('listMyServices')).items[0].id,
+      serviceId: (await specialist.ask('listMyServices')).items.find(
+        service => !service.archived,
+      ).id,
       start: start.toISOString(),
       outsideHours: true,
     },
