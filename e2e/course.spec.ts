@@ -32,7 +32,7 @@ test('twelve visits with one clash take under 20 taps from the profile to paid, 
 
   await time(page, '17:00').click();
   await button(page, 'Repeat').click();
-  await button(page, 'Add a weekday').click();
+  await button(page, 'Add a day').click();
   await expect(day(sheet(page), 'Monday 11 January')).toBeChecked();
   await time(sheet(page), '17:00').click();
   await expect(shown(page, '11 are free. 1 needs another time.')).toBeVisible();

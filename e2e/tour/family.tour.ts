@@ -76,7 +76,7 @@ test('a course', async ({open, people}) => {
     .waitFor();
   await inspect(page, 'course-find');
   await page.keyboard.press('Escape');
-  await button(page, 'Add a weekday').click();
+  await button(page, 'Add a day').click();
   await time(sheet(page), '10:00').waitFor();
   await inspect(page, 'course-weekday');
   await page.keyboard.press('Escape');

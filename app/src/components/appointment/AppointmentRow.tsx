@@ -51,18 +51,16 @@ export function AppointmentRow({
 
   return (
     <Card surface={isSettled ? 'well' : 'tint'} padding="none">
-      <Touchable
-        className="min-h-14 flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3.5 py-2.5"
-        onPress={onPress}>
-        <View className="min-w-32 flex-1">
-          <Text variant="strong">{otherPartyName(appointment, viewer)}</Text>
-          <Text variant="detail">{formatWhen(start, end)}</Text>
-          <Text variant="detail">{joinParts(...facts)}</Text>
-        </View>
-        <View className="items-end gap-1">
+      <Touchable className="min-h-14 px-3.5 py-2.5" onPress={onPress}>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text variant="strong" className="shrink grow">
+            {otherPartyName(appointment, viewer)}
+          </Text>
           <StatusBadge appointment={appointment} />
           {waiting && <Badge tone="warning" label={t('row.waiting')} />}
         </View>
+        <Text variant="detail">{formatWhen(start, end)}</Text>
+        <Text variant="detail">{joinParts(...facts)}</Text>
       </Touchable>
       {children ? (
         <View className="flex-row flex-wrap gap-2 px-3.5 pb-3">{children}</View>

@@ -30,7 +30,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       className={classes(
-        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-2 py-1',
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border-2 py-1',
         compact ? 'px-1' : 'px-3',
         selected ? 'border-accent' : 'border-transparent',
         selected ? 'bg-tint' : onTone ? 'bg-card' : 'bg-well',

@@ -71,7 +71,7 @@ export function PatternCard({
           <Chip
             icon={Plus}
             label={t('day.short')}
-            aria-label={t('day.add')}
+            aria-label={t('day.spoken')}
             onPress={() => openDay()}
           />
         )}
