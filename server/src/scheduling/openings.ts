@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@physio/contract';
+import {DAY_MS, MINUTE_MS} from '@physio/contract';
 import {sql} from 'kysely';
 import {transact} from '../platform/change';
 import {later} from '../platform/clock';
@@ -6,20 +6,6 @@ import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {bookableReach, reloadDiaries} from './diaryStore';
 import {startsWithin} from './slots';
-import type {Span} from './spans';
-
-const WEEK_HOURS = 7 * 24;
-
-/** One bit for each hour of the UTC week that the spans touch. */
-export function weekHoursOf(spans: Span[]): string {
-  const bits = new Array<number>(WEEK_HOURS).fill(0);
-  for (const {start, end} of spans) {
-    for (let hour = Math.floor(start / HOUR_MS); hour * HOUR_MS < end; hour++) {
-      bits[hour % WEEK_HOURS] = 1;
-    }
-  }
-  return bits.join('');
-}
 
 /** How far ahead `near_openings` is written. It is carried forward daily. */
 const NEAR_REACH_MS = 9 * DAY_MS;
@@ -95,7 +81,6 @@ export async function writeOpenings(
     );
     return {
       ...service,
-      weekHours: weekHoursOf(starts.map(start => ({start, end: start + 1}))),
       minutes: starts.map(start => start / MINUTE_MS),
     };
   });

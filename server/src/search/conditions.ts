@@ -1,12 +1,17 @@
 import {MINUTE_MS, type SearchQuery} from '@physio/contract';
 import {sql, type RawBuilder} from 'kysely';
-import {weekHoursOf} from '../scheduling/openings';
 import {cityKey} from '../specialists/cityKey';
-import {hasPreference, type SuitableSpan} from './suitableSpans';
+import type {SuitableSpan} from './suitableSpans';
 
 // Pieces of SQL over `specialist_profiles profile` and `openings`.
 
 export type Sql = RawBuilder<unknown>;
+
+export interface Search {
+  query: SearchQuery;
+  windows: SuitableSpan[];
+  now: number;
+}
 
 const EARTH_RADIUS_KM = 6371;
 
@@ -34,7 +39,7 @@ export function isWithinKm(query: SearchQuery, radiusKm: number): Sql {
     and ${distanceKm(query)} <= ${radiusKm}`;
 }
 
-export function profileFilter(query: SearchQuery): Sql {
+export function profileFilter({query}: Search): Sql {
   const {specialty, city, minRating, radiusKm} = query;
   return all([
     sql`bookable`,
@@ -45,18 +50,12 @@ export function profileFilter(query: SearchQuery): Sql {
   ]);
 }
 
-export function serviceFilter(
-  query: SearchQuery,
-  windows: SuitableSpan[],
-): Sql {
+export function serviceFilter(query: SearchQuery): Sql {
   const {mode, currency, maxPriceMinor} = query;
   return all([
     mode !== undefined && sql`mode = ${mode}`,
     currency !== undefined && sql`currency = ${currency}`,
     maxPriceMinor !== undefined && sql`price_minor <= ${maxPriceMinor}`,
-    // Spares the windows for services that are never open at such an hour.
-    hasPreference(query) &&
-      sql`bit_count(week_hours & ${weekHoursOf(windows)}::bit(168)) > 0`,
   ]);
 }
 

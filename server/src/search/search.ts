@@ -27,7 +27,7 @@ export async function searchSpecialists(
   const patientVisits = await readPatientVisits(db, caller.id, now);
   const windows = suitableSpans(query, patientVisits, now.getTime());
   const {items: ids, nextCursor} = toPage(
-    await rankSpecialists(db, query, windows, now.getTime()),
+    await rankSpecialists(db, {query, windows, now: now.getTime()}),
     query,
     row => [row.rank, row.id],
     row => row.id,

@@ -14,6 +14,7 @@ import hours from './migrations/010-hours';
 import courses from './migrations/011-courses';
 import waitlist from './migrations/012-waitlist';
 import calendars from './migrations/013-calendars';
+import finding from './migrations/014-finding';
 import planDays from './migrations/015-plan-days';
 import type {Db} from './schema';
 
@@ -32,6 +33,7 @@ const SCRIPTS: Record<string, string> = {
   '011-courses': courses,
   '012-waitlist': waitlist,
   '013-calendars': calendars,
+  '014-finding': finding,
   '015-plan-days': planDays,
 };
 

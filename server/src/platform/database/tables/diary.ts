@@ -36,7 +36,6 @@ export interface DiaryTables {
     durationMin: number;
     priceMinor: number;
     currency: string;
-    weekHours: string;
     starts: number[];
   };
   nearOpenings: {minute: number; specialistId: string};

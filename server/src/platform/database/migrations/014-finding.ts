@@ -1,0 +1,3 @@
+export default `
+alter table openings drop week_hours;
+`;
