@@ -52,22 +52,29 @@ export const serviceTerms = service.pick({
 });
 export type ServiceTerms = z.output<typeof serviceTerms>;
 
+type Candidate = Pick<Service, 'audience' | 'priceMinor' | 'mode'>;
+
 /**
- * The services with the likeliest for this patient first: priced visits before
- * free calls, and among them those that are meant for such a patient.
+ * Lowest for the service that this patient most likely wants: priced visits
+ * before free calls, and among them those that are meant for such a patient.
  */
-export function likeliestFirst<
-  Candidate extends Pick<Service, 'audience' | 'priceMinor' | 'mode'>,
->(services: readonly Candidate[], isReturning: boolean): Candidate[] {
+export function precedenceOf(
+  {audience, priceMinor, mode}: Candidate,
+  isReturning: boolean,
+): number {
   const order = isReturning
     ? ['returning', 'anyone', 'new']
     : ['new', 'anyone', 'returning'];
-  const isFreeCall = ({priceMinor, mode}: Candidate): number =>
-    Number(priceMinor === 0) + Number(priceMinor === 0 && mode === 'online');
+  const freeCall = priceMinor > 0 ? 0 : mode === 'online' ? 2 : 1;
+  return freeCall * order.length + order.indexOf(audience);
+}
+
+export function likeliestFirst<Item extends Candidate>(
+  services: readonly Item[],
+  isReturning: boolean,
+): Item[] {
   return [...services].sort(
-    (a, b) =>
-      isFreeCall(a) - isFreeCall(b) ||
-      order.indexOf(a.audience) - order.indexOf(b.audience),
+    (a, b) => precedenceOf(a, isReturning) - precedenceOf(b, isReturning),
   );
 }
 

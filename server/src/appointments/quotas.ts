@@ -23,7 +23,7 @@ export function networkKeyOf(
 /** Whether an account has had a visit with this specialist accepted. */
 export function isReturning(
   accountId: string,
-  specialistId: string,
+  specialistId: RawBuilder<unknown> | string,
 ): RawBuilder<boolean> {
   return sql`exists (
     select from appointments
