@@ -30,6 +30,12 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 export const searchQuery = pageQuery
   .extend({
     limit: queryNumber(wholeNumber(1, 100)).optional(),
+    /** Words of a name, a specialty or a city. The closest matches come first. */
+    q: line(limits.nameChars).optional(),
+    /** Keeps the specialists who have accepted a visit of the caller's. */
+    returning: z
+      .union([z.boolean(), z.stringbool()], 'Use true or false')
+      .optional(),
     specialty: specialty.optional(),
     mode: mode.optional(),
     city: line(limits.nameChars).optional(),
@@ -79,14 +85,24 @@ export type SearchQuery = z.output<typeof searchQuery>;
 
 export const searchResult = specialistCard.extend({
   distanceKm: z.number().nullable(),
-  /** The lowest price among the services that match the filters. */
+  /** The lowest price among the matching services that are likeliest for the caller. */
   fromPrice: service.pick({priceMinor: true, currency: true}).nullable(),
-  /** The first start that matches the filters and that the caller can take. */
+  /** The first start that the caller can take, of the likeliest matching services that have one. */
   earliestSlot: instantOut.nullable(),
   /** The service of `earliestSlot`; the cheapest, if several start then. */
   earliestService: service.nullable(),
 });
 export type SearchResult = z.output<typeof searchResult>;
+
+const city = z.object({
+  name: z.string(),
+  /**
+   * `same`: as a filter, the typed text finds this city. `begun`: its words
+   * begin with those typed. `alike`: no city does either, and it is spelt alike.
+   */
+  match: z.enum(['same', 'begun', 'alike']),
+});
+export type City = z.output<typeof city>;
 
 export const searchEndpoints = {
   searchSpecialists: {
@@ -96,5 +112,13 @@ export const searchEndpoints = {
     access: APP_ROLES,
     query: searchQuery,
     reply: pageOf(searchResult),
+  },
+  suggestCities: {
+    method: 'GET',
+    path: '/cities',
+    summary: 'Up to six cities that have specialists, for what has been typed',
+    access: APP_ROLES,
+    query: z.object({q: searchQuery.shape.q}),
+    reply: z.object({items: z.array(city)}),
   },
 } as const satisfies Record<string, Endpoint>;

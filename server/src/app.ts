@@ -33,6 +33,7 @@ import {serveDiaryWatchers} from './scheduling/diaryChanges';
 import {searchRoutes} from './search/routes';
 import {profilePhotoGrant} from './specialists/photo';
 import {specialistRoutes} from './specialists/routes';
+import {writeMissingSearchTerms} from './specialists/searchTerms';
 import {waitlistRoutes} from './waitlist/routes';
 import {storeBuiltInExercises} from './workouts/exercises';
 import {exerciseMediaGrant} from './workouts/mediaGrant';
@@ -51,6 +52,7 @@ async function assemble(
   const {db} = database;
   await claimData(db, config.mode);
   await storeBuiltInExercises(db);
+  await writeMissingSearchTerms(db);
   const gateway = await loadGateway(config, db);
   const http = await createHttp(config, clock);
   const live = createLiveServer(http.server, database.sharedPool, http.log);

@@ -101,10 +101,11 @@ export const ERASURE: Record<keyof Tables | 'socketIoAttachments', Fate> = {
   // With no subscription, the profile can be neither found nor booked.
   specialistProfiles: ({id}) => sql`
     update specialist_profiles
-    set subscription = 'none', bio = '', city = null, city_key = null,
+    set subscription = 'none', bio = '', city = null,
       address = null, lat = null, lng = null, npi = null, photo_url = null,
       phone = null, rejection_reason = null, former_name = null
     where user_id = ${id}`,
+  searchTerms: rowsOf('searchTerms', 'userId'),
   openings: 'Rewritten from the emptied diary',
   nearOpenings: 'Rewritten from the emptied diary',
 

@@ -45,7 +45,7 @@ export async function storedTables(db: Db): Promise<StoredTable[]> {
     from pg_class relation
     where relnamespace = current_schema()::regnamespace
       and relkind = 'r' and relpersistence = 'p'
-      and relname not like '%openings' and relname not like 'kysely%'
+      and relname not in ('openings', 'near_openings', 'search_terms') and relname not like 'kysely%'
     order by relname
   `.execute(db);
   const ordered = new Set<StoredTable>();

@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS} from '@physio/contract';
+import {DAY_MS, MINUTE_MS, precedenceOf} from '@physio/contract';
 import {sql} from 'kysely';
 import {transact} from '../platform/change';
 import {later} from '../platform/clock';
@@ -64,7 +64,7 @@ export async function writeOpenings(
     .selectFrom('services')
     .innerJoin('specialistProfiles', 'userId', 'specialistId')
     .select(['id as serviceId', 'specialistId', 'mode', 'durationMin'])
-    .select(['priceMinor', 'currency'])
+    .select(['priceMinor', 'currency', 'audience'])
     .where(ofThese)
     .where(sql<boolean>`bookable and not archived`)
     .execute();
@@ -88,8 +88,10 @@ export async function writeOpenings(
   await writeNearOpenings(db, specialistIds, indexed, now);
   await db.deleteFrom('openings').where(ofThese).execute();
   if (indexed.length === 0) return;
-  const rows = indexed.map(({minutes, ...row}) => ({
+  const rows = indexed.map(({minutes, audience, ...row}) => ({
     ...row,
+    newPrecedence: precedenceOf({...row, audience}, false),
+    returningPrecedence: precedenceOf({...row, audience}, true),
     starts: sql<number[]>`${`{${minutes.join()}}`}`,
   }));
   await db.insertInto('openings').values(rows).execute();

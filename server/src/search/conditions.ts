@@ -1,9 +1,10 @@
 import {MINUTE_MS, type SearchQuery} from '@physio/contract';
 import {sql, type RawBuilder} from 'kysely';
-import {cityKey} from '../specialists/cityKey';
+import {isAnyOf} from '../platform/database/anyOf';
 import type {SuitableSpan} from './suitableSpans';
+import {isInCity} from './typedText';
 
-// Pieces of SQL over `specialist_profiles profile` and `openings`.
+// Pieces of SQL over `PROFILES` and `openings`.
 
 export type Sql = RawBuilder<unknown>;
 
@@ -11,7 +12,14 @@ export interface Search {
   query: SearchQuery;
   windows: SuitableSpan[];
   now: number;
+  /** The specialists for whom the caller is a returning patient. */
+  returningTo: string[];
+  /** One of the conditions that `query.q` gives. */
+  text?: Sql;
 }
+
+/** The planner leaves the terms out of a query that does not use them. */
+export const PROFILES = sql`specialist_profiles profile left join search_terms using (user_id)`;
 
 const EARTH_RADIUS_KM = 6371;
 
@@ -39,12 +47,14 @@ export function isWithinKm(query: SearchQuery, radiusKm: number): Sql {
     and ${distanceKm(query)} <= ${radiusKm}`;
 }
 
-export function profileFilter({query}: Search): Sql {
-  const {specialty, city, minRating, radiusKm} = query;
+export function profileFilter({query, returningTo, text}: Search): Sql {
+  const {specialty, city, minRating, radiusKm, returning} = query;
   return all([
     sql`bookable`,
     specialty !== undefined && sql`specialty = ${specialty}`,
-    !!city && sql`city_key = (select ${cityKey(city)})`,
+    text ?? false,
+    !!city && isInCity(city),
+    !!returning && isAnyOf('userId', returningTo),
     minRating !== undefined && sql`-rating_avg <= ${-minRating}::float8`,
     radiusKm !== undefined && isWithinKm(query, radiusKm),
   ]);
@@ -57,6 +67,12 @@ export function serviceFilter(query: SearchQuery): Sql {
     currency !== undefined && sql`currency = ${currency}`,
     maxPriceMinor !== undefined && sql`price_minor <= ${maxPriceMinor}`,
   ]);
+}
+
+/** How well a service suits the caller as a new or a returning patient, lowest first. */
+export function precedence({returningTo}: Search, table = 'openings'): Sql {
+  return sql`case when ${isAnyOf(`${table}.specialistId`, returningTo)}
+    then ${sql.ref(`${table}.returningPrecedence`)} else ${sql.ref(`${table}.newPrecedence`)} end`;
 }
 
 /**

@@ -4,7 +4,9 @@ import {
   all,
   distanceKm,
   firstSuitableMinute,
+  precedence,
   profileFilter,
+  PROFILES,
   serviceFilter,
   type Search,
   type Sql,
@@ -23,7 +25,7 @@ export interface Ranked {
 const LAST = limits.maxPriceMinor + 1;
 
 export const BEFORE_ALL: Ranked = {
-  rank: -10 * LAST,
+  rank: -LAST,
   id: '00000000-0000-0000-0000-000000000000',
 };
 
@@ -39,44 +41,59 @@ function suitsSearch({query, windows}: Search): Sql {
   ]);
 }
 
-function byProfile(
+/** A condition on the column `id`. */
+function hasSuitableService(search: Search): Sql {
+  return needsService(search)
+    ? sql`exists (select from openings where specialist_id = id and ${suitsSearch(search)})`
+    : sql`true`;
+}
+
+function byRating(search: Search): Sql {
+  return sql`
+    select id, rank from (
+      select user_id as id, -rating_avg as rank from ${PROFILES}
+      where ${profileFilter(search)}) rated
+    where ${hasSuitableService(search)}`;
+}
+
+/** `offset 0` sorts first, so that services are looked at only until the page is full. */
+export function byDistance(
   search: Search,
-  rank: Sql,
   narrowing: Sql | false = false,
 ): Sql {
   return sql`
-    select user_id as id, ${rank} as rank from specialist_profiles profile
-    where ${all([
-      profileFilter(search),
-      narrowing,
-      needsService(search) &&
-        sql`exists (select from openings where specialist_id = user_id and ${suitsSearch(search)})`,
-    ])}`;
-}
-
-export function byDistance(search: Search, narrowing?: Sql): Sql {
-  const rank = sql`coalesce(${distanceKm(search.query)}, ${sql.lit(LAST)})`;
-  return byProfile(search, rank, narrowing);
+    select id, rank from (
+      select user_id as id, coalesce(${distanceKm(search.query)}, ${sql.lit(LAST)}) as rank
+      from ${PROFILES} where ${all([profileFilter(search), narrowing])}
+      order by rank, id offset 0) measured
+    where ${hasSuitableService(search)}`;
 }
 
 /** Lists each service that no other of its specialist's goes before, so the price index can give the order. */
 function byPrice(search: Search): Sql {
   return sql`
     select user_id as id, price_minor as rank
-    from specialist_profiles profile join openings own on specialist_id = user_id
+    from ${PROFILES} join openings own on specialist_id = user_id
     where ${profileFilter(search)} and ${suitsSearch(search)} and not exists (
       select from openings
       where specialist_id = own.specialist_id and ${suitsSearch(search)}
-        and (price_minor, service_id) < (own.price_minor, own.service_id))`;
+        and (${precedence(search)}, price_minor, service_id)
+          < (${precedence(search, 'own')}, own.price_minor, own.service_id))`;
 }
 
-/** `offset 0` finds each service's first time before the grouping, which then carries no arrays. */
+/**
+ * Ranks by the first time of the services that take precedence, among those
+ * that have one. `offset 0` finds the times before the grouping, which then
+ * carries no arrays.
+ */
 export function bySoonest(search: Search, narrowing: Sql | false = false): Sql {
   const {query, windows} = search;
+  const last = sql.lit(LAST);
   return sql`
-    select id, coalesce(min(minute), ${sql.lit(LAST)}) as rank from (
-      select user_id as id, ${firstSuitableMinute(windows)} as minute
-      from specialist_profiles profile
+    select id, coalesce(min(precedence * ${last} + minute) % ${last}, ${last}) as rank
+    from (
+      select user_id as id, ${precedence(search)} as precedence, ${firstSuitableMinute(windows)} as minute
+      from ${PROFILES}
       ${sql.raw(needsService(search) ? 'join' : 'left join')} openings
         on specialist_id = user_id and ${serviceFilter(query)}
       where ${all([profileFilter(search), narrowing])} offset 0) service
@@ -87,7 +104,7 @@ export function bySoonest(search: Search, narrowing: Sql | false = false): Sql {
 export function everyMatch(search: Search): Sql {
   switch (search.query.sort ?? 'rating') {
     case 'rating':
-      return byProfile(search, sql`-rating_avg`);
+      return byRating(search);
     case 'distance':
       return byDistance(search);
     case 'price':

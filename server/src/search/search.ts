@@ -1,13 +1,32 @@
-import type {Page, SearchQuery, SearchResult, Service} from '@physio/contract';
+import {
+  precedenceOf,
+  type Page,
+  type SearchQuery,
+  type SearchResult,
+  type Service,
+} from '@physio/contract';
 import {sql} from 'kysely';
+import {isReturning} from '../appointments/quotas';
 import type {Caller, Context} from '../platform/context';
+import {isAnyOf} from '../platform/database/anyOf';
+import type {Db} from '../platform/database/schema';
 import {toPage} from '../platform/paging';
 import {currentDiaries, readPatientVisits} from '../scheduling/diaryStore';
-import {firstSlot} from '../scheduling/slots';
+import {firstSlot, type BookedSpan, type Diary} from '../scheduling/slots';
 import {liveServices} from '../specialists/services';
-import {distanceKm} from './conditions';
-import {rankSpecialists} from './rank';
+import {distanceKm, type Search} from './conditions';
+import {cursorOf, rankSpecialists} from './rank';
 import {hasPreference, suitableSpans} from './suitableSpans';
+
+async function readReturningTo(db: Db, accountId: string): Promise<string[]> {
+  const pairs = await db
+    .selectFrom('pairs')
+    .select('specialistId')
+    .where('patientId', '=', accountId)
+    .where(isReturning(accountId, sql`pairs.specialist_id`))
+    .execute();
+  return pairs.map(pair => pair.specialistId);
+}
 
 function matchesFilters(service: Service, query: SearchQuery): boolean {
   return (
@@ -17,6 +36,37 @@ function matchesFilters(service: Service, query: SearchQuery): boolean {
   );
 }
 
+/** The price and the time on a card. `services` come cheapest first, which settles a tie. */
+function leadOfCard(
+  {query, windows, now, returningTo}: Search,
+  services: Service[],
+  diary: Diary,
+  ownVisits: BookedSpan[],
+): Pick<SearchResult, 'fromPrice' | 'earliestSlot' | 'earliestService'> {
+  const suits = (start: number): boolean =>
+    windows.some(window => window.start <= start && start < window.end);
+  const offered = services
+    .filter(service => matchesFilters(service, query))
+    .map(service => ({
+      service,
+      precedence: precedenceOf(
+        service,
+        returningTo.includes(service.specialistId),
+      ),
+      start: firstSlot(diary, {service, now, patientVisits: ownVisits}, suits),
+    }))
+    .toSorted((a, b) => a.precedence - b.precedence);
+  const free = offered.filter(({start}) => start !== null);
+  const [earliest] = free.toSorted(
+    (a, b) => a.precedence - b.precedence || a.start! - b.start!,
+  );
+  return {
+    fromPrice: (hasPreference(query) ? free : offered)[0]?.service ?? null,
+    earliestSlot: earliest ? new Date(earliest.start!).toISOString() : null,
+    earliestService: earliest?.service ?? null,
+  };
+}
+
 /** The index picks the page. Each time shown is then worked out from the diary. */
 export async function searchSpecialists(
   {db, clock}: Context,
@@ -24,12 +74,16 @@ export async function searchSpecialists(
   query: SearchQuery,
 ): Promise<Page<SearchResult>> {
   const now = clock.now();
-  const patientVisits = await readPatientVisits(db, caller.id, now);
-  const windows = suitableSpans(query, patientVisits, now.getTime());
+  const [ownVisits, returningTo] = await Promise.all([
+    readPatientVisits(db, caller.id, now),
+    readReturningTo(db, caller.id),
+  ]);
+  const windows = suitableSpans(query, ownVisits, now.getTime());
+  const search = {query, windows, now: now.getTime(), returningTo};
   const {items: ids, nextCursor} = toPage(
-    await rankSpecialists(db, {query, windows, now: now.getTime()}),
+    await rankSpecialists(db, search),
     query,
-    row => [row.rank, row.id],
+    cursorOf,
     row => row.id,
   );
 
@@ -45,32 +99,17 @@ export async function searchSpecialists(
       'photoUrl',
     ])
     .select(['ratingAvg', 'reviewCount', distanceKm(query).as('distanceKm')])
-    .where(sql<boolean>`user_id = any(${ids}::uuid[])`)
+    .where(isAnyOf('userId', ids))
     .orderBy(sql`array_position(${ids}::uuid[], user_id)`)
     .execute();
   const services = await liveServices(db, ids);
   const diaries = await currentDiaries(db, profiles, now);
-  const suits = (start: number): boolean =>
-    windows.some(window => window.start <= start && start < window.end);
 
   const items = profiles.map((profile, index): SearchResult => {
-    const offered = services.filter(
-      service =>
-        service.specialistId === profile.id && matchesFilters(service, query),
+    const own = services.filter(
+      ({specialistId}) => specialistId === profile.id,
     );
-    const openings = offered.flatMap(service => {
-      const request = {service, now: now.getTime(), patientVisits};
-      const start = firstSlot(diaries[index]!, request, suits);
-      return start === null ? [] : [{service, start}];
-    });
-    const [earliest] = openings.toSorted((a, b) => a.start - b.start);
-    return {
-      ...profile,
-      fromPrice:
-        (hasPreference(query) ? openings[0]?.service : offered[0]) ?? null,
-      earliestSlot: earliest ? new Date(earliest.start).toISOString() : null,
-      earliestService: earliest?.service ?? null,
-    };
+    return {...profile, ...leadOfCard(search, own, diaries[index]!, ownVisits)};
   });
   return {
     items: items.filter(item => item.earliestSlot || !hasPreference(query)),

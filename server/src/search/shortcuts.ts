@@ -52,7 +52,8 @@ function nearestFirst(search: Search, after: Ranked): Sql[] {
  * on them, and docs/search.md says what each saves.
  */
 export function shortcuts(search: Search, after: Ranked): Sql[] {
-  const {sort, city, radiusKm} = search.query;
+  const {returning, sort, city, radiusKm} = search.query;
+  if (returning) return [];
   if (sort === 'distance') return nearestFirst(search, after);
   // A place leaves so few specialists that the walk would rarely meet one.
   if (sort === 'soonest' && !city && !radiusKm)

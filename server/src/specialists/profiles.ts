@@ -16,8 +16,8 @@ import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found, invalidInput, notFound} from '../platform/errors';
 import {requestedZone} from '../scheduling/zones';
-import {cityKey} from './cityKey';
 import {replacePhoto} from './photo';
+import {writeSearchTerms} from './searchTerms';
 import {liveServices} from './services';
 import {visibleTo} from './visibility';
 
@@ -117,11 +117,11 @@ export function saveProfile(
     ...{specialty, bio, city, address, lat, lng, npi, bufferMin, phone},
     modes: [...new Set(input.modes)],
     timeZone: requestedZone(input.timeZone).name,
-    cityKey: city && cityKey(city),
   };
   return transactOnce(ctx, specialist, [], async change => {
     const {trx} = change;
     accountChanged(change, userId);
+    change.beforeCommit('search terms', () => writeSearchTerms(trx, [userId]));
     const earlier = await trx
       .selectFrom('specialistProfiles')
       .select(['specialty', 'npi', 'photoUrl', 'address', 'status'])

@@ -17,6 +17,7 @@ import {invalidInput, notFound, Refusal} from '../platform/errors';
 import {diaryChanged} from '../scheduling/diaryChanges';
 import {recordAdminAction} from './adminRecord';
 import {readProfile} from './profiles';
+import {writeSearchTerms} from './searchTerms';
 
 function requireAsSeen(
   profile: SpecialistProfile,
@@ -141,6 +142,8 @@ export async function setStanding(
     if (judgement.seen) requireAsSeen(before, judgement.seen);
     await setStatus(change, by, before, judgement);
     await setSubscription(change, by, before, judgement.subscription);
+    // A new name reaches Search here, since it always needs verifying.
+    await writeSearchTerms(change.trx, [specialistId]);
     await diaryChanged(change, specialistId);
     accountChanged(change, specialistId);
   });

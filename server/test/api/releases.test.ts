@@ -50,7 +50,11 @@ test.for(RELEASES)('the data that %s wrote opens whole', async release => {
       `select to_jsonb(item) as item from ${path.parse(file).name} item`,
     );
     for (const line of lines) {
-      const {openings_due_at: _rebuilt, ...row} = JSON.parse(line);
+      const {
+        openings_due_at: _rebuilt,
+        city_key: _derived,
+        ...row
+      } = JSON.parse(line);
       expect(stored, file).toContainEqual({item: expect.objectContaining(row)});
     }
   }

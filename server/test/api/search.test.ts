@@ -252,3 +252,72 @@ test('distance gives away no online-only place, and survives any coordinate', as
   const results = await search(ana, {lat: 5e-324, lng: 0, sort: 'distance'});
   expect(results.map(item => item.distanceKm)).toEqual([0, null]);
 });
+
+test('a card leads with the visit that is meant for the patient, and the orders agree', async ({
+  people,
+  ana,
+}) => {
+  const maya = await people.specialist({
+    name: 'Maya',
+    rules: [
+      ...hours([3], '12:00', '12:15'),
+      ...hours([3], '15:00', '15:30'),
+      ...hours([5], '09:00', '12:00'),
+    ],
+    service: {name: 'Assessment', priceMinor: 6400, audience: 'new'},
+  });
+  await maya.addService({
+    name: 'Follow-up',
+    durationMin: 30,
+    priceMinor: 4000,
+    audience: 'returning',
+  });
+  const freeCall = {
+    name: 'Call',
+    mode: 'online',
+    durationMin: 15,
+    priceMinor: 0,
+  };
+  await maya.addService(freeCall);
+  await people.specialist({
+    name: 'Tom',
+    rules: hours([4], '09:00', '12:00'),
+    service: {name: 'Visit'},
+  });
+  await people.specialist({
+    name: 'Eva',
+    rules: hours([6], '09:00', '12:00'),
+    service: freeCall,
+  });
+  const cards = async query =>
+    (await search(ana, query)).map(
+      ({displayName, earliestService, fromPrice}) =>
+        `${displayName} ${earliestService.name} ${fromPrice.priceMinor}`,
+    );
+  const byPrice = {sort: 'price', currency: 'GBP'};
+
+  const asNew = ['Tom Visit 4800', 'Maya Assessment 6400', 'Eva Call 0'];
+  expect(await cards({sort: 'soonest'})).toEqual(asNew);
+  expect(await cards({sort: 'soonest', limit: 1})).toEqual([asNew[0]]);
+  expect(await cards(byPrice)).toEqual([asNew[2], asNew[0], asNew[1]]);
+  expect(await cards({sort: 'soonest', mode: 'online'})).toEqual([
+    'Maya Call 0',
+    'Eva Call 0',
+  ]);
+  expect(await cards({windows: '3_12:00_13:00', timeZone: 'UTC'})).toEqual([
+    'Maya Call 0',
+  ]);
+
+  const hold = await ana.book(maya, at('15 09:00'));
+  expect(await names(ana, {returning: true})).toEqual([]);
+  await ana.pay(hold);
+  const asReturning = ['Maya Follow-up 4000', 'Tom Visit 4800', 'Eva Call 0'];
+  expect(await cards({sort: 'soonest'})).toEqual(asReturning);
+  expect(await cards(byPrice)).toEqual([
+    asReturning[2],
+    asReturning[0],
+    asReturning[1],
+  ]);
+  expect(await names(ana, {returning: true})).toEqual(['Maya']);
+  expect(await names(await people.patient(), {returning: true})).toEqual([]);
+});

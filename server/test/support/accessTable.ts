@@ -292,6 +292,7 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ['removeBusyCalendar', maya, HIDDEN, of(cast.busyCalendar)],
 
     ['searchSpecialists', ana, APP_USERS],
+    ['suggestCities', ana, APP_USERS],
     ['getSpecialist', ana, PROFILE_READERS, of(maya)],
     ['getSpecialist', cast.pending, HIDDEN, of(cast.pending)],
     ['listReviews', ana, PROFILE_READERS, of(maya)],

@@ -58,7 +58,6 @@ export interface BookingTables {
     modes: Mode[];
     timeZone: string;
     city: string | null;
-    cityKey: string | null;
     address: string | null;
     lat: number | null;
     lng: number | null;
@@ -76,6 +75,13 @@ export interface BookingTables {
     reviewCount: Generated<number>;
     diaryVersion: Generated<string>;
     openingsDueAt: Generated<Date>;
+  };
+  searchTerms: {
+    userId: string;
+    words: string;
+    cityWords: string;
+    cityKey: string | null;
+    cityKeys: string[];
   };
   services: Owned & {
     name: string;

@@ -36,6 +36,8 @@ export interface DiaryTables {
     durationMin: number;
     priceMinor: number;
     currency: string;
+    newPrecedence: number;
+    returningPrecedence: number;
     starts: number[];
   };
   nearOpenings: {minute: number; specialistId: string};
