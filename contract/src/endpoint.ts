@@ -14,6 +14,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: 'public' | readonly Role[];
+  /** It also answers a visitor, who sends no token and is told nothing of any patient. */
+  admitsVisitors?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

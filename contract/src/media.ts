@@ -24,6 +24,7 @@ export const mediaEndpoints = {
     path: '/media/:id',
     summary: 'A file that the caller owns, or that was shared with the caller',
     access: ROLES,
+    admitsVisitors: true,
     params: byId,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -15,7 +15,7 @@ import {limits} from './limits';
 
 export const review = z.object({
   id: idOut,
-  /** The patient's first name. Null once the account is deleted. */
+  /** The patient's first name. Null for a visitor, and once the account is deleted. */
   author: z.string().nullable(),
   stars: z.number(),
   text: z.string(),
@@ -46,6 +46,7 @@ export const reviewEndpoints = {
     path: '/specialists/:id/reviews',
     summary: "A specialist's reviews, newest first",
     access: APP_ROLES,
+    admitsVisitors: true,
     params: byId,
     query: pageQuery,
     reply: pageOf(review),

@@ -28,6 +28,7 @@ export const SCREEN_PATHS = {
   Course: 'courses/:courseId',
   Survey: 'visits/:appointmentId/survey',
   Waitlist: 'waitlist',
+  BookingLink: 'b/:code',
   Specialist: 'specialists/:specialistId',
   Booking: 'specialists/:specialistId/book/:serviceId',
   Appointment: 'visits/:appointmentId',

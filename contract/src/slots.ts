@@ -36,6 +36,7 @@ export const slotEndpoints = {
     summary:
       'Free starts in a half-open range, by default the next 14 days. Specialists can preview their own before they are bookable.',
     access: APP_ROLES,
+    admitsVisitors: true,
     params: byId,
     query: slotQuery,
     reply: slotList,

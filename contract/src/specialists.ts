@@ -88,7 +88,7 @@ export const profileInput = diaryEdit
   });
 export type ProfileInput = z.output<typeof profileInput>;
 
-/** What any signed-in user may see of a specialist. `id` is the user's id. */
+/** What anyone may see of a bookable specialist. `id` is the user's id. */
 export const specialistCard = z.object({
   id: idOut,
   displayName: z.string(),
@@ -113,6 +113,8 @@ const publicProfile = specialistCard.extend({
 
 export const specialistDetail = publicProfile.extend({
   bookable: z.boolean(),
+  /** Opens this profile with no account, and never changes. Null unless `bookable`. */
+  bookingUrl: z.string().nullable(),
   /** Whether the caller has had a visit with them accepted. */
   isReturning: z.boolean(),
   /** Those that are not archived, cheapest first. */
@@ -193,7 +195,17 @@ export const specialistEndpoints = {
     summary:
       'A bookable specialist, or one with whom the caller has an appointment',
     access: APP_ROLES,
+    admitsVisitors: true,
     params: byId,
+    reply: specialistDetail,
+  },
+  openBookingLink: {
+    method: 'GET',
+    path: '/booking-links/:code',
+    summary: 'The specialist whose `bookingUrl` ends in this code',
+    access: APP_ROLES,
+    admitsVisitors: true,
+    params: z.object({code: line(100).toLowerCase()}),
     reply: specialistDetail,
   },
 } as const satisfies Record<string, Endpoint>;

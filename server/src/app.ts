@@ -96,12 +96,10 @@ async function assemble(
   await backOfficeRoutes(http, route, ctx);
   await newsRoutes(route, ctx);
   await roomRoutes(http, route, ctx);
-  await mediaRoutes(http, route, ctx, [
-    surveyPhotoGrant,
-    profilePhotoGrant,
-    exerciseMediaGrant,
-    chatImageGrant,
-  ]);
+  await mediaRoutes(http, route, ctx, {
+    signedIn: [surveyPhotoGrant, exerciseMediaGrant, chatImageGrant],
+    anyone: profilePhotoGrant,
+  });
   return {http, ctx};
 }
 

@@ -1,6 +1,7 @@
 import {DAY_MS, limits, type SlotQuery} from '@physio/contract';
 import {sql} from 'kysely';
 import {isPatientOf} from '../access/patients';
+import {signedOut} from '../accounts/sessions';
 import {
   asOf,
   requireAllowed,
@@ -67,13 +68,21 @@ async function readMovable(
   return visit;
 }
 
+/** A visitor is shown the times of a patient who has no visits. */
+const NOBODY: Caller = {
+  id: '00000000-0000-0000-0000-000000000000',
+  role: 'patient',
+};
+
 /** What the picker shows. */
 export async function listSlots(
   ctx: Context,
-  caller: Caller,
+  signedIn: Caller | null,
   specialistId: string,
   query: SlotQuery,
 ): Promise<Buffer> {
+  if (!signedIn && (query.movingId ?? query.patientId)) throw signedOut();
+  const caller = signedIn ?? NOBODY;
   const now = ctx.clock.now();
   const range = rangeOf(query, now);
   const moving = query.movingId

@@ -16,7 +16,7 @@ import {
   readableContentType,
   saveImage,
   saveVideo,
-  type MediaGrant,
+  type MediaGrants,
 } from './uploads';
 import {cleanVideo, startsLikeVideo} from './videos';
 
@@ -51,7 +51,7 @@ export async function mediaRoutes(
   app: FastifyInstance,
   route: Route,
   ctx: Context,
-  grants: MediaGrant[],
+  grants: MediaGrants,
 ): Promise<void> {
   await app.register(multipart, {
     limits: {files: 1, fields: 5, fieldSize: 1024},

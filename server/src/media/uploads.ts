@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, type Media} from '@physio/contract';
 import {sql, type RawBuilder} from 'kysely';
+import {signedOut} from '../accounts/sessions';
 import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
@@ -17,6 +18,14 @@ const UNUSED_VIDEOS = 5;
 
 /** A condition on `media` under which this caller may download the file. */
 export type MediaGrant = (caller: Caller) => RawBuilder<boolean>;
+
+/** A grant that is also asked about a visitor. */
+export type VisitorGrant = (caller: Caller | null) => RawBuilder<boolean>;
+
+export interface MediaGrants {
+  signedIn: MediaGrant[];
+  anyone: VisitorGrant;
+}
 
 async function addUnused(
   {trx, now}: Change,
@@ -141,9 +150,9 @@ function deleteBatch(ctx: Context): Promise<boolean> {
 
 export async function readableContentType(
   {db, clock}: Context,
-  caller: Caller,
+  caller: Caller | null,
   id: string,
-  grants: MediaGrant[],
+  {signedIn, anyone}: MediaGrants,
 ): Promise<string> {
   const file = await db
     .selectFrom('media')
@@ -152,10 +161,16 @@ export async function readableContentType(
     .where(sql<boolean>`(discard_at is null or discard_at > ${clock.now()})`)
     .where(eb =>
       eb.or([
-        eb('ownerId', '=', caller.id),
-        ...grants.map(grant => grant(caller)),
+        ...(caller
+          ? [
+              eb('ownerId', '=', caller.id),
+              ...signedIn.map(grant => grant(caller)),
+            ]
+          : []),
+        anyone(caller),
       ]),
     )
     .executeTakeFirst();
+  if (!file && !caller) throw signedOut();
   return found(file, 'file').contentType;
 }

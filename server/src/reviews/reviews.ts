@@ -108,7 +108,7 @@ export async function createReview(
 
 export async function listReviews(
   {db}: Context,
-  caller: Caller,
+  caller: Caller | null,
   specialistId: string,
   page: PageRequest,
 ): Promise<Page<Review>> {
@@ -116,5 +116,7 @@ export async function listReviews(
   const query = authoredReviews(db)
     .where('specialistId', '=', specialistId)
     .where(sql<boolean>`not hidden`);
-  return pageByTime(query, page, ['createdAt', 'id'], presentReview, 'desc');
+  const present = (review: AuthoredReview): Review =>
+    presentReview(caller ? review : {...review, authorName: null});
+  return pageByTime(query, page, ['createdAt', 'id'], present, 'desc');
 }

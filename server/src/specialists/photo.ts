@@ -4,7 +4,7 @@ import path from 'node:path';
 import {sql} from 'kysely';
 import sharp from 'sharp';
 import {mediaPath, mediaUrl, storeFile} from '../media/files';
-import {discardUpload, keepUpload, type MediaGrant} from '../media/uploads';
+import {discardUpload, keepUpload, type VisitorGrant} from '../media/uploads';
 import type {Change} from '../platform/change';
 import type {Caller} from '../platform/context';
 import {visibleTo} from './visibility';
@@ -46,7 +46,7 @@ export async function replacePhoto(
   return uploadId && makePortrait(change, owner, uploadId);
 }
 
-export const profilePhotoGrant: MediaGrant = caller => sql`exists (
+export const profilePhotoGrant: VisitorGrant = caller => sql`exists (
   select from specialist_profiles
   where user_id = media.owner_id and photo_url = ${mediaUrl('')} || media.id
-    and ${caller.role === 'admin' ? sql`true` : visibleTo(caller)})`;
+    and ${caller?.role === 'admin' ? sql`true` : visibleTo(caller)})`;

@@ -1,9 +1,11 @@
-import type {
-  BookingSettings,
-  Mode,
-  ProfileInput,
-  SpecialistDetail,
-  SpecialistProfile,
+import {
+  APP_BASE_PATH,
+  screenPath,
+  type BookingSettings,
+  type Mode,
+  type ProfileInput,
+  type SpecialistDetail,
+  type SpecialistProfile,
 } from '@physio/contract';
 import {accountChanged} from '../accounts/accountChanged';
 import {visitsAhead} from '../appointments/cancel';
@@ -24,7 +26,7 @@ import {visibleTo} from './visibility';
 export async function readProfile(
   db: Db,
   userId: string,
-): Promise<SpecialistProfile & {bookable: boolean}> {
+): Promise<SpecialistProfile & {bookable: boolean; linkCode: string}> {
   const profile = await db
     .selectFrom('specialistProfiles')
     .innerJoin('users', 'id', 'userId')
@@ -37,7 +39,7 @@ export async function readProfile(
 
 export async function requireVisible(
   db: Db,
-  caller: Caller,
+  caller: Caller | null,
   specialistId: string,
 ): Promise<void> {
   const visible = await db
@@ -49,9 +51,20 @@ export async function requireVisible(
   if (!visible) throw notFound('specialist');
 }
 
-export async function viewSpecialist(
-  {db}: Context,
+async function readIsReturning(
+  db: Db,
   caller: Caller,
+  id: string,
+): Promise<boolean> {
+  const {yes} = await db
+    .selectNoFrom(isReturning(caller.id, id).as('yes'))
+    .executeTakeFirstOrThrow();
+  return yes;
+}
+
+export async function viewSpecialist(
+  {db, publicUrl}: Context,
+  caller: Caller | null,
   id: string,
 ): Promise<SpecialistDetail> {
   await requireVisible(db, caller, id);
@@ -64,13 +77,27 @@ export async function viewSpecialist(
       lat: null,
       lng: null,
     }),
-    isReturning: (
-      await db
-        .selectNoFrom(isReturning(caller.id, id).as('yes'))
-        .executeTakeFirstOrThrow()
-    ).yes,
+    bookingUrl: profile.bookable
+      ? publicUrl() +
+        APP_BASE_PATH +
+        screenPath('BookingLink', {code: profile.linkCode})
+      : null,
+    isReturning: caller !== null && (await readIsReturning(db, caller, id)),
     services: await liveServices(db, [id]),
   };
+}
+
+export async function openBookingLink(
+  ctx: Context,
+  caller: Caller | null,
+  code: string,
+): Promise<SpecialistDetail> {
+  const profile = await ctx.db
+    .selectFrom('specialistProfiles')
+    .select('userId')
+    .where('linkCode', '=', code)
+    .executeTakeFirst();
+  return viewSpecialist(ctx, caller, found(profile, 'specialist').userId);
 }
 
 async function requireModesInUse(

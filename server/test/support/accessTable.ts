@@ -17,7 +17,8 @@ const PATIENTS = [401, OK, 403, 403];
 const SPECIALISTS = [401, 403, OK, 403];
 const ADMINS = [401, 403, 403, OK];
 const HIDDEN = [401, 404, 404, 404];
-const PROFILE_READERS = [401, OK, OK, 404];
+const PROFILE_READERS = [OK, OK, OK, 404];
+const UNLISTED = [404, 404, 404, 404];
 const OWN_PATIENT = [401, 404, 403, 403];
 const OWN_SPECIALIST = [401, 403, 404, 403];
 
@@ -294,7 +295,16 @@ export function accessTable(world, cast): [EndpointName, ...Attempt][] {
     ['searchSpecialists', ana, APP_USERS],
     ['suggestCities', ana, APP_USERS],
     ['getSpecialist', ana, PROFILE_READERS, of(maya)],
-    ['getSpecialist', cast.pending, HIDDEN, of(cast.pending)],
+    ['getSpecialist', cast.pending, UNLISTED, of(cast.pending)],
+    [
+      'openBookingLink',
+      ana,
+      PROFILE_READERS,
+      async () => {
+        const {bookingUrl} = await ana.ok('getSpecialist', of(maya));
+        return {params: {code: bookingUrl.split('/').at(-1)}};
+      },
+    ],
     ['listReviews', ana, PROFILE_READERS, of(maya)],
     ['getSlots', ana, PROFILE_READERS, of(maya, {query: {serviceId}})],
     [

@@ -14,7 +14,7 @@ const REMEMBERED_TOKENS = 10_000;
 const UNCOUNTED: Endpoint[] = [endpoints.health, endpoints.downloadClip];
 
 export interface Admission {
-  /** Says who is calling, or null on a public endpoint. Throws to turn them away. */
+  /** Says who is calling, or null for a visitor or a public endpoint. Throws to turn them away. */
   admit(endpoint: Endpoint, request: FastifyRequest): Promise<Caller | null>;
   countReply(request: FastifyRequest, payload: unknown): void;
 }
@@ -63,7 +63,8 @@ export function createAdmission(
     const writes = method !== 'GET';
     const isLimitedRead =
       !writes && ctx.config.rateLimit && !UNCOUNTED.includes(endpoint);
-    if (access === 'public') {
+    const isVisitor = endpoint.admitsVisitors && !request.headers.authorization;
+    if (access === 'public' || isVisitor) {
       if (writes) await spend(ctx, RATE_LIMITS.signedOut, request.ip);
       if (isLimitedRead) await takeTurn(request, `from ${request.ip}`);
       return null;

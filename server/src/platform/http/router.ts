@@ -16,7 +16,11 @@ import {fingerprintOf, type RequestInput} from './fingerprint';
 import {finishBeforeClose} from './unfinished';
 
 interface Input<E> {
-  caller: E extends {access: 'public'} ? null : Caller;
+  caller: E extends {access: 'public'}
+    ? null
+    : E extends {admitsVisitors: true}
+      ? Caller | null
+      : Caller;
   params: ParamsOf<E>;
   query: QueryOf<E>;
   body: BodyOf<E>;
@@ -53,6 +57,15 @@ function receiptOf(
   };
 }
 
+/** To OpenAPI, an empty requirement makes the others optional. */
+function securityOf({
+  access,
+  admitsVisitors,
+}: Endpoint): Record<string, string[]>[] {
+  if (access === 'public') return [];
+  return admitsVisitors ? [{bearer: []}, {}] : [{bearer: []}];
+}
+
 export function createRouter(
   app: FastifyInstance,
   ctx: Context,
@@ -72,7 +85,7 @@ export function createRouter(
       schema: {
         operationId: name,
         summary,
-        security: endpoint.access === 'public' ? [] : [{bearer: []}],
+        security: securityOf(endpoint),
         ...(params && {params}),
         ...(query && {querystring: query}),
         ...(body && {body}),

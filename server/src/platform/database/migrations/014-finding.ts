@@ -1,6 +1,10 @@
 export default `
 create extension if not exists fuzzystrmatch;
 
+-- The end of a booking link. It has no 0 or 1, which in print read as letters.
+alter table specialist_profiles add link_code text not null unique
+  default translate(right(gen_random_uuid()::text, 10), '01', 'hk');
+
 -- Until due work has rewritten them, the services of a specialist are all equal.
 alter table openings
   drop week_hours,

@@ -64,6 +64,7 @@ export interface BookingTables {
     npi: string | null;
     photoUrl: string | null;
     phone: string | null;
+    linkCode: Generated<string>;
     autoAccept: Generated<AutoAccept>;
     marksBestTimes: Generated<boolean>;
     shutOut: Generated<boolean>;
