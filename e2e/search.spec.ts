@@ -1,6 +1,16 @@
 import type {Page} from '@playwright/test';
-import {button, card, expectScrollsTo, heading, sheet} from './steps/controls';
-import {openSearch, saveSuitableTimes} from './steps/finding';
+import {
+  button,
+  card,
+  expectScrollsTo,
+  field,
+  heading,
+  press,
+  sheet,
+  tab,
+} from './steps/controls';
+import {expectLive, stored} from './steps/device';
+import {openSearch, saveSuitableTimes, times} from './steps/finding';
 import {EVERY_DAY, expect, hours, test} from './support/fixtures';
 
 const LEEDS = {lat: 53.8, lng: -1.55};
@@ -11,6 +21,8 @@ async function expectResults(page: Page, names: string[]) {
     names.map(name => new RegExp(name)),
   );
 }
+
+const searchBox = (page: Page) => field(page, 'Name, specialty or city');
 
 async function filter(page: Page, choose: () => Promise<unknown>) {
   await button(page, /^Filters/).click();
@@ -76,7 +88,7 @@ test('filters and sorts narrow the list, and an empty one says what to loosen', 
     await button(page, /^Specialty/).click();
     await radio('Osteopath').click();
     await radio('Online').click();
-    await page.getByRole('textbox', {name: 'City'}).fill('  york ');
+    await field(page, 'City').fill('  york ');
     await page.getByRole('textbox', {name: 'Highest price'}).fill('45,49');
   });
   await expect(page.getByText('No specialist matches')).toBeVisible();
@@ -107,6 +119,7 @@ test("with location denied, Search falls back to the patient's city", async ({
     permissions: [],
   });
   await openSearch(page);
+  await button(page, 'Remove filter: York').click();
   await sortBy(page, 'Nearest');
   await expect(page.getByText('search by city instead')).toBeVisible();
   await expect(button(page, 'Remove filter: York')).toBeVisible();
@@ -159,7 +172,95 @@ test('Search pages through everyone once, and keeps its results offline', async 
   await filter(page, () => page.getByRole('radio', {name: 'Online'}).click());
   await expect(page.getByText('These are your last results')).toBeVisible();
   await expect(results.first()).toContainText('Today, 12:00');
+  await searchBox(page).fill('physio 22');
+  await expectResults(page, ['Physio 22']);
+  await press(page, 'Clear');
 
   await page.context().setOffline(false);
   await expect(page.getByText('No specialist matches')).toBeVisible();
+});
+
+test('Search opens on home and on those seen, finds a name anywhere, and keeps its filters', async ({
+  world,
+  people,
+  open,
+}) => {
+  const [olga] = await Promise.all([
+    people.specialist({
+      name: 'Olga Stein',
+      profile: {...YORK, specialty: 'osteopath'},
+    }),
+    people.specialist({
+      name: 'Seán O’Brien',
+      profile: {city: 'Kingston upon Hull'},
+    }),
+    people.specialist(),
+  ]);
+  const patient = await people.patient({city: 'leeds, UK'});
+  await patient.bookAndPay(olga, '2027-01-11T10:00:00Z');
+  const page = await open(patient);
+  await page.goto(`${world.url}/app/search`);
+  await expectResults(page, ['Olga', 'Maya']);
+  await expect(heading(page, 'Your specialists')).toBeVisible();
+
+  await searchBox(page).fill('dr obrian');
+  await expectResults(page, ['Seán']);
+  await expect(heading(page, 'Outside your filters and times')).toBeVisible();
+  await searchBox(page).fill('Kingstown upon Hall');
+  await expectResults(page, ['Seán']);
+  await searchBox(page).fill('Yorrck');
+  await press(page, 'Did you mean York?');
+  await expectResults(page, ['Olga']);
+  await searchBox(page).fill('hul');
+  await press(page, 'In Kingston upon Hull');
+  await page
+    .getByRole('checkbox', {name: 'Physiotherapist', exact: true})
+    .click();
+  await sortBy(page, 'Top rated');
+  await expectResults(page, ['Seán']);
+
+  await expect
+    .poll(() => stored(page))
+    .toContain('\\"sort\\":\\"rating\\",\\"ownCity');
+  await page.reload();
+  await expect(button(page, 'Remove filter: Kingston upon Hull')).toBeVisible();
+  await expect(button(page, 'Sort by: Top rated')).toBeVisible();
+  await expectResults(page, ['Seán']);
+});
+
+test('cards follow bookings, reviews and the clock, and a rating leads to the reviews', async ({
+  world,
+  people,
+  open,
+  travelTo,
+}) => {
+  const maya = await people.specialist();
+  const [ana, ben] = [await people.patient(), await people.patient()];
+  const visit = await ben.bookAndPay(maya, '2027-01-06T12:00:00Z');
+  await travelTo('2027-01-06T12:30:00Z');
+  const page = await open(ana);
+  await page.clock.install({time: world.clock.now()});
+  await page.goto(`${world.url}/app/search`);
+  await expectResults(page, ['New.*Today, 15:00']);
+  await expectLive(world);
+
+  await tab(page, 'Home').click();
+  await maya.change(visit, {status: 'completed'});
+  await ben.ok('createReview', {
+    body: {appointmentId: visit.id, stars: 4, text: 'Kind.'},
+  });
+  await ben.bookAndPay(maya, '2027-01-06T15:00:00Z');
+  await openSearch(page);
+  await expectResults(page, ['4.0 • 1 review.*Today, 16:00']);
+
+  world.clock.set('2027-01-06T14:01:00Z');
+  await page.clock.fastForward('01:31:00');
+  await expectResults(page, ['Tomorrow, 09:00']);
+
+  await page.setViewportSize({width: 390, height: 600});
+  await button(page, /^Maya/).click();
+  await times(page).first().waitFor();
+  await expect(page.getByRole('article')).not.toBeInViewport();
+  await button(page, /^Rated 4.0/).click();
+  await expect(page.getByRole('article')).toBeInViewport();
 });

@@ -50,7 +50,6 @@ export type {
   WriteNote,
   WriteRequest,
 } from './outbox/types';
-export {useSearchSpecialistsInfiniteQuery} from './search/queries';
 export {useListMyServicesQuery} from './services/queries';
 export {
   useGetSlotsQuery,

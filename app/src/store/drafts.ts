@@ -1,5 +1,5 @@
 import {Observable} from '@physio/client';
-import {surveyInput} from '@physio/contract';
+import {mode, SEARCH_SORTS, specialty, surveyInput} from '@physio/contract';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
 
@@ -12,6 +12,19 @@ const workoutDraft = z.object({
   setsDone: z.array(z.number()).readonly(),
 });
 export type WorkoutDraft = z.output<typeof workoutDraft>;
+
+const searchFilters = z
+  .object({
+    specialty,
+    mode,
+    city: z.string(),
+    radiusKm: z.number(),
+    /** Prices are only compared within one currency. */
+    price: z.object({currency: z.string(), maxMinor: z.number().optional()}),
+    minRating: z.number(),
+  })
+  .partial();
+export type SearchFilters = z.output<typeof searchFilters>;
 
 // A survey and a workout name their day, as neither a pain score nor a set holds for the next.
 const storedDrafts = z.object({
@@ -40,6 +53,14 @@ const storedDrafts = z.object({
   messages: z.record(z.string(), z.string()).optional(),
   /** By thread, the `seq` that has been read and that the server has yet to hear of. */
   receipts: z.record(z.string(), z.number()).optional(),
+  search: z
+    .object({
+      filters: searchFilters,
+      sort: z.enum(SEARCH_SORTS),
+      /** The patient's own city at the time. After a move, Search opens on the new one. */
+      ownCity: z.string().nullable(),
+    })
+    .optional(),
 });
 export type Drafts = z.output<typeof storedDrafts>;
 

@@ -51,6 +51,8 @@ const KEPT_RESULTS: Record<string, number> = {
   getDiary: 24,
   listDiaryVisits: 22,
   searchSpecialists: 5,
+  searchOwnSpecialists: 2,
+  findOwnCity: 1,
   getSpecialist: 20,
   getHistory: 20,
   listReviews: 5,

@@ -1,13 +1,14 @@
 import type {SearchSort} from '@physio/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {Banner, Page} from '@/components/kit';
-import {useMe} from '@/hooks';
-import {deviceCurrency} from '@/lib/locale';
 import {SuitableTimesSheet} from '@/components/picker/SuitableTimesSetting';
+import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {isAnyTime} from '@/domain/picker/suitableTimes';
 import {useSuitableTimes} from '@/hooks/picker/useSuitableTimes';
-import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {useSettled} from '@/hooks/useSettled';
+import {deviceCurrency} from '@/lib/locale';
 import {CriteriaCard} from './components/CriteriaCard';
 import {FilterSheet} from './components/FilterSheet';
 import {NoMatches} from './components/NoMatches';
@@ -15,15 +16,22 @@ import {ResultList} from './components/ResultList';
 import {SortSheet} from './components/SortSheet';
 import {toSearchQuery, type Filters} from './filters';
 import {likelyCurrency} from './likelyCurrency';
+import {useCities} from './useCities';
 import {useCriteria} from './useCriteria';
 import {useSearchResults} from './useSearchResults';
 
 export function SearchScreen(): ReactElement {
   const {t} = useTranslation('search');
-  const ownCity = useMe().city;
   const times = useSuitableTimes();
-  const {criteria, location, setFilters, setSort} = useCriteria();
-  const search = useSearchResults(toSearchQuery(criteria, times));
+  const {criteria, isKnown, homeCity, location, setFilters, setSort} =
+    useCriteria();
+  const [text, setText] = useState('');
+  const q = useSettled(text.trim());
+  const cities = useCities(q || undefined);
+  const search = useSearchResults(
+    isKnown ? toSearchQuery(criteria, times) : undefined,
+    q,
+  );
   const [sheet, setSheet] = useState<'filters' | 'sort' | 'times' | null>(null);
   // Settled as a sheet opens, so that arriving results never reset its form.
   const [likely, setLikely] = useState(deviceCurrency);
@@ -34,8 +42,7 @@ export function SearchScreen(): ReactElement {
   const closeSheet = (): void => setSheet(null);
 
   function openSheet(name: 'filters' | 'sort'): void {
-    if (search.rows.data.length > 0)
-      setLikely(likelyCurrency(search.rows.data));
+    if (search.matches.length > 0) setLikely(likelyCurrency(search.matches));
     setSheet(name);
   }
 
@@ -49,6 +56,12 @@ export function SearchScreen(): ReactElement {
 
   const changeFilter = (change: Filters): void =>
     void setFilters({...filters, ...change});
+
+  function chooseCity(city: string): void {
+    Keyboard.dismiss();
+    setText('');
+    changeFilter({city, radiusKm: undefined});
+  }
 
   return (
     <Page
@@ -73,14 +86,21 @@ export function SearchScreen(): ReactElement {
         times={times}
         header={
           <CriteriaCard
+            text={text}
+            cities={cities}
             criteria={criteria}
-            ownCity={ownCity}
+            homeCity={homeCity}
+            onText={setText}
+            onCity={chooseCity}
             onEdit={openSheet}
             onFilter={changeFilter}
           />
         }
         noMatches={
           <NoMatches
+            text={q}
+            onClearText={() => setText('')}
+            onCity={chooseCity}
             filters={filters}
             onRemove={name => changeFilter({[name]: undefined})}
             byTimes={!isAnyTime(times)}
@@ -92,7 +112,7 @@ export function SearchScreen(): ReactElement {
         open={sheet === 'filters'}
         filters={filters}
         currency={currency}
-        ownCity={ownCity}
+        homeCity={homeCity}
         locationNotice={location === 'finding' ? null : locationNotice}
         onApply={applyFilters}
         onClose={closeSheet}

@@ -1,26 +1,17 @@
 import {
   windowInQuery,
   windowsOf,
-  type Mode,
   type SearchQuery,
   type SearchSort,
-  type Specialty,
   type SuitableTimes,
 } from '@physio/contract';
 import {isAnyTime} from '@/domain/picker/suitableTimes';
 import {i18n} from '@/i18n';
 import {formatDistance, formatNumber, formatPrice} from '@/i18n/format';
 import {deviceTimeZone} from '@/lib/locale';
+import type {SearchFilters} from '@/store/drafts';
 
-export interface Filters {
-  specialty?: Specialty;
-  mode?: Mode;
-  city?: string;
-  radiusKm?: number;
-  /** Prices are only compared within one currency. */
-  price?: {currency: string; maxMinor?: number};
-  minRating?: number;
-}
+export type Filters = SearchFilters;
 
 export interface Criteria {
   filters: Filters;

@@ -87,45 +87,52 @@ export function SpecialistScreen({
         <QueryState query={query}>
           {specialist => (
             <ReviewList specialistId={specialistId}>
-              <Card>
-                <SpecialistSummary
-                  specialist={specialist}
-                  nameVariant="heading"
-                />
-              </Card>
-              {service ? (
+              {showReviews => (
                 <>
-                  <ServiceChoice
-                    services={services}
-                    value={service}
-                    onChange={({id}) => navigation.setParams({serviceId: id})}
-                  />
-                  <SlotPicker
-                    key={service.id}
-                    specialistId={specialistId}
-                    serviceId={service.id}
-                    value={chosen.start}
-                    onChange={chosen.choose}
-                    onVanish={chosen.lose}
-                    patientId={patientId}
-                    opensOn={date}
-                    whenFull={waitlistSwitch}
-                  />
-                  <Card padding="rows">
-                    <ListRow
-                      icon={Repeat}
-                      label={t('picker.course')}
-                      detail={t('picker.courseDetail')}
-                      onPress={() =>
-                        navigation.navigate('CoursePlanner', booking)
-                      }
+                  <Card>
+                    <SpecialistSummary
+                      specialist={specialist}
+                      nameVariant="heading"
+                      onRating={showReviews}
                     />
                   </Card>
+                  {service ? (
+                    <>
+                      <ServiceChoice
+                        services={services}
+                        value={service}
+                        onChange={({id}) =>
+                          navigation.setParams({serviceId: id})
+                        }
+                      />
+                      <SlotPicker
+                        key={service.id}
+                        specialistId={specialistId}
+                        serviceId={service.id}
+                        value={chosen.start}
+                        onChange={chosen.choose}
+                        onVanish={chosen.lose}
+                        patientId={patientId}
+                        opensOn={date}
+                        whenFull={waitlistSwitch}
+                      />
+                      <Card padding="rows">
+                        <ListRow
+                          icon={Repeat}
+                          label={t('picker.course')}
+                          detail={t('picker.courseDetail')}
+                          onPress={() =>
+                            navigation.navigate('CoursePlanner', booking)
+                          }
+                        />
+                      </Card>
+                    </>
+                  ) : (
+                    notBookable
+                  )}
+                  <AboutCard specialist={specialist} />
                 </>
-              ) : (
-                notBookable
               )}
-              <AboutCard specialist={specialist} />
             </ReviewList>
           )}
         </QueryState>

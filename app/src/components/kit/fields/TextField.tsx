@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState, type ReactElement, type Ref} from 'react';
@@ -20,6 +21,8 @@ export interface TextFieldProps
   icon?: Glyph;
   /** Hides the text and adds a button that reveals it. */
   password?: boolean;
+  /** Adds a button that empties it. */
+  clearable?: boolean;
   /** Shows how much of `maxLength` is used. */
   counter?: boolean;
   ref?: Ref<TextInput>;
@@ -33,6 +36,7 @@ export function TextField({
   className,
   icon,
   password = false,
+  clearable = false,
   counter = false,
   onChange,
   onFocus,
@@ -86,6 +90,15 @@ export function TextField({
           }}
           {...input}
         />
+        {clearable && value !== '' && (
+          <IconButton
+            variant="plain"
+            color="muted"
+            icon={X}
+            label={t('field.clear')}
+            onPress={() => onChange('')}
+          />
+        )}
         {password && (
           <IconButton
             variant="plain"

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
 import {useKeyboardHeight} from '../keyboard';
 import {CARD_GAP, usePageInset} from './insets';
@@ -9,6 +9,7 @@ interface Props<Item> extends Omit<
   'onRefresh' | 'refreshing'
 > {
   onRefresh?: Refresh;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list of cards, for a Page with `scroll={false}`. */

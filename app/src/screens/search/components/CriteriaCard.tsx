@@ -1,31 +1,74 @@
+import {limits, SPECIALTIES, type City} from '@physio/contract';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Chip} from '@/components/kit';
+import {Card, Chip, SearchField} from '@/components/kit';
 import {SuitableTimesSetting} from '@/components/picker/SuitableTimesSetting';
 import {activeFilters, type Criteria, type Filters} from '../filters';
+import {ChipRow} from './ChipRow';
+import {CityChips} from './CityChips';
 
 interface Props {
+  text: string;
+  /** What the text may mean. */
+  cities: readonly City[];
   criteria: Criteria;
-  ownCity: string | null;
+  homeCity: string | undefined;
+  onText: (text: string) => void;
+  onCity: (city: string) => void;
   onEdit: (what: 'filters' | 'sort') => void;
   onFilter: (change: Filters) => void;
 }
 
 export function CriteriaCard({
+  text,
+  cities,
   criteria: {filters, sort},
-  ownCity,
+  homeCity,
+  onText,
+  onCity,
   onEdit,
   onFilter,
 }: Props): ReactElement {
-  const {t} = useTranslation('search');
+  const {t} = useTranslation(['search', 'common']);
   const isAnywhere = !filters.city && !filters.radiusKm;
+  const suggested = cities.filter(city => city.match !== 'alike');
   return (
-    <Card className="gap-1.5">
+    <Card className="gap-2">
+      <SearchField
+        label={t('text')}
+        maxLength={limits.nameChars}
+        value={text}
+        onChange={onText}
+      />
+      {suggested.length > 0 ? (
+        <ChipRow key="cities" label={t('filters.cities')}>
+          <CityChips
+            cities={suggested.map(city => city.name)}
+            onChoose={onCity}
+          />
+        </ChipRow>
+      ) : (
+        <ChipRow key="specialties" label={t('filters.specialties')}>
+          {SPECIALTIES.map(specialty => {
+            const isChosen = specialty === filters.specialty;
+            return (
+              <Chip
+                key={specialty}
+                role="checkbox"
+                label={t(`common:specialty.${specialty}`)}
+                selected={isChosen}
+                onPress={() =>
+                  onFilter({specialty: isChosen ? undefined : specialty})
+                }
+              />
+            );
+          })}
+        </ChipRow>
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Chip
           icon={SlidersHorizontal}
@@ -38,13 +81,9 @@ export function CriteriaCard({
           aria-label={t('sort.button', {sort: t(`sort.${sort}`)})}
           onPress={() => onEdit('sort')}
         />
-        {ownCity && isAnywhere ? (
-          <Chip
-            icon={Plus}
-            label={t('filters.useCity', {city: ownCity})}
-            onPress={() => onFilter({city: ownCity})}
-          />
-        ) : null}
+        {homeCity !== undefined && isAnywhere && text === '' && (
+          <CityChips cities={[homeCity]} onChoose={onCity} />
+        )}
         {activeFilters(filters).map(({name, label}) => (
           <Chip
             key={name}
@@ -56,7 +95,8 @@ export function CriteriaCard({
           />
         ))}
       </View>
-      <SuitableTimesSetting />
+      {/* Under an open keyboard, the first result needs its room. */}
+      {text === '' && <SuitableTimesSetting />}
     </Card>
   );
 }

@@ -1,15 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {MODES, SPECIALTIES} from '@physio/contract';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   Banner,
   Button,
-  Chip,
   FormChipGroup,
   FormSelectField,
   FormTextField,
@@ -20,6 +17,7 @@ import {formatDistance} from '@/i18n/format';
 import {deviceUsesMetricSystem} from '@/lib/locale';
 import {ANY, filterForm, toFilterValues} from '../filterForm';
 import {formatStars, type Filters} from '../filters';
+import {CityField} from './CityField';
 
 const METRIC_RADII_KM = [2, 5, 10, 25];
 // 1, 3, 10 and 25 miles.
@@ -31,7 +29,7 @@ interface Props {
   filters: Filters;
   /** For a price limit, until the patient chooses another. */
   currency: string;
-  ownCity: string | null;
+  homeCity: string | undefined;
   /** Why distance cannot be used. */
   locationNotice: string | null;
   onApply: (filters: Filters) => Promise<void>;
@@ -43,23 +41,22 @@ export function FilterSheet({
   open,
   filters,
   currency,
-  ownCity,
+  homeCity,
   locationNotice,
   onApply,
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation(['search', 'common']);
-  const {control, handleSubmit, setValue, reset, formState} = useForm({
+  const {control, handleSubmit, reset, formState} = useForm({
     resolver: zodResolver(filterForm),
     values: toFilterValues(filters, currency),
   });
-  const city = useWatch({control, name: 'city'});
   const submit = (): void => void handleSubmit(onApply)();
   const radii = deviceUsesMetricSystem() ? METRIC_RADII_KM : MILE_RADII_KM;
   const anyNumber = {value: 0, label: t('filters.any')};
 
   return (
-    <Sheet open={open} title={t('filters.title')} onClose={onClose}>
+    <Sheet tall open={open} title={t('filters.title')} onClose={onClose}>
       {locationNotice !== null && <Banner message={locationNotice} />}
       <FormSelectField
         control={control}
@@ -82,27 +79,7 @@ export function FilterSheet({
           ...MODES.map(value => ({value, label: t(`common:mode.${value}`)})),
         ]}
       />
-      <View className="flex-row flex-wrap items-end gap-2">
-        <FormTextField
-          control={control}
-          name="city"
-          className="min-w-40 flex-1"
-          label={t('filters.city')}
-          placeholder={t('filters.anyCity')}
-          icon={MapPin}
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="search"
-          onSubmitEditing={submit}
-        />
-        {ownCity && city === '' ? (
-          <Chip
-            icon={Plus}
-            label={t('filters.useCity', {city: ownCity})}
-            onPress={() => setValue('city', ownCity)}
-          />
-        ) : null}
-      </View>
+      <CityField control={control} homeCity={homeCity} onSubmit={submit} />
       <FormChipGroup
         control={control}
         name="radiusKm"

@@ -8,11 +8,13 @@ import {
 } from '@physio/contract';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, dayOf, PageList} from '@/components/kit';
+import {Banner, Card, dayOf, PageList, Text} from '@/components/kit';
 import {QueryState} from '@/components/sync/QueryState';
 import {suitsStart} from '@/domain/picker/suitableTimes';
 import {useServerNow} from '@/hooks';
 import {useAppNavigation} from '@/navigation/routes';
+import {refetch} from '@/store/cache';
+import {useFreshResults} from '../useFreshResults';
 import type {SearchResults} from '../useSearchResults';
 import {ResultCard} from './ResultCard';
 
@@ -30,9 +32,10 @@ export function ResultList({
   noMatches,
 }: Props): ReactElement {
   const {t} = useTranslation(['search', 'common']);
-  const {rows, query} = search;
+  const {rows, query, findsNobody} = search;
   const navigation = useAppNavigation();
   const now = useServerNow(MINUTE_MS);
+  useFreshResults(now);
 
   const open = useCallback(
     ({id, earliestService}: SearchResult) =>
@@ -52,7 +55,7 @@ export function ResultList({
     const start = new Date(earliestSlot ?? 0);
     return (
       start.getTime() >= now + limits.minNoticeHours * HOUR_MS &&
-      suitsStart(windowsOf(times), start.getTime())
+      (!search.isStandIn || suitsStart(windowsOf(times), start.getTime()))
     );
   }
 
@@ -61,19 +64,29 @@ export function ResultList({
   return (
     <PageList
       {...rows}
-      renderItem={({item}) => (
-        <ResultCard
-          result={item}
-          today={dayOf(now)}
-          timeHolds={timeHolds(item)}
-          onOpen={open}
-          onBook={book}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <QueryState query={query}>{() => noMatches}</QueryState>
+      renderItem={({item}) =>
+        'heading' in item ? (
+          <Card padding="rows">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="strong"
+              className="py-1.5">
+              {t(`results.section.${item.heading}`)}
+            </Text>
+          </Card>
+        ) : (
+          <ResultCard
+            result={item}
+            today={dayOf(now)}
+            timeHolds={timeHolds(item)}
+            onOpen={open}
+            onBook={book}
+          />
+        )
       }
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryState query={query} />}
       ListFooterComponent={
         hasFailed && !query.isFetching ? (
           <Banner
@@ -84,11 +97,16 @@ export function ResultList({
               onPress: () => void query.refetch(),
             }}
           />
+        ) : findsNobody ? (
+          noMatches
         ) : (
           rows.ListFooterComponent
         )
       }
-      onRefresh={query.refetch}
+      onRefresh={() => {
+        refetch(['Search']);
+        return query.refetch();
+      }}
     />
   );
 }
