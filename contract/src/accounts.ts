@@ -110,6 +110,8 @@ export const registration = z.object({
   password: newPassword,
   role: z.enum(APP_ROLES, 'Choose patient or specialist'),
   displayName,
+  /** A patient who gives it has no onboarding left to do. */
+  birthYear: birthYear.optional(),
 });
 export type Registration = z.output<typeof registration>;
 

@@ -1,6 +1,6 @@
 import {
   isNewName,
-  type Credentials,
+  type Registration,
   type Role,
   type User,
   type UserChange,
@@ -44,10 +44,16 @@ export async function readUser(
   };
 }
 
+function requireBorn(birthYear: number | undefined, now: Date): void {
+  if ((birthYear ?? 0) > now.getUTCFullYear())
+    throw invalidInput({birthYear: 'This year is in the future'});
+}
+
 export async function createUser(
   {db, clock}: Pick<Context, 'db' | 'clock'>,
-  {password, ...details}: Credentials & {role: Role; displayName: string},
+  {password, ...details}: Omit<Registration, 'role'> & {role: Role},
 ): Promise<string> {
+  requireBorn(details.birthYear, clock.now());
   const user = await db
     .insertInto('users')
     .values({
@@ -71,9 +77,7 @@ export async function updateUser(
   {clientId: _clientId, suitableTimes, timeZone, ...details}: UserChange,
 ): Promise<void> {
   await transactOnce(ctx, caller, [], async change => {
-    if ((details.birthYear ?? 0) > change.now.getUTCFullYear()) {
-      throw invalidInput({birthYear: 'This year is in the future'});
-    }
+    requireBorn(details.birthYear, change.now);
     if (details.displayName && caller.role === 'specialist') {
       const {displayName} = await change.trx
         .selectFrom('users')
