@@ -30,6 +30,7 @@ export const SCREEN_PATHS = {
   Waitlist: 'waitlist',
   BookingLink: 'b/:code',
   Specialist: 'specialists/:specialistId',
+  ShareLink: 'specialists/:specialistId/link',
   Booking: 'specialists/:specialistId/book/:serviceId',
   Appointment: 'visits/:appointmentId',
   Payment: 'visits/:appointmentId/pay',

@@ -17,6 +17,7 @@ import {
 } from './fields';
 import {limits} from './limits';
 import {mode, service} from './services';
+import {slotList, slotQuery} from './slots';
 
 export const SPECIALTIES = [
   'physiotherapist',
@@ -122,6 +123,13 @@ export const specialistDetail = publicProfile.extend({
 });
 export type SpecialistDetail = z.output<typeof specialistDetail>;
 
+const openedLink = z.object({
+  specialist: specialistDetail,
+  /** Of the service that the caller most likely wants. They save a slow line a second request. */
+  times: slotList.extend({serviceId: idOut}).nullable(),
+});
+export type OpenedLink = z.output<typeof openedLink>;
+
 /** Whose requests are confirmed with no answer from the specialist. */
 export const AUTO_ACCEPTS = ['never', 'returning', 'everyone'] as const;
 export type AutoAccept = (typeof AUTO_ACCEPTS)[number];
@@ -202,10 +210,12 @@ export const specialistEndpoints = {
   openBookingLink: {
     method: 'GET',
     path: '/booking-links/:code',
-    summary: 'The specialist whose `bookingUrl` ends in this code',
+    summary:
+      'The specialist whose `bookingUrl` ends in this code, with free times, by default of the next 14 days',
     access: APP_ROLES,
     admitsVisitors: true,
     params: z.object({code: line(100).toLowerCase()}),
-    reply: specialistDetail,
+    query: slotQuery.pick({from: true, to: true}),
+    reply: openedLink,
   },
 } as const satisfies Record<string, Endpoint>;

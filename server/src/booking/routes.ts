@@ -3,6 +3,7 @@ import {viewAppointment} from '../appointments/views';
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {book} from './book';
+import {openBookingLink} from './bookingLink';
 import {suggestPatterns} from './coursePatterns';
 import {previewCourse} from './coursePreview';
 import {
@@ -19,6 +20,9 @@ import {listSlots} from './slotList';
 export function bookingRoutes(route: Route, ctx: Context): void {
   route('getSlots', ({caller, params, query}) =>
     listSlots(ctx, caller, params.id, query),
+  );
+  route('openBookingLink', ({caller, params, query}) =>
+    openBookingLink(ctx, caller, params.code, query),
   );
   route('book', async ({caller, body, request}) =>
     viewAppointment(ctx, caller, await book(ctx, caller, body, request.ip)),

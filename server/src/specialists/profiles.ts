@@ -87,19 +87,6 @@ export async function viewSpecialist(
   };
 }
 
-export async function openBookingLink(
-  ctx: Context,
-  caller: Caller | null,
-  code: string,
-): Promise<SpecialistDetail> {
-  const profile = await ctx.db
-    .selectFrom('specialistProfiles')
-    .select('userId')
-    .where('linkCode', '=', code)
-    .executeTakeFirst();
-  return viewSpecialist(ctx, caller, found(profile, 'specialist').userId);
-}
-
 async function requireModesInUse(
   db: Db,
   userId: string,

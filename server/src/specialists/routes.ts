@@ -1,7 +1,6 @@
 import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {
-  openBookingLink,
   readProfile,
   saveProfile,
   updateBookingSettings,
@@ -30,9 +29,6 @@ export function specialistRoutes(route: Route, ctx: Context): void {
   });
   route('getSpecialist', ({caller, params}) =>
     viewSpecialist(ctx, caller, params.id),
-  );
-  route('openBookingLink', ({caller, params}) =>
-    openBookingLink(ctx, caller, params.code),
   );
   route('listMyServices', ({caller, query}) =>
     listServices(ctx, caller.id, query),

@@ -44,8 +44,8 @@ test('a booking link lasts, and shows a visitor the offer but no patient', async
   const [linked, , reviews, slots, photo] = (await readAll()).map(
     reply => reply.body,
   );
-  expect(linked).toEqual(profile);
-  expect(linked).toMatchObject({
+  expect(linked).toEqual({specialist: profile, times: {...slots, ...query}});
+  expect(profile).toMatchObject({
     isReturning: false,
     services: [{priceMinor: 4800}],
   });
@@ -75,7 +75,9 @@ test('a booking link lasts, and shows a visitor the offer but no patient', async
   await people.judge(maya, {status: 'verified', subscription: 'none'});
   expect(await statuses()).toEqual([404, 404, 404, 404, 401]);
   await people.judge(maya, {subscription: 'active'});
-  expect(await visitor.ok('openBookingLink', {params: {code}})).toMatchObject({
+  expect(
+    (await visitor.ok('openBookingLink', {params: {code}})).specialist,
+  ).toMatchObject({
     displayName: 'Maya Whitlock',
     bookingUrl: profile.bookingUrl,
   });
