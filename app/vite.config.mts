@@ -23,7 +23,7 @@ export default defineConfig({
     rolldownOptions: {
       input: {app: here('web/index.html'), room: here('web/room/index.html')},
     },
-    // No screen loads late, as on the phones, so that every screen opens offline.
+    // All the screens past the first come in one piece, so that each opens offline.
     chunkSizeWarningLimit: 4000,
   },
   server: {

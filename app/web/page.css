@@ -56,3 +56,24 @@ input::-webkit-calendar-picker-indicator {
   margin: 0;
   padding: 0;
 }
+
+/* A screen with a part to print gives paper that part alone, larger and in black. */
+@media print {
+  body:has(#printed) {
+    visibility: hidden;
+    background: white;
+  }
+
+  #printed {
+    position: fixed;
+    inset: 0;
+    justify-content: center;
+    visibility: visible;
+    background: white;
+    zoom: 1.6;
+  }
+
+  #printed * {
+    color: black;
+  }
+}

@@ -2,6 +2,7 @@ import type {Reply, RequestOf, RequestParts, Result} from '@physio/client';
 import {
   endpoints,
   limits,
+  type Endpoint,
   type EndpointName,
   type Page,
 } from '@physio/contract';
@@ -14,7 +15,10 @@ export function call<Name extends EndpointName>(
   request: RequestOf<Name>,
 ): Promise<Result<Reply<Name>>> {
   const parts = request as RequestParts;
-  return endpoints[name].access === 'public'
+  const {access, admitsVisitors}: Endpoint = endpoints[name];
+  const isVisitor =
+    admitsVisitors && tokenKeeper.identity.get().status === 'signedOut';
+  return access === 'public' || isVisitor
     ? transmit(name, parts)
     : tokenKeeper.authorised(token => transmit(name, parts, token));
 }

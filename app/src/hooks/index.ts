@@ -5,7 +5,7 @@ export {useAppSelector} from './useAppSelector';
 export {useDiaryWatch} from './useDiaryWatch';
 export {useImage} from './useImage';
 export {useConfirmDiscard, useLeaveGuard} from './useLeaveGuard';
-export {useMe} from './useMe';
+export {useMe, useMeIfSignedIn} from './useMe';
 export {useOffline} from './useOffline';
 export {useOneAtATime} from './useOneAtATime';
 export {useOutbox, type OutboxFilter} from './useOutbox';

@@ -2,13 +2,11 @@ import type {ReactElement} from 'react';
 import type {Identity} from '@/api/session/TokenKeeper';
 import {Backdrop, KitProvider} from '@/components/kit';
 import {useObservable} from '@/hooks/useObservable';
-import {LinkScreen} from '@/screens/account/LinkScreen';
-import {NewPasswordScreen} from '@/screens/account/NewPasswordScreen';
-import {WelcomeScreen} from '@/screens/account/WelcomeScreen';
 import {look} from '@/store/appearance';
 import {viewer} from '@/store/session';
 import {linkStep} from '@/store/signInLink';
-import {SignedIn} from './SignedIn';
+import {LinkScreen, NewPasswordScreen, SignedIn} from './lateScreens';
+import {SignedOut} from './SignedOut';
 
 function Screens({who}: {who: Identity}): ReactElement {
   const step = useObservable(linkStep);
@@ -16,8 +14,7 @@ function Screens({who}: {who: Identity}): ReactElement {
     return <Backdrop />;
   if (step?.name === 'opened')
     return <LinkScreen key={step.token} token={step.token} />;
-  if (who.status === 'signedOut')
-    return <WelcomeScreen expired={who.expired} />;
+  if (who.status === 'signedOut') return <SignedOut expired={who.expired} />;
   if (step?.userId === who.userId)
     return <NewPasswordScreen dropped={step.dropped} />;
   return (

@@ -1,10 +1,6 @@
 import type {AppRole} from '@physio/contract';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-} from '@react-navigation/native';
+import {NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ComponentType, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,8 +8,8 @@ import {View} from 'react-native';
 import {TabBar} from '@/components/kit';
 import {useReminderTaps} from '@/hooks/inbox/useReminderTaps';
 import {useChatWatch} from '@/hooks/useChatWatch';
-import {useTheme} from '@/themes';
 import {linkingFor} from './linking';
+import {useNavigationTheme} from './navigationTheme';
 import {tabRouteName, type Routes} from './routes';
 import {SCREENS, SHELLS, TAB_ICONS} from './shells';
 
@@ -49,15 +45,10 @@ interface Props {
 export function Shell({role, isNew}: Props): ReactElement {
   const {t} = useTranslation(['home', 'chat']);
   const unread = useChatWatch();
-  const {scheme, colors} = useTheme();
+  const theme = useNavigationTheme();
   const {tabs, opensOn, afterOnboarding, pushed} = SHELLS[role];
   const reminderTaps = useReminderTaps();
   const linking = useMemo(() => linkingFor(SHELLS[role]), [role]);
-  const theme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: {...DefaultTheme.colors, background: colors.well},
-  };
 
   return (
     <NavigationContainer

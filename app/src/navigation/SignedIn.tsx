@@ -13,6 +13,7 @@ import {AccountLoadingScreen} from '@/screens/account/AccountLoadingScreen';
 import {EmailPrompt} from '@/screens/account/components/EmailPrompt';
 import {ConfirmEmailScreen} from '@/screens/account/ConfirmEmailScreen';
 import {OnboardingScreen} from '@/screens/account/OnboardingScreen';
+import {awaitedBooking} from '@/store/drafts';
 import {Shell} from './Shell';
 
 /** Apart from the shell, so that what it reads redraws no screen. */
@@ -29,7 +30,8 @@ export function SignedIn({role}: {role: AppRole}): ReactElement {
   const query = useGetMeQuery();
   const me = query.currentData;
   const [isNew, setIsNew] = useState(false);
-  const [codePutOff, setCodePutOff] = useState(false);
+  // A visitor's booking asks for the code itself.
+  const [codePutOff, setCodePutOff] = useState(awaitedBooking.get() !== null);
   if (me?.onboarded === false && !isNew) setIsNew(true);
   useLateOutcomeToasts();
 

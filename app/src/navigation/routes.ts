@@ -32,6 +32,8 @@ export type Routes = TabRoutes & {
   Settings: undefined;
   EditProfile: undefined;
   EditPractice: undefined;
+  BookingLink: {code: string};
+  ShareLink: {specialistId: string};
   Specialist: {
     specialistId: string;
     serviceId?: string;
@@ -100,6 +102,9 @@ export type Routes = TabRoutes & {
   DeleteAccount: undefined;
 };
 
+/** Signed out, the account is a screen among those of a booking link. */
+export type VisitorRoutes = Routes & {Account: {mode: 'signIn' | 'signUp'}};
+
 export type TabName = keyof TabRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
@@ -122,6 +127,14 @@ export function showTab(tab: TabName, params?: object): CommonActions.Action {
 
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();
+}
+
+/** For a visitor. Afterwards the screen that asked opens again, signed in. */
+export function useAskForAccount(): (
+  mode: VisitorRoutes['Account']['mode'],
+) => void {
+  const navigation = useNavigation<NativeStackNavigationProp<VisitorRoutes>>();
+  return mode => navigation.navigate('Account', {mode});
 }
 
 /** Closes the screens pushed on this tab, and shows the first screen of a tab. */

@@ -48,6 +48,8 @@ import {PlayerScreen} from '@/screens/player/PlayerScreen';
 import {SearchScreen} from '@/screens/search/SearchScreen';
 import {ServiceFormScreen} from '@/screens/services/ServiceFormScreen';
 import {ServicesScreen} from '@/screens/services/ServicesScreen';
+import {BookingLinkScreen} from '@/screens/specialist/BookingLinkScreen';
+import {ShareLinkScreen} from '@/screens/specialist/ShareLinkScreen';
 import {SpecialistScreen} from '@/screens/specialist/SpecialistScreen';
 import {SubscriptionScreen} from '@/screens/subscription/SubscriptionScreen';
 import {PlanScreen} from '@/screens/workouts/PlanScreen';
@@ -64,6 +66,8 @@ export const SCREENS: {
   Settings: SettingsScreen,
   EditProfile: EditProfileScreen,
   EditPractice: EditPracticeScreen,
+  BookingLink: BookingLinkScreen,
+  ShareLink: ShareLinkScreen,
   Specialist: SpecialistScreen,
   Reschedule: RescheduleScreen,
   SlotPreview: SlotPreviewScreen,
@@ -125,6 +129,8 @@ export interface ShellPlan {
 }
 
 const SHARED = [
+  'BookingLink',
+  'ShareLink',
   'Settings',
   'EditProfile',
   'Appointment',
@@ -172,6 +178,8 @@ export const SHELLS: Record<AppRole, ShellPlan> = {
       ExerciseForm: 'Library',
       EditExercise: 'Library',
       ServiceForm: 'Services',
+      BookingLink: 'Services',
+      ShareLink: 'Services',
     },
     pushed: [
       ...SHARED,

@@ -1,5 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {changeDrafts, draftPhotos, drafts, giveDraftsTo} from './drafts';
+import {
+  adoptVisitorDrafts,
+  changeDrafts,
+  draftPhotos,
+  drafts,
+  giveDraftsTo,
+} from './drafts';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
@@ -38,3 +44,20 @@ test('an unreadable draft is dropped', async () => {
   await giveDraftsTo('ana');
   expect(drafts.get()).toEqual({owner: 'ana'});
 });
+
+test.each([
+  [59, survey],
+  [61, undefined],
+])(
+  "after %i minutes and a restart, a visitor's answers go to the patient as %j",
+  async (minutes, kept) => {
+    await giveDraftsTo(null);
+    changeDrafts({visited: {path: 'b/abc', at: Date.now() - minutes * 60_000}});
+    changeDrafts({survey});
+    await giveDraftsTo(null);
+    expect(adoptVisitorDrafts('ben')).toBe(true);
+    await giveDraftsTo('ben');
+    expect(drafts.get().survey).toEqual(kept);
+    expect(adoptVisitorDrafts('ana')).toBe(false);
+  },
+);

@@ -1,5 +1,12 @@
 import {Observable} from '@physio/client';
-import {mode, SEARCH_SORTS, specialty, surveyInput} from '@physio/contract';
+import {
+  HOUR_MS,
+  mode,
+  SEARCH_SORTS,
+  specialty,
+  surveyInput,
+  type ServiceTerms,
+} from '@physio/contract';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
 
@@ -29,6 +36,8 @@ export type SearchFilters = z.output<typeof searchFilters>;
 // A survey and a workout name their day, as neither a pain score nor a set holds for the next.
 const storedDrafts = z.object({
   owner: z.string().optional(),
+  /** Where a visitor was last, and when. That screen opens again after signing in. */
+  visited: z.object({path: z.string(), at: z.number()}).optional(),
   survey: z
     .object({
       date: z.string(),
@@ -81,8 +90,32 @@ export const drafts = new Observable<Drafts>({});
 /** Not stored: a booking under way may already have handed the files to the outbox. */
 export const draftPhotos = new Observable<DraftPhotos>(NO_PHOTOS);
 
+/** A booking that a visitor has asked for, and that waits for their account. */
+export interface AwaitedBooking {
+  serviceId: string;
+  start: string;
+  terms: ServiceTerms;
+  isForOther: boolean;
+}
+
+/** Not stored: after a restart, nothing is sent without a further tap. */
+export const awaitedBooking = new Observable<AwaitedBooking | null>(null);
+
+/** The owner of what is written with no account. */
+const VISITOR = 'visitor';
+/** It outlasts a sign-in link, and spares the next person on a shared device. */
+const VISITOR_DRAFTS_MS = HOUR_MS;
+
+function haveLapsed({owner, visited}: Drafts): boolean {
+  return (
+    owner === VISITOR && Date.now() - (visited?.at ?? 0) > VISITOR_DRAFTS_MS
+  );
+}
+
 export function changeDrafts(change: Omit<Drafts, 'owner'>): void {
-  if (drafts.get().owner === undefined) return;
+  const {owner, visited} = {...drafts.get(), ...change};
+  // A screen that closes after a sign-out must not leave its answers to a visitor.
+  if (owner === undefined || (owner === VISITOR && !visited)) return;
   drafts.set({...drafts.get(), ...change});
   // On a full disk the draft still lasts while the app is open.
   storage.setItem(KEY, JSON.stringify(drafts.get())).catch(() => undefined);
@@ -109,13 +142,23 @@ async function read(): Promise<Drafts | undefined> {
   }
 }
 
-/** Restores this user's drafts, and erases anyone else's. */
+/** Restores the drafts of this user, or with null of a recent visitor, and erases anyone else's. */
 export async function giveDraftsTo(userId: string | null): Promise<void> {
-  const owner = userId ?? undefined;
+  const owner = userId ?? VISITOR;
   drafts.set({owner});
   draftPhotos.set(NO_PHOTOS);
-  const stored = owner === undefined ? undefined : await read();
+  awaitedBooking.set(null);
+  const stored = await read();
   if (drafts.get().owner !== owner) return;
-  if (stored && stored.owner === owner) drafts.set(stored);
+  if (stored?.owner === owner && !haveLapsed(stored)) drafts.set(stored);
   else await storage.removeItem(KEY).catch(() => undefined);
+}
+
+/** Hands a visitor's answers and photos to the patient who has signed in. False if the app began signed in. */
+export function adoptVisitorDrafts(userId: string): boolean {
+  const left = drafts.get();
+  if (left.owner !== VISITOR) return false;
+  drafts.set({...left, owner: userId});
+  changeDrafts({});
+  return true;
 }

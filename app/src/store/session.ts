@@ -15,7 +15,7 @@ import {discardAllPhotos} from '@/lib/photos/store';
 import {onTokensErasedElsewhere} from '@/lib/tokens';
 import {restoreLook} from './appearance';
 import {cacheUser, giveCacheTo} from './cache';
-import {giveDraftsTo} from './drafts';
+import {adoptVisitorDrafts, giveDraftsTo} from './drafts';
 import {cacheRestored} from './store';
 import {lateOutcome, outbox, startSync} from './sync';
 
@@ -35,13 +35,18 @@ async function follow(identity: Identity): Promise<void> {
     identity.status === 'signedIn' ? identity.userId : null,
   );
   if (identity.status !== 'signedIn') {
+    const draftsRestored = giveDraftsTo(null);
+    // At a start, a visitor's form must find its draft. At a sign-out, the screens go at once.
+    if (viewer.get().status === 'unknown') await draftsRestored;
     viewer.set(identity);
-    await Promise.all([giveCacheTo(null), giveDraftsTo(null)]);
+    await Promise.all([giveCacheTo(null), draftsRestored]);
     return;
   }
+  const wasVisitor =
+    identity.role === 'patient' && adoptVisitorDrafts(identity.userId);
   await Promise.all([
     giveCacheTo(identity.userId),
-    giveDraftsTo(identity.userId),
+    wasVisitor || giveDraftsTo(identity.userId),
   ]);
   await outbox.open(identity.userId);
   if (tokenKeeper.identity.get() !== identity) return;

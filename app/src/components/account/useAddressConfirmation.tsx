@@ -2,7 +2,7 @@ import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Sheet} from '@/components/kit';
 import {awaitsEmail} from '@/domain/account/awaitsEmail';
-import {useMe} from '@/hooks';
+import {useMeIfSignedIn} from '@/hooks';
 import {EmailConfirmation} from './EmailConfirmation';
 
 interface AddressConfirmation {
@@ -16,8 +16,8 @@ export function useAddressConfirmation(
   purpose: 'booking' | 'review' | 'account' = 'booking',
 ): AddressConfirmation {
   const {t} = useTranslation('account');
-  const me = useMe();
-  const isNeeded = awaitsEmail(me);
+  const me = useMeIfSignedIn();
+  const isNeeded = me !== null && awaitsEmail(me);
   const [open, setOpen] = useState(false);
   const answer = useRef<(given: boolean) => void>(undefined);
   if (open && !isNeeded) setOpen(false);
@@ -41,7 +41,7 @@ export function useAddressConfirmation(
     setOpen(false);
   }
 
-  const hasEmail = me.email !== null;
+  const hasEmail = me?.email !== null;
   const sheet = (
     <Sheet
       open={open}

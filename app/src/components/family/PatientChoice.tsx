@@ -11,15 +11,22 @@ interface Props {
   /** The account's own id stands for its holder. */
   value: string | undefined;
   error?: string;
+  /** Opens with the question who the other person is. */
+  startsAdding?: boolean;
   onChange: (patientId: string) => void;
 }
 
 /** Asks an account with dependants who is meant. Any other account gets one line, and no question. */
-export function PatientChoice({value, error, onChange}: Props): ReactElement {
+export function PatientChoice({
+  value,
+  error,
+  startsAdding = false,
+  onChange,
+}: Props): ReactElement {
   const {t} = useTranslation('family');
   const me = useMe();
   const dependants = useDependants();
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState(startsAdding);
   const people = [{id: me.id, displayName: t('who.me')}, ...dependants];
 
   return (

@@ -1,11 +1,11 @@
 import '@/i18n';
 import type {ComponentProps, ReactElement} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ThemeProvider} from '@/themes';
 import {KeyboardProvider} from './keyboard';
 import {ConfirmProvider} from './overlays/confirm';
 import {Toaster} from './overlays/toast';
+import {GestureRoot} from './GestureRoot';
 import {TapShield} from './Touchable/TapShield';
 
 /** Everything that the kit's components need above them. */
@@ -14,7 +14,7 @@ export function KitProvider({
   ...theme
 }: ComponentProps<typeof ThemeProvider>): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider {...theme}>
@@ -24,6 +24,6 @@ export function KitProvider({
         </KeyboardProvider>
       </SafeAreaProvider>
       <TapShield />
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -40,7 +40,7 @@ export {ListRow} from './ListRow';
 export {useConfirm} from './overlays/confirm';
 export type {Question} from './overlays/Dialog';
 export {ListSheet, type Rows} from './overlays/ListSheet';
-export {Sheet} from './overlays/Sheet';
+export {Sheet} from './overlays/lateSheet';
 export {showToast} from './overlays/toast';
 export {Backdrop} from './page/Backdrop';
 export {FLOAT_SHADOW, usePageInset} from './page/insets';

@@ -10,7 +10,7 @@ import {Card, dayOf, DayStrip} from '@/components/kit';
 import {QueryState} from '@/components/sync/QueryState';
 import {keepSuitable} from '@/domain/picker/slotDays';
 import {keyOfTimes} from '@/domain/picker/suitableTimes';
-import {useMe} from '@/hooks';
+import {useMeIfSignedIn} from '@/hooks';
 import {useShownDay} from '@/hooks/picker/useShownDay';
 import {useSlotDays, type SlotSource} from '@/hooks/picker/useSlotDays';
 import {useTimeView} from '@/hooks/picker/useTimeView';
@@ -44,7 +44,7 @@ export const SlotPicker = memo(function SlotPicker({
   ...source
 }: Props): ReactElement {
   const {t} = useTranslation('search');
-  const isPatient = useMe().role === 'patient';
+  const isPatient = useMeIfSignedIn()?.role === 'patient';
   const loaded = useSlotDays(source);
   const {days: allDays, today, lastDay, isLoaded, query, loadRest} = loaded;
   const {view, hasOwn, times, setView} = useTimeView();

@@ -4,6 +4,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Text} from '@/components/kit';
+import {useMeIfSignedIn} from '@/hooks';
 import {formatDateWithYear} from '@/i18n/format';
 import {useColors} from '@/themes';
 
@@ -18,6 +19,10 @@ export const ReviewCard = memo(function ReviewCard({
 }: Props): ReactElement {
   const {t} = useTranslation('search');
   const colors = useColors();
+  // A visitor is told no names, so a missing one says nothing of the account.
+  const nameless = t(
+    useMeIfSignedIn() ? 'reviews.formerPatient' : 'reviews.patient',
+  );
   const {author, stars, text, createdAt} = review;
   return (
     <Card role="article" className="gap-1">
@@ -38,7 +43,7 @@ export const ReviewCard = memo(function ReviewCard({
         </View>
         <Text variant="label" className="shrink">
           {t('pair', {
-            first: author ?? t('reviews.formerPatient'),
+            first: author ?? nameless,
             second: formatDateWithYear(createdAt),
           })}
         </Text>

@@ -36,7 +36,7 @@ export function SpecialistSummary({
         {onRating && reviewCount > 0 ? (
           <Touchable
             accessibilityHint={t('reviews.show')}
-            className="-my-3 min-h-11 max-w-full flex-row items-center gap-0.5 self-start"
+            className="-my-3 min-h-11 max-w-full flex-row items-center gap-0.5 self-start py-3"
             onPress={onRating}>
             <View className="shrink">{rating}</View>
             <Icon icon={ChevronRight} color="accentText" size={16} />

@@ -36,13 +36,22 @@ export interface LoadedDays {
 
 const midnight = (day: string): string => dayjs(day).toISOString();
 
+/** The days that a picker asks for first. */
+export function firstStretch(today: string): {from: string; to: string} {
+  return {
+    from: midnight(today),
+    to: midnight(addDays(today, limits.defaultSlotRangeDays)),
+  };
+}
+
 /** Free times by day, kept current while the diary changes and time passes. */
 export function useSlotDays(source: SlotSource): LoadedDays {
   const {specialistId, serviceId, patientId, moving} = source;
   const now = useServerNow(MINUTE_MS);
   const today = dayOf(now);
   const lastDay = dayOf(now + limits.bookingHorizonDays * DAY_MS);
-  const firstStretchEnd = addDays(today, limits.defaultSlotRangeDays);
+  const stretch = firstStretch(today);
+  const firstStretchEnd = dayOf(stretch.to);
   const [wantsAll, setWantsAll] = useState(false);
   useDiaryWatch(specialistId);
 
@@ -51,14 +60,12 @@ export function useSlotDays(source: SlotSource): LoadedDays {
     serviceId,
     patientId,
     movingId: moving?.id,
-    from: midnight(today),
+    ...stretch,
   };
   const all = useGetSlotsQuery(
     wantsAll ? {...request, to: midnight(addDays(lastDay, 1))} : skipToken,
   );
-  const first = useGetSlotsQuery(
-    all.currentData ? skipToken : {...request, to: midnight(firstStretchEnd)},
-  );
+  const first = useGetSlotsQuery(all.currentData ? skipToken : request);
   const list = all.currentData ?? first.currentData;
   const isComplete = all.currentData !== undefined || list?.nextSlot === null;
 

@@ -11,6 +11,7 @@ import {
   Page,
   type ButtonProps,
 } from '@/components/kit';
+import {BookingLinkRow} from '@/components/specialist/BookingLinkRow';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {WaitingWrites} from '@/components/sync/WaitingWrites';
@@ -78,6 +79,7 @@ export function ServicesScreen({
               </Card>
             )}
             <BookabilityCard offered={offered} />
+            <BookingLinkRow />
             <ArchivedServices
               services={services.filter(
                 service => service.archived && !service.priceUnclear,

@@ -12,12 +12,15 @@ import {SpecialistSummary} from '@/components/specialist/SpecialistSummary';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {QueryState} from '@/components/sync/QueryState';
 import {AnyTimeSwitch} from '@/components/waitlist/AnyTimeSwitch';
-import {useDiaryWatch} from '@/hooks';
+import {useDiaryWatch, useMeIfSignedIn} from '@/hooks';
 import {useChosenTime} from '@/hooks/picker/useChosenTime';
 import {isGone} from '@/hooks/queryResult';
-import {useOpenTab, type ScreenProps} from '@/navigation/routes';
+import type {ScreenProps} from '@/navigation/routes';
 import {AboutCard} from './components/AboutCard';
 import {ContinueBar} from './components/ContinueBar';
+import {ProfileActions} from './components/ProfileActions';
+import {VisitorOptions} from './components/VisitorOptions';
+import {useFindAnother} from './useFindAnother';
 
 export function SpecialistScreen({
   navigation,
@@ -25,7 +28,8 @@ export function SpecialistScreen({
 }: ScreenProps<'Specialist'>): ReactElement {
   const {t} = useTranslation('search');
   const {specialistId, serviceId, againFromId, patientId, date} = route.params;
-  const openTab = useOpenTab();
+  const isVisitor = useMeIfSignedIn() === null;
+  const findAnother = useFindAnother();
   const query = useGetSpecialistQuery(specialistId);
   useDiaryWatch(specialistId);
 
@@ -38,8 +42,10 @@ export function SpecialistScreen({
     services.find(each => each.id === serviceId) ??
     likeliestFirst(services, query.currentData?.isReturning ?? false)[0];
   const waitlistSwitch = useMemo(
-    () => service && <AnyTimeSwitch service={service} patientId={patientId} />,
-    [service, patientId],
+    () =>
+      service &&
+      !isVisitor && <AnyTimeSwitch service={service} patientId={patientId} />,
+    [service, isVisitor, patientId],
   );
   const booking = {
     specialistId,
@@ -54,10 +60,7 @@ export function SpecialistScreen({
       icon={CalendarOff}
       title={t('specialist.notBookableTitle')}
       message={t('specialist.notBookable')}
-      action={{
-        label: t('specialist.findAnother'),
-        onPress: () => openTab('Search'),
-      }}
+      action={findAnother}
     />
   );
 
@@ -65,7 +68,8 @@ export function SpecialistScreen({
     <Page
       scroll={false}
       title={t('specialist.title')}
-      onBack={navigation.goBack}
+      onBack={isVisitor ? undefined : navigation.goBack}
+      actions={<ProfileActions specialist={query.currentData} />}
       banner={<OfflineBanner message={t('picker.offline')} />}
       footer={
         service && (
@@ -75,8 +79,11 @@ export function SpecialistScreen({
             onContinue={start =>
               navigation.navigate('Booking', {...booking, start})
             }
-            onRepeat={starts =>
-              navigation.navigate('CoursePlanner', {...booking, starts})
+            onRepeat={
+              isVisitor
+                ? undefined
+                : starts =>
+                    navigation.navigate('CoursePlanner', {...booking, starts})
             }
           />
         )
@@ -116,16 +123,20 @@ export function SpecialistScreen({
                         opensOn={date}
                         whenFull={waitlistSwitch}
                       />
-                      <Card padding="rows">
-                        <ListRow
-                          icon={Repeat}
-                          label={t('picker.course')}
-                          detail={t('picker.courseDetail')}
-                          onPress={() =>
-                            navigation.navigate('CoursePlanner', booking)
-                          }
-                        />
-                      </Card>
+                      {isVisitor ? (
+                        <VisitorOptions specialistId={specialistId} />
+                      ) : (
+                        <Card padding="rows">
+                          <ListRow
+                            icon={Repeat}
+                            label={t('picker.course')}
+                            detail={t('picker.courseDetail')}
+                            onPress={() =>
+                              navigation.navigate('CoursePlanner', booking)
+                            }
+                          />
+                        </Card>
+                      )}
                     </>
                   ) : (
                     notBookable

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactElement} from 'react';
 import type {Option, OptionValue} from '../choices/option';
-import {Sheet} from '../overlays/Sheet';
+import {Sheet} from '../overlays/lateSheet';
 import {Field, type FieldProps} from './Field';
 import {OptionList} from './OptionList';
 import {PickerButton} from './PickerButton';

@@ -14,30 +14,51 @@ import {useEffect, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import {MailLinkButton} from '@/components/account/MailLinkButton';
 import {Banner, Button, FormTextField} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {signIn, signUp} from '@/store/session';
-import {MailLinkButton} from '@/components/account/MailLinkButton';
+import {parseDecimal} from '../forms';
+import {BirthYearField} from './BirthYearField';
 import {NewcomerFields} from './NewcomerFields';
 
 export type AccessMode = 'signIn' | 'signUp';
 
+/** Why a visitor needs an account, which is then a patient's. With `book`, signing in sends their booking. */
+export type Purpose = 'browse' | 'book';
+
 interface AccessValues extends Credentials {
+  birthYear: string;
   displayName: string;
   role: AppRole | null;
 }
 
 /** One form for both modes, so that switching keeps what was typed. */
-export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
+export function AccessForm({
+  mode,
+  purpose,
+}: {
+  mode: AccessMode;
+  purpose?: Purpose;
+}): ReactElement {
   const {t} = useTranslation('account');
   const isNew = mode === 'signUp';
   const form = useForm({
     resolver: zodResolver(
       z
-        .transform((values: AccessValues): unknown => values)
+        .transform((values: AccessValues): unknown => ({
+          ...values,
+          birthYear: purpose && (parseDecimal(values.birthYear) ?? NaN),
+        }))
         .pipe(isNew ? registration : credentials),
     ),
-    defaultValues: {role: null, displayName: '', email: '', password: ''},
+    defaultValues: {
+      role: purpose ? ('patient' as const) : null,
+      displayName: '',
+      birthYear: '',
+      email: '',
+      password: '',
+    },
   });
   const {control, clearErrors, setFocus} = form;
   const refusal = useRefusal(form);
@@ -65,9 +86,11 @@ export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
       {isNew && (
         <NewcomerFields
           control={control}
-          onNameDone={() => setFocus('email')}
+          asksRole={!purpose}
+          onNameDone={() => setFocus(purpose ? 'birthYear' : 'email')}
         />
       )}
+      {isNew && purpose && <BirthYearField control={control} />}
       <FormTextField
         control={control}
         name="email"
@@ -98,7 +121,11 @@ export function AccessForm({mode}: {mode: AccessMode}): ReactElement {
       {refusal.message && <Banner tone="danger" message={refusal.message} />}
       <Button
         className="mt-1"
-        label={t(`welcome.submit.${mode}`)}
+        label={t(
+          purpose === 'book'
+            ? `visitor.submit.${mode}`
+            : `welcome.submit.${mode}`,
+        )}
         busy={form.formState.isSubmitting}
         onPress={() => void submit()}
       />

@@ -14,6 +14,7 @@ import {z} from 'zod';
 import {Banner, Button, Card, Text} from '@/components/kit';
 import {useRefusal} from '@/hooks';
 import {passToPhoneApp} from '@/lib/signInLink';
+import {drafts} from '@/store/drafts';
 import {leaveLink, signInByLink} from '@/store/signInLink';
 import {NewcomerFields} from './NewcomerFields';
 import {SignOutWarning} from './SignOutWarning';
@@ -36,7 +37,11 @@ export function LinkForm({
         .transform((values: Values): unknown => values)
         .pipe(isNew ? newcomer : z.object({})),
     ),
-    defaultValues: {role: null, displayName: ''},
+    // Someone who came by a booking link is a patient.
+    defaultValues: {
+      role: drafts.get().visited ? 'patient' : null,
+      displayName: '',
+    },
   });
   const refusal = useRefusal(form);
   const submit = form.handleSubmit(async details => {

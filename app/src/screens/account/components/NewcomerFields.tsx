@@ -13,22 +13,26 @@ import {RoleChoice} from './RoleChoice';
 interface Props<Values extends FieldValues, Output> {
   /** Of a form with a `role` and a `displayName`. */
   control: Control<Values, unknown, Output>;
+  asksRole?: boolean;
   onNameDone: () => void;
 }
 
 export function NewcomerFields<Values extends FieldValues, Output>({
   control,
+  asksRole = true,
   onNameDone,
 }: Props<Values, Output>): ReactElement {
   const {t} = useTranslation('account');
   const role = useController({control, name: 'role' as FieldPath<Values>});
   return (
     <>
-      <RoleChoice
-        value={role.field.value}
-        onChange={role.field.onChange}
-        error={role.fieldState.error?.message}
-      />
+      {asksRole && (
+        <RoleChoice
+          value={role.field.value}
+          onChange={role.field.onChange}
+          error={role.fieldState.error?.message}
+        />
+      )}
       <FormTextField
         control={control}
         name={'displayName' as FieldPath<Values>}

@@ -5,7 +5,7 @@ import type {
   SpecialistDetail,
   SurveyInput,
 } from '@physio/contract';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {serverNow, useGetFeaturesQuery} from '@/api';
 import {useAddressConfirmation} from '@/components/account/useAddressConfirmation';
@@ -24,7 +24,7 @@ import {OfflineBanner} from '@/components/sync/OfflineBanner';
 import {phaseOf} from '@/domain/appointment/visitState';
 import {expectedPayment} from '@/domain/booking/terms';
 import {formatStart} from '@/domain/picker/practiceClock';
-import {useMe, useRefusal, type QueryResult} from '@/hooks';
+import {useMeIfSignedIn, useRefusal, type QueryResult} from '@/hooks';
 import {useDraftPhotos} from '@/hooks/booking/surveyDraft';
 import {useBooking} from '@/hooks/booking/useBooking';
 import {firstProblem} from '@/hooks/booking/useSurveyForm';
@@ -32,12 +32,14 @@ import {useDependants} from '@/hooks/family/useDependants';
 import {formatPrice, formatTime} from '@/i18n/format';
 import {useAppNavigation, type Routes} from '@/navigation/routes';
 import {earlierAnswers} from '../earlierAnswers';
+import {useAwaitedBooking} from '../useAwaitedBooking';
 import {useBookingAnswers} from '../useBookingAnswers';
 import {useBookingTime} from '../useBookingTime';
 import {BookingSummary} from './BookingSummary';
 import {SuggestedTimes} from './SuggestedTimes';
 import {SurveySection} from './SurveySection';
 import {TermsCard} from './TermsCard';
+import {VisitorPatientChoice} from './VisitorPatientChoice';
 
 interface Props {
   params: Routes['Booking'];
@@ -64,7 +66,12 @@ export function BookingForm({
 }: Props): ReactElement {
   const {t} = useTranslation(['booking', 'common', 'family']);
   const navigation = useAppNavigation();
-  const me = useMe();
+  const me = useMeIfSignedIn();
+  const {terms, sequel, awaitAccount} = useAwaitedBooking(
+    service,
+    params.start,
+  );
+  const [isForOther, setIsForOther] = useState(false);
   const today = dayOf(serverNow());
   const [prefill] = useState(() =>
     earlierAnswers(rebooking.currentData?.survey, earlier, today),
@@ -80,7 +87,8 @@ export function BookingForm({
   const refusal = useRefusal(form, path => path.replace('survey.', ''));
   const lacksPatient =
     useDependants().length > 0 && answers.patientId === undefined;
-  const patientId = answers.patientId === me.id ? undefined : answers.patientId;
+  const patientId =
+    answers.patientId === me?.id ? undefined : answers.patientId;
   const time = useBookingTime(
     params,
     patientId,
@@ -91,7 +99,7 @@ export function BookingForm({
   const isCourse = params.starts !== undefined;
   const photos = useDraftPhotos(specialist.id);
   const code = useAddressConfirmation();
-  const {book, busy, lost, setLost} = useBooking(service, code.confirm);
+  const {book, busy, lost, setLost} = useBooking(terms, code.confirm);
   const payment = expectedPayment(
     service.priceMinor,
     useGetFeaturesQuery().currentData,
@@ -103,6 +111,7 @@ export function BookingForm({
   const problem = patientProblem ?? firstProblem(form);
 
   async function send(survey: SurveyInput, wanted: string[]): Promise<void> {
+    if (!me) return awaitAccount(wanted[0]!, isForOther);
     if (lacksPatient) return;
     const replacesId =
       earlier && phaseOf(earlier) === 'off' ? earlier.id : undefined;
@@ -138,6 +147,11 @@ export function BookingForm({
   const submit = (wanted: string[]): void =>
     void form.handleSubmit(survey => send(survey, wanted))();
 
+  const sendAwaited = useEffectEvent(() => submit(starts));
+  useEffect(() => {
+    if (sequel === 'send') sendAwaited();
+  }, [sequel]);
+
   function banner(): ReactElement {
     if (problem) return <Banner tone="danger" message={problem} />;
     if (time.heldUntil)
@@ -153,7 +167,8 @@ export function BookingForm({
           action={{label: t('again.seeAll'), onPress: onSeeAll}}
         />
       );
-    return <OfflineBanner message={t('offline')} />;
+    // A visitor has no queue in which a booking could wait.
+    return <OfflineBanner message={me ? t('offline') : undefined} />;
   }
 
   return (
@@ -202,9 +217,17 @@ export function BookingForm({
           />
         )}
       </BookingSummary>
+      {!me && (
+        <VisitorPatientChoice
+          isForOther={isForOther}
+          onChange={setIsForOther}
+        />
+      )}
       {/* The visits of a course are all for one patient. */}
-      {!params.courseId && (
+      {me && !params.courseId && (
         <PatientChoice
+          key={sequel}
+          startsAdding={sequel === 'addPerson'}
           value={answers.patientId}
           error={patientProblem}
           onChange={answers.choosePatient}
@@ -229,7 +252,7 @@ export function BookingForm({
         specialistId={specialist.id}
         source={answers.source}
         withoutPain={asksPainFirst}
-        isAboutDependant={patientId !== undefined}
+        isAboutDependant={patientId !== undefined || isForOther}
         earlierHadPhotos={Boolean(earlier?.survey?.photoUrls.length)}
         onClear={answers.clear}
       />

@@ -18,7 +18,7 @@ interface Props {
   chosen: ChosenTime;
   service: Service;
   onContinue: (start: string) => void;
-  onRepeat: (start: string) => void;
+  onRepeat?: (start: string) => void;
 }
 
 /** The chosen time, with what cancelling it would cost. */
@@ -36,7 +36,10 @@ export function ContinueBar({
   function content(start: string): BarContent {
     const buttons = {
       action: {label: t('common:continue'), onPress: () => onContinue(start)},
-      secondary: {label: t('picker.repeat'), onPress: () => onRepeat(start)},
+      secondary: onRepeat && {
+        label: t('picker.repeat'),
+        onPress: () => onRepeat(start),
+      },
     };
     if (isWithinCancelDeadline(start, now)) {
       const hours = limits.freeCancellationHours;

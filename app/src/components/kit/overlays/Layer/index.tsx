@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Modal} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ThemeScope} from '@/themes';
+import {GestureRoot} from '../../GestureRoot';
 import {TapShield} from '../../Touchable/TapShield';
 import type {LayerProps} from './types';
 import {useCovered} from './useCovered';
@@ -17,10 +17,10 @@ export function Layer({label, onDismiss, children}: LayerProps): ReactElement {
       aria-label={label}
       aria-hidden={covered}
       onRequestClose={onDismiss}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <ThemeScope>{children}</ThemeScope>
         <TapShield />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -1,0 +1,3 @@
+export async function printScreen(_path: string): Promise<void> {
+  window.print();
+}
