@@ -8,6 +8,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Physio Booking</title>
     <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
+    <script async src="/earlyLink.js"></script>
   </head>
   <body>
     <noscript>Physio Booking needs JavaScript.</noscript>

@@ -64,6 +64,10 @@ input::-webkit-calendar-picker-indicator {
     background: white;
   }
 
+  #root:has(#printed) {
+    max-width: none;
+  }
+
   #printed {
     position: fixed;
     inset: 0;

@@ -9,6 +9,10 @@ import {
 import {transmit} from './http/transmit';
 import {tokenKeeper} from './session/TokenKeeper';
 
+export function isVisitor(): boolean {
+  return tokenKeeper.identity.get().status === 'signedOut';
+}
+
 /** Calls an endpoint as the signed-in user. A failure is a result, never thrown. */
 export function call<Name extends EndpointName>(
   name: Name,
@@ -16,9 +20,7 @@ export function call<Name extends EndpointName>(
 ): Promise<Result<Reply<Name>>> {
   const parts = request as RequestParts;
   const {access, admitsVisitors}: Endpoint = endpoints[name];
-  const isVisitor =
-    admitsVisitors && tokenKeeper.identity.get().status === 'signedOut';
-  return access === 'public' || isVisitor
+  return access === 'public' || (admitsVisitors && isVisitor())
     ? transmit(name, parts)
     : tokenKeeper.authorised(token => transmit(name, parts, token));
 }

@@ -7,8 +7,9 @@ import type {
   SpecialistDetail,
 } from '@physio/contract';
 import type {UnknownAction} from '@reduxjs/toolkit';
+import {takeEarlyLink} from '@/lib/earlyLink';
 import {baseApi, cursorPaging} from '../baseApi';
-import {call} from '../call';
+import {call, isVisitor} from '../call';
 
 type SlotRange = Pick<SlotQuery, 'from' | 'to'>;
 
@@ -20,10 +21,11 @@ const specialistsApi = baseApi.injectEndpoints({
     }),
     openBookingLink: build.query<OpenedLink, {code: string} & SlotRange>({
       async queryFn({code, ...range}, {dispatch}) {
-        const result = await call('openBookingLink', {
-          params: {code},
-          query: range,
-        });
+        const early = await takeEarlyLink();
+        const result =
+          early && isVisitor()
+            ? {data: early}
+            : await call('openBookingLink', {params: {code}, query: range});
         if (result.data) dispatch(cacheOpenedLink(result.data, range));
         return result;
       },
