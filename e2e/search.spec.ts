@@ -74,7 +74,7 @@ test('filters and sorts narrow the list, and an empty one says what to loosen', 
   await maya.change(visit, {status: 'completed'});
   const review = {appointmentId: visit.id, stars: 5, text: 'Kind and clear.'};
   await patient.ok('createReview', {body: review});
-  const page = await open(patient, {
+  const page = await open(await people.patient(), {
     permissions: ['geolocation'],
     geolocation: {latitude: YORK.lat, longitude: YORK.lng},
   });
