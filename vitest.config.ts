@@ -9,7 +9,7 @@ const onDatabase = (name: string, include: string[]) => ({
 // upgrades, Search, the tests that touch every route and table, and those that differ on it.
 const ON_BOTH = process.env.EVERYWHERE
   ? '*'
-  : '{access,admins,erasure,limits,releases,search,upgrade}';
+  : '{access,admins,erasure,limits,releases,search*,upgrade}';
 
 export default defineConfig({
   test: {
