@@ -200,6 +200,21 @@ test(`a patient's screens on ${Platform.OS}`, async () => {
   await goBackTo('Home');
 });
 
+test(`a booking link opens with no account on ${Platform.OS}, and again after signing in`, async () => {
+  const maya = await elsewhere('specialist');
+  const {bookingUrl} = await maya.ask('getSpecialist', {
+    params: {id: maya.user.id},
+  });
+  openWindow(bookingUrl.replace(/^.*\/app\//, 'physiobooking://'));
+  await press('radio', /^\d\d?:\d\d/);
+  await press('button', 'Continue');
+  await screen.findByText('Who is it for?');
+
+  await act(() => signIn(credentialsOf('patient')));
+  await expectScreen('Booking');
+  await goBackTo('Home');
+});
+
 test(`a specialist's screens on ${Platform.OS}`, async () => {
   await signInAs('specialist');
   await visitTabs('Patients', 'Library', 'Services', 'Chat', 'Calendar');
@@ -223,19 +238,4 @@ test(`a specialist's screens on ${Platform.OS}`, async () => {
     disk.set(`/cache/${name}`, Buffer.alloc(1));
   await act(signOut);
   expect([...disk.keys()]).toEqual(['/cache/map tiles']);
-});
-
-test(`a booking link opens with no account on ${Platform.OS}, and again after signing in`, async () => {
-  const maya = await elsewhere('specialist');
-  const {bookingUrl} = await maya.ask('getSpecialist', {
-    params: {id: maya.user.id},
-  });
-  openWindow(bookingUrl.replace(/^.*\/app\//, 'physiobooking://'));
-  await press('radio', /^\d\d?:\d\d/);
-  await press('button', 'Continue');
-  await screen.findByText('Who is it for?');
-
-  await act(() => signIn(credentialsOf('patient')));
-  await expectScreen('Booking');
-  await goBackTo('Home');
 });
