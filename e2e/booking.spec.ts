@@ -363,8 +363,8 @@ test('a failed upload costs no slot, and the specialist sees the photos after a 
   await button(page, 'Retry photo 2').click();
   await expect(region(page, 'Photos')).toBeHidden();
 
-  const diary = await open(maya);
-  await button(diary, /^Ana Silva/).click();
+  const [visit] = await visitsOf(maya);
+  const diary = await open(maya, {at: `visits/${visit.id}`});
   await expect(button(diary, /^View photo/)).toHaveCount(2);
   await button(diary, 'View photo 2').click();
   await expect(sheet(diary, 'Photo 2').locator('img')).toHaveJSProperty(
