@@ -92,6 +92,7 @@ test('with exact times saved and none free, a patient waits, and books the time 
   await expect(mentioned(page, 'This time is held for you')).toBeVisible();
   await fillSurvey(page);
   await button(page, 'Book visit').click();
+  await expect(shown(page, 'Request sent')).toBeVisible();
   await expect(shown(page, 'Tue 12 Jan, 18:00–19:00')).toBeVisible();
   expect((await ana.ok('listWaitlist')).items).toEqual([]);
 });
