@@ -17,7 +17,8 @@ export interface Unreachable {
 export type Failure = ApiError | Unreachable;
 
 export type Result<Data> =
-  {data: Data; error?: undefined} | {error: Failure; data?: undefined};
+  | {data: Data; error?: undefined}
+  | {error: Failure; data?: undefined};
 
 /** Lets a key be left out wherever its value may be undefined. */
 export type Loose<T> = {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {limits, MINUTE_MS} from './limits';
 
 // With the u flag, a surrogate matches only when it stands alone.
-// eslint-disable-next-line no-control-regex
+// oxlint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/u;
 
 /** Free text. Length counts characters as people do, so an emoji is one. */

@@ -38,7 +38,8 @@ export interface ServerEvents {
 }
 
 export type Ack<Data> =
-  {data: Data; error?: undefined} | {error: ApiError; data?: undefined};
+  | {data: Data; error?: undefined}
+  | {error: ApiError; data?: undefined};
 
 type ChatRequests = {
   [Name in ChatEventName]: (

@@ -39,7 +39,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, {server: World}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern
+    // oxlint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const env = {APP_DIR: process.env.APP_DIR ?? 'dist/app'};
       const server = await World.start({env, clock: new TestClock(true)});

@@ -3,7 +3,11 @@ import {formatNumber, formatPrice} from './format';
 import {i18n} from './index';
 
 export type PriceProblem =
-  'unreadable' | 'otherCurrency' | 'ambiguous' | 'tooPrecise' | 'tooLarge';
+  | 'unreadable'
+  | 'otherCurrency'
+  | 'ambiguous'
+  | 'tooPrecise'
+  | 'tooLarge';
 
 export type ParsedPrice =
   | {ok: true; minor: number}

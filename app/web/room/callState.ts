@@ -6,7 +6,11 @@ export interface Devices {
 }
 
 export type Stage =
-  'starting' | 'waiting' | 'connecting' | 'connected' | 'reconnecting';
+  | 'starting'
+  | 'waiting'
+  | 'connecting'
+  | 'connected'
+  | 'reconnecting';
 
 /** Why this page is out of the call. */
 export type Ending =

@@ -16,17 +16,15 @@ type DossierRow = Row<'specialistProfiles'> &
 function dossierRows(
   db: Db,
 ): SelectQueryBuilder<Tables, 'specialistProfiles' | 'users', DossierRow> {
-  return (
-    db
-      .selectFrom('specialistProfiles')
-      .innerJoin('users', 'id', 'userId')
-      .selectAll('specialistProfiles')
-      .select(['id', 'displayName', 'emailVerifiedAt', 'createdAt'])
-      .select(EMAIL.as('email'))
-      // Literals, so that a kept plan can use the partial indexes.
-      .where('role', '=', sql.lit('specialist' as const))
-      .where('deletedAt', 'is', null)
-  );
+  return db
+    .selectFrom('specialistProfiles')
+    .innerJoin('users', 'id', 'userId')
+    .selectAll('specialistProfiles')
+    .select(['id', 'displayName', 'emailVerifiedAt', 'createdAt'])
+    .select(EMAIL.as('email'))
+    // Literals, so that a kept plan can use the partial indexes.
+    .where('role', '=', sql.lit('specialist' as const))
+    .where('deletedAt', 'is', null);
 }
 
 async function present(

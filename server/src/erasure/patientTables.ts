@@ -10,7 +10,8 @@ interface Erased {
 
 const ofTheirVisits =
   (table: keyof Tables) =>
-  ({ids}: Erased): RawBuilder<unknown> => sql`
+  ({ids}: Erased): RawBuilder<unknown> =>
+    sql`
     delete from ${sql.table(table)}
     where appointment_id in (select id from appointments where ${isAnyOf('patient_id', ids)})`;
 

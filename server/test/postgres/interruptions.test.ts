@@ -25,7 +25,7 @@ import {queryAt} from '../support/postgres';
 import {at, databaseEnv, test as base} from '../support/useWorld';
 
 const test = base.extend<{folder: string}>({
-  // eslint-disable-next-line no-empty-pattern
+  // oxlint-disable-next-line no-empty-pattern
   async folder({}, provide) {
     const folder = await temporaryDir();
     await provide(folder);

@@ -15,7 +15,7 @@ export const test = base.extend<{
   people: World['people'];
 }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern
+    // oxlint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await World.start({env: await databaseEnv()});
       await provide(server);

@@ -22,7 +22,7 @@ export function useDiary(day: string): QueryResult<Diary> {
           item.name === 'changeAppointment' ? [item.request.params.id] : [],
         ),
       },
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `waiting` is a new array on every render.
+    // oxlint-disable-next-line react/exhaustive-deps -- `waiting` is a new array on every render.
     [currentData, services, waitingIds],
   );
   return {...month, currentData: diary};

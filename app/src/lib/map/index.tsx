@@ -17,7 +17,7 @@ let loading: Promise<Mapbox | null> | undefined;
 
 /** Loaded late: its import throws if it is not linked, and a map with no token crashes. */
 async function loadMapbox(): Promise<Mapbox> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  // oxlint-disable-next-line typescript/no-require-imports
   const mapbox = require('@rnmapbox/maps') as Mapbox;
   await mapbox.setAccessToken(mapboxToken.trim());
   // On Android this builds a map, so it too must wait for the token.

@@ -20,7 +20,11 @@ export interface Reminder extends DeviceNotification {
 
 /** `inexact`: allowed, but Android may hold a reminder back for a while. */
 export type PushAccess =
-  'allowed' | 'inexact' | 'unasked' | 'denied' | 'unavailable';
+  | 'allowed'
+  | 'inexact'
+  | 'unasked'
+  | 'denied'
+  | 'unavailable';
 
 /** A reminder that the system could not show in this time is dropped. */
 export const LATE_REMINDER_MS = 30 * 60_000;

@@ -149,33 +149,26 @@ export function busySpansOf(events: CalendarEvent[], range: Span): Span[] {
       event => place(event.replaces!.time),
     ).values(),
   ].flatMap(latest);
-  return (
-    [
-      ...parents.flatMap(parent => [
-        ...occurrencesOf(parent, overrides, range),
-      ]),
-      ...overrides.filter(
-        event =>
-          event.isBusy && !parents.some(parent => isWithdrawn(event, parent)),
+  return [
+    ...parents.flatMap(parent => [...occurrencesOf(parent, overrides, range)]),
+    ...overrides.filter(
+      event =>
+        event.isBusy && !parents.some(parent => isWithdrawn(event, parent)),
+    ),
+  ]
+    // Years of past events are dropped before any zone's history is looked up.
+    .filter(({start, length}) =>
+      overlaps(
+        {
+          start: start.wall - reachOf(length),
+          end: start.wall + reachOf(length),
+        },
+        range,
       ),
-    ]
-      // Years of past events are dropped before any zone's history is looked up.
-      .filter(({start, length}) =>
-        overlaps(
-          {
-            start: start.wall - reachOf(length),
-            end: start.wall + reachOf(length),
-          },
-          range,
-        ),
-      )
-      .map(({start: {wall, clock}, length}) => {
-        const edges = [
-          clock(wall),
-          clock(wall + length.wallMs) + length.exactMs,
-        ];
-        return {start: Math.min(...edges), end: Math.max(...edges)};
-      })
-      .filter(span => span.start < span.end && overlaps(span, range))
-  );
+    )
+    .map(({start: {wall, clock}, length}) => {
+      const edges = [clock(wall), clock(wall + length.wallMs) + length.exactMs];
+      return {start: Math.min(...edges), end: Math.max(...edges)};
+    })
+    .filter(span => span.start < span.end && overlaps(span, range));
 }

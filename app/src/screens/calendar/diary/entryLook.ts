@@ -5,7 +5,14 @@ import type {DiaryEntry} from '@/domain/calendar/diaryDay';
 export const MOST_TEXT_SCALE = 1.2;
 
 type Look =
-  'visit' | 'over' | 'pending' | 'clash' | 'offer' | 'block' | 'busy' | 'free';
+  | 'visit'
+  | 'over'
+  | 'pending'
+  | 'clash'
+  | 'offer'
+  | 'block'
+  | 'busy'
+  | 'free';
 
 const LOOKS: Record<Look, string> = {
   visit: 'border-l-[3px] border-accent bg-tint',

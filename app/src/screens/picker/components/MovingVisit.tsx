@@ -10,7 +10,10 @@ interface Props {
 }
 
 type Sequel =
-  'keepsPayment' | 'keepsHold' | 'staysConfirmed' | 'needsConfirming';
+  | 'keepsPayment'
+  | 'keepsHold'
+  | 'staysConfirmed'
+  | 'needsConfirming';
 
 function sequelOf(visit: Appointment): Sequel {
   const isPaid = visit.paymentStatus === 'paid';
