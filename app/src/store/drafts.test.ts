@@ -39,6 +39,21 @@ test('a screen that closes after sign-out stores nothing', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
+test("release 0.1.0's interrupted workout carries on", async () => {
+  const progress = {date: '2027-01-06', index: 1, setsDone: [3, 1]};
+  const workout = {planId: 'knee', ...progress};
+  await storage.setItem(
+    'drafts',
+    JSON.stringify({owner: 'ana', survey, workout}),
+  );
+  await giveDraftsTo('ana');
+  expect(drafts.get()).toEqual({
+    owner: 'ana',
+    survey,
+    workouts: {knee: {...progress, at: Date.UTC(2027, 0, 6)}},
+  });
+});
+
 test('an unreadable draft is dropped', async () => {
   await storage.setItem('drafts', '{"owner":"ana","workouts":1}');
   await giveDraftsTo('ana');

@@ -134,9 +134,28 @@ export function setDraft<Kind extends 'workouts' | 'messages' | 'receipts'>(
   });
 }
 
+/** Release 0.1.0 kept one workout, which named its plan. */
+const draftsOfAnyRelease = storedDrafts
+  .extend({
+    workout: workoutDraft
+      .omit({at: true})
+      .extend({planId: z.string()})
+      .optional(),
+  })
+  .transform(({workout, ...rest}): Drafts => {
+    if (!workout) return rest;
+    const {planId, ...progress} = workout;
+    return {
+      ...rest,
+      workouts: {[planId]: {...progress, at: Date.parse(progress.date)}},
+    };
+  });
+
 async function read(): Promise<Drafts | undefined> {
   try {
-    return storedDrafts.parse(JSON.parse((await storage.getItem(KEY)) ?? '{}'));
+    return draftsOfAnyRelease.parse(
+      JSON.parse((await storage.getItem(KEY)) ?? '{}'),
+    );
   } catch {
     return undefined;
   }

@@ -8,8 +8,18 @@ import {linkedPair} from '../support/linkedPair';
 import {World} from '../support/world';
 
 const world = await World.start();
-const {ana, maya, past, visit, plan, thread, photo, video} =
-  await linkedPair(world);
+const {
+  ana,
+  maya,
+  past,
+  visit,
+  course,
+  record: phoned,
+  plan,
+  thread,
+  photo,
+  video,
+} = await linkedPair(world);
 await ana.ok('createReview', {
   body: {appointmentId: past.id, stars: 4, text: 'Grüße 🦵'},
 });
@@ -25,6 +35,9 @@ const READS = [
   [ana, 'getSlots', of(maya, {serviceId: maya.service.id})],
   [ana, 'listReviews', of(maya)],
   [ana, 'getHistory', of(visit)],
+  [ana, 'listDependants'],
+  [ana, 'getCourse', of(course)],
+  [ana, 'listWaitlist'],
   [ana, 'listPlans'],
   [ana, 'listMessages', of(thread)],
   [ana, 'listNotifications'],
@@ -37,6 +50,8 @@ const READS = [
   ],
   [maya, 'getPlan', of(plan)],
   [maya, 'listPatients'],
+  [maya, 'getPatient', of(phoned)],
+  [maya, 'listBusyCalendars'],
 ];
 const reads = [];
 for (const [person, name, parts = {}] of READS) {
