@@ -6,6 +6,7 @@ import {
   type CourseInput,
   type PaymentInput,
 } from '@physio/contract';
+import {sql} from 'kysely';
 import {visitsAhead} from '../appointments/cancel';
 import {cancelAsParty} from '../appointments/change';
 import {
@@ -15,10 +16,11 @@ import {
 } from '../appointments/lifecycle';
 import {pay} from '../appointments/pay';
 import {reserve} from '../appointments/reserve';
-import {isPartyOf, partiesOf} from '../appointments/store';
+import {idsOf, isPartyOf, partiesOf} from '../appointments/store';
 import {ownAppointments, presentAppointment} from '../appointments/views';
 import {transactOnce} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
+import {isAnyOf} from '../platform/database/anyOf';
 import type {Db} from '../platform/database/schema';
 import {invalidInput, notFound, Refusal} from '../platform/errors';
 import {groupBy} from '../platform/groupBy';
@@ -139,7 +141,7 @@ export async function viewCourse(
   };
 }
 
-/** Pays for the booking that is held. A repeat finds the latest one, which is paid by then. */
+/** Pays for the latest booking that is held, or else answers for the latest one. A repeat finds the booking that it paid for. */
 export async function payCourse(
   ctx: Context,
   account: Caller,
@@ -147,14 +149,24 @@ export async function payCourse(
   payment: PaymentInput,
 ): Promise<void> {
   const visits = await readCourseVisits(ctx.db, account, id);
-  const claimToBePaid = ({paymentStatus, status}: AppointmentRow): number =>
-    paymentStatus === 'pending' ? 2 : Number(status !== 'cancelled');
-  const [visit] = visits.sort(
-    (a, b) =>
-      claimToBePaid(b) - claimToBePaid(a) ||
-      b.createdAt.getTime() - a.createdAt.getTime(),
+  const earlier = await ctx.db
+    .selectFrom('ledgerEntries')
+    .select('appointmentId as bookingId')
+    .where(isAnyOf('appointment_id', idsOf(visits)))
+    .where('clientId', '=', payment.clientId)
+    .where(sql<boolean>`kind = 'charge' and status <> 'failed'`)
+    .executeTakeFirst();
+  const latestFirst = visits.sort(
+    (a, b) => b.createdAt.getTime() - a.createdAt.getTime(),
   );
-  await pay(ctx, account, visit!.id, payment);
+  const {bookingId} =
+    earlier ??
+    latestFirst.find(visit => visit.paymentStatus === 'pending') ??
+    latestFirst.find(visit => visit.paymentMethod === 'online') ??
+    latestFirst[0]!;
+  const booking = visits.filter(visit => visit.bookingId === bookingId);
+  const kept = booking.find(visit => visit.status !== 'cancelled');
+  await pay(ctx, account, (kept ?? booking.at(-1)!).id, payment);
 }
 
 export async function cancelRestOfCourse(

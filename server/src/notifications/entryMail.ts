@@ -3,6 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Context} from '../platform/context';
 import type {Row} from '../platform/database/schema';
 import type {Mail} from '../platform/mail';
+import {epochMs, listOf} from '../scheduling/diarySql';
 import {accountLetter} from './accountLetters';
 import {CALENDAR_LETTERS} from './calendarLetters';
 import {chatLetter} from './chatLetter';
@@ -57,7 +58,11 @@ export async function mailFor(
     .selectFrom('notifications as entry')
     .innerJoin('users as reader', 'reader.id', 'entry.userId')
     .leftJoin('users as other', 'other.id', 'entry.fromId')
-    .leftJoin('patients as patient', 'patient.id', 'entry.patientId')
+    .leftJoin('patients as patient', join =>
+      join
+        .onRef('patient.id', '=', 'entry.patientId')
+        .on('patient.erasedAt', 'is', null),
+    )
     .leftJoin('appointments as visit', 'visit.id', 'entry.refId')
     .select([
       'entry.kind',
@@ -70,6 +75,11 @@ export async function mailFor(
     ])
     .select(['reader.email', 'reader.timeZone', 'visit.address', 'visit.mode'])
     .select('other.role as fromRole')
+    .select(
+      listOf<{start: number}>(sql`
+        select ${epochMs('starts_at')} as start from appointments
+        where id = any(entry.visit_ids) order by starts_at`).as('visits'),
+    )
     .select(ifConfirmed('other.displayName').as('fromName'))
     .select(ifConfirmed('patient.displayName').as('patientName'))
     .select(

@@ -26,6 +26,8 @@ export interface VisitNews {
   startsAt: Date;
   formerStart: Date | null;
   visitIds: string[] | null;
+  /** The visits that `visitIds` names, by start. */
+  visits: {start: number}[];
   /** The reader has done this themselves. */
   mailOnly: boolean;
   /** Null for a visit online. */
@@ -44,6 +46,8 @@ interface Words {
   when: string;
   start: string;
   former: string;
+  /** Each start, where the news is of several visits. */
+  starts: string[];
 }
 
 interface Wording {
@@ -105,8 +109,14 @@ const WORDINGS: Record<Event, Wording> = {
   },
   cancelled: {
     subject: 'Your appointment is cancelled',
-    body: ({whom, visit, when}) =>
-      `Your ${visit} with ${whom} ${when} is cancelled.`,
+    // The rest of their course may still stand, so each date is named.
+    body: ({whom, when, starts}) =>
+      starts.length > 0
+        ? [
+            `These ${starts.length} appointments with ${whom} are cancelled:`,
+            ...starts,
+          ].join('\n')
+        : `Your appointment with ${whom} ${when} is cancelled.`,
   },
   declined: {
     subject: 'Your request was declined',
@@ -200,6 +210,9 @@ export function visitLetter(news: VisitNews): Letter {
         when: `${visitIds ? 'from' : 'on'} ${start}`,
         start,
         former: formatInZone(formerStart ?? startsAt, timeZone),
+        starts: news.visits.map(visit =>
+          formatInZone(new Date(visit.start), timeZone),
+        ),
       }),
       ...(patientName ? [`It is for ${firstNameOf(patientName)}.`] : []),
       ...(isAhead && place ? [`Where: ${place}`] : []),

@@ -24,9 +24,12 @@ export async function listPatientSurveys(
     ])
     .where('patientId', '=', patientId)
     .where('specialistId', '=', specialist.id)
-    // A hold that was never paid is not a visit.
+    // A hold that was never paid is not a visit. A course may have been paid without its first.
     .where(
-      sql<boolean>`(payment_method <> 'online' or payment_status in ('paid', 'refunded'))`,
+      sql<boolean>`(payment_method <> 'online' or exists (
+        select from appointments paid
+        where paid.patient_id = appointments.patient_id and paid.booking_id = appointments.id
+          and paid.payment_status in ('paid', 'refunded')))`,
     );
   return pageByTime(
     query,

@@ -11,11 +11,12 @@ const preview = async (person, specialist, firstStarts, count, more = {}) =>
     })
   ).visits;
 const startsOf = visits => visits.map(({start}) => start);
-const payFor = (patient, {id}, paymentToken = 'test_ok') =>
-  patient.call('payCourse', {
-    params: {id},
-    body: {clientId: randomUUID(), paymentToken},
-  });
+const payFor = (
+  patient,
+  {id},
+  paymentToken = 'test_ok',
+  clientId = randomUUID(),
+) => patient.call('payCourse', {params: {id}, body: {clientId, paymentToken}});
 
 test('a course is booked whole or not at all, with one charge, one entry, one mail and a refund for each visit', async ({
   people,
@@ -100,6 +101,55 @@ test('a course is booked whole or not at all, with one charge, one entry, one ma
     {kind: 'charge', count: 1, sum: 28_800},
     {kind: 'refund', count: 5, sum: 24_000},
   ]);
+});
+
+test('each booking of a course is paid for itself, and a mail names the dates that are cancelled', async ({
+  people,
+  world,
+}) => {
+  const mail = await mailbox(world);
+  const [maya, ana] = [await people.specialist(), await people.patient()];
+  const {body: course} = await ana.bookCourse(
+    maya,
+    ['08', '11', '13', '18'].map(day => at(`${day} 10:00`)),
+  );
+  await ana.change(course.appointments[0], {status: 'cancelled'});
+  await payFor(ana, course);
+  expect(
+    (await maya.ok('listPatientSurveys', {params: {id: ana.id}})).items,
+    'the survey outlasts the first visit',
+  ).toMatchObject([{pain: 6}]);
+
+  const extend = (day: string) =>
+    ana.bookCourse(maya, [at(`${day} 10:00`)], {courseId: course.id});
+  world.clock.set(at('06 09:01'));
+  await extend('20');
+  world.clock.set(at('06 09:20'));
+  await world.runDueWork();
+  expect(await payFor(ana, course)).toMatchObject(refusal(409, 'hold_expired'));
+
+  await extend('22');
+  world.clock.set(at('06 09:21'));
+  await extend('25');
+  const clientId = randomUUID();
+  await payFor(ana, course, 'test_ok', clientId);
+  const {body: repeated} = await payFor(ana, course, 'test_ok', clientId);
+  expect(
+    repeated.appointments.slice(-2).map(visit => visit.paymentStatus),
+  ).toEqual(['pending', 'paid']);
+
+  await world.runDueWork();
+  await maya.ok('addTimeOff', {
+    body: {
+      startDate: '2027-01-11',
+      endDate: '2027-01-13',
+      overVisits: 'cancel',
+      cancelVisitIds: course.appointments.map(({id}) => id),
+    },
+  });
+  expect((await mail.mailsTo(ana.email)).at(-1).text).toMatch(
+    /^These 2 appointments with Maya Okafor are cancelled:\nMonday,? 11 January 2027 at 10:00\nWednesday,? 13 January 2027 at 10:00\n\n/,
+  );
 });
 
 test.for([
