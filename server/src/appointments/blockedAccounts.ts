@@ -4,6 +4,7 @@ import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {found} from '../platform/errors';
 import {pageByTime, type PageRequest} from '../platform/paging';
+import {diaryChanged} from '../scheduling/diaryChanges';
 import {cancel, visitsAhead} from './cancel';
 import {idsOf, isPartyOf} from './store';
 
@@ -52,6 +53,8 @@ export function blockAccount(
         visit.specialistId === specialist.id && visit.status === 'requested',
     );
     await cancel(change, requests, {reason: 'declined', by: specialist});
+    // This wakes the waitlist, which passes on any time that is held for the account.
+    await diaryChanged(change, specialist.id);
     return idsOf(requests);
   });
 }

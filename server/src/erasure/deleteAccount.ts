@@ -8,20 +8,24 @@ import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {rooms} from '../platform/live';
 import {diaryChanged} from '../scheduling/diaryChanges';
-import {endEntries} from '../waitlist/store';
+import {dismissEntries} from '../waitlist/store';
 import {announceErasedPlans} from '../workouts/plans';
 import {erasePatients} from './erasePatients';
 import {ERASURE} from './tables';
 
-/** Everyone with whom the user has had an appointment. */
+/** Everyone with whom the user has had an appointment, or has a chat. A merged record can bring a chat and no visit. */
 async function contactsOf(db: Db, user: Caller): Promise<string[]> {
+  const isPatient = user.role === 'patient';
   const rows = await db
     .selectFrom('appointments')
-    .select(eb =>
-      eb.ref(user.role === 'patient' ? 'specialistId' : 'accountId').as('id'),
-    )
-    .distinct()
+    .select(eb => eb.ref(isPatient ? 'specialistId' : 'accountId').as('id'))
     .where(isPartyOf(user))
+    .union(
+      db
+        .selectFrom('pairs')
+        .select(eb => eb.ref(isPatient ? 'specialistId' : 'patientId').as('id'))
+        .where(isPatient ? 'patientId' : 'specialistId', '=', user.id),
+    )
     .execute();
   return rows.flatMap(row => row.id ?? []);
 }
@@ -38,7 +42,7 @@ export async function deleteAccount(ctx: Context, user: Caller): Promise<void> {
     await announceErasedPlans(change, user.id);
     await endSessions(change, user.id);
 
-    await endEntries(change, sql`specialist_id = ${user.id}`);
+    await dismissEntries(change, sql`specialist_id = ${user.id}`);
     const patients = await trx
       .selectFrom('patients')
       .select('id')

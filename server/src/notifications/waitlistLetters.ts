@@ -40,7 +40,7 @@ export function waitlistLetter({
     ],
     waitlist_ended: [
       'You are no longer on the waitlist',
-      `Your wait for a time with ${whom} has ended. You can join the waitlist again in the app.`,
+      `Your wait for a time with ${whom} has ended, so no more times will be offered. If you still need one, look for it in the app.`,
     ],
   };
   const [subject, body] = wordings[event];

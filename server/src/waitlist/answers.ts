@@ -6,7 +6,14 @@ import {markSeen, notify} from '../notifications/notify';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import {found, Refusal} from '../platform/errors';
-import {closeOffer, openOffers, tellEntry, type OpenOffer} from './store';
+import {
+  closeOffer,
+  entriesWithVisits,
+  isWaiting,
+  openOffers,
+  tellEntry,
+  type OpenOffer,
+} from './store';
 
 /** Runs `work` on the open offer of one of the caller's entries, under both parties' locks. */
 function withOffer<Result>(
@@ -16,12 +23,12 @@ function withOffer<Result>(
   work: (change: Change, offer: OpenOffer) => Promise<Result>,
 ): Promise<Result> {
   return transactOnce(ctx, caller, [], async change => {
-    const entry = await change.trx
-      .selectFrom('waitlistEntries')
-      .select(['accountId', 'specialistId'])
-      .where('id', '=', id)
+    const entry = await entriesWithVisits(change.trx)
+      .select(['entry.accountId', 'entry.specialistId'])
+      .select(isWaiting(change.now).as('isWaiting'))
+      .where('entry.id', '=', id)
       .where(
-        caller.role === 'patient' ? 'accountId' : 'specialistId',
+        caller.role === 'patient' ? 'entry.accountId' : 'entry.specialistId',
         '=',
         caller.id,
       )
@@ -31,6 +38,7 @@ function withOffer<Result>(
     await cancelLapsed(change, parties);
     const [offer] = await openOffers(change.trx, sql`id = ${id}`);
     if (
+      !entry?.isWaiting ||
       !offer?.holdId ||
       (expectedStart && expectedStart !== offer.startsAt.toISOString())
     )

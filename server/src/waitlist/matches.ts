@@ -27,7 +27,7 @@ export interface Waiter extends EntryRow {
   hasOffer: boolean;
   suitableTimes: SuitableTimes;
   timeZone: string;
-  /** The patient's own visits, and the times that their account has been offered before. */
+  /** The patient's own visits, the times that those have left during the wait, and the times that their account has been offered before. */
   ruledOut: Span[];
 }
 
@@ -39,7 +39,8 @@ export async function readWaiters(
   now: Date,
 ): Promise<Waiter[]> {
   const reachMs = 2 * limits.maxDurationMin * MINUTE_MS;
-  const nearby = sql`starts_at between ${new Date(around.start - reachMs)} and ${new Date(around.end + reachMs)}`;
+  const reach = sql`${new Date(around.start - reachMs)} and ${new Date(around.end + reachMs)}`;
+  const nearby = sql`starts_at between ${reach}`;
   const span = sql`${epochMs('starts_at')} as start, ${epochMs('ends_at')} as end`;
   const rows = await entriesWithVisits(db)
     .innerJoin('users', 'users.id', 'entry.accountId')
@@ -60,7 +61,13 @@ export async function readWaiters(
       ),
       listOf<Span>(sql`
         select ${span} from appointments
-        where patient_id = entry.patient_id and status <> 'cancelled' and ${nearby}
+        where patient_id = entry.patient_id and ${nearby} and (status <> 'cancelled'
+          or (specialist_id = entry.specialist_id and cancelled_at >= entry.created_at))
+        union all
+        select ${epochMs('from_start')}, ${epochMs('from_start + (ends_at - starts_at)')}
+        from appointments moved join appointment_events event on event.appointment_id = moved.id
+        where patient_id = entry.patient_id and specialist_id = entry.specialist_id
+          and starts_at >= entry.created_at and at >= entry.created_at and from_start between ${reach}
         union all
         select ${span} from waitlist_offers join waitlist_entries own on own.id = entry_id
         where own.account_id = entry.account_id and own.specialist_id = entry.specialist_id and ${nearby}`).as(

@@ -25,6 +25,7 @@ import {matchesFor, readWaiters, type Match} from './matches';
 import {offerDeadline} from './offerTimes';
 import {
   closeOffer,
+  dismissEntries,
   endEntries,
   ENDS_AT,
   entriesWithVisits,
@@ -53,35 +54,56 @@ async function stillHolds(
   return verdict.code === 'free' && (!visit || hold.startsAt < visit.startsAt);
 }
 
-async function closeEndedOffers(
+const offersOf = ({trx}: Change, specialistId: string): Promise<OpenOffer[]> =>
+  openOffers(trx, sql`specialist_id = ${specialistId}`);
+
+async function closeLapsedOffers(
+  change: Change,
+  specialistId: string,
+): Promise<void> {
+  for (const offer of await offersOf(change, specialistId)) {
+    if (offer.holdId) continue;
+    await closeOffer(change, offer, {passesOn: true});
+    await change.trx
+      .updateTable('waitlistEntries')
+      .set({lapsedOffers: offer.lapsedOffers + 1})
+      .where('id', '=', offer.id)
+      .execute();
+  }
+}
+
+/** Their patients are told that they still wait, so finished entries must have gone. */
+async function withdrawSpoiltOffers(
   change: Change,
   specialistId: string,
   isBookable: boolean,
 ): Promise<void> {
   const {trx, now} = change;
-  for (const offer of await openOffers(
-    trx,
-    sql`specialist_id = ${specialistId}`,
-  )) {
-    if (!offer.holdId) {
-      await closeOffer(change, offer, {passesOn: true});
-      await trx
-        .updateTable('waitlistEntries')
-        .set({lapsedOffers: offer.lapsedOffers + 1})
-        .where('id', '=', offer.id)
-        .execute();
-    } else if (
-      !isBookable ||
-      !(await stillHolds(
-        change,
-        await readDiary(trx, specialistId, now),
-        offer,
-      ))
-    ) {
-      await closeOffer(change, offer, {passesOn: true});
-      await notify(change, tellEntry(offer, 'offer_withdrawn', offer.startsAt));
-    }
+  for (const offer of await offersOf(change, specialistId)) {
+    if (
+      isBookable &&
+      (await stillHolds(change, await readDiary(trx, specialistId, now), offer))
+    )
+      continue;
+    await closeOffer(change, offer, {passesOn: true});
+    await notify(change, tellEntry(offer, 'offer_withdrawn', offer.startsAt));
   }
+}
+
+/** A time that was not held, or no longer, is taken by an ordinary booking. Whoever waited for any time then has theirs. */
+async function endServedEntries(
+  change: Change,
+  specialistId: string,
+): Promise<void> {
+  await endEntries(
+    change,
+    sql`id in (
+      select entry.id from waitlist_entries entry
+      join waitlist_offers told on told.entry_id = entry.id
+      join appointments visit on visit.patient_id = entry.patient_id and visit.starts_at = told.starts_at
+      where entry.specialist_id = ${specialistId} and entry.appointment_id is null
+        and visit.service_id = entry.service_id and visit.status <> 'cancelled' and visit.hold_reason is null)`,
+  );
 }
 
 async function endFinishedEntries(
@@ -92,16 +114,7 @@ async function endFinishedEntries(
     .select('entry.id')
     .where('entry.specialistId', '=', specialistId)
     .where(sql<boolean>`not ${isWaiting(change.now)}`);
-  const ended = await endEntries(change, sql`id in ${finished}`);
-  // An entry that ends with its visit's last day for moving is no news.
-  const unexpected = ended.filter(
-    entry =>
-      !entry.appointmentId || entry.lapsedOffers >= waitlistLimits.offers,
-  );
-  await notify(
-    change,
-    ...unexpected.map(entry => tellEntry(entry, 'waitlist_ended')),
-  );
+  await dismissEntries(change, sql`id in ${finished}`);
 }
 
 function deadlineOf({waiter, start}: Match, now: Date): Date {
@@ -274,8 +287,10 @@ export async function serveWaitlists(ctx: Context): Promise<boolean> {
       .where('userId', '=', specialistId)
       .executeTakeFirstOrThrow();
     await cancelLapsed(change, [specialistId]);
-    await closeEndedOffers(change, specialistId, bookable);
+    await closeLapsedOffers(change, specialistId);
+    await endServedEntries(change, specialistId);
     await endFinishedEntries(change, specialistId);
+    await withdrawSpoiltOffers(change, specialistId, bookable);
     await planNextLook(
       change,
       specialistId,

@@ -7,7 +7,7 @@ import {
 } from 'kysely';
 import {emitWaitlistChanged} from '../appointments/offerHolds';
 import {deleteOfferHolds, idsOf, readVisits} from '../appointments/store';
-import {markSeen, type Notice} from '../notifications/notify';
+import {markSeen, notify, type Notice} from '../notifications/notify';
 import type {Change} from '../platform/change';
 import {isAnyOf} from '../platform/database/anyOf';
 import type {Db, Row, Tables} from '../platform/database/schema';
@@ -25,7 +25,8 @@ export function isWaiting(now: Date): RawBuilder<boolean> {
     and case when entry.appointment_id is null then not service.archived
       else visit.status in ('requested', 'confirmed') end
     and not exists (select from blocked_accounts blocked
-      where blocked.specialist_id = entry.specialist_id and blocked.account_id = entry.account_id))`;
+      where blocked.specialist_id = entry.specialist_id and blocked.account_id = entry.account_id)
+    and not exists (select from specialist_profiles where user_id = entry.specialist_id and shut_out))`;
 }
 
 interface Joined {
@@ -147,4 +148,20 @@ export function tellEntry(
     startsAt,
     byMail: true,
   };
+}
+
+/** Ends entries that their patients have not left, and tells them. */
+export async function dismissEntries(
+  change: Change,
+  which: RawBuilder<boolean>,
+): Promise<void> {
+  // An entry that ends with its visit, or with its last day for moving, is no news.
+  const unexpected = (await endEntries(change, which)).filter(
+    entry =>
+      !entry.appointmentId || entry.lapsedOffers >= waitlistLimits.offers,
+  );
+  await notify(
+    change,
+    ...unexpected.map(entry => tellEntry(entry, 'waitlist_ended')),
+  );
 }

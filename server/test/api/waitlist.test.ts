@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
 import {mailbox} from '../support/mailbox';
-import {hours} from '../support/people';
+import {hours, PASSWORD} from '../support/people';
 import {at, clockTimes, onDay, refusal, test} from '../support/useWorld';
 
 const join = (patient, {service}, more = {}) =>
@@ -81,6 +81,64 @@ test('a cancelled time is held for the longest waiter whom it suits, and their m
   expect((await ana.ok('listWaitlist')).items).toEqual([]);
 });
 
+test('a time that a patient has left is offered to the next, and not back to them', async ({
+  people,
+  world,
+}) => {
+  const maya = await people.specialist();
+  const [ana, tom] = [await people.patient(), await people.patient()];
+  const visit = await ana.bookAndPay(maya, at('11 10:00'));
+  await join(ana, maya, {appointmentId: visit.id});
+  const entry = await join(tom, maya);
+  await ana.change(visit, {start: at('18 10:00')});
+  expect(await offers(world, ana, tom)).toEqual([null, at('11 10:00')]);
+
+  await answer(tom, 'declineOffer', entry);
+  await tom.change(await tom.bookAndPay(maya, at('20 10:00')), {
+    status: 'cancelled',
+  });
+  expect(await offers(world, ana, tom)).toEqual([null, null]);
+});
+
+test.for([
+  [
+    'is blocked',
+    (maya, ana) => maya.ok('blockAccount', {body: {accountId: ana.id}}),
+  ],
+  [
+    'waits for a specialist who is rejected',
+    (maya, _, people) => people.judge(maya, {status: 'rejected'}),
+  ],
+  [
+    'waits for a specialist who leaves',
+    maya => maya.ok('deleteAccount', {body: {currentPassword: PASSWORD}}),
+  ],
+])(
+  'an account that %s loses its offer at once, and is told that its wait is over',
+  async ([, act], {people, world}) => {
+    const [maya, ana] = [await people.specialist(), await people.patient()];
+    await ana.bookAndPay(maya, at('18 10:00'));
+    const entry = await join(ana, maya);
+    await (
+      await occupy(maya, at('11 10:00'))
+    )();
+    expect(await offers(world, ana)).toEqual([at('11 10:00')]);
+
+    await act(maya, ana, people);
+    expect((await answer(ana, 'acceptOffer', entry)).body.code).toMatch(
+      /^(hold_expired|not_found)$/,
+    );
+    await world.runDueWork();
+    expect(
+      await world.query(`select from appointments where hold_reason = 'offer'`),
+    ).toEqual([]);
+    expect((await ana.ok('listWaitlist')).items).toEqual([]);
+    expect(
+      (await ana.news()).filter(event => /offer|waitlist/.test(event)),
+    ).toEqual(['offered', 'waitlist_ended']);
+  },
+);
+
 test('a declined or lapsed offer passes on, and after three the time is public', async ({
   people,
   world,
@@ -138,6 +196,10 @@ test("an evening's offer lasts until 10:00 on the patient's clock, and a near ti
     ['time_free'],
     ['time_free'],
   ]);
+
+  await tom.bookAndPay(maya, at('06 12:00'));
+  await world.runDueWork();
+  expect((await tom.ok('listWaitlist')).items, 'he has his time').toEqual([]);
 
   world.clock.set(at('06 19:30'));
   await freeFar();
