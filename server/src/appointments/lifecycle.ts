@@ -47,11 +47,13 @@ const withNotice: Condition = {
   holds: (visit, now) => now <= noticeDeadline(visit),
   otherwise: `A visit can be moved only until ${limits.freeCancellationHours} hours before it starts`,
 };
+/** A practice record's patient has no account to join with. */
+const hasRoom = (visit: AppointmentRow): boolean =>
+  visit.mode === 'online' && visit.accountId !== null;
+
 const roomIsOpen: Condition = {
   holds: (visit, now) =>
-    visit.mode === 'online' &&
-    now >= roomOpening(visit) &&
-    now < roomClosing(visit),
+    hasRoom(visit) && now >= roomOpening(visit) && now < roomClosing(visit),
   otherwise: `An online visit can be joined from ${roomLimits.opensBeforeMin} minutes before its start until ${roomLimits.closesAfterMin} minutes after its end`,
 };
 
@@ -228,7 +230,7 @@ export function roomIdOf(visit: AppointmentRow): string | null {
 
 /** Null unless only time stands between the parties and their room. */
 export function roomOpensAt(visit: AppointmentRow, now: Date): Date | null {
-  if (visit.mode !== 'online' || visit.status !== 'confirmed') return null;
+  if (!hasRoom(visit) || visit.status !== 'confirmed') return null;
   return now < roomOpening(visit) ? roomOpening(visit) : null;
 }
 

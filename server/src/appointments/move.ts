@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@physio/contract';
 import type {Change} from '../platform/change';
 import type {Caller} from '../platform/context';
+import {Refusal} from '../platform/errors';
 import {spanFrom, type SlotService} from '../scheduling/slots';
 import {spanOf} from '../scheduling/spans';
 import {offeredAmong, readBookingFacts} from './bookingFacts';
@@ -44,6 +45,12 @@ export async function move(
     {by: by.role, service, starts, outsideHours, leaving},
     now,
   );
+  // A request lapses at its start, so this move would cancel it.
+  if (visit.status === 'requested' && start <= now.getTime())
+    throw new Refusal(
+      'action_not_allowed',
+      'This time has begun, so only a confirmed visit can be moved to it',
+    );
   await takeUpOffers(change, visit.patientId, offered);
   await amend(
     change,

@@ -37,6 +37,7 @@ interface Details {
     erased: boolean;
   };
   account: {name: string; phone: string | null} | null;
+  recordPhone: string | null;
   specialist: {
     name: string;
     phone: string | null;
@@ -63,6 +64,9 @@ const DETAILS: Record<keyof Details, RawBuilder<unknown>> = {
     from patients where id = patient_id)`,
   account: sql`(
     select json_build_object('name', display_name, 'phone', phone) from users where id = account_id)`,
+  recordPhone: sql`(
+    select record_phone from caseloads
+    where caseloads.specialist_id = appointments.specialist_id and caseloads.patient_id = appointments.patient_id)`,
   specialist: sql`(
     select json_build_object('name', display_name, 'phone', profile.phone,
       'timeZone', profile.time_zone, 'deleted', deleted_at is not null,
@@ -130,7 +134,6 @@ function usefulActions(
     book_next: canBookAgain && !wasNeverPaid(visit),
     fill_survey: survey === null,
     edit_photos: survey !== null,
-    join: visit.accountId !== null,
   };
   return allowedActions(visit, role, now).filter(
     action => isUseful[action] ?? true,
@@ -151,7 +154,7 @@ export function presentAppointment(
   const showsPatientsPhone =
     !isClosed && !patient.erased && !wasNeverPaid(visit);
   const patientsPhone = showsPatientsPhone
-    ? (patient.phone ?? account?.phone ?? null)
+    ? (patient.phone ?? account?.phone ?? visit.recordPhone)
     : null;
   const survey = isClosed ? null : visit.survey;
   const actions = usefulActions(visit, role, now);
@@ -174,8 +177,7 @@ export function presentAppointment(
     chargeState: visit.paymentStatus === 'pending' ? visit.chargeState : null,
     holdExpiresAt: visit.holdExpiresAt?.toISOString() ?? null,
     roomId: roomIdOf(visit),
-    roomOpensAt:
-      (visit.accountId && roomOpensAt(visit, now)?.toISOString()) ?? null,
+    roomOpensAt: roomOpensAt(visit, now)?.toISOString() ?? null,
     refill: isSpecialist ? visit.refill : null,
     notes: isSpecialist ? visit.notes : null,
     survey: survey && {

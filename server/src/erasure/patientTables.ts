@@ -18,9 +18,14 @@ const ofTheirVisits =
 /** What erasing patients does to each table that holds something of theirs, in this order. */
 export const PATIENT_ERASURE = {
   // Other people lose the entries that would name the patient, or lead to their plans.
+  // News of a cancellation loses only the name, since the erasure may be what cancelled.
   notifications: ({ids}) => sql`
+    with unnamed as (
+      update notifications set patient_id = null
+      where ${isAnyOf('patient_id', ids)} and event = 'cancelled'
+    )
     delete from notifications
-    where ${isAnyOf('patient_id', ids)} or (
+    where (${isAnyOf('patient_id', ids)} and event <> 'cancelled') or (
       user_id in (select specialist_id from workout_plans where ${isAnyOf('patient_id', ids)})
       and ref_id in (select id from workout_plans where ${isAnyOf('patient_id', ids)}))`,
   workoutPlans: ({ids}) =>

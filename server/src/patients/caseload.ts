@@ -54,7 +54,11 @@ function readPeople(
       'accountId',
     ])
     .select('account.displayName as accountName')
-    .select(eb => eb.fn.coalesce('patients.phone', 'account.phone').as('phone'))
+    .select(eb =>
+      eb.fn
+        .coalesce('patients.phone', 'account.phone', 'recordPhone')
+        .as('phone'),
+    )
     .where('specialistId', '=', specialist.id)
     .where('erasedAt', 'is', null)
     .$if(patientId !== undefined, query =>

@@ -72,9 +72,10 @@ export function mergeRecord(
     await cancelLapsed(change, partiesOf(parties));
     await requireNoOverlap(change, specialist, recordId, intoId);
 
+    // What the practice cancelled by phone is no news on the patient's Home.
     const visits = await trx
       .updateTable('appointments')
-      .set({patientId: intoId, accountId: target.accountId})
+      .set({patientId: intoId, accountId: target.accountId, noticeUntil: null})
       .where('patientId', '=', recordId)
       .returningAll()
       .execute();
@@ -85,6 +86,14 @@ export function mergeRecord(
       .execute();
     await trx.deleteFrom('patients').where('id', '=', recordId).execute();
     if (target.accountId) {
+      // An account need not have a number, and the practice must not lose the one that it had.
+      if (record.phone)
+        await trx
+          .updateTable('caseloads')
+          .set({recordPhone: record.phone})
+          .where('specialistId', '=', specialist.id)
+          .where('patientId', '=', intoId)
+          .execute();
       await notify(change, {
         kind: 'record',
         event: 'record_merged',

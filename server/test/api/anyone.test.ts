@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {mailbox} from '../support/mailbox';
 import {hours, PASSWORD, SURVEY} from '../support/people';
 import {at, clockTimes, onDay, refusal, test} from '../support/useWorld';
 
@@ -161,6 +162,45 @@ test('two children see two specialists at one time, in the account of their pare
   expect((await ana.ok('listDependants')).items).toMatchObject([{id: mia.id}]);
 });
 
+test("a dependant's visit that is cancelled by an erasure is still news, without their name", async ({
+  people,
+  world,
+}) => {
+  const mail = await mailbox(world);
+  const [ana, maya] = [await people.patient(), await people.specialist()];
+  const [noah, mia] = [
+    await ana.addDependant(),
+    await ana.addDependant({displayName: 'Mia Silva'}),
+  ];
+  await ana.bookAndPay(maya, at('11 10:00'), {patientId: noah.id});
+  const {body: past} = await maya.enter(noah, at('06 09:00'));
+  await ana.bookAndPay(maya, at('11 11:00'), {patientId: mia.id});
+  const mailsSince = async (act: () => Promise<unknown>) => {
+    await world.runDueWork();
+    mail.office.mails.length = 0;
+    await act();
+    await world.runDueWork();
+    expect(mail.office.mails.map(({text}) => text).join()).not.toMatch(
+      /Noah|Mia\b|It is for/,
+    );
+    return mail.office.mails.map(({to, subject}) => `${to} ${subject}`).sort();
+  };
+  const cancelled = ({email}) => `${email} Your appointment is cancelled`;
+
+  expect(await mailsSince(() => ana.ok('eraseDependant', of(noah)))).toEqual(
+    [cancelled(ana), cancelled(maya)].sort(),
+  );
+  expect(
+    await mailsSince(() => maya.change(past, {status: 'completed'})),
+  ).toHaveLength(1);
+  expect(
+    await mailsSince(() =>
+      ana.ok('deleteAccount', {body: {currentPassword: PASSWORD}}),
+    ),
+  ).toEqual([cancelled(maya)]);
+  expect(await maya.news()).toEqual(['cancelled', 'cancelled']);
+});
+
 test('patients are found whatever the case, accents, script or spacing', async ({
   people,
 }) => {
@@ -195,8 +235,10 @@ test('an invitation is used once, shows nothing until it is approved, and its me
     await people.patient(),
     await people.patient({name: 'Ben Cole'}),
   ];
-  const record = await maya.addRecord();
+  const record = await maya.addRecord({phone: '0113 496 0123'});
   const {body: visit} = await maya.enter(record, at('18 10:00'));
+  const {body: dropped} = await maya.enter(record, at('19 10:00'));
+  await maya.change(dropped, {status: 'cancelled'});
   await maya.change(visit, {notes: 'Private'});
   const elsewhere = await ana.bookAndPay(tom, at('18 10:00'));
   const claim = (person, invitation) =>
@@ -224,12 +266,51 @@ test('an invitation is used once, shows nothing until it is approved, and its me
     notes: null,
     actions: expect.arrayContaining(['fill_survey', 'cancel']),
   });
+  expect(
+    (await ana.ok('listAppointments', {query: {view: 'needs_action'}})).items,
+    'what was cancelled by phone is no news',
+  ).toEqual([]);
+  const phonesAt = async (specialist, appointment) => [
+    ...(await specialist.ok('listPatients')).items.map(({phone}) => phone),
+    (await specialist.appointment(appointment)).otherPhone,
+  ];
+  expect(await phonesAt(maya, visit)).toEqual(Array(2).fill(record.phone));
+  expect(await phonesAt(tom, elsewhere)).toEqual([null, null]);
+  await ana.ok('updateMe', {body: {phone: '07700 900123'}});
+  expect(await phonesAt(maya, visit)).toEqual(Array(2).fill('07700 900123'));
   expect((await maya.ok('listPatients')).items).toMatchObject([{id: ana.id}]);
   world.clock.set(at('17 10:00'));
   await world.runDueWork();
   expect(await ana.news()).toEqual(
     expect.arrayContaining(['record_merged', 'visit_in_a_day']),
   );
+});
+
+test('an account that a merge alone has linked is guarded while it waits, and takes its chat entries with it', async ({
+  people,
+  world,
+}) => {
+  const mail = await mailbox(world);
+  const [maya, ana] = [
+    await people.specialist(),
+    await people.patient({confirmed: false}),
+  ];
+  const record = await maya.addRecord();
+  const invitation = await maya.ok('inviteRecord', of(record));
+  await ana.ok('claimInvitation', {body: {token: tokenOf(invitation)}});
+  const token = await mail.tokenFor(ana.email);
+  expect(
+    await mail.visitor.call('previewSignInLink', {body: {token}}),
+  ).toMatchObject(refusal(403, 'forbidden'));
+
+  await maya.ok('mergeRecord', of(record, {intoId: ana.id}));
+  const [thread] = (await ana.ok('listThreads')).items;
+  await ana.ok(
+    'sendMessage',
+    of(thread, {clientId: crypto.randomUUID(), text: 'Hello'}),
+  );
+  await ana.ok('deleteAccount', {body: {currentPassword: PASSWORD}});
+  expect(await maya.news()).not.toContain('message');
 });
 
 test('two records merge, one is erased alone, and the rest go with the specialist', async ({
@@ -256,6 +337,14 @@ test('two records merge, one is erased alone, and the rest go with the specialis
     world.query(
       `select from patients item where item::text like '%${word}%' union all select from appointments item where item::text like '%${word}%'`,
     );
+  const online = await maya.addService({mode: 'online'});
+  const {body: call} = await maya.enter(li, at('06 09:00'), {
+    serviceId: online.id,
+  });
+  expect(
+    await maya.call('joinRoom', of(call)),
+    'a record has no video room',
+  ).toMatchObject(refusal(409, 'action_not_allowed'));
   await maya.ok('eraseRecord', of(doris));
   expect([await holding('Pratt'), await holding('0123')]).toEqual([[], []]);
   expect((await maya.enter(li, visit.start)).status).toBe(201);
@@ -367,6 +456,14 @@ test('requests are accepted automatically from nobody, from returning patients o
   expect(await statuses('returning')).toEqual(['confirmed', 'requested']);
   expect(await statuses('everyone')).toEqual(['confirmed', 'confirmed']);
   expect((await maya.news()).at(-1)).toBe('booked');
+
+  await maya.ok('updateBookingSettings', {body: {autoAccept: 'never'}});
+  expect(
+    await maya.change(await ana.book(maya, slots.pop()), {
+      start: at('06 09:00'),
+    }),
+    'a request would lapse the moment that it is moved into the past',
+  ).toMatchObject(refusal(409, 'action_not_allowed'));
 });
 
 test('a price at the visit is marked paid and unpaid, and never meets the gateway', async ({

@@ -40,6 +40,8 @@ create trigger copy_holder after insert or update of display_name, birth_year, d
 create table caseloads (
   specialist_id uuid not null references users,
   patient_id uuid not null references patients,
+  -- The number from a practice record that was merged, for this specialist alone.
+  record_phone text,
   primary key (specialist_id, patient_id)
 );
 create index on caseloads (patient_id);

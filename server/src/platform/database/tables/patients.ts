@@ -21,5 +21,9 @@ export interface PatientTables {
     expiresAt: Date;
     claimantId: string | null;
   };
-  caseloads: {specialistId: string; patientId: string};
+  caseloads: {
+    specialistId: string;
+    patientId: string;
+    recordPhone: string | null;
+  };
 }
