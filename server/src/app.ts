@@ -56,6 +56,9 @@ async function assemble(
   const gateway = await loadGateway(config, db);
   const http = await createHttp(config, clock);
   const live = createLiveServer(http.server, database.sharedPool, http.log);
+  // Fastify forgets it when the port closes, while requests and mail are still being finished.
+  let origin = '';
+  http.server.once('listening', () => (origin = http.listeningOrigin));
   const ctx: Context = {
     config,
     clock,
@@ -63,7 +66,7 @@ async function assemble(
     live,
     gateway,
     sendMail: createMailer(config, clock),
-    publicUrl: () => config.publicUrl ?? http.listeningOrigin,
+    publicUrl: () => config.publicUrl ?? origin,
     log: http.log,
   };
   http.addHook('preClose', async () => {

@@ -39,6 +39,9 @@ test('production takes no test cards or local receipts, and keeps its data from 
     paymentStatus: 'none',
   });
   await world.stop({keepData: true});
+  expect(world.ctx.publicUrl(), 'for mail that a shutdown finishes').toBe(
+    world.url,
+  );
 
   await expect(World.start({env, mode: 'demo'})).rejects.toThrow(
     'holds production data',
