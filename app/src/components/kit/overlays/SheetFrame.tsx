@@ -97,14 +97,18 @@ export function SheetFrame({
   const sheet = useRef<BottomSheet>(null);
   const [mounted, setMounted] = useState(open);
   const [swipes, setSwipes] = useState(0);
+  const hasSlidOut = useRef(false);
   if (open && !mounted) setMounted(true);
 
   // Runs after a swipe too, which brings back a sheet that its owner keeps open.
   useEffect(() => {
+    const mustReturn = hasSlidOut.current;
+    hasSlidOut.current = mounted && !open;
     if (!mounted) return undefined;
     Keyboard.dismiss();
     if (open) {
-      sheet.current?.snapToIndex(0);
+      // A new sheet slides in by itself. The library takes a snap to a height that has since changed for a close.
+      if (mustReturn) sheet.current?.snapToIndex(0);
       return undefined;
     }
     sheet.current?.close();
@@ -115,6 +119,7 @@ export function SheetFrame({
 
   function handleClosed(): void {
     if (!open) return;
+    hasSlidOut.current = true;
     setSwipes(count => count + 1);
     onClose();
   }
