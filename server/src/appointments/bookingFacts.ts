@@ -18,7 +18,7 @@ import {
   patientRange,
   type VersionedDiary,
 } from '../scheduling/diaryStore';
-import type {Span} from '../scheduling/spans';
+import {overlaps, type Span} from '../scheduling/spans';
 
 /** How far from a start its alternatives are looked for, where no horizon limits them. */
 export const NEAR_DAYS_MS = 7 * DAY_MS;
@@ -42,6 +42,12 @@ interface BookedPatient {
   accountId: string | null;
   suitableTimes: SuitableTimes | null;
   timeZone: string | null;
+}
+
+/** A time that any waitlist holds for the patient. */
+interface OfferHold extends Span {
+  id: string;
+  isOfService: boolean;
 }
 
 const queryFacts = precompiled((db, given: FactsQuery) =>
@@ -75,9 +81,11 @@ const queryFacts = precompiled((db, given: FactsQuery) =>
         from: given.visitsFrom,
         to: given.visitsTo,
       }).as('patientVisits'),
-      listOf<{start: number}>(sql`
-        select ${epochMs('starts_at')} as start from appointments
-        where patient_id = ${given.patientId} and service_id = services.id
+      listOf<OfferHold>(sql`
+        select appointments.id, ${epochMs('starts_at')} as start, ${epochMs('ends_at')} as end,
+          service_id = services.id as "isOfService"
+        from appointments
+        where patient_id = ${given.patientId}
           and starts_at >= ${given.visitsFrom} and hold_reason = 'offer'
           and hold_expires_at > ${given.now}`).as('offers'),
       formerEndsWithin({from: given.endsFrom, to: given.endsTo}).as(
@@ -157,5 +165,18 @@ export function offeredAmong(
   {offers}: BookingFacts,
   starts: number[],
 ): number[] {
-  return starts.filter(start => offers.some(offer => offer.start === start));
+  return starts.filter(start =>
+    offers.some(offer => offer.isOfService && offer.start === start),
+  );
+}
+
+/** The ids of the holds that other waitlists keep for this patient at these times. */
+export function offersInTheWay(
+  {offers}: BookingFacts,
+  spans: Span[],
+): string[] {
+  return offers
+    .filter(offer => !offer.isOfService)
+    .filter(offer => spans.some(span => overlaps(span, offer)))
+    .map(offer => offer.id);
 }

@@ -4,9 +4,10 @@ import type {Caller} from '../platform/context';
 import {Refusal} from '../platform/errors';
 import {spanFrom, type SlotService} from '../scheduling/slots';
 import {spanOf} from '../scheduling/spans';
-import {offeredAmong, readBookingFacts} from './bookingFacts';
+import {offeredAmong, offersInTheWay, readBookingFacts} from './bookingFacts';
 import {requireAllowed, type AppointmentRow} from './lifecycle';
 import {takeUpOffers} from './offerHolds';
+import {passOnOffers} from './openOffers';
 import {requireFree} from './requireFree';
 import {amend} from './store';
 
@@ -52,6 +53,7 @@ export async function move(
       'This time has begun, so only a confirmed visit can be moved to it',
     );
   await takeUpOffers(change, visit.patientId, offered);
+  await passOnOffers(change, offersInTheWay(facts, [after]));
   await amend(
     change,
     [visit],

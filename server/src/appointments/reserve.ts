@@ -9,9 +9,10 @@ import type {Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller} from '../platform/context';
 import {Refusal} from '../platform/errors';
-import type {SlotService} from '../scheduling/slots';
+import {spanFrom, type SlotService} from '../scheduling/slots';
 import {
   offeredAmong,
+  offersInTheWay,
   readBookingFacts,
   type BookingFacts,
 } from './bookingFacts';
@@ -20,6 +21,7 @@ import type {Claim} from './claims';
 import type {AppointmentRow} from './lifecycle';
 import {replacedBy} from './notices';
 import {takeUpOffers} from './offerHolds';
+import {passOnOffers} from './openOffers';
 import {linkParties} from './pairs';
 import {networkKeyOf, readAccountRecord, requireWithinQuotas} from './quotas';
 import {requireFree} from './requireFree';
@@ -186,7 +188,10 @@ export async function reserve(
   const terms = await termsFor(change, facts, reservation);
 
   await takeUpOffers(change, patientId, offeredAmong(facts, starts));
-  const {mode, durationMin} = claimOf(facts, reservation).service;
+  const {service} = claimOf(facts, reservation);
+  const spans = starts.map(start => spanFrom(start, service));
+  await passOnOffers(change, offersInTheWay(facts, spans));
+  const {mode, durationMin} = service;
   const bookingId = randomUUID();
   const visits = await insertVisits(
     change,

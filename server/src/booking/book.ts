@@ -10,6 +10,7 @@ import {
 import {requirePastOnset} from '../appointments/surveys';
 import {deleteBlock} from '../diary/blocks';
 import {withDiaryEdit} from '../diary/editDiary';
+import {practiceDay} from '../diary/practiceDay';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import {invalidInput} from '../platform/errors';
@@ -90,10 +91,17 @@ export function book(
   );
   const block = actor.role === 'specialist' ? input.replacesBlock : undefined;
   return takeTurn(ctx, reservation, async change => {
-    if (block)
-      await withDiaryEdit(change, actor.id, () =>
-        deleteBlock(change, actor.id, block.id, block),
+    if (block) {
+      // One visit never stands for all the dates of a repeating block.
+      const {today: date} = await practiceDay(
+        change.trx,
+        actor.id,
+        new Date(input.start),
       );
+      await withDiaryEdit(change, actor.id, () =>
+        deleteBlock(change, actor.id, block.id, {date: block.date ?? date}),
+      );
+    }
     const [visit] = await reserve(change, reservation);
     return visit!.id;
   });

@@ -133,7 +133,8 @@ async function insertRepeating(
   const {everyWeeks, until} = input.repeat!;
   const {zone, today} = await practiceDay(trx, specialist.id, now);
   const [start, end] = [Date.parse(input.start), Date.parse(input.end)];
-  if (end - start > DAY_MS)
+  // On the practice's clock, since one day in the year has 25 hours.
+  if (zone.wallTimeAt(end) - zone.wallTimeAt(start) > DAY_MS)
     throw invalidInput({end: 'A block that repeats lasts a day at most'});
   const firstDay = zone.dayAt(start);
   const lastDay = !until
@@ -246,7 +247,9 @@ export function editBlock(
     const skippedDays = await deleteBlock(change, specialist.id, id, input);
     // After an edit of some dates, the other dates of a repeating block keep its id.
     const keptId = input.date ? undefined : id;
-    return input.repeat
+    // The series goes on around one date, so a `repeat` there would double it.
+    const isOneDate = input.date && input.scope !== 'following';
+    return input.repeat && !isOneDate
       ? insertRepeating(change, specialist, input, skippedDays, keptId)
       : insertSingle(change, specialist, input, keptId);
   });

@@ -12,7 +12,7 @@ import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import {emitPatientsChanged, readOwnPatient} from '../access/patients';
 import {digest} from '../accounts/sessions';
 import {markSeen, notify} from '../notifications/notify';
-import {transactOnce} from '../platform/change';
+import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
@@ -27,6 +27,11 @@ export async function inviteRecord(
   const token = randomBytes(18).toString('base64url');
   const expiresAt = await transactOnce(ctx, specialist, [], async change => {
     await readKept(change.trx, specialist, recordId);
+    if ((await invitationOf(change.trx, recordId, change.now))?.claimant)
+      throw new Refusal(
+        'action_not_allowed',
+        'Someone has answered the last invitation. Approve them or turn them down first',
+      );
     const values = {
       tokenHash: digest(token),
       expiresAt: later(change.now, recordLimits.invitationDays * DAY_MS),
@@ -60,6 +65,34 @@ export function withdrawInvitation(
     await markSeen(change, specialist.id, [recordId]);
     emitPatientsChanged(change, specialist.id);
   });
+}
+
+/** For two records that become one. An invitation that was answered outranks one that was not. */
+export async function carryInvitation(
+  {trx, now}: Change,
+  recordId: string,
+  intoId: string,
+): Promise<void> {
+  const own = await invitationOf(trx, recordId, now);
+  const other = await invitationOf(trx, intoId, now);
+  if (own?.claimant && other?.claimant && own.claimant.id !== other.claimant.id)
+    throw new Refusal(
+      'action_not_allowed',
+      'Two people have answered the invitations of these records. Turn one down, and then merge',
+    );
+  if (!own || other?.claimant || (other && !own.claimant)) return;
+  await trx.deleteFrom('invitations').where('recordId', '=', intoId).execute();
+  await trx
+    .updateTable('invitations')
+    .set({recordId: intoId})
+    .where('recordId', '=', recordId)
+    .execute();
+  await trx
+    .updateTable('notifications')
+    .set({refId: intoId, patientId: intoId})
+    .where('patientId', '=', recordId)
+    .where('event', '=', 'invitation_claimed')
+    .execute();
 }
 
 interface Invitation extends InvitationPreview {

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {emitPatientsChanged, type PatientRow} from '../access/patients';
 import {cancelLapsed} from '../appointments/cancel';
+import {passOnOffers} from '../appointments/openOffers';
 import {linkParties} from '../appointments/pairs';
 import {emitVisitsChanged, idsOf, partiesOf} from '../appointments/store';
 import {viewAppointments} from '../appointments/views';
@@ -9,6 +10,7 @@ import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {invalidInput, Refusal} from '../platform/errors';
+import {carryInvitation} from './invitations';
 import {readKept} from './people';
 
 /** Another record of the specialist's, or the patient who has claimed this one. */
@@ -31,24 +33,30 @@ async function readTarget(
 }
 
 /** The refusal lists the record's own visits, and says nothing of where the other patient is. */
-async function requireNoOverlap(
-  {trx, now}: Change,
+async function makeRoom(
+  change: Change,
   specialist: Caller,
   recordId: string,
   intoId: string,
 ): Promise<void> {
-  const {rows} = await sql<{id: string}>`
-    select id from appointments own
-    where patient_id = ${recordId} and status <> 'cancelled' and exists (
-      select from appointments other
-      where other.patient_id = ${intoId} and other.status <> 'cancelled'
-        and tstzrange(other.starts_at, other.ends_at) && tstzrange(own.starts_at, own.ends_at))
+  const {trx, now} = change;
+  const {rows} = await sql<{id: string; offerHoldId: string | null}>`
+    select own.id, case when other.hold_reason = 'offer' then other.id end as offer_hold_id
+    from appointments own
+    join appointments other on other.patient_id = ${intoId} and other.status <> 'cancelled'
+      and tstzrange(other.starts_at, other.ends_at) && tstzrange(own.starts_at, own.ends_at)
+    where own.patient_id = ${recordId} and own.status <> 'cancelled'
   `.execute(trx);
-  if (rows.length === 0) return;
+  const clashing = rows.filter(row => !row.offerHoldId);
+  if (clashing.length === 0)
+    return passOnOffers(
+      change,
+      rows.map(row => row.offerHoldId!),
+    );
   throw new Refusal(
     'patient_busy',
     'The patient has another visit at the same time. Move or cancel this one, and then merge',
-    {visits: await viewAppointments(trx, specialist, idsOf(rows), now)},
+    {visits: await viewAppointments(trx, specialist, idsOf(clashing), now)},
   );
 }
 
@@ -70,7 +78,8 @@ export function mergeRecord(
     };
     change.requireLocks(partiesOf(parties));
     await cancelLapsed(change, partiesOf(parties));
-    await requireNoOverlap(change, specialist, recordId, intoId);
+    await makeRoom(change, specialist, recordId, intoId);
+    if (!target.accountId) await carryInvitation(change, recordId, intoId);
 
     // What the practice cancelled by phone is no news on the patient's Home.
     const visits = await trx

@@ -34,11 +34,15 @@ export function bookedSpans(
     order by starts_at`);
 }
 
+/** A time that is merely on offer to a patient does not make them busy. */
 export function patientVisits(
   patientId: string,
   range: DateRange,
 ): RawBuilder<BookedSpan[]> {
-  return bookedSpans(sql`patient_id = ${patientId}`, range);
+  return bookedSpans(
+    sql`patient_id = ${patientId} and hold_reason is distinct from 'offer'`,
+    range,
+  );
 }
 
 /** The columns of `repeating_blocks` that make a `Repeat`. */

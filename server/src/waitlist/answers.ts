@@ -1,19 +1,18 @@
 import {sql} from 'kysely';
 import {cancelLapsed} from '../appointments/cancel';
 import {move} from '../appointments/move';
+import {
+  closeOffer,
+  openOffers,
+  tellEntry,
+  type OpenOffer,
+} from '../appointments/openOffers';
 import {extendOfferHold, partiesOf, readVisit} from '../appointments/store';
 import {markSeen, notify} from '../notifications/notify';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import {found, Refusal} from '../platform/errors';
-import {
-  closeOffer,
-  entriesWithVisits,
-  isWaiting,
-  openOffers,
-  tellEntry,
-  type OpenOffer,
-} from './store';
+import {entriesWithVisits, isWaiting} from './store';
 
 /** Runs `work` on the open offer of one of the caller's entries, under both parties' locks. */
 function withOffer<Result>(

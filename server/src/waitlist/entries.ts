@@ -11,6 +11,7 @@ import {requireNotShutOut} from '../access/shutOut';
 import {readBookingFacts} from '../appointments/bookingFacts';
 import {asOf, requireAllowed} from '../appointments/lifecycle';
 import {emitWaitlistChanged} from '../appointments/offerHolds';
+import {wakeWaitlist, type EntryRow} from '../appointments/openOffers';
 import {isBlocked} from '../appointments/quotas';
 import {requireBookable} from '../appointments/reserve';
 import {idsOf, readOwnVisit} from '../appointments/store';
@@ -22,13 +23,7 @@ import type {Db} from '../platform/database/schema';
 import {found, invalidInput, Refusal} from '../platform/errors';
 import {pageBySerial, type PageRequest} from '../platform/paging';
 import {zoneNamed} from '../scheduling/zones';
-import {
-  endEntries,
-  entriesWithVisits,
-  isWaiting,
-  wakeWaitlist,
-  type EntryRow,
-} from './store';
+import {endEntries, entriesWithVisits, isWaiting} from './store';
 
 const nameOf = (
   table: 'users' | 'patients',

@@ -5,6 +5,7 @@ import {
   type SuitableTimes,
 } from '@physio/contract';
 import {sql} from 'kysely';
+import type {EntryRow} from '../appointments/openOffers';
 import type {Db} from '../platform/database/schema';
 import {epochMs, listOf} from '../scheduling/diarySql';
 import {
@@ -17,7 +18,7 @@ import {
 import {overlaps, type Span} from '../scheduling/spans';
 import {keepStarts, rankStarts, suitsOf} from '../scheduling/suggestions';
 import {zoneNamed} from '../scheduling/zones';
-import {ENDS_AT, entriesWithVisits, isWaiting, type EntryRow} from './store';
+import {ENDS_AT, entriesWithVisits, isWaiting} from './store';
 
 /** An entry with all that decides which times suit it. */
 export interface Waiter extends EntryRow {

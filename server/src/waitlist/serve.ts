@@ -3,6 +3,12 @@ import {sql} from 'kysely';
 import {cancelLapsed} from '../appointments/cancel';
 import {serviceOf} from '../appointments/move';
 import {emitWaitlistChanged} from '../appointments/offerHolds';
+import {
+  closeOffer,
+  openOffers,
+  tellEntry,
+  type OpenOffer,
+} from '../appointments/openOffers';
 import {reserve} from '../appointments/reserve';
 import {readVisit} from '../appointments/store';
 import {notify} from '../notifications/notify';
@@ -24,15 +30,11 @@ import {zoneNamed} from '../scheduling/zones';
 import {matchesFor, readWaiters, type Match} from './matches';
 import {offerDeadline} from './offerTimes';
 import {
-  closeOffer,
   dismissEntries,
   endEntries,
   ENDS_AT,
   entriesWithVisits,
   isWaiting,
-  openOffers,
-  tellEntry,
-  type OpenOffer,
 } from './store';
 
 /** Whether the diary and the patient's visit still allow what was offered. */

@@ -1,4 +1,4 @@
-import {limits, waitlistLimits, type NotificationEvent} from '@physio/contract';
+import {limits, waitlistLimits} from '@physio/contract';
 import {
   sql,
   type Nullable,
@@ -6,13 +6,17 @@ import {
   type SelectQueryBuilder,
 } from 'kysely';
 import {emitWaitlistChanged} from '../appointments/offerHolds';
-import {deleteOfferHolds, idsOf, readVisits} from '../appointments/store';
-import {markSeen, notify, type Notice} from '../notifications/notify';
+import {
+  closeOffer,
+  openOffers,
+  tellEntry,
+  type EntryRow,
+} from '../appointments/openOffers';
+import {idsOf} from '../appointments/store';
+import {notify} from '../notifications/notify';
 import type {Change} from '../platform/change';
 import {isAnyOf} from '../platform/database/anyOf';
-import type {Db, Row, Tables} from '../platform/database/schema';
-
-export type EntryRow = Row<'waitlistEntries'>;
+import type {Db, Tables} from '../platform/database/schema';
 
 /** When an entry ends by time alone. It needs its visit joined as `visit`. */
 export const ENDS_AT = sql<Date>`least(
@@ -48,67 +52,6 @@ export function entriesWithVisits(
     ) as never;
 }
 
-export interface OpenOffer extends EntryRow {
-  startsAt: Date;
-  endsAt: Date;
-  turn: number;
-  /** Null once the hold has lapsed. */
-  holdId: string | null;
-}
-
-export function openOffers(
-  db: Db,
-  of: RawBuilder<boolean>,
-): Promise<OpenOffer[]> {
-  return db
-    .selectFrom('waitlistEntries')
-    .innerJoin('waitlistOffers', 'entryId', 'id')
-    .selectAll('waitlistEntries')
-    .select(['startsAt', 'endsAt', 'turn', 'holdId'])
-    .where(of)
-    .where('turn', 'is not', null)
-    .$narrowType<{turn: number}>()
-    .execute();
-}
-
-/** Has due work look at a specialist's waitlist at once. */
-export async function wakeWaitlist(
-  {trx, now}: Change,
-  specialistId: string,
-): Promise<void> {
-  await trx
-    .insertInto('waitlists')
-    .values({specialistId, dueAt: now})
-    .onConflict(conflict =>
-      conflict.column('specialistId').doUpdateSet({dueAt: now}),
-    )
-    .execute();
-}
-
-/** Releases an offer's time. Unless the specialist wants it, or three have had it, the next patient is asked. */
-export async function closeOffer(
-  change: Change,
-  offer: OpenOffer,
-  {passesOn}: {passesOn: boolean},
-): Promise<void> {
-  const {trx} = change;
-  const {id, specialistId, accountId, startsAt, endsAt, turn, holdId} = offer;
-  if (holdId) await deleteOfferHolds(change, await readVisits(trx, [holdId]));
-  await trx
-    .updateTable('waitlistOffers')
-    .set({turn: null})
-    .where('entryId', '=', id)
-    .execute();
-  await wakeWaitlist(change, specialistId);
-  if (passesOn && turn < waitlistLimits.offers)
-    await trx
-      .insertInto('freedTimes')
-      .values({specialistId, startsAt, endsAt, offersMade: turn})
-      .execute();
-  await markSeen(change, accountId, [id]);
-  emitWaitlistChanged(change, [accountId, specialistId]);
-}
-
 /** Deletes entries, and passes on any time that is held for them. A specialist's lock guards their waitlist. */
 export async function endEntries(
   change: Change,
@@ -130,24 +73,6 @@ export async function endEntries(
     entries.flatMap(entry => [entry.accountId, entry.specialistId]),
   );
   return entries;
-}
-
-export function tellEntry(
-  entry: EntryRow,
-  event: NotificationEvent<'waitlist'>,
-  startsAt?: Date,
-): Notice {
-  const {id, accountId, specialistId, patientId} = entry;
-  return {
-    kind: 'waitlist',
-    event,
-    refId: id,
-    userId: accountId,
-    fromId: specialistId,
-    patientId: patientId === accountId ? undefined : patientId,
-    startsAt,
-    byMail: true,
-  };
 }
 
 /** Ends entries that their patients have not left, and tells them. */

@@ -94,6 +94,15 @@ test('a block turns into a visit, and the next visit is offered at the same time
   });
   expect((await maya.ok('getDiary', {query: onDay('11')})).blocks).toEqual([]);
 
+  const weekly = {start: at('12 10:00'), end: at('12 11:00')};
+  const repeat = {everyWeeks: 1};
+  const {id} = await maya.ok('addBlock', {body: {...weekly, repeat}});
+  await maya.enter(doris, weekly.start, {replacesBlock: {id}});
+  expect(
+    (await maya.ok('getDiary', {query: onDay('19')})).blocks,
+    'a visit takes one date of a repeating block',
+  ).toHaveLength(1);
+
   await maya.enter(
     await maya.addRecord({displayName: 'Li Wen'}),
     at('25 09:30'),
@@ -325,6 +334,22 @@ test('two records merge, one is erased alone, and the rest go with the specialis
   ];
   const {body: visit} = await maya.enter(twin, at('11 10:00'));
   await maya.change(visit, {notes: 'Pratt has a stick'});
+  const [ana, ben] = [await people.patient(), await people.patient()];
+  for (const [person, record] of [
+    [ana, twin],
+    [ben, li],
+  ]) {
+    const token = tokenOf(await maya.ok('inviteRecord', of(record)));
+    await person.ok('claimInvitation', {body: {token}});
+  }
+  await maya.ok('inviteRecord', of(doris));
+  expect
+    .soft(await maya.call('inviteRecord', of(li)), 'on a second device')
+    .toMatchObject(refusal(409, 'action_not_allowed'));
+  expect(
+    await maya.call('mergeRecord', of(li, {intoId: twin.id})),
+    'two people have answered',
+  ).toMatchObject(refusal(409, 'action_not_allowed'));
   expect(
     await maya.ok('mergeRecord', of(twin, {intoId: doris.id})),
   ).toMatchObject({
@@ -332,6 +357,14 @@ test('two records merge, one is erased alone, and the rest go with the specialis
     phone: '0113 496 0123',
     nextVisitAt: visit.start,
   });
+
+  expect(
+    (await maya.ok('getPatient', of(doris))).invitation.claimant,
+  ).toMatchObject({id: ana.id});
+  expect((await maya.ok('listNotifications')).items).toMatchObject([
+    {event: 'invitation_claimed', refId: li.id},
+    {event: 'invitation_claimed', refId: doris.id},
+  ]);
 
   const holding = word =>
     world.query(
@@ -416,7 +449,7 @@ test("a repeating block keeps the practice's clock, and is edited for one date o
 
   await maya.ok(
     'editBlock',
-    of(block, {...span('03-17', 15), date: '2027-03-17'}),
+    of(block, {...renamed, ...span('03-17', 15), date: '2027-03-17'}),
   );
   await maya.ok('removeBlock', {...of(block), query: {date: '2027-03-31'}});
   await maya.ok(
@@ -436,6 +469,10 @@ test("a repeating block keeps the practice's clock, and is edited for one date o
     '04-21T13:00',
   ]);
   await ana.book(maya, '2027-03-31T11:00:00Z');
+
+  const longSunday = {start: '2027-10-30T23:00Z', end: '2027-11-01T00:00Z'};
+  await maya.ok('addBlock', {body: {...longSunday, repeat: {everyWeeks: 1}}});
+  expect(await starts('11-06', '11-09')).toEqual(['11-07T00:00']);
 });
 
 test('requests are accepted automatically from nobody, from returning patients or from everyone', async ({

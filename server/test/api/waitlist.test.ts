@@ -81,6 +81,46 @@ test('a cancelled time is held for the longest waiter whom it suits, and their m
   expect((await ana.ok('listWaitlist')).items).toEqual([]);
 });
 
+test.for([
+  ['books', (ana, omar) => ana.tryToBook(omar, at('11 10:00'))],
+  ['moves a visit', (ana, _, own) => ana.change(own, {start: at('11 10:00')})],
+  ['is booked', (ana, omar) => omar.enter(ana, at('11 10:30'))],
+  [
+    'has a record merged',
+    async (ana, omar) => {
+      const {id} = await omar.addRecord();
+      await omar.enter({id}, at('11 10:30'));
+      const {url} = await omar.ok('inviteRecord', {params: {id}});
+      await ana.ok('claimInvitation', {body: {token: url.split('/').at(-1)}});
+      return omar.call('mergeRecord', {params: {id}, body: {intoId: ana.id}});
+    },
+  ],
+])(
+  'an offer is no visit, and passes on when its patient %s elsewhere at its time',
+  async ([, act], {people, world}) => {
+    const [maya, omar] = [await people.specialist(), await people.specialist()];
+    const [ana, tom] = [await people.patient(), await people.patient()];
+    const own = await ana.bookAndPay(omar, at('18 10:00'));
+    const free = await occupy(maya, at('11 10:00'));
+    await join(ana, maya);
+    await join(tom, maya);
+    await free();
+    expect(await offers(world, ana, tom)).toEqual([at('11 10:00'), null]);
+
+    const {body} = await ana.tryToBook(maya, at('11 10:00'), {
+      serviceId: (await maya.addService()).id,
+    });
+    expect
+      .soft([body.code, body.isOwnVisit])
+      .toEqual(['slot_taken', undefined]);
+    expect.soft(await ana.slots(omar, onDay('11'))).toContain(at('11 10:00'));
+    expect((await act(ana, omar, own)).status).toBeLessThan(300);
+    expect(await offers(world, ana, tom)).toEqual([null, at('11 10:00')]);
+    expect((await ana.ok('listWaitlist')).items).toHaveLength(1);
+    expect(await ana.news()).toContain('offer_withdrawn');
+  },
+);
+
 test('a time that a patient has left is offered to the next, and not back to them', async ({
   people,
   world,
