@@ -48,6 +48,34 @@ function letterFor(entry: Entry): Letter | undefined {
   }
 }
 
+/**
+ * A retried "confirmed" must not arrive after its visit's "cancelled". So this
+ * gives an entry's subjects, less the visits that have newer news.
+ */
+const STILL_NEWS = sql<string[]>`array(
+  select subject::text from unnest(coalesce(entry.visit_ids, array[entry.ref_id])) subject
+  where not exists (
+    select from notifications newer
+    where newer.user_id = entry.user_id and newer.seq > entry.seq and newer.kind = 'booking'
+      and subject = any(coalesce(newer.visit_ids, array[newer.ref_id]))))`;
+
+type Subject = Pick<Row<'notifications'>, 'refId' | 'startsAt' | 'visitIds'> & {
+  visits: {id: string; start: number}[];
+};
+
+/** What an entry about several visits says of these alone. */
+function narrowTo(ids: string[], {visits}: Subject): Partial<Subject> {
+  const kept = visits.filter(visit => ids.includes(visit.id));
+  if (kept.length === visits.length) return {};
+  const isSingle = kept.length === 1;
+  return {
+    refId: kept[0]!.id,
+    startsAt: new Date(kept[0]!.start),
+    visitIds: isSingle ? null : ids,
+    visits: isSingle ? [] : kept,
+  };
+}
+
 /** The mail for an inbox entry, or nothing if it is no longer worth sending. */
 export async function mailFor(
   ctx: Context,
@@ -76,8 +104,8 @@ export async function mailFor(
     .select(['reader.email', 'reader.timeZone', 'visit.address', 'visit.mode'])
     .select('other.role as fromRole')
     .select(
-      listOf<{start: number}>(sql`
-        select ${epochMs('starts_at')} as start from appointments
+      listOf<Subject['visits'][number]>(sql`
+        select id, ${epochMs('starts_at')} as start from appointments
         where id = any(entry.visit_ids) order by starts_at`).as('visits'),
     )
     .select(ifConfirmed('other.displayName').as('fromName'))
@@ -95,16 +123,10 @@ export async function mailFor(
     )
     // An account that is deleted, or whose address was freed, has no address.
     .where('reader.email', 'like', '%@%')
-    // A retried "confirmed" must not arrive after the visit's "cancelled".
-    .$if(isRetry, query =>
-      query.where(sql<boolean>`not exists (
-        select from notifications newer
-        where newer.user_id = entry.user_id and newer.seq > entry.seq
-          and newer.ref_id = entry.ref_id and newer.kind = 'booking'
-      )`),
-    )
+    .$if(isRetry, query => query.select(STILL_NEWS.as('stillNews')))
     .executeTakeFirst();
-  if (!entry) return undefined;
+  if (!entry || entry.stillNews?.length === 0) return undefined;
+  if (entry.stillNews) Object.assign(entry, narrowTo(entry.stillNews, entry));
   const letter =
     entry.kind === 'account'
       ? await accountLetter(ctx.db, notificationId)

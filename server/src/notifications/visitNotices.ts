@@ -149,11 +149,18 @@ export async function notifyParties(
   const isBookedFirm = kind === 'booked' && visits[0]!.status === 'confirmed';
   if (RETIMING.includes(kind) || isBookedFirm)
     await planVisitReminders(change, visits);
-  if (by && RETIMING.includes(kind)) await markSeen(change, by.id, ids);
+  // A charge that outlasts its hold must not hide the news of the lost booking.
+  const isLateCharge = kind === 'paid' && visits[0]!.status === 'cancelled';
+  if (by && RETIMING.includes(kind) && !isLateCharge)
+    await markSeen(change, by.id, ids);
   if (kind === 'mark_undone')
     await retract(change, ids, ['completed', 'no_show']);
 
-  const groups = groupBy(visits, visit => visit.courseId ?? visit.id);
+  // A specialist hears nothing of unpaid holds, so those go apart from the rest of their course.
+  const groups = groupBy(
+    visits,
+    visit => `${visit.courseId ?? visit.id} ${wasNeverPaid(visit)}`,
+  );
   await notify(
     change,
     ...[...groups.values()].flatMap(group => noticesFor(group, event)),

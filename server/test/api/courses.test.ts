@@ -150,6 +150,13 @@ test('each booking of a course is paid for itself, and a mail names the dates th
   expect((await mail.mailsTo(ana.email)).at(-1).text).toMatch(
     /^These 2 appointments with Maya Okafor are cancelled:\nMonday,? 11 January 2027 at 10:00\nWednesday,? 13 January 2027 at 10:00\n\n/,
   );
+
+  await extend('15');
+  await ana.ok('cancelCourse', {params: {id: course.id}, body: {}});
+  expect(
+    (await maya.ok('listNotifications')).items[0],
+    'an unpaid first date hides no paid one',
+  ).toMatchObject({event: 'cancelled', start: at('18 10:00'), visitCount: 2});
 });
 
 test.for([

@@ -82,6 +82,51 @@ test('mail outlasts an outage and a crash, and never arrives out of date', async
   expect(await waiting(world)).toEqual([]);
 });
 
+test('a retried mail keeps the visits of a course that have no newer news', async ({
+  people,
+  world,
+}) => {
+  const office = await postOffice(world);
+  const maya = await people.specialist({service: {priceMinor: 0}});
+  const ana = await people.patient();
+  const {body: course} = await ana.bookCourse(
+    maya,
+    ['11', '13', '15', '18', '20'].map(day => at(`${day} 10:00`)),
+  );
+  await world.runDueWork();
+  const mailsAfterOutage = async (act: () => Promise<unknown>) => {
+    office.isDown = true;
+    await world.runDueWork();
+    await act();
+    Object.assign(office, {isDown: false, mails: []});
+    world.clock.advance(FIRST_MAIL_RETRY_MS);
+    await world.runDueWork();
+    return office.mails.map(({text}) => text.split('\n')[0]);
+  };
+  const cancelUntil = (endDate: string) => () =>
+    maya.ok('addTimeOff', {
+      body: {
+        startDate: '2027-01-11',
+        endDate,
+        overVisits: 'cancel',
+        cancelVisitIds: course.appointments.map(({id}) => id),
+      },
+    });
+
+  await maya.change(course.appointments[0], {status: 'confirmed'});
+  expect
+    .soft(await mailsAfterOutage(cancelUntil('2027-01-11')))
+    .toEqual([
+      expect.stringMatching(/11 January.* is cancelled/),
+      expect.stringMatching(/course of 4 .* 13 January.* is confirmed/),
+    ]);
+  await maya.change(course.appointments[2], {start: at('15 11:00')});
+  expect(
+    await mailsAfterOutage(cancelUntil('2027-01-15')),
+    'a move does not follow the cancellation of several dates',
+  ).toEqual([expect.stringMatching(/^These 2 appointments/)]);
+});
+
 test('no mail waits for an unknown address, a user who said no, or a server without mail', async ({
   people,
   world,

@@ -129,6 +129,10 @@ test('a charge that lands after the hold has ended is refunded', async ({
     paymentStatus: 'refunded',
   });
   expect(await moneyMoved(world)).toEqual(['charge', 'refund']);
+  expect(
+    (await ana.ok('listNotifications')).items,
+    'the lost booking is still news',
+  ).toMatchObject([{event: 'payment_expired', readAt: null}]);
 });
 
 test('a charge that lands after a cancellation is refunded', async ({
