@@ -130,6 +130,7 @@ function usefulActions(
   const canBookAgain = specialist.bookable && !patient.erased;
   const isUseful: Partial<Record<AppointmentAction, boolean>> = {
     review: !visit.reviewed && !specialist.deleted,
+    join: !specialist.shutOut && !specialist.deleted,
     book_again: canBookAgain,
     book_next: canBookAgain && !wasNeverPaid(visit),
     fill_survey: survey === null,

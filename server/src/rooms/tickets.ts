@@ -1,14 +1,18 @@
 import {randomBytes} from 'node:crypto';
 import type {AppRole, Endpoints, ReplyOf} from '@physio/contract';
 import {createSigner, createVerifier} from 'fast-jwt';
+import {isShutOut} from '../access/shutOut';
 import {digest} from '../accounts/sessions';
 import {
   allowedActions,
   requireAllowed,
   roomIdOf,
+  type AppointmentRow,
 } from '../appointments/lifecycle';
 import {partiesOf, readOwnVisit, readVisit} from '../appointments/store';
 import type {Context, Identity} from '../platform/context';
+import type {Db} from '../platform/database/schema';
+import {Refusal} from '../platform/errors';
 import {settle} from '../platform/settings';
 
 interface Claims {
@@ -35,6 +39,20 @@ export interface Tickets {
   issue(caller: Identity, id: string): Promise<ReplyOf<Endpoints['joinRoom']>>;
   /** Null unless the visit and the session, as they stand now, let the ticket's holder in. */
   seatFor(ticket: unknown): Promise<Seat | null>;
+}
+
+/** Null if one of them has left, or is a specialist who was rejected. */
+async function partiesInRoom(
+  db: Db,
+  visit: AppointmentRow,
+): Promise<{id: string; displayName: string}[] | null> {
+  const parties = await db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'deletedAt'])
+    .select(isShutOut(visit.specialistId).as('isClosed'))
+    .where('id', 'in', partiesOf(visit))
+    .execute();
+  return parties.some(it => it.deletedAt || it.isClosed) ? null : parties;
 }
 
 export async function createTickets(ctx: Context): Promise<Tickets> {
@@ -67,6 +85,8 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
     async issue(caller, appointmentId) {
       const visit = await readOwnVisit(db, caller, appointmentId);
       requireAllowed({action: 'join'}, visit, caller.role, clock.now());
+      if (!(await partiesInRoom(db, visit)))
+        throw new Refusal('action_not_allowed', 'This video room has closed');
       const roomId = roomIdOf(visit)!;
       const {id: userId, sessionId} = caller;
       const stamp = await stampOf(sessionId);
@@ -84,12 +104,8 @@ export async function createTickets(ctx: Context): Promise<Tickets> {
       const role = userId === visit.accountId ? 'patient' : 'specialist';
       const isOpen = allowedActions(visit, role, clock.now()).includes('join');
       if (!isOpen || roomIdOf(visit) !== roomId) return null;
-      const parties = await db
-        .selectFrom('users')
-        .select(['id', 'displayName', 'deletedAt'])
-        .where('id', 'in', partiesOf(visit))
-        .execute();
-      if (parties.some(party => party.deletedAt)) return null;
+      const parties = await partiesInRoom(db, visit);
+      if (!parties) return null;
       const other = parties.find(party => party.id !== userId)!;
       return {
         appointmentId,

@@ -8,6 +8,7 @@ import {
 } from '@physio/contract';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
+import {isShutOut} from '../access/shutOut';
 import {notify} from '../notifications/notify';
 import {transactOnce} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -49,14 +50,18 @@ export async function logSession(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await notify(change, {
-      userId: plan.specialistId,
-      kind: 'workout',
-      event: 'session_logged',
-      refId: log.planId,
-      fromId: patient.id,
-      patientId: dependantIn(plan),
-    });
+    const {shutOut} = await change.trx
+      .selectNoFrom(isShutOut(plan.specialistId).as('shutOut'))
+      .executeTakeFirstOrThrow();
+    if (!shutOut)
+      await notify(change, {
+        userId: plan.specialistId,
+        kind: 'workout',
+        event: 'session_logged',
+        refId: log.planId,
+        fromId: patient.id,
+        patientId: dependantIn(plan),
+      });
     announce(change, plan);
     return saved.id;
   });

@@ -5,7 +5,7 @@ import {uploadPicture} from '../support/files';
 import {limitRates, mailbox} from '../support/mailbox';
 import {PROFILE} from '../support/people';
 import {at, refusal, test} from '../support/useWorld';
-import {planFor} from '../support/workouts';
+import {logFor, planFor} from '../support/workouts';
 
 const FREE = {service: {priceMinor: 0}};
 const noticesOf = async patient =>
@@ -213,7 +213,10 @@ test('a rejected specialist keeps their notes and nothing else, until they are v
       ])
     ).map(({status}) => status < 300);
 
+  const plan = await maya.ok('createPlan', {body: planFor(ana)});
   await people.judge(maya, {status: 'rejected'});
+  await ana.ok('logSession', {body: logFor(plan)});
+  expect(await maya.news()).not.toContain('session_logged');
   expect(await maya.appointment(visit)).toMatchObject({
     survey: null,
     notes: 'Mine',

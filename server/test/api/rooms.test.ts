@@ -135,6 +135,36 @@ test('a ticket ends with a move, a cancellation or a deleted account', async ({
   for (const ticket of tickets) await expectClosed(world, ticket);
 });
 
+test.for([
+  ['is rejected', (maya, people) => people.judge(maya, {status: 'rejected'})],
+  [
+    'leaves',
+    maya => maya.ok('deleteAccount', {body: {currentPassword: PASSWORD}}),
+  ],
+])(
+  'when a specialist %s, their rooms close and a call that is under way is refunded',
+  async ([, act], {world, people}) => {
+    const maya = await people.specialist(ONLINE);
+    const ana = await people.patient();
+    const over = await ana.bookAndPay(maya, at('11 09:00'));
+    const visit = await ana.bookAndPay(maya, at('11 10:00'));
+    await travel(world, at('11 10:05'), ana, maya, await people.admin());
+    const tickets = [await ticketOf(maya, over), await ticketOf(maya, visit)];
+    await act(maya, people);
+
+    expect.soft(await ana.appointment(visit)).toMatchObject({
+      status: 'cancelled',
+      paymentStatus: 'refunded',
+    });
+    expect.soft(await ana.appointment(over)).toMatchObject({
+      status: 'confirmed',
+      actions: expect.not.arrayContaining(['join']),
+    });
+    for (const ticket of tickets) await expectClosed(world, ticket);
+    expect(await join(ana, over)).toMatchObject(NOT_ALLOWED);
+  },
+);
+
 test('a new password or a sign-out ends the tickets and calls that came before it', async ({
   world,
   people,
