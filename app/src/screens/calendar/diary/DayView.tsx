@@ -13,7 +13,7 @@ import {PageScroll} from './PageScroll';
 import {useDiaryDays, type ShownDiary} from './shownDiary';
 import {Timeline, type Scale} from './Timeline';
 
-const SCALE: Scale = {pointsPerMin: 1.6, leastHeight: 46, isWide: true};
+const SCALE: Scale = {pointsPerMin: 1.6, isWide: true};
 /** Shown above the present, so that the visit under way is in view. */
 const LEAD_MIN = 45;
 

@@ -16,7 +16,7 @@ interface Props {
   height: number;
 }
 
-/** An entry that has a day's whole width: its title and first flag, and the rest where there is height. */
+/** An entry that has a day's whole width: its title and first flag, and the rest below or beside them. */
 export function EntryFace({
   title,
   flag,
@@ -41,6 +41,15 @@ export function EntryFace({
           className={classes('shrink', isFree && 'bg-card pr-1')}>
           {title}
         </Text>
+        {!isFree && lines < 1 && (
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            className="flex-1">
+            {detail}
+          </Text>
+        )}
         {isFree && <Icon icon={Plus} color="muted" size={18} />}
         {flag && (
           <View

@@ -1,4 +1,3 @@
-import {limits} from '@physio/contract';
 import {
   useLayoutEffect,
   useMemo,
@@ -10,8 +9,7 @@ import {
 import {ScrollView, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {dayOf, usePageInset, usePullToRefresh} from '@/components/kit';
-import {holdsPatient, type DiaryDay} from '@/domain/calendar/diaryDay';
-import {minutesOf} from '@/domain/calendar/stretches';
+import type {DiaryDay} from '@/domain/calendar/diaryDay';
 import {clockMinutes, hoursToDraw} from '@/domain/calendar/timeline';
 import {DayColumn} from './DayColumn';
 import type {OnEntryPress} from './EntryBox';
@@ -24,10 +22,8 @@ const PADDING = 14;
 const SIDE = 8;
 
 export interface Scale {
-  /** The least that a minute takes. */
+  /** The same on every day, so that one short visit does not push the rest out of view. */
   pointsPerMin: number;
-  /** The shortest visit is drawn at least this high. */
-  leastHeight: number;
   /** Gives entries the larger words of a single day. */
   isWide: boolean;
 }
@@ -46,19 +42,6 @@ interface Props {
   children?: ReactNode;
 }
 
-function pointsPerMinFor(
-  days: readonly DiaryDay[],
-  {pointsPerMin, leastHeight}: Scale,
-): number {
-  const lengths = days
-    .flatMap(day => day.entries.filter(holdsPatient))
-    .map(minutesOf);
-  return Math.max(
-    pointsPerMin,
-    leastHeight / Math.max(limits.minDurationMin, Math.min(...lengths)),
-  );
-}
-
 /** Days side by side, to scale, with a line for the present. */
 export function Timeline({
   days,
@@ -75,8 +58,7 @@ export function Timeline({
   const refreshControl = usePullToRefresh(onRefresh);
   const [frame, setFrame] = useState({width: 0, height: 0});
   const drawn = useMemo(() => hoursToDraw(days), [days]);
-  const pointsPerMin = pointsPerMinFor(days, scale);
-  const {isWide} = scale;
+  const {pointsPerMin, isWide} = scale;
   const yOf = (minute: number): number => (minute - drawn.from) * pointsPerMin;
   const columnWidth = (frame.width - GUTTER - 2 * SIDE) / days.length;
   const firstInView = Math.max(drawn.from, opening.minute ?? 0);
@@ -126,9 +108,9 @@ export function Timeline({
                 <View
                   testID="now"
                   pointerEvents="none"
-                  className="absolute h-0.5 justify-center bg-danger-fill"
+                  className="absolute h-px justify-center bg-danger-fill"
                   style={{
-                    top: yOf(nowMinute) - 1,
+                    top: yOf(nowMinute),
                     left: GUTTER + todayIndex * columnWidth,
                     width: columnWidth,
                   }}>

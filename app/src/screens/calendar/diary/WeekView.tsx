@@ -13,7 +13,7 @@ import {useDiaryDays, type ShownDiary} from './shownDiary';
 import {Timeline, type Scale} from './Timeline';
 import {WeekHeader} from './WeekHeader';
 
-const SCALE: Scale = {pointsPerMin: 1, leastHeight: 33, isWide: false};
+const SCALE: Scale = {pointsPerMin: 1.2, isWide: false};
 const LEAD_MIN = 180;
 
 export function WeekView(shown: ShownDiary): ReactElement {
