@@ -55,6 +55,9 @@ const variants = {
 /** How far the phone's text setting may enlarge the texts inside. */
 export const TextScaleLimit = createContext<number | undefined>(undefined);
 
+/** Banners and footers do not scroll, so they must leave room for what does. */
+export const PINNED_TEXT_SCALE = 1.4;
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: TextColor;

@@ -4,7 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Chip, ChipGroup, EmptyState, Text} from '@/components/kit';
+import {Chip, ChipGroup, EmptyState, Text} from '@/components/kit';
 import {PatientChooser} from '@/components/patients/PatientChooser';
 import {QueryState} from '@/components/sync/QueryState';
 import {describeService} from '@/domain/specialist/describeService';
@@ -14,23 +14,16 @@ import type {
 } from '@/hooks/calendar/useBookingForm';
 import {formatTimeRange} from '@/i18n/format';
 import {useAppNavigation} from '@/navigation/routes';
-import {TimeNotice} from './TimeNotice';
 import {VisitTimeFields} from './VisitTimeFields';
 
 interface Props {
   booking: BookingFormState;
   draft: BookingDraft;
-  open: boolean;
   onClose: () => void;
 }
 
-/** Whom, which service and when, and the button that books. */
-export function BookingFields({
-  booking,
-  draft,
-  open,
-  onClose,
-}: Props): ReactElement {
+/** Whom, which service and when. */
+export function BookingFields({booking, draft, onClose}: Props): ReactElement {
   const {t} = useTranslation(['calendar', 'services', 'patients']);
   const navigation = useAppNavigation();
   const [showsTime, setShowsTime] = useState(draft.asksTime === true);
@@ -95,19 +88,6 @@ export function BookingFields({
         )}
       </View>
       {showsTime && <VisitTimeFields time={time} />}
-      {/* Until the patient has decided the service, its length is a guess that may overlap the next visit. */}
-      {(hasPatient || !time.conflicts?.taken) && <TimeNotice time={time} />}
-      {/* Still busy while sliding away, or a late second tap would book again. */}
-      <Button
-        label={
-          chosen
-            ? t('booking.submit', {name: chosen.displayName})
-            : t(newRecord ? 'booking.submitNew' : 'booking.choosePatient')
-        }
-        disabled={!hasPatient || !times}
-        busy={running !== undefined || !open}
-        onPress={() => void booking.book()}
-      />
     </>
   );
 }

@@ -15,6 +15,7 @@ import type {SheetProps} from '@/hooks/calendar/useSheetFor';
 import {useBlockForm} from '../blocks/BlockFields';
 import {NewBlockForm} from '../blocks/NewBlockForm';
 import {BookingFields} from './BookingFields';
+import {BookingSubmit} from './BookingSubmit';
 
 const CHOICES = ['patient', 'block'] as const;
 
@@ -60,6 +61,10 @@ export function BookingSheet({
             : t('booking.action')
       }
       message={draft.block && t('booking.replacesBlock')}
+      footer={
+        choice === 'patient' &&
+        booking.service && <BookingSubmit booking={booking} open={sheet.open} />
+      }
       onClose={close}>
       {!draft.patient && !draft.block && (
         <View className="-my-1.5">
@@ -76,7 +81,11 @@ export function BookingSheet({
         </View>
       )}
       {choice === 'patient' ? (
-        <BookingFields booking={booking} draft={draft} {...sheet} />
+        <BookingFields
+          booking={booking}
+          draft={draft}
+          onClose={sheet.onClose}
+        />
       ) : (
         <NewBlockForm form={block} source={blockTime} {...sheet} />
       )}

@@ -134,7 +134,8 @@ export function SheetFrame({
         style={{flex: 1}}>
         <View
           pointerEvents="box-none"
-          className="w-full max-w-phone flex-1 self-center">
+          // A browser scrolls the library's container to a field that takes the focus during the slide, unless it clips.
+          className="w-full max-w-phone flex-1 self-center web:[&>div]:!overflow-clip">
           <BottomSheet
             ref={sheet}
             accessible={false}

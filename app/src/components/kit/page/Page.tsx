@@ -2,7 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAwareScrollView, KeyboardStickyView} from '../keyboard';
-import {TextScaleLimit} from '../Text';
+import {PINNED_TEXT_SCALE, TextScaleLimit} from '../Text';
 import {Backdrop} from './Backdrop';
 import {
   CARD_GAP,
@@ -17,8 +17,6 @@ import {usePullToRefresh, type Refresh} from './usePullToRefresh';
 
 // Leaves a focused field's hint or error in view above the keyboard.
 const FIELD_CLEARANCE = 48;
-// The banner and the footer do not scroll, so they must leave room for what does.
-const PINNED_TEXT_SCALE = 1.4;
 
 interface Props extends PageHeaderProps {
   /** Stays under the title while the content scrolls. */
