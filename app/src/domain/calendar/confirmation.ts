@@ -12,21 +12,31 @@ export function needsPassingOn(visit: Appointment, now: number): boolean {
   );
 }
 
-/** On the practice's clock. It names no service, since it leaves the app. */
+const whenOf = ({
+  start,
+  end,
+  timeZone,
+}: Appointment): {date: string; time: string} => ({
+  date: formatLongDate(start, timeZone),
+  time: formatTimeRange(start, end, timeZone),
+});
+
+/**
+ * On the practice's clock, with the `later` visits of a course. It names no
+ * service, since it leaves the app.
+ */
 export function confirmationOf(
   visit: Appointment,
   practicePhone?: string | null,
+  later: readonly Appointment[] = [],
 ): Shared {
   const t = i18n.getFixedT(null, 'calendar', 'confirmation');
-  const {specialistName: name, start, end, timeZone, address, status} = visit;
-  const facts = {
-    name,
-    date: formatLongDate(start, timeZone),
-    time: formatTimeRange(start, end, timeZone),
-  };
+  const {specialistName: name, address, status} = visit;
   const isOff = status === 'cancelled';
   const lines = [
-    t(isOff ? 'cancelled' : 'booked', facts),
+    t(isOff ? 'cancelled' : 'booked', {name, ...whenOf(visit)}),
+    later.length > 0 && t('later'),
+    ...later.map(each => t('laterVisit', whenOf(each))),
     !isOff && address,
     practicePhone && t(isOff ? 'rebook' : 'phone', {phone: practicePhone}),
   ];

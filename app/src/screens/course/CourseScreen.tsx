@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGetCourseQuery} from '@/api';
 import {StatusBadge} from '@/components/appointment/StatusBadge';
+import {PassOnButton} from '@/components/calendar/booking/PassOnButton';
 import {CourseProgress} from '@/components/course/CourseProgress';
 import {
   ActionBar,
@@ -121,6 +122,13 @@ export function CourseScreen({
                   <CourseProgress number={size - rest.length + 1} size={size} />
                 )}
                 <View className="flex-row flex-wrap gap-2">
+                  {viewer === 'specialist' && rest[0] && (
+                    <PassOnButton
+                      className="grow"
+                      visit={rest[0]}
+                      later={rest.slice(1)}
+                    />
+                  )}
                   {add && size < courseLimits.maxVisits && (
                     <Button
                       variant="tinted"

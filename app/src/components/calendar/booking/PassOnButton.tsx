@@ -9,10 +9,16 @@ import {passOn} from '@/hooks/passOn';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'className'> {
   visit: Appointment;
+  /** The rest of its course, to go in the same message. */
+  later?: readonly Appointment[];
 }
 
 /** For a patient with no account, whom the app cannot tell itself. Nothing for anyone else. */
-export function PassOnButton({visit, ...look}: Props): ReactElement | null {
+export function PassOnButton({
+  visit,
+  later,
+  ...look
+}: Props): ReactElement | null {
   const {t} = useTranslation('calendar');
   const phone = useGetMyProfileQuery().currentData?.phone;
   if (!needsPassingOn(visit, serverNow())) return null;
@@ -25,7 +31,7 @@ export function PassOnButton({visit, ...look}: Props): ReactElement | null {
           ? 'confirmation.sendCancelled'
           : 'confirmation.send',
       )}
-      onPress={() => void passOn(confirmationOf(visit, phone))}
+      onPress={() => void passOn(confirmationOf(visit, phone, later))}
       {...look}
     />
   );
