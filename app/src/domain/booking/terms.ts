@@ -19,15 +19,17 @@ export function expectedPayment(
   return features?.payments === 'at_visit' ? 'at_visit' : 'online';
 }
 
-/** What cancelling or moving would mean, for a time that is not booked yet. */
+/** What cancelling or moving would mean, for the first of the times that are not booked yet. */
 export function cancellationTerms(
-  start: string,
+  starts: readonly string[],
   payment: PaymentMethod,
   now: number,
 ): string {
+  const start = starts[0]!;
   const prepaid = payment === 'online';
   if (isWithinCancelDeadline(start, now))
     return i18n.t(`booking:terms.${prepaid ? 'lateRefund' : 'lateMove'}`, {
+      count: starts.length,
       hours: limits.freeCancellationHours,
     });
   return i18n.t(`booking:terms.${prepaid ? 'refund' : 'move'}`, {

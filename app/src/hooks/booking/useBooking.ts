@@ -62,12 +62,12 @@ export function useBooking(
   const [lost, setLost] = useState<LostTime | null>(null);
 
   function lateTerms(
-    {starts: [first = '']}: Order,
+    {starts}: Order,
     {priceMinor}: SeenTerms,
   ): string | undefined {
     const now = serverNow();
-    return isWithinCancelDeadline(first, now)
-      ? cancellationTerms(first, expectedPayment(priceMinor, features), now)
+    return isWithinCancelDeadline(starts[0] ?? '', now)
+      ? cancellationTerms(starts, expectedPayment(priceMinor, features), now)
       : undefined;
   }
 

@@ -4,6 +4,7 @@ import {AppointmentPage} from '@/components/appointment/AppointmentPage';
 import {HoldCountdown} from '@/components/appointment/HoldCountdown';
 import {Banner} from '@/components/kit';
 import {formatVisitPrice} from '@/domain/appointment/money';
+import {dependantNote} from '@/domain/appointment/parties';
 import {useAppointment} from '@/hooks';
 import type {ScreenProps} from '@/navigation/routes';
 import {BookingSummary} from './components/BookingSummary';
@@ -69,6 +70,7 @@ export function PaymentScreen({
           <BookingSummary
             {...appointment}
             terms={appointment}
+            patientNote={dependantNote(appointment, 'patient')}
             starts={starts ?? [appointment.start]}
           />
           {cardEntry}

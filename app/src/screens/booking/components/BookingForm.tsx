@@ -64,7 +64,7 @@ export function BookingForm({
   onBack,
   onSeeAll,
 }: Props): ReactElement {
-  const {t} = useTranslation(['booking', 'common', 'family']);
+  const {t} = useTranslation(['booking', 'common', 'family', 'appointment']);
   const navigation = useAppNavigation();
   const me = useMeIfSignedIn();
   const {terms, sequel, awaitAccount} = useAwaitedBooking(
@@ -85,10 +85,11 @@ export function BookingForm({
   });
   const {form} = answers;
   const refusal = useRefusal(form, path => path.replace('survey.', ''));
-  const lacksPatient =
-    useDependants().length > 0 && answers.patientId === undefined;
+  const dependants = useDependants();
+  const lacksPatient = dependants.length > 0 && answers.patientId === undefined;
   const patientId =
     answers.patientId === me?.id ? undefined : answers.patientId;
+  const dependant = dependants.find(({id}) => id === patientId);
   const time = useBookingTime(
     params,
     patientId,
@@ -206,6 +207,11 @@ export function BookingForm({
         specialistName={specialist.displayName}
         address={specialist.address}
         terms={service}
+        patientNote={
+          params.courseId &&
+          dependant &&
+          t('appointment:party.for', {name: dependant.displayName})
+        }
         starts={suggests ? [] : starts}
         practiceOffsetMin={time.practiceOffsetMin}>
         {!suggests && (

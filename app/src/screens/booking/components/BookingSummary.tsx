@@ -6,7 +6,7 @@ import {Card, Text} from '@/components/kit';
 import {formatSpan} from '@/domain/appointment/formatSpan';
 import {practiceTimeNote} from '@/domain/picker/practiceClock';
 import {describeService} from '@/domain/specialist/describeService';
-import {formatDate} from '@/i18n/format';
+import {formatDate, joinParts} from '@/i18n/format';
 
 interface Props {
   serviceName: string;
@@ -16,6 +16,8 @@ interface Props {
   /** Empty until a time is chosen. */
   starts: string[];
   practiceOffsetMin?: number;
+  /** Names a dependant, where nothing else on the screen does. */
+  patientNote?: string;
   /** A button beside the facts. */
   children?: ReactNode;
 }
@@ -27,21 +29,27 @@ export function BookingSummary({
   address,
   starts,
   practiceOffsetMin,
+  patientNote,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation('booking');
+  const {t} = useTranslation(['booking', 'course']);
   const [start, ...later] = starts;
   const last = later.at(-1);
   const details = [
     last && t('summary.more', {count: later.length, date: formatDate(last)}),
     start && practiceTimeNote(start, practiceOffsetMin),
-    describeService(terms),
+    last && terms.priceMinor > 0
+      ? t('course:plan.each', {terms: describeService(terms)})
+      : describeService(terms),
     terms.mode === 'in_person' && address,
   ].filter(Boolean);
   return (
     <Card className="gap-0.5">
       <Text variant="strong">
-        {t('summary.title', {service: serviceName, name: specialistName})}
+        {joinParts(
+          t('summary.title', {service: serviceName, name: specialistName}),
+          patientNote,
+        )}
       </Text>
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="min-w-48 flex-1">

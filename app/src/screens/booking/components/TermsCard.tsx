@@ -30,7 +30,7 @@ export function TermsCard({
   const now = useServerNow(MINUTE_MS);
   const isLate = isWithinCancelDeadline(start, now);
   const isCourse = starts.length > 1;
-  const cancelling = cancellationTerms(start, payment, now);
+  const cancelling = cancellationTerms(starts, payment, now);
   return (
     <Section title={t('terms.title')}>
       <Text variant="detail">

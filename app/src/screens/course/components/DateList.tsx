@@ -14,7 +14,6 @@ import {
   Touchable,
 } from '@/components/kit';
 import {QueryState} from '@/components/sync/QueryState';
-import {formatWeekly} from '@/domain/course/pattern';
 import {
   formatStart,
   formatStartTime,
@@ -77,9 +76,7 @@ function Clash({
       ? [choice, ...alternatives]
       : alternatives;
   const nameOf = (other: string): string =>
-    dayOf(other) === dayOf(start)
-      ? formatStartTime(other)
-      : formatWeekly(other);
+    dayOf(other) === dayOf(start) ? formatStartTime(other) : formatStart(other);
 
   return (
     <View
@@ -122,7 +119,9 @@ export function DateList({plan}: {plan: CoursePlan}): ReactElement {
       ? t('dates.allFree', {count: free})
       : [
           t('dates.free', {count: free}),
-          open > 0 ? t('dates.open', {count: open}) : t('dates.settled'),
+          open > 0
+            ? t('dates.open', {count: open})
+            : t('dates.settled', {count: dates.length - free}),
         ].join(' ');
   const shown =
     preview.error && !preview.currentData
