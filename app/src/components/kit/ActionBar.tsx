@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button, type ButtonProps} from './Button';
+import {classes} from './classes';
 import {FLOAT_SHADOW} from './page/insets';
 import {Text} from './Text';
 
@@ -25,7 +26,12 @@ export function ActionBar({
       className="flex-row flex-wrap items-center gap-2 rounded-[31px] border border-line bg-card p-1.5"
       style={{boxShadow: FLOAT_SHADOW}}>
       {title !== undefined && (
-        <View aria-live="polite" className="min-w-28 flex-[100] py-0.5 pl-3.5">
+        <View
+          aria-live="polite"
+          className={classes(
+            'flex-[100] py-0.5 pl-3.5',
+            secondary ? 'min-w-52' : 'min-w-32',
+          )}>
           <Text variant="strong">{title}</Text>
           {detail !== undefined && <Text variant="caption">{detail}</Text>}
         </View>

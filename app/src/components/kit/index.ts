@@ -50,6 +50,7 @@ export {TabBar} from './page/TabBar';
 export {QrCode} from './QrCode';
 export {usePullToRefresh} from './page/usePullToRefresh';
 export {Rating} from './Rating';
+export {RowText} from './RowText';
 export {Section} from './Section';
 export {ShortList} from './ShortList';
 export {ShowAllButton} from './ShowAllButton';

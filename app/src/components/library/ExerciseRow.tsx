@@ -1,10 +1,9 @@
 import type {Exercise} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Card, Icon, Text, type Glyph} from '@/components/kit';
-import {joinParts} from '@/i18n/format';
+import {Card, Icon, RowText, Text, type Glyph} from '@/components/kit';
 import {ExerciseThumbnail} from '@/components/workouts/ExerciseThumbnail';
+import {joinParts} from '@/i18n/format';
 
 interface Props {
   exercise: Exercise;
@@ -22,7 +21,7 @@ export function ExerciseRow({exercise, icon, ...card}: Props): ReactElement {
       className="flex-row items-center gap-3 p-2.5"
       {...card}>
       <ExerciseThumbnail exercise={exercise} />
-      <View className="flex-1">
+      <RowText>
         <Text variant="strong">{exercise.title}</Text>
         <Text variant="detail">
           {joinParts(
@@ -30,7 +29,7 @@ export function ExerciseRow({exercise, icon, ...card}: Props): ReactElement {
             exercise.ownerId !== null && t('library.own'),
           )}
         </Text>
-      </View>
+      </RowText>
       <Icon icon={icon} color="muted" />
     </Card>
   );

@@ -40,9 +40,9 @@ export function TimeRuleFields({rule, error, onChange}: Props): ReactElement {
         onChange={weekdays => onChange({...rule, weekdays})}
       />
       {exact ? (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <TimeField
-            className="flex-1"
+            className="min-w-32 flex-1 web:min-w-min"
             label={t('suitable.from')}
             value={exact.from}
             onChange={from =>
@@ -54,7 +54,7 @@ export function TimeRuleFields({rule, error, onChange}: Props): ReactElement {
           />
           {/* A time field cannot show 24:00, so midnight stands for the end of the day. */}
           <TimeField
-            className="flex-1"
+            className="min-w-32 flex-1 web:min-w-min"
             label={t('suitable.to')}
             error={error}
             value={exact.to === WHOLE_DAY.to ? WHOLE_DAY.from : exact.to}

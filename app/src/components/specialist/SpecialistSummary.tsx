@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Rating, Text, Touchable} from '@/components/kit';
+import {Icon, Rating, RowText, Text, Touchable} from '@/components/kit';
 import {SpecialistAvatar} from './SpecialistAvatar';
 
 interface Props {
@@ -28,7 +28,7 @@ export function SpecialistSummary({
   return (
     <View className="flex-row items-center gap-3">
       <SpecialistAvatar name={displayName} photoUrl={photoUrl} />
-      <View className="flex-1">
+      <RowText>
         <Text variant={nameVariant}>{displayName}</Text>
         <Text variant="detail">
           {city ? t('pair', {first: specialty, second: city}) : specialty}
@@ -45,7 +45,7 @@ export function SpecialistSummary({
           rating
         )}
         {children}
-      </View>
+      </RowText>
     </View>
   );
 }

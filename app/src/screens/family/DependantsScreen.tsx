@@ -15,6 +15,7 @@ import {
   EmptyState,
   IconButton,
   Page,
+  RowText,
   Text,
   useConfirm,
 } from '@/components/kit';
@@ -84,12 +85,12 @@ export function DependantsScreen({
                 key={dependant.id}
                 className="flex-row items-center gap-2.5 pr-1.5">
                 <Avatar size="small" name={dependant.displayName} />
-                <View className="flex-1">
+                <RowText>
                   <Text variant="strong">{dependant.displayName}</Text>
                   <Text variant="detail">
                     {t('born', {year: dependant.birthYear})}
                   </Text>
-                </View>
+                </RowText>
                 <View className="flex-row">
                   <IconButton
                     variant="plain"

@@ -12,6 +12,7 @@ import {
   EmptyState,
   IconButton,
   Page,
+  RowText,
   Text,
 } from '@/components/kit';
 import {OfflineBanner} from '@/components/sync/OfflineBanner';
@@ -54,13 +55,11 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
         padding="none"
         className="flex-row items-center gap-2.5 py-2.5 pl-3.5 pr-1.5">
         <Avatar size="small" name={displayName} />
-        <Text
-          variant="heading"
-          color="accentText"
-          numberOfLines={2}
-          className="min-w-0 flex-1">
-          {displayName}
-        </Text>
+        <RowText>
+          <Text variant="heading" color="accentText" numberOfLines={2}>
+            {displayName}
+          </Text>
+        </RowText>
         <IconButton
           variant="plain"
           icon={Settings}

@@ -3,7 +3,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../IconButton';
-import {Text} from '../Text';
+import {Text, TextScaleLimit} from '../Text';
+import {useIsNarrow} from '../useIsNarrow';
 
 export interface PageHeaderProps {
   title?: string;
@@ -18,6 +19,8 @@ export function PageHeader({
   actions,
 }: PageHeaderProps): ReactElement {
   const {t} = useTranslation();
+  const narrowScale = actions ? 1 : 1.2;
+  const textScale = useIsNarrow() ? narrowScale : 1.4;
   return (
     <View className="min-h-16 flex-row items-center gap-2.5 px-5 py-2.5">
       {onBack && (
@@ -30,12 +33,12 @@ export function PageHeader({
             variant="title"
             color="onPage"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}>
+            maxFontSizeMultiplier={textScale}>
             {title}
           </Text>
         )}
       </View>
-      {actions}
+      <TextScaleLimit value={textScale}>{actions}</TextScaleLimit>
     </View>
   );
 }

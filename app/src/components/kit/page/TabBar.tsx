@@ -19,8 +19,8 @@ import {
 
 const SPRING = {damping: 14, stiffness: 320, mass: 0.6};
 
-/** The five labels, side by side, fill the bar of a 320 pt phone at this size. */
-const LABEL_SCALE_AT_320 = 1.15;
+/** The five labels, side by side, still stand apart on a 320 pt phone at this size. */
+const LABEL_SCALE_AT_320 = 1.05;
 const LARGEST_LABEL_SCALE = 1.4;
 
 interface TabProps {

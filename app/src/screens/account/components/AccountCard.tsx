@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useGetMyProfileQuery} from '@/api';
-import {Badge, Card, Text} from '@/components/kit';
-import {useMe} from '@/hooks';
+import {Badge, Card, RowText, Text} from '@/components/kit';
 import {SpecialistAvatar} from '@/components/specialist/SpecialistAvatar';
+import {useMe} from '@/hooks';
 
 const tones = {
   pending: 'warning',
@@ -21,7 +20,7 @@ export function AccountCard(): ReactElement {
   return (
     <Card className="flex-row items-center gap-3">
       <SpecialistAvatar name={displayName} photoUrl={profile?.photoUrl} />
-      <View className="flex-1">
+      <RowText>
         <Text variant="heading">{displayName}</Text>
         {email !== null && <Text variant="detail">{email}</Text>}
         {profile && (
@@ -31,7 +30,7 @@ export function AccountCard(): ReactElement {
             label={t(`standing.${profile.status}`)}
           />
         )}
-      </View>
+      </RowText>
     </Card>
   );
 }

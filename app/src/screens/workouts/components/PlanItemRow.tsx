@@ -3,10 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, Text, Touchable} from '@/components/kit';
-import {describeDose} from '@/domain/workouts/describe';
+import {Icon, RowText, Text, Touchable} from '@/components/kit';
 import {ExerciseClip} from '@/components/workouts/ExerciseClip';
 import {ExerciseThumbnail} from '@/components/workouts/ExerciseThumbnail';
+import {describeDose} from '@/domain/workouts/describe';
 
 interface Props {
   item: PlanItem;
@@ -24,10 +24,10 @@ export function PlanItemRow({item, open, onToggle}: Props): ReactElement {
         className="flex-row items-center gap-3"
         onPress={onToggle}>
         <ExerciseThumbnail exercise={exercise} />
-        <View className="flex-1">
+        <RowText>
           <Text>{exercise.title}</Text>
           <Text variant="detail">{describeDose(item)}</Text>
-        </View>
+        </RowText>
         <Icon icon={open ? ChevronUp : ChevronDown} color="muted" />
       </Touchable>
       {open && (
