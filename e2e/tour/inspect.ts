@@ -23,6 +23,7 @@ const VIEWS: View[] = [
   {...SMALL, colorScheme: 'dark'},
   SMALL,
   {...USUAL, textScale: 2},
+  {...SMALL, textScale: 2},
 ];
 
 /** Waits until nothing on the page has moved for a few frames. */
@@ -79,6 +80,33 @@ function sidewaysOverflow(page: Page): Promise<string[]> {
   });
 }
 
+/** Words that are split over two lines, apart from addresses and very long ones. */
+function brokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const broken: string[] = [];
+    const walker = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    const range = document.createRange();
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      const parent = node.parentElement!;
+      // Words for a screen reader alone lie in a box one pixel wide.
+      if (parent.clientWidth === 1) continue;
+      if (parent.closest('[aria-hidden=true], [inert]')) continue;
+      const text = node.textContent!;
+      if (/\w[@.]\w/.test(text)) continue;
+      for (const {0: word, index} of text.matchAll(/\b[a-z]{2,11}\b/gi)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({y}) => y));
+        if (lines.size > 1) broken.push(word);
+      }
+    }
+    return broken;
+  });
+}
+
 async function saveSheet(name: string, shots: Buffer[]): Promise<void> {
   let width = GAP;
   const placed = VIEWS.map((view, index) => {
@@ -107,6 +135,9 @@ export async function inspect(page: Page, name: string): Promise<void> {
     shots.push(await page.screenshot());
     for (const text of await sidewaysOverflow(page)) {
       findings.add(`overflow at ${view.width}: ${text}`);
+    }
+    for (const word of await brokenWords(page)) {
+      findings.add(`broken word at ${view.width}: ${word}`);
     }
     if (view.audit) {
       for (const finding of await seriousFindings(page)) findings.add(finding);

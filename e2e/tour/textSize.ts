@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 
 interface Fiber {
-  return: Fiber | null;
+  child: Fiber | null;
+  sibling: Fiber | null;
+  stateNode: unknown;
   memoizedProps?: {allowFontScaling?: boolean; maxFontSizeMultiplier?: number};
 }
 
@@ -12,19 +14,22 @@ export async function enlargeText(
 ): Promise<() => Promise<void>> {
   const undo = await page.evaluateHandle(wanted => {
     // react-native-web drops a text's own limits, so they are read from React.
-    const scaleOf = (element: Element): number => {
-      let fiber: Fiber | null | undefined = Object.entries(element).find(
-        ([key]) => key.startsWith('__reactFiber$'),
-      )?.[1];
-      for (; fiber; fiber = fiber.return) {
+    // An element's own fiber may be one render old, so the walk starts at the root.
+    const scales = new Map<unknown, number>();
+    const walk = (first: Fiber | null, inherited: number): void => {
+      for (let fiber = first; fiber; fiber = fiber.sibling) {
         const props = fiber.memoizedProps;
-        if (props?.allowFontScaling === false) return 1;
-        if (props?.maxFontSizeMultiplier) {
-          return Math.min(wanted, props.maxFontSizeMultiplier);
-        }
+        const own =
+          props?.allowFontScaling === false ? 1 : props?.maxFontSizeMultiplier;
+        const limit = own ? Math.min(wanted, own) : inherited;
+        scales.set(fiber.stateNode, limit);
+        walk(fiber.child, limit);
       }
-      return wanted;
     };
+    const container = Object.entries(
+      document.getElementById('root') ?? {},
+    ).find(([key]) => key.startsWith('__reactContainer$'))?.[1];
+    walk(container?.stateNode.current ?? null, wanted);
     const texts = [
       ...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea'),
     ].map(element => {
@@ -32,7 +37,7 @@ export async function enlargeText(
       return {element, fontSize, lineHeight, css: element.style.cssText};
     });
     for (const {element, fontSize, lineHeight} of texts) {
-      const factor = scaleOf(element);
+      const factor = scales.get(element) ?? wanted;
       element.style.fontSize = `calc(${fontSize} * ${factor})`;
       if (lineHeight === 'normal') continue;
       element.style.lineHeight = `calc(${lineHeight} * ${factor})`;

@@ -1,0 +1,42 @@
+import {fillSurvey} from '../steps/booking';
+import {enterCode} from '../steps/code';
+import {button, field, press, shown} from '../steps/controls';
+import {day, time} from '../steps/finding';
+import {PASSWORD, test} from '../support/fixtures';
+import {inspect} from './inspect';
+
+test('a booking link', async ({open, people, world}) => {
+  const maya = await people.specialist({service: {priceMinor: 0}});
+  const {bookingUrl} = await maya.ok('getSpecialist', {params: {id: maya.id}});
+  const phone = await open(maya, {at: 'services'});
+  await button(phone, /^Your booking link/).click();
+  await button(phone, 'Share the link').waitFor();
+  await inspect(phone, 'link-share');
+
+  const page = await open();
+  await page.goto(`${world.url}/app/b/nobody`);
+  await shown(page, 'This link leads to nobody').waitFor();
+  await inspect(page, 'link-nobody');
+  await page.goto(bookingUrl);
+  await button(page, 'Next week').waitFor();
+  await inspect(page, 'link-profile');
+  await press(page, 'Next week');
+  await day(page, 'Monday 11 January').click();
+  await time(page, '10:00').click();
+  await press(page, 'Continue');
+  await button(page, 'Book visit').waitFor();
+  await inspect(page, 'link-survey');
+  await fillSurvey(page);
+  await press(page, 'Book visit');
+  await field(page, 'Full name').fill('Ben Cole');
+  await inspect(page, 'link-account');
+  await field(page, 'Year of birth').fill('1975');
+  await field(page, 'E-mail').fill('ben@example.test');
+  await field(page, 'Password').fill(PASSWORD);
+  await press(page, 'Create account and book');
+  await field(page, 'Code').waitFor();
+  await inspect(page, 'link-code');
+  await enterCode(page);
+  await shown(page, 'Request sent').waitFor();
+  await inspect(page, 'link-requested');
+});
