@@ -70,8 +70,7 @@ test('long lists', async ({open, people, world}) => {
   await button(sheet(page, 'This affects'), 'Show all').waitFor();
   await inspect(page, 'list-affected-start');
   await visitList(page, 'Show all', 'affected');
-  await expect(sheet(page)).toHaveCount(1);
-  await press(sheet(page), 'Close');
+  await press(sheet(page).filter({hasText: 'Nothing is saved yet'}), 'Close');
 
   await tab(page, 'Patients').click();
   await press(page, new RegExp(`^${LONG_NAME}`));

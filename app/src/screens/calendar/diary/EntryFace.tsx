@@ -41,15 +41,6 @@ export function EntryFace({
           className={classes('shrink', isFree && 'bg-card pr-1')}>
           {title}
         </Text>
-        {!isFree && lines < 1 && (
-          <Text
-            variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MOST_TEXT_SCALE}
-            className="flex-1">
-            {detail}
-          </Text>
-        )}
         {isFree && <Icon icon={Plus} color="muted" size={18} />}
         {flag && (
           <View
@@ -64,6 +55,15 @@ export function EntryFace({
               {flag.label}
             </Text>
           </View>
+        )}
+        {!isFree && lines < 1 && (
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            className="flex-1">
+            {detail}
+          </Text>
         )}
       </View>
       {!isFree && lines > 0 && (

@@ -1,8 +1,7 @@
 import type {LinkedPatient} from '@physio/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Avatar, Card, Text} from '@/components/kit';
+import {Avatar, Card, RowText, Text} from '@/components/kit';
 import {describeKind, describeVisits} from '@/domain/patients/describePatient';
 import {joinParts} from '@/i18n/format';
 import {AdherenceFlag, AdherenceRing} from './Adherence';
@@ -27,7 +26,7 @@ export function PatientRow({patient, onPress}: Props): ReactElement {
   return (
     <Card className="flex-row items-center gap-3" onPress={onPress}>
       <Avatar name={displayName} size="small" />
-      <View className="flex-1">
+      <RowText>
         <Text variant="strong">{displayName}</Text>
         <Text variant="detail">
           {activePlans > 0
@@ -36,7 +35,7 @@ export function PatientRow({patient, onPress}: Props): ReactElement {
         </Text>
         {about !== '' && <Text variant="label">{about}</Text>}
         <AdherenceFlag adherence={adherence} />
-      </View>
+      </RowText>
       {hasProgress(patient) && <AdherenceRing adherence={adherence} />}
     </Card>
   );

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PhoneRow} from '@/components/appointment/PhoneRow';
 import {MessageButton} from '@/components/chat/MessageButton';
-import {Avatar, Card, Text} from '@/components/kit';
+import {Avatar, Card, RowText, Text} from '@/components/kit';
 import {describeKind} from '@/domain/patients/describePatient';
 import {joinParts} from '@/i18n/format';
 import {AdherenceFlag, AdherenceRing} from './Adherence';
@@ -27,12 +27,12 @@ export function PatientSummary({patient, children}: Props): ReactElement {
     <Card role="region" aria-label={displayName} className="gap-3">
       <View className="flex-row items-center gap-3">
         <Avatar name={displayName} />
-        <View className="flex-1">
+        <RowText>
           <Text role="heading" aria-level={2} variant="heading">
             {displayName}
           </Text>
           {about !== '' && <Text variant="detail">{about}</Text>}
-        </View>
+        </RowText>
       </View>
       <PhoneRow phone={phone} />
       {hasProgress(patient) && (
