@@ -122,21 +122,22 @@ export async function recordEvent(
   );
 }
 
-/** Reports to each diary that its visits have changed, and which of them gave time back. */
+/** Reports to each diary that its visits have changed, and what they did with their time. */
 async function reportToDiaries(
   change: Change,
   changed: AppointmentRow[],
-  gaveTimeBack: (visit: AppointmentRow) => boolean,
+  time: 'taken' | 'kept' | 'left',
 ): Promise<void> {
   for (const [specialistId, visits] of groupBy(
     changed,
     visit => visit.specialistId,
   )) {
-    const left = visits.filter(gaveTimeBack);
+    const left = time === 'left' ? visits : [];
     await diaryChanged(change, specialistId, {
       formerEnds: left.map(visit => ({...spanOf(visit), ofVisit: true})),
       // The waitlist passes the time of its own holds on by itself.
       freed: left.filter(visit => visit.holdReason !== 'offer').map(spanOf),
+      keepsFreeTime: time === 'kept',
     });
   }
 }
@@ -151,7 +152,7 @@ export async function insertVisits(
     .values(rows)
     .returningAll()
     .execute();
-  await reportToDiaries(change, visits, () => false);
+  await reportToDiaries(change, visits, 'taken');
   return visits;
 }
 
@@ -166,7 +167,7 @@ export async function deleteOfferHolds(
     .deleteFrom('appointments')
     .where(isAnyOf('id', idsOf(holds)))
     .execute();
-  await reportToDiaries(change, holds, () => true);
+  await reportToDiaries(change, holds, 'left');
 }
 
 /**
@@ -184,7 +185,7 @@ export async function extendOfferHold(
     .set({holdExpiresAt, revision: 1})
     .where('id', '=', hold.id)
     .execute();
-  await reportToDiaries(change, [hold], () => false);
+  await reportToDiaries(change, [hold], 'kept');
 }
 
 /** The only way that stored appointments change. Returns them by start. */
@@ -212,6 +213,10 @@ export async function amend(
   const affectingSlots = visits.filter(
     visit => leavesItsTime || (values.status !== undefined && visit.lapsesAt),
   );
-  await reportToDiaries(change, affectingSlots, () => leavesItsTime);
+  await reportToDiaries(
+    change,
+    affectingSlots,
+    leavesItsTime ? 'left' : 'kept',
+  );
   return amended;
 }

@@ -3,7 +3,7 @@ import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
-import {diaryChanged, type Vacated} from '../scheduling/diaryChanges';
+import {diaryChanged, type DiaryEffect} from '../scheduling/diaryChanges';
 import {bookableReach, loadDiary, readDiary} from '../scheduling/diaryStore';
 import {bookableRange, freeStretches, type Diary} from '../scheduling/slots';
 import {merge, subtract} from '../scheduling/spans';
@@ -18,7 +18,7 @@ export async function requireProfile(db: Db, userId: string): Promise<void> {
     throw new Refusal('profile_required', 'Save your profile first');
 }
 
-function vacatedBetween(before: Diary, after: Diary, now: number): Vacated {
+function vacatedBetween(before: Diary, after: Diary, now: number): DiaryEffect {
   const range = bookableRange(now);
   const endsOf = ({blocks, busy}: Diary): number[] =>
     [...blocks, ...busy].map(({end}) => end);

@@ -10,12 +10,14 @@ import {writeOpenings} from './openings';
 import type {Span} from './spans';
 import type {FormerEnd} from './startCheck';
 
-/** What a change has taken out of a diary. */
-export interface Vacated {
+/** What a change has done to a diary's free time. */
+export interface DiaryEffect {
   /** Starts that were stepped from these stay bookable. */
   formerEnds?: FormerEnd[];
   /** Time that has come free, which goes to the waitlist. */
   freed?: Span[];
+  /** Only a deadline has changed, so Search's index is still right. */
+  keepsFreeTime?: boolean;
 }
 
 /**
@@ -25,7 +27,7 @@ export interface Vacated {
 export async function diaryChanged(
   change: Change,
   specialistId: string,
-  {formerEnds = [], freed = []}: Vacated = {},
+  {formerEnds = [], freed = [], keepsFreeTime}: DiaryEffect = {},
 ): Promise<void> {
   const {ctx, trx, now} = change;
   const instant = (field: string): RawBuilder<Date> =>
@@ -49,9 +51,10 @@ export async function diaryChanged(
     )
     update specialist_profiles set diary_version = ${randomUUID()} where user_id = ${specialistId}
   `.execute(trx);
-  change.beforeCommit(`openings:${specialistId}`, () =>
-    writeOpenings(trx, [specialistId], now),
-  );
+  if (!keepsFreeTime)
+    change.beforeCommit(`openings:${specialistId}`, () =>
+      writeOpenings(trx, [specialistId], now),
+    );
   change.afterCommit(`diary:${specialistId}`, () =>
     ctx.live
       .to([rooms.diary(specialistId), rooms.user(specialistId)])
