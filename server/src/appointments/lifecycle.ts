@@ -72,6 +72,12 @@ const paidAtVisit: Condition = {
   otherwise: 'This visit is not marked as paid',
 };
 
+/** Only a visit that nobody has paid for or accepted by hand counts against its network. */
+const ofStranger: Condition = {
+  holds: visit => visit.networkKey !== null,
+  otherwise: 'This account is known to the practice',
+};
+
 const OPEN = ['requested', 'confirmed'] as const;
 const ACCEPTED = ['confirmed', 'completed', 'no_show'] as const;
 const ANY = [...OPEN, 'cancelled', 'completed', 'no_show'] as const;
@@ -116,6 +122,7 @@ const RULES: Rule[] = [
   ['book_again', 'patient', ANY, null, awaitsAnswer],
   ['book_next', 'specialist', [...ACCEPTED, 'cancelled'], null],
   ['block_account', 'specialist', ['requested'], null],
+  ['block_account', 'specialist', ['confirmed'], null, ofStranger],
 ];
 
 const STATUS_NAMES: Record<AppointmentStatus, string> = {

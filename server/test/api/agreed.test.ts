@@ -263,6 +263,16 @@ test('strangers on one network hold at most 30 of a diary’s visits, and a bloc
   await strangers[3].book(maya, slots[0]);
   await maya.ok('unblockAccount', {params: {id: hoarder.id}});
   await hoarder.book(maya, slots[1]);
+
+  await maya.ok('updateBookingSettings', {body: {autoAccept: 'everyone'}});
+  const offersBlock = async patient =>
+    (
+      await maya.appointment(await patient.book(maya, slots.pop()))
+    ).actions.includes('block_account');
+  expect([await offersBlock(hoarder), await offersBlock(known)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('a sick leave over many visits cancels them all in batches, and after a failure due work finishes it', async ({

@@ -31,7 +31,11 @@ function PaymentRow({appointment, viewer}: Props): ReactElement {
   return (
     <ListRow
       icon={CreditCard}
-      label={describeMoney(appointment)}
+      label={
+        appointment.course && appointment.priceMinor > 0
+          ? t('payment.ofVisit', {money: describeMoney(appointment)})
+          : describeMoney(appointment)
+      }
       detail={
         refundable
           ? t('payment.freeUntil', {when: formatStart(freeCancelUntil)})
