@@ -57,6 +57,8 @@ export const store = configureStore({
       version: CACHE_VERSION,
       storage: createAsyncStorage('cache'),
       timeout: 0,
+      // Storing takes longer than a frame, so it waits until a tap has been drawn.
+      throttle: 250,
       transforms: [storeKeptQueries],
       stateReconciler: autoMergeLevel2,
       migrate: async stored =>

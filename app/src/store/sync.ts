@@ -10,6 +10,7 @@ import type {OutboxItem} from '@/api/outbox/types';
 import {onNetworkChange} from '@/lib/network';
 import {refetch} from './cache';
 import {cacheMessage, cacheReceipt} from './chat';
+import {persistor} from './store';
 import {cacheOutcome, endsQuietly} from './writes';
 
 const PROBE_MS = 5000;
@@ -76,6 +77,8 @@ export function startSync(): () => void {
   );
   const foreground = AppState.addEventListener('change', state => {
     if (state === 'active') reconnect();
+    // Timers stop in the background, where the app may be closed.
+    else void persistor.flush();
   });
   return () => {
     liveLink.close();
