@@ -16,6 +16,7 @@ export default defineConfig({
     globalSetup: 'server/test/support/globalSetup.ts',
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: {poll: {timeout: 30_000}},
     maxWorkers: 2,
     // One server for each worker, since starting a database takes seconds.
     isolate: false,

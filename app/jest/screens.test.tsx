@@ -2,7 +2,6 @@
 import './nativeModules';
 import {
   act,
-  configure,
   fireEvent,
   render,
   screen,
@@ -32,7 +31,6 @@ import {startDemo} from './demoServer';
 jest.mock('@/themes/tailwind.css', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.setTimeout(180_000);
-configure({asyncUtilTimeout: 30_000});
 
 let demo;
 beforeAll(async () => {

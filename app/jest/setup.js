@@ -29,6 +29,7 @@ jest.mock('react-native-localize', () => ({
 jest.mock('@testing-library/react-native', () => {
   const library = jest.requireActual('@testing-library/react-native');
   const {checkingStrings} = require('./strayStrings');
+  library.configure({asyncUtilTimeout: 30_000});
   // The library replaces `screen` at each render, so its exports cannot be copied.
   return Object.create(library, {
     render: {value: checkingStrings(library.render)},

@@ -221,9 +221,7 @@ test.runIf(process.env.TEST_DATABASE === 'postgres')(
     expect(history.filter(it => it.senderId === ana.id)).toMatchObject(anas);
     for (const side of [patient, specialist])
       await expect
-        .poll(() => side.heard('message:new').sort((a, b) => a.seq - b.seq), {
-          timeout: 20_000,
-        })
+        .poll(() => side.heard('message:new').sort((a, b) => a.seq - b.seq))
         .toEqual(history);
 
     await cluster.servers[1].kill();

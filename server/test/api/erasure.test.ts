@@ -53,16 +53,16 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
   await sendDueAccessMail(world.ctx);
   await ana.ok('requestSignInLink', {body: {email: ana.email}});
   const words = ['anasecret', 'Silva', '900123', ana.email];
-  await vi.waitFor(async () =>
-    expect(await tablesWith(world, ...words)).toEqual([
+  await expect
+    .poll(() => tablesWith(world, ...words))
+    .toEqual([
       'access_mail',
       'injury_surveys',
       'messages',
       'patients',
       'sign_in_links',
       'users',
-    ]),
-  );
+    ]);
   const [own, other] = [await listenAs(ana), await listenAs(maya)];
 
   expect(await leave(ana, 'a wrong guess')).toMatchObject(
@@ -73,7 +73,7 @@ test('a deleted patient leaves no words or files, and the specialist keeps a rec
   expect((await leave(ana)).status).toBe(204);
 
   expect((await ana.call('getMe')).status).toBe(401);
-  await vi.waitFor(() => expect(own.socket.connected).toBe(false));
+  await expect.poll(() => own.socket.connected).toBe(false);
   await other.watch();
   expect(other.heard).toContainEqual(['contact:deleted']);
   expect(

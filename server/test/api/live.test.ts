@@ -49,19 +49,15 @@ test('a socket needs a token, and ends with it or with its session', async ({
   const [ana, tom] = [await people.patient(), await people.patient()];
   const signedOut = await listenAs(ana);
   await ana.ok('logout', {body: {refreshToken: ana.session.refreshToken}});
-  await expect
-    .poll(() => signedOut.socket.connected, {timeout: 10_000})
-    .toBe(false);
+  await expect.poll(() => signedOut.socket.connected).toBe(false);
   world.clock.advance(15 * 60_000 - 500);
   const expiring = await listenAs(tom);
-  await expect
-    .poll(() => expiring.socket.connected, {timeout: 10_000})
-    .toBe(false);
+  await expect.poll(() => expiring.socket.connected).toBe(false);
 });
 
 test('a socket that floods the server is closed', async ({people}) => {
   const {socket} = await listenAs(await people.patient());
   for (let count = 0; count < 400; count++)
     socket.emit('diary:watch', {specialistIds: []});
-  await expect.poll(() => socket.connected, {timeout: 10_000}).toBe(false);
+  await expect.poll(() => socket.connected).toBe(false);
 });

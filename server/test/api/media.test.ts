@@ -90,7 +90,7 @@ test('large images are decoded one at a time, and a small one passes them', asyn
     });
 
   const uploads = [large, large, large].map(upload);
-  await expect.poll(() => measured, {timeout: 20_000}).toBe(3);
+  await expect.poll(() => measured).toBe(3);
   await upload(small);
   expect(decode).toHaveBeenCalledTimes(2);
   release();

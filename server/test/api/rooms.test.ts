@@ -8,7 +8,6 @@ import {World} from '../support/world';
 
 const ONLINE = {service: {mode: 'online'}};
 const NOT_ALLOWED = refusal(409, 'action_not_allowed');
-const eventually = read => expect.poll(read, {timeout: 20_000});
 
 /** Access tokens end as the clock moves. */
 async function travel(world, time, ...people) {
@@ -87,7 +86,7 @@ test('a room is open to its two parties from 10 minutes before the visit until 3
   await expectClosed(world, ticket);
   // As the next ping's answer would, within 25 seconds.
   world.ctx.live.of(ROOM_NAMESPACE).sockets.get(late.id).conn.emit('heartbeat');
-  await eventually(() => late.socket.connected).toBe(false);
+  await expect.poll(() => late.socket.connected).toBe(false);
   expect(late.heard).toEqual([['closed']]);
 });
 
@@ -184,7 +183,7 @@ test('a new password or a sign-out ends the tickets and calls that came before i
   await ana.ok('setPassword', {
     body: {currentPassword: PASSWORD, password: PASSWORD},
   });
-  await eventually(() => intruder.socket.connected).toBe(false);
+  await expect.poll(() => intruder.socket.connected).toBe(false);
   expect(intruder.heard).toEqual([['closed']]);
   for (const ticket of [onBorrowedPhone, onOwnPhone])
     await expectClosed(world, ticket);
@@ -192,7 +191,7 @@ test('a new password or a sign-out ends the tickets and calls that came before i
   expect(specialist.socket.connected).toBe(true);
 
   await maya.ok('logout', {body: {refreshToken: maya.session.refreshToken}});
-  await eventually(() => specialist.socket.connected).toBe(false);
+  await expect.poll(() => specialist.socket.connected).toBe(false);
   await expectClosed(world, mayas);
 });
 
@@ -231,13 +230,13 @@ test('signals reach the other seat only, on any server, and a second tab takes t
   const offer = {kind: 'offer', attempt: 1, sdp: 'v=0\n'.repeat(3000)};
   specialist.socket.emit('signal', {kind: 'offer'});
   specialist.socket.emit('signal', offer);
-  await eventually(() => patient.heard).toEqual([
-    ['signal', offer, specialist.id],
-  ]);
+  await expect
+    .poll(() => patient.heard)
+    .toEqual([['signal', offer, specialist.id]]);
 
   const secondTab = await enter(second, await ticketOf(ana, visit));
-  await eventually(() => patient.socket.connected).toBe(false);
-  await eventually(() => specialist.heard).toEqual([['left', patient.id]]);
+  await expect.poll(() => patient.socket.connected).toBe(false);
+  await expect.poll(() => specialist.heard).toEqual([['left', patient.id]]);
   expect(secondTab.socket.connected).toBe(true);
   expect(nextPatient.heard).toEqual([]);
 });
@@ -257,9 +256,9 @@ test('the other party is told of a wait, by mail too once the visit has begun, u
   async function wait() {
     const {socket} = await enter(world, await ticketOf(ana, visit));
     socket.emit('waiting').emit('waiting');
-    await eventually(waits).toMatchObject([
-      {refId: visit.id, fromName: 'Ana Silva'},
-    ]);
+    await expect
+      .poll(waits)
+      .toMatchObject([{refId: visit.id, fromName: 'Ana Silva'}]);
     return socket;
   }
   async function mailedAt(time: string) {
@@ -269,11 +268,11 @@ test('the other party is told of a wait, by mail too once the visit has begun, u
   }
 
   (await wait()).close();
-  await eventually(waits).toEqual([]);
+  await expect.poll(waits).toEqual([]);
 
   await wait();
   expect(await mailedAt('10:01:59')).toEqual([]);
   expect(await mailedAt('10:02')).toMatchObject([{to: maya.email}]);
   await enter(world, await ticketOf(maya, visit));
-  await eventually(waits).toEqual([]);
+  await expect.poll(waits).toEqual([]);
 });

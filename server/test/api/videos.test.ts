@@ -97,10 +97,10 @@ test('a video over 200 MB, or one that breaks off, leaves nothing', async ({
   expect(await send(201).reply).toMatchObject(tooLarge);
 
   const stalled = send(1, 5_000_000);
-  await expect.poll(() => leftovers(world), {timeout: 20_000}).toHaveLength(1);
+  await expect.poll(() => leftovers(world)).toHaveLength(1);
   stalled.request.destroy();
   await expect(stalled.reply).rejects.toThrow();
-  await expect.poll(() => leftovers(world), {timeout: 20_000}).toEqual([]);
+  await expect.poll(() => leftovers(world)).toEqual([]);
 
   const fromCrash = `${world.clock.now().getTime()}-partial`;
   fs.writeFileSync(path.join(incomingDir(world.ctx), fromCrash), 'half');

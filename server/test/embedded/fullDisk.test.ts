@@ -8,7 +8,6 @@ import {startServe} from '../support/serve';
 import {refusal, test} from '../support/useWorld';
 
 const UNAVAILABLE = refusal(503, 'unavailable');
-const eventually = read => expect.poll(read, {timeout: 30_000});
 
 plainTest.runIf(process.platform === 'linux')(
   'a write-ahead log that cannot be written gives 503 until it can, and loses nothing',
@@ -27,12 +26,14 @@ plainTest.runIf(process.platform === 'linux')(
     expect(await ana.call('uploadMedia', {body})).toMatchObject(UNAVAILABLE);
     expect(await ana.tryToBook(maya, second)).toMatchObject(UNAVAILABLE);
     expect(await ana.call('health')).toMatchObject(UNAVAILABLE);
-    await eventually(server.log).toContain(
-      `The disk that holds ${path.join(DATA_DIR, 'database')} is full`,
-    );
+    await expect
+      .poll(server.log)
+      .toContain(
+        `The disk that holds ${path.join(DATA_DIR, 'database')} is full`,
+      );
 
     limitFileSize(server.pid, 'unlimited');
-    await eventually(async () => (await ana.call('health')).status).toBe(200);
+    await expect.poll(async () => (await ana.call('health')).status).toBe(200);
     expect(await ana.appointment(earlier)).toEqual(earlier);
     await ana.book(maya, second);
 
@@ -66,5 +67,5 @@ test('health fails from the first write that finds the disk full until one would
   );
   expect(await ana.call('health')).toMatchObject(UNAVAILABLE);
   write.mockRestore();
-  await eventually(async () => (await ana.call('health')).status).toBe(200);
+  await expect.poll(async () => (await ana.call('health')).status).toBe(200);
 });

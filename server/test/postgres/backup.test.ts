@@ -62,9 +62,7 @@ test('a running embedded server moves to PostgreSQL and back with nothing lost',
   });
   const picture = await maya.ok('downloadMedia', {params: {id: photo.id}});
   // The server runs on until the comparison, so its mail must be gone by now.
-  await expect
-    .poll(() => cluster.query('table mail_outbox'), {timeout: 20_000})
-    .toEqual([]);
+  await expect.poll(() => cluster.query('table mail_outbox')).toEqual([]);
   await succeed(cluster.env, 'backup', file('one.tgz'));
   expect((await fs.stat(file('one.tgz'))).mode & 0o777).toBe(0o600);
   expect(

@@ -33,8 +33,6 @@ const test = base.extend<{folder: string}>({
   },
 });
 
-const eventually = read => expect.poll(read, {timeout: 20_000});
-
 const envOf = ({ctx: {config}}) => ({
   DATA_DIR: config.dataDir,
   DATABASE_URL: config.databaseUrl,
@@ -64,7 +62,7 @@ async function lockTable(url: string, table: string) {
       where datname = current_database() and wait_event_type = 'Lock'`,
     );
   return {
-    reached: () => eventually(waiters).not.toEqual([]),
+    reached: () => expect.poll(waiters).not.toEqual([]),
     release: () => holder.query('rollback'),
   };
 }
@@ -210,9 +208,9 @@ test.for(['is run again', 'is followed by a start'])(
       await restore(config, file);
       await expect(restore(config, file)).rejects.toThrow('is in use');
     }
-    await eventually(await serveAndSearch(config)).toMatchObject([
-      {earliestSlot: expect.any(String)},
-    ]);
+    await expect
+      .poll(await serveAndSearch(config))
+      .toMatchObject([{earliestSlot: expect.any(String)}]);
     await expect(restore(config, file)).rejects.toThrow('is in use');
   },
 );

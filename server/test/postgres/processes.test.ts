@@ -5,8 +5,6 @@ import {startPostgres} from '../support/postgres';
 import {listenAs} from '../support/sockets';
 import {at, refusal} from '../support/useWorld';
 
-const eventually = read => expect.poll(read, {timeout: 20_000});
-
 test('two processes behave as one, before and after the database restarts', async () => {
   const postgres = await startPostgres();
   onTestFinished(() => postgres.remove());
@@ -30,9 +28,9 @@ test('two processes behave as one, before and after the database restarts', asyn
   expect(await tom.slots(maya)).toContain(at('11 10:00'));
   const hold = await ana.book(maya, at('11 10:00'));
   expect(await tom.slots(maya)).not.toContain(hold.start);
-  await eventually(() => watcher.heard).toEqual([
-    ['diary:changed', {specialistId: maya.id}],
-  ]);
+  await expect
+    .poll(() => watcher.heard)
+    .toEqual([['diary:changed', {specialistId: maya.id}]]);
 
   // One allowance of password guesses.
   const guess = url =>
@@ -70,13 +68,13 @@ test('two processes behave as one, before and after the database restarts', asyn
   expect(await tom.slots(maya)).not.toContain(visit.start);
 
   // Events may have been missed, so sockets are dropped and the app reads afresh.
-  await eventually(() => survivor.socket.connected).toBe(false);
+  await expect.poll(() => survivor.socket.connected).toBe(false);
   const returned = await listenAs(tom);
   await returned.watch(maya);
   await ana.change(visit, {start: at('12 10:00')});
-  await eventually(() => returned.heard).toEqual([
-    ['diary:changed', {specialistId: maya.id}],
-  ]);
+  await expect
+    .poll(() => returned.heard)
+    .toEqual([['diary:changed', {specialistId: maya.id}]]);
 
   // Signing out through one process ends the token and the socket in the other.
   await tom.ok(
@@ -85,5 +83,5 @@ test('two processes behave as one, before and after the database restarts', asyn
     first,
   );
   expect((await tom.call('getMe')).status).toBe(401);
-  await eventually(() => returned.socket.connected).toBe(false);
+  await expect.poll(() => returned.socket.connected).toBe(false);
 });

@@ -40,9 +40,7 @@ test.concurrent('a database that goes silent gives 503, and a booking sent again
   for (const reply of replies) expect(reply).toMatchObject(UNAVAILABLE);
 
   freezer.thaw();
-  await expect
-    .poll(async () => (await ana.call('health')).status, {timeout: 20_000})
-    .toBe(200);
+  await expect.poll(async () => (await ana.call('health')).status).toBe(200);
   const hold = await ana.book(maya, at('11 10:00'), again);
   expect((await ana.book(maya, at('11 10:00'), again)).id).toBe(hold.id);
 });
@@ -71,9 +69,7 @@ test.concurrent('a lock that is never released gives 503, as does a read-only da
   await holder.query(`
       select pg_terminate_backend(pid, 10000) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`);
-  await expect
-    .poll(async () => (await ana.call('getMe')).status, {timeout: 20_000})
-    .toBe(200);
+  await expect.poll(async () => (await ana.call('getMe')).status).toBe(200);
   expect(await ana.tryToBook(maya, at('11 10:00'))).toMatchObject(UNAVAILABLE);
   expect(await ana.call('health')).toMatchObject(UNAVAILABLE);
 });
@@ -107,7 +103,7 @@ test.concurrent('clients that go silent do not keep the server from a clean stop
   const outcome = upload.reply.catch(error => error.code);
   const incoming = () =>
     fs.readdir(path.join(DATA_DIR, 'incoming')).catch(() => []);
-  await expect.poll(incoming, {timeout: 20_000}).toHaveLength(1);
+  await expect.poll(incoming).toHaveLength(1);
 
   // A server that has to give up on its work exits with 1.
   expect(await server.stop()).toBe(0);

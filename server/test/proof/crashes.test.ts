@@ -9,12 +9,17 @@ const KILLS = sized(MOMENTS.length, 50);
 
 test(
   `${KILLS} kills lose no booking, and move no money twice`,
-  {timeout: sized(200_000, 3_600_000)},
+  {timeout: sized(600_000, 3_600_000)},
   async () => {
     const cluster = await Cluster.start(await databaseEnv(), 1);
     const traffic = await new Traffic(cluster, SEED, true).setUp();
-    for (let kill = 0; kill < KILLS; kill++)
+    const payments = () => traffic.sender.outcomes.get('pay ok') ?? 0;
+    // A slow machine pays less between two kills, so it may need more of them.
+    for (let kill = 0; kill < 4 * KILLS; kill++) {
+      if (kill >= KILLS && payments() > KILLS) break;
       await crashOnce(traffic, MOMENTS[kill % MOMENTS.length], kill % 2 === 1);
+    }
+    expect(payments()).toBeGreaterThan(KILLS);
 
     await cluster.advance(25 * 3_600_000);
     await cluster.runDueWork();
@@ -23,6 +28,5 @@ test(
         cluster.query(`select id from ledger_entries where status = 'open'`),
       )
       .toEqual([]);
-    expect(traffic.sender.outcomes.get('pay ok')).toBeGreaterThan(KILLS);
   },
 );

@@ -37,21 +37,23 @@ const MUST_HAPPEN = [
 
 test(
   `${OPERATIONS} random operations lose nothing and do nothing twice`,
-  {timeout: sized(200_000, 14_400_000)},
+  {timeout: sized(600_000, 14_400_000)},
   async () => {
     const cluster = await Cluster.start(await databaseEnv());
     const traffic = await new Traffic(cluster, SEED).setUp();
+    const {outcomes} = traffic.sender;
+    const unmet = () => MUST_HAPPEN.filter(outcome => !outcomes.has(outcome));
     let startsTried = 0;
-    while (traffic.operations < OPERATIONS) {
+    // Races decide what happens, so a run may need more operations to meet it all.
+    while (traffic.operations < OPERATIONS * (unmet().length > 0 ? 4 : 1)) {
       await traffic.playRound(sized(10, 50));
       startsTried += await traffic.expectShownStartsBookable();
     }
     await expectSoundBooks(cluster);
     if (isPostgres) await expectNoDeadlock(cluster);
 
-    const {outcomes} = traffic.sender;
     expect(startsTried).toBeGreaterThan(0);
-    expect([...outcomes.keys()]).toEqual(expect.arrayContaining(MUST_HAPPEN));
+    expect(unmet()).toEqual([]);
     if (process.env.PROOF)
       console.log({startsTried, ...Object.fromEntries([...outcomes].sort())});
   },

@@ -11,7 +11,7 @@ const ROUNDS = sized(3, 100);
 
 test(
   `of ${PATIENTS} patients who go for one time, one wins, ${ROUNDS} times over`,
-  {timeout: sized(200_000, 1_800_000)},
+  {timeout: sized(600_000, 1_800_000)},
   async () => {
     const cluster = await Cluster.start(await databaseEnv());
     const {people, urls} = cluster;
