@@ -9,7 +9,7 @@ import type {Db} from '../platform/database/schema';
 import {rooms} from '../platform/live';
 import {diaryChanged} from '../scheduling/diaryChanges';
 import {dismissEntries} from '../waitlist/store';
-import {announceErasedPlans} from '../workouts/plans';
+import {announceErasedPlans} from '../workouts/planEndings';
 import {erasePatients} from './erasePatients';
 import {ERASURE} from './tables';
 

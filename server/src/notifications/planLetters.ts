@@ -11,7 +11,7 @@ export function planLetter(
     ? {
         subject: 'A workout plan has been stopped',
         paragraphs: [
-          `${fromName ?? 'Your specialist'} has stopped a workout plan. Please do not go on with its exercises.`,
+          `A workout plan from ${fromName ?? 'your specialist'} has been stopped. Please do not go on with its exercises.`,
         ],
         path: screenPath('Plan', {planId}),
       }

@@ -15,6 +15,7 @@ import type {Caller, Context} from '../platform/context';
 import type {Db} from '../platform/database/schema';
 import {invalidInput, notFound, Refusal} from '../platform/errors';
 import {diaryChanged} from '../scheduling/diaryChanges';
+import {archiveActivePlans} from '../workouts/planEndings';
 import {recordAdminAction} from './adminRecord';
 import {readProfile} from './profiles';
 import {writeSearchTerms} from './searchTerms';
@@ -96,6 +97,7 @@ async function setStatus(
     .execute();
   if (status === 'rejected') {
     await cancelFutureVisits(change, specialistId, 'specialist_removed', admin);
+    await archiveActivePlans(change, specialistId);
   }
   await recordAdminAction(change, admin, {
     kind: `status_${status}`,

@@ -1,7 +1,7 @@
 import {planLimits, type Plan, type PlanInput} from '@physio/contract';
 import {sql, type RawBuilder} from 'kysely';
 import {readOwnPatient} from '../access/patients';
-import {notify, type Notice} from '../notifications/notify';
+import {notify} from '../notifications/notify';
 import {planWorkoutReminders} from '../notifications/reminderTimes';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -152,37 +152,6 @@ export async function createPlan(
   return getPlan(ctx, specialist, id);
 }
 
-export async function archivePlan(
-  ctx: Context,
-  specialist: Caller,
-  id: string,
-): Promise<Plan> {
-  await transactOnce(ctx, specialist, [], async change => {
-    const plan = await lockPlan(change, specialist, id);
-    const archived = await change.trx
-      .updateTable('workoutPlans')
-      .set({archivedOn: plan.today})
-      .where('id', '=', id)
-      .where('archivedOn', 'is', null)
-      .returning('endDate')
-      .executeTakeFirst();
-    if (!archived) return;
-    announce(change, plan);
-    // A plan that had run out leaves nothing to stop.
-    if (archived.endDate < plan.today) return;
-    await notify(change, {
-      userId: plan.accountId,
-      patientId: dependantIn(plan),
-      kind: 'workout',
-      event: 'plan_changed',
-      refId: id,
-      fromId: specialist.id,
-      byMail: true,
-    });
-  });
-  return getPlan(ctx, specialist, id);
-}
-
 /** The accounts that have a plan which meets the condition, for themselves or a dependant. */
 export async function accountsWithPlans(
   db: Db,
@@ -196,25 +165,4 @@ export async function accountsWithPlans(
     .where(condition)
     .execute();
   return rows.flatMap(row => row.accountId ?? []);
-}
-
-/** Call it before a specialist's plans are erased with their account. */
-export async function announceErasedPlans(
-  change: Change,
-  specialistId: string,
-): Promise<void> {
-  const accountIds = await accountsWithPlans(
-    change.trx,
-    sql`specialist_id = ${specialistId}`,
-  );
-  await notify(
-    change,
-    ...accountIds.map((userId): Notice => ({
-      userId,
-      kind: 'workout',
-      event: 'plans_erased',
-      refId: userId,
-      byMail: true,
-    })),
-  );
 }

@@ -3,7 +3,8 @@ import type {Context} from '../platform/context';
 import type {Route} from '../platform/http/router';
 import {updateExercise} from './exerciseEdits';
 import {createExercise, listExercises, removeExercise} from './exercises';
-import {archivePlan, createPlan} from './plans';
+import {archivePlan} from './planEndings';
+import {createPlan} from './plans';
 import {getPlan, listPlans, listPlanSchedules} from './planViews';
 import {listSessionLogs, logSession} from './sessionLogs';
 

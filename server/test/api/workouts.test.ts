@@ -329,6 +329,37 @@ test('a patient is told to stop an archived plan, and when plans go with an acco
   expect(JSON.stringify(mails)).not.toContain('Knee');
 });
 
+test("a rejection stops the specialist's active plans and their reminders, and nobody else's", async ({
+  world,
+  people,
+  ana,
+  maya,
+}) => {
+  const tom = await people.specialist({name: 'Tom Reyes'});
+  const ben = await people.patient({name: 'Ben Cole'});
+  await ben.bookAndPay(tom, at('20 10:00'));
+  await assignPlan(tom, ben);
+  const active = await assignPlan(maya, ana);
+  const over = await assignPlan(maya, ana, {
+    startDate: '2027-01-01',
+    endDate: '2027-01-05',
+  });
+
+  await people.judge(maya, {status: 'rejected'});
+  await people.judge(maya, {status: 'rejected', reason: 'No licence'});
+  world.clock.set(at('07 18:01'));
+  await world.runDueWork();
+
+  const statusOf = async ({id}) =>
+    (await ana.ok('getPlan', {params: {id}})).status;
+  expect(await statusOf(active)).toBe('archived');
+  expect(await statusOf(over)).toBe('finished');
+  const aboutPlans = async person =>
+    (await person.news()).filter(event => /plan_changed|workout/.test(event));
+  expect(await aboutPlans(ana)).toEqual(['plan_changed']);
+  expect(await aboutPlans(ben)).toEqual(['workout_due']);
+});
+
 test("an own exercise's text is corrected in the plans that have it, and a built-in one's is not", async ({
   world,
   ana,
