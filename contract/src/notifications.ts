@@ -64,7 +64,7 @@ export const NOTIFICATION_EVENTS = {
   chat: ['message'],
   review: ['reviewed'],
   waitlist: ['offered', 'time_free', 'offer_withdrawn', 'waitlist_ended'],
-  record: ['invitation_claimed', 'record_merged'],
+  record: ['invitation_claimed', 'invitation_ended', 'record_merged'],
   calendar: ['busy_over_visit', 'calendar_failing', 'feed_ended'],
   account: ACCOUNT_EVENTS,
 } as const;

@@ -1,5 +1,6 @@
 import {visitsAhead} from '../appointments/cancel';
 import {cancelAsParty} from '../appointments/change';
+import {tellClaimants} from '../patients/invitations';
 import {readKept} from '../patients/people';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -14,6 +15,7 @@ export async function erasePatients(
   ids: string[],
 ): Promise<void> {
   await endEntries(change, isAnyOf('patient_id', ids));
+  await tellClaimants(change, ids);
   for (const erase of Object.values(PATIENT_ERASURE))
     await erase({ids, now: change.now}).execute(change.trx);
 }

@@ -21,7 +21,11 @@ type Entry = Pick<Row<'notifications'>, 'kind' | 'event' | 'refId'> & {
 };
 
 /** These are mailed only to someone who has missed them in the app. */
-const MAILED_IF_UNREAD: NotificationEvent[] = ['message', 'waiting_in_call'];
+const MAILED_IF_UNREAD: NotificationEvent[] = [
+  'message',
+  'waiting_in_call',
+  'invitation_claimed',
+];
 
 function letterFor(entry: Entry): Letter | undefined {
   switch (entry.kind) {

@@ -11,10 +11,11 @@ import {sql} from 'kysely';
 import {jsonObjectFrom} from 'kysely/helpers/postgres';
 import {emitPatientsChanged, readOwnPatient} from '../access/patients';
 import {digest} from '../accounts/sessions';
-import {markSeen, notify} from '../notifications/notify';
+import {markSeen, notify, type Notice} from '../notifications/notify';
 import {transactOnce, type Change} from '../platform/change';
 import {later} from '../platform/clock';
 import type {Caller, Context} from '../platform/context';
+import {isAnyOf} from '../platform/database/anyOf';
 import type {Db} from '../platform/database/schema';
 import {Refusal} from '../platform/errors';
 import {readKept} from './people';
@@ -51,6 +52,31 @@ export async function inviteRecord(
   };
 }
 
+/** Call it before these records' invitations are deleted, since whoever has answered one is waiting. */
+export async function tellClaimants(
+  change: Change,
+  recordIds: string[],
+): Promise<void> {
+  const claims = await change.trx
+    .selectFrom('invitations')
+    .innerJoin('patients', 'patients.id', 'claimantId')
+    .innerJoin('users', 'users.id', 'accountId')
+    .select(['users.id as userId', 'patients.id as refId'])
+    .distinct()
+    .where(isAnyOf('recordId', recordIds))
+    .execute();
+  change.requireLocks(claims.map(claim => claim.userId));
+  await notify(
+    change,
+    ...claims.map((claim): Notice => ({
+      ...claim,
+      kind: 'record',
+      event: 'invitation_ended',
+      byMail: true,
+    })),
+  );
+}
+
 export function withdrawInvitation(
   ctx: Context,
   specialist: Caller,
@@ -58,6 +84,7 @@ export function withdrawInvitation(
 ): Promise<void> {
   return transactOnce(ctx, specialist, [], async change => {
     await readKept(change.trx, specialist, recordId);
+    await tellClaimants(change, [recordId]);
     await change.trx
       .deleteFrom('invitations')
       .where('recordId', '=', recordId)

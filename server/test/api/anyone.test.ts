@@ -1,6 +1,7 @@
 import {expect} from 'vitest';
 import {mailbox} from '../support/mailbox';
 import {hours, PASSWORD, SURVEY} from '../support/people';
+import {postOffice} from '../support/postOffice';
 import {at, clockTimes, onDay, refusal, test} from '../support/useWorld';
 
 const FREE = {service: {priceMinor: 0}};
@@ -294,6 +295,28 @@ test('an invitation is used once, shows nothing until it is approved, and its me
     expect.arrayContaining(['record_merged', 'visit_in_a_day']),
   );
 });
+
+test.for([
+  ['withdrawInvitation', of],
+  ['eraseRecord', of],
+  ['deleteAccount', () => ({body: {currentPassword: PASSWORD}})],
+])(
+  'whoever has answered an invitation is told when %s ends it',
+  async ([action, partsFor], {people, world}) => {
+    const [maya, ana] = [await people.specialist(), await people.patient()];
+    const record = await maya.addRecord();
+    const invitation = await maya.ok('inviteRecord', of(record));
+    await ana.ok('claimInvitation', {body: {token: tokenOf(invitation)}});
+    const office = await postOffice(world);
+
+    await maya.ok(action, partsFor(record));
+    await world.runDueWork();
+    expect(await ana.news()).toEqual(['invitation_ended']);
+    expect(office.mails).toMatchObject([
+      {to: ana.email, subject: 'An invitation was not approved'},
+    ]);
+  },
+);
 
 test('an account that a merge alone has linked is guarded while it waits, and takes its chat entries with it', async ({
   people,
