@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {Cluster} from '../support/cluster';
 import {crashOnce} from '../support/crashes';
-import {expectNoDeadlock, SEED} from '../support/invariants';
+import {expectNoDeadlock, expectSoundBooks, SEED} from '../support/invariants';
 import {queryAt} from '../support/postgres';
 import {Traffic} from '../support/traffic';
 import {databaseEnv} from '../support/useWorld';
@@ -69,6 +69,23 @@ describe.runIf(process.env.PROOF && process.env.TEST_DATABASE === 'postgres')(
           crashOnce(traffic, {method: 'refund', moment: 'before'}, true),
         ).rejects.toThrow(
           /a refund that is still owed|money that the ledger does not know of/,
+        );
+      },
+    );
+
+    test.for(['charge', 'refund'])(
+      'a %s that the gateway never made',
+      {timeout: 600_000},
+      async kind => {
+        const cluster = await Cluster.start(await databaseEnv());
+        const traffic = await new Traffic(cluster, SEED).setUp();
+        const forget = () =>
+          cluster.query(
+            `delete from test_gateway_records where kind = '${kind}' and status = 'succeeded' returning kind`,
+          );
+        while ((await forget()).length === 0) await traffic.playRound(10);
+        await expect(expectSoundBooks(cluster)).rejects.toThrow(
+          'a payment status that the gateway contradicts',
         );
       },
     );

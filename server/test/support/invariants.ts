@@ -11,9 +11,8 @@ export const SEED = Number(process.env.SEED ?? 20270106);
 const MOVED = `ledger_entries entry
   join test_gateway_records record on record.idempotency_key = entry.id::text
     and record.status = 'succeeded'`;
-const timesMoved = (kind: string, owner: string) => `(
-  select count(*) from ${MOVED}
-  where entry.appointment_id = visit.${owner} and visit.id = any(visit_ids) and entry.kind = '${kind}')`;
+const timesMoved = (kind: string, owner: string) =>
+  `count(*) filter (where moved.kind = '${kind}' and moved.appointment_id = visit.${owner})`;
 
 const tooClose = (party: string, gap: string) => `
   select id from (
@@ -38,9 +37,12 @@ const faults = (now: string, visits: string) => ({
     where record.status = 'succeeded' and entry.status is distinct from 'succeeded'`,
   'a refund that is still owed': `select id from ledger_entries where kind = 'refund' and status <> 'succeeded'`,
   'a payment status that the gateway contradicts': `
-    select id from ${visits} visit where payment_method = 'online' and (
-      ${timesMoved('charge', 'booking_id')} <> (payment_status in ('paid', 'refunded'))::int
-      or ${timesMoved('refund', 'id')} <> (payment_status = 'refunded')::int)`,
+    select visit.id from ${visits} visit
+    left join (select entry.kind, appointment_id, unnest(visit_ids) as visit_id from ${MOVED}) moved
+      on visit_id = visit.id
+    where payment_method = 'online' group by visit.id, payment_status
+    having ${timesMoved('charge', 'booking_id')} <> (payment_status in ('paid', 'refunded'))::int
+      or ${timesMoved('refund', 'id')} <> (payment_status = 'refunded')::int`,
   "an amount that is not its visits' prices": `
     select entry.id from ${MOVED}
     where record.amount_minor <> (select sum(price_minor) from appointments where id = any(visit_ids))`,
