@@ -26,10 +26,10 @@ export async function listPatientSurveys(
     .where('specialistId', '=', specialist.id)
     // A hold that was never paid is not a visit. A course may have been paid without its first.
     .where(
-      sql<boolean>`(payment_method <> 'online' or exists (
-        select from appointments paid
-        where paid.patient_id = appointments.patient_id and paid.booking_id = appointments.id
-          and paid.payment_status in ('paid', 'refunded')))`,
+      sql<boolean>`(payment_method <> 'online' or payment_status in ('paid', 'refunded') or exists (
+        select from appointments later
+        where later.booking_id = appointments.id and later.booking_id <> later.id
+          and later.payment_status in ('paid', 'refunded')))`,
     );
   return pageByTime(
     query,
