@@ -12,7 +12,7 @@ import {
 } from './steps/controls';
 import {expectCached, stored} from './steps/device';
 import {mailedLink} from './steps/link';
-import {openBackOffice} from './steps/office';
+import {openBackOffice, openSection} from './steps/office';
 import {expect, test} from './support/fixtures';
 
 const photos = (page: Page) =>
@@ -37,7 +37,7 @@ test("a mailed link does not open an unconfirmed account with a visit, and an ad
   await expect(page.getByText('Locked out? Ask admin@demo.test')).toBeVisible();
 
   const office = await openBackOffice(await open(), await people.admin());
-  await office.getByRole('link', {name: 'Accounts'}).click();
+  await openSection(office, 'Accounts');
   await office.getByRole('searchbox').fill('silva');
   await press(office, 'Issue a sign-in link');
   await press(office, 'Issue link');

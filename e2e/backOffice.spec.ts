@@ -3,7 +3,7 @@ import {completedVisit} from '../server/test/support/linkedPair';
 import {EVERY_DAY, hours, PROFILE} from '../server/test/support/people';
 import {button, mentioned, sheet} from './steps/controls';
 import {openSearch} from './steps/finding';
-import {openBackOffice} from './steps/office';
+import {openBackOffice, openSection} from './steps/office';
 import {expect, test} from './support/fixtures';
 
 const DESK = {viewport: {width: 1100, height: 800}};
@@ -81,7 +81,7 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
   await expect(mentioned(phone, '5.0 • 1 review')).toBeVisible();
 
   const visit = await ana.bookAndPay(maya, '2027-01-11T10:00:00Z');
-  await office.getByRole('link', {name: 'Specialists'}).click();
+  await openSection(office, 'Specialists');
   await office.getByRole('radio', {name: 'All'}).check();
   await office.getByRole('searchbox').fill('okafor');
   await button(office, 'Reject').click();
@@ -97,7 +97,7 @@ test('an admin verifies a specialist into Search, and hides a review from the ra
     .poll(() => ana.appointment(visit))
     .toMatchObject({paymentStatus: 'refunded'});
 
-  await office.getByRole('link', {name: 'Record'}).click();
+  await openSection(office, 'Record');
   await office.reload();
   await expect(office.getByRole('article').getByRole('heading')).toHaveText([
     'Rejected Maya Okafor',

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {PASSWORD} from '../../server/test/support/people';
 import {press} from './controls';
 
@@ -9,4 +9,11 @@ export async function openBackOffice(page: Page, {email}) {
   await page.getByLabel('Password').fill(PASSWORD);
   await press(page, 'Sign in');
   return page;
+}
+
+/** The click returns before the section is drawn, and the old one has fields of the same kind. */
+export async function openSection(office: Page, name: string) {
+  const link = office.getByRole('link', {name, exact: true});
+  await link.click();
+  await expect(link).toHaveAttribute('aria-current', 'true');
 }

@@ -2,7 +2,7 @@ import {MONDAY_AT_TEN} from '../steps/booking';
 import {enterCode} from '../steps/code';
 import {button, field, heading, press, sheet, tab} from '../steps/controls';
 import {mailedLink} from '../steps/link';
-import {openBackOffice} from '../steps/office';
+import {openBackOffice, openSection} from '../steps/office';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect} from './inspect';
 
@@ -44,7 +44,7 @@ test("an admin's help", async ({open, people}) => {
   await maya.ok('updateMe', {body: {displayName: 'Maya Okafor'}});
   const phone = await open(maya);
   const office = await openBackOffice(await open(), await people.admin());
-  await office.getByRole('link', {name: 'Accounts'}).click();
+  await openSection(office, 'Accounts');
   await office.getByRole('searchbox').fill('okafor');
   await button(office, 'Free address').scrollIntoViewIfNeeded();
   await inspect(office, 'office-accounts');
@@ -74,7 +74,7 @@ test("an admin's help", async ({open, people}) => {
     .getByLabel('E-mail address', {exact: true})
     .fill('maya@example.test');
   await press(office, 'Save address');
-  await office.getByRole('link', {name: 'Specialists'}).click();
+  await openSection(office, 'Specialists');
   await office.getByLabel('Subscription').selectOption('Past due');
   await inspect(office, 'office-renamed');
   await press(office, 'Verify');
@@ -83,7 +83,7 @@ test("an admin's help", async ({open, people}) => {
   await press(office, 'Reject');
   await office.getByLabel('Reason').fill('The name does not match the NPI.');
   await press(sheet(office), 'Reject');
-  await office.getByRole('link', {name: 'Record'}).click();
+  await openSection(office, 'Record');
   await heading(office, 'Rejected Maya Okafor').waitFor();
   await inspect(office, 'office-account-record');
 

@@ -5,6 +5,7 @@ import {enterCode} from '../steps/code';
 import {button, field, press, sheet, tab} from '../steps/controls';
 import {agenda, entry} from '../steps/diary';
 import {day} from '../steps/finding';
+import {openSection} from '../steps/office';
 import {withFakeCamera} from '../support/chromium';
 import {expect, PASSWORD, test} from '../support/fixtures';
 import {inspect, settle} from './inspect';
@@ -188,7 +189,7 @@ test('the back office', async ({open, world}) => {
   await page.getByLabel('Reason').fill('The NPI is not in the registry.');
   await press(page.getByRole('dialog'), 'Reject');
   for (const name of ['Reviews', 'Record']) {
-    await page.getByRole('link', {name, exact: true}).click();
+    await openSection(page, name);
     await expect(page.getByRole('article').first()).toBeVisible();
     await inspect(page, `office-${name.toLowerCase()}`);
   }
