@@ -41,6 +41,8 @@ test('a block repeats, one date of it is edited, and another becomes a visit', a
   await press(page, 'Turn into a visit');
   await press(page, 'Add “Mr Dale” as a new patient');
   await press(page, 'Add and book');
+  // Blocks and visits reload apart, so both may show for a moment.
+  await expect(page.getByLabel(/^Mr\sDale.*Every week/)).toBeHidden();
   await expect(entry(page, 'Mr Dale')).toHaveAccessibleName(
     /11:00–12:00, Follow-up visit/,
   );
