@@ -1,5 +1,5 @@
 import type {Plan} from '@physio/contract';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {notify, type Notice} from '../notifications/notify';
 import {transactOnce, type Change} from '../platform/change';
 import type {Caller, Context} from '../platform/context';
@@ -9,37 +9,12 @@ import {
   announce,
   dependantIn,
   lockPlan,
-  type PlanParties,
+  readPlanStates,
+  type PlanState,
 } from './plans';
-import {dateIn, getPlan} from './planViews';
+import {getPlan} from './planViews';
 
-interface UnarchivedPlan extends PlanParties {
-  id: string;
-  /** On the patient's calendar. */
-  today: string;
-  isActive: boolean;
-}
-
-async function unarchivedPlans(
-  {trx, now}: Change,
-  condition: RawBuilder<boolean>,
-): Promise<UnarchivedPlan[]> {
-  const rows = await trx
-    .selectFrom('workoutPlans')
-    .innerJoin('patients', 'patients.id', 'patientId')
-    .innerJoin('users', 'users.id', 'accountId')
-    .select(['workoutPlans.id', 'endDate', 'timeZone'])
-    .select(['patientId', 'users.id as accountId', 'specialistId'])
-    .where(condition)
-    .where('archivedOn', 'is', null)
-    .execute();
-  return rows.map(({endDate, timeZone, ...plan}) => {
-    const today = dateIn(timeZone, now);
-    return {...plan, today, isActive: endDate >= today};
-  });
-}
-
-async function archive(change: Change, plans: UnarchivedPlan[]): Promise<void> {
+async function archive(change: Change, plans: PlanState[]): Promise<void> {
   change.requireLocks(plans.map(plan => plan.accountId));
   for (const today of new Set(plans.map(plan => plan.today))) {
     const ids = plans.filter(plan => plan.today === today).map(plan => plan.id);
@@ -51,7 +26,7 @@ async function archive(change: Change, plans: UnarchivedPlan[]): Promise<void> {
   }
   for (const plan of plans) announce(change, plan);
   // A plan that had run out leaves nothing to stop.
-  const stopped = plans.filter(plan => plan.isActive);
+  const stopped = plans.filter(plan => plan.status === 'active');
   await notify(
     change,
     ...stopped.map((plan): Notice => ({
@@ -72,9 +47,8 @@ export async function archivePlan(
   id: string,
 ): Promise<Plan> {
   await transactOnce(ctx, specialist, [], async change => {
-    await lockPlan(change, specialist, id);
-    const plans = await unarchivedPlans(change, sql`workout_plans.id = ${id}`);
-    await archive(change, plans);
+    const plan = await lockPlan(change, specialist, id);
+    if (plan.status !== 'archived') await archive(change, [plan]);
   });
   return getPlan(ctx, specialist, id);
 }
@@ -84,13 +58,13 @@ export async function archiveActivePlans(
   change: Change,
   specialistId: string,
 ): Promise<void> {
-  const plans = await unarchivedPlans(
+  const plans = await readPlanStates(
     change,
-    sql`specialist_id = ${specialistId}`,
+    sql`specialist_id = ${specialistId} and archived_on is null`,
   );
   await archive(
     change,
-    plans.filter(plan => plan.isActive),
+    plans.filter(plan => plan.status === 'active'),
   );
 }
 

@@ -15,6 +15,7 @@ import {
   isActiveOn,
   isPlanOf,
   patientsToday,
+  statusOn,
 } from './planViews';
 
 export interface PlanParties {
@@ -23,23 +24,44 @@ export interface PlanParties {
   specialistId: string;
 }
 
+export interface PlanState extends PlanParties {
+  id: string;
+  /** On the patient's calendar. */
+  today: string;
+  status: Plan['status'];
+}
+
+export async function readPlanStates(
+  {trx, now}: Change,
+  condition: RawBuilder<boolean>,
+): Promise<PlanState[]> {
+  const rows = await trx
+    .selectFrom('workoutPlans')
+    .innerJoin('patients', 'patients.id', 'patientId')
+    .innerJoin('users', 'users.id', 'accountId')
+    .select(['workoutPlans.id', 'endDate', 'archivedOn', 'timeZone'])
+    .select(['patientId', 'users.id as accountId', 'specialistId'])
+    .where(condition)
+    .execute();
+  return rows.map(row => {
+    const today = dateIn(row.timeZone, now);
+    return {...row, today, status: statusOn(today, row)};
+  });
+}
+
 /** Finds one of the caller's plans, with both of its parties locked. */
 export async function lockPlan(
   change: Change,
   caller: Caller,
   id: string,
-): Promise<PlanParties & {today: string}> {
-  const row = await change.trx
-    .selectFrom('workoutPlans')
-    .innerJoin('patients', 'patients.id', 'patientId')
-    .innerJoin('users', 'users.id', 'accountId')
-    .select(['patientId', 'users.id as accountId', 'specialistId', 'timeZone'])
-    .where('workoutPlans.id', '=', id)
-    .where(isPlanOf(caller))
-    .executeTakeFirst();
-  const {timeZone, ...parties} = found(row, 'plan');
-  change.requireLocks([parties.accountId, parties.specialistId]);
-  return {...parties, today: dateIn(timeZone, change.now)};
+): Promise<PlanState> {
+  const [row] = await readPlanStates(
+    change,
+    sql`workout_plans.id = ${id} and ${isPlanOf(caller)}`,
+  );
+  const plan = found(row, 'plan');
+  change.requireLocks([plan.accountId, plan.specialistId]);
+  return plan;
 }
 
 export function announce(
