@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {DEMO_EMAILS, DEMO_PASSWORD, seedDemo} from '../../server/src/demo/seed';
 import {Client} from '../../server/test/support/client';
+import {uploadVideo} from '../../server/test/support/linkedPair';
 import {enterCode} from '../steps/code';
 import {button, field, press, sheet, tab} from '../steps/controls';
 import {agenda, entry} from '../steps/diary';
@@ -119,6 +120,25 @@ test('patients, plans and the library', async ({open, world}) => {
   await press(page, 'Back');
   await press(page, 'Add your own exercise');
   await look(page, 'exercise-form');
+});
+
+test("an own exercise's text", async ({open, people, world}) => {
+  const maya = await people.specialist();
+  await maya.ok('createExercise', {
+    body: {
+      title: 'Wall slide',
+      bodyArea: 'knee',
+      instructions: 'Slide down slowly.',
+      videoId: (await uploadVideo(world, maya)).id,
+    },
+  });
+  const page = await open(maya);
+  await tab(page, 'Library').click();
+  await field(page, 'Search exercises').fill('wall slide');
+  await press(page, /^Wall slide.*Your own/);
+  await press(page, 'Edit the text');
+  await expect(field(page, 'Instructions')).toHaveValue('Slide down slowly.');
+  await look(page, 'exercise-editor');
 });
 
 test('services, chat and settings', async ({open, world}) => {
